@@ -1,0 +1,23 @@
+/** Random access to the bytes of a file that never changes. */
+export interface ByteSource {
+  /** The name that the user knows, for error messages. */
+  readonly name: string;
+  readonly size: number;
+  /**
+   * Returns the bytes of the range, fewer only at the end of the file.
+   * The result may be a view of a shared buffer: do not modify or transfer it.
+   */
+  readRange(offset: number, length: number): Uint8Array;
+}
+
+export function createMemorySource(name: string, bytes: Uint8Array): ByteSource {
+  return {
+    name,
+    size: bytes.length,
+    readRange: (offset, length) => bytes.subarray(offset, offset + length),
+  };
+}
+
+export function readAllBytes(source: ByteSource): Uint8Array {
+  return source.readRange(0, source.size);
+}

@@ -1,0 +1,5 @@
+export interface RasterReader {
+  kind: 'raster' | 'grid';
+  width: number;
+  height: number;
+}

@@ -1,0 +1,6 @@
+import type {TableErrorCode} from '../../model/errors/table';
+import type {ErrorTexts} from '../types';
+
+export const messages = {};
+
+export const errors: ErrorTexts<TableErrorCode> = {};

@@ -1,0 +1,15 @@
+export type CoreErrorCode =
+  | 'unexpected'
+  | 'cancelled'
+  | 'engineStopped'
+  | 'fileTooLarge'
+  | 'fileUnreadable'
+  | 'storageFailed'
+  | 'newerStorageVersion'
+  | 'layerNotFound'
+  | 'layerNotEditable'
+  | 'layerNameTaken'
+  | 'layerChanged'
+  | 'layerAlreadyEdited'
+  | 'tooManyFields'
+  | 'incompatibleCrs';
