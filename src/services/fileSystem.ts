@@ -12,7 +12,7 @@ export interface DirectoryEntry {
 export interface FileSystem {
   /** For SQL `ATTACH`. It changes between app updates, so it is never stored. */
   getAbsolutePath(path: string): string;
-  /** The address at which a WebView or an Image loads the file; `''` is the data directory. */
+  /** The address at which a WebView or an Image loads the file. `''` gives the root, ending in `/`. */
   getUrl(path: string): string;
   exists(path: string): Promise<boolean>;
   getSize(path: string): Promise<number>;
