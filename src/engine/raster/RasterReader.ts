@@ -1,5 +1,45 @@
-export interface RasterReader {
+import type {GeoTransform, RasterSize} from '../../model/raster/geoTransform';
+import type {ColorModel, RasterDataType} from '../../model/rasterLayer';
+
+export type Samples =
+  | Uint8Array
+  | Int8Array
+  | Uint16Array
+  | Int16Array
+  | Uint32Array
+  | Int32Array
+  | Float32Array
+  | Float64Array;
+
+/** One resolution of a raster, divided into the blocks that its format can decode separately. */
+export interface RasterLevel extends RasterSize {
+  blockWidth: number;
+  blockHeight: number;
+  /**
+   * Returns the samples of a block, interleaved by pixel, in rows of `blockWidth` pixels from the
+   * top. Rows below the raster may be absent. The result must not be modified.
+   */
+  readBlock(blockColumn: number, blockRow: number): Promise<Samples>;
+}
+
+export interface PaletteEntry {
+  value: number;
+  color: [red: number, green: number, blue: number, alpha: number];
+  label?: string;
+}
+
+export interface RasterReader extends RasterSize {
+  /** A grid holds measurements, such as elevations; a raster is a picture. */
   kind: 'raster' | 'grid';
-  width: number;
-  height: number;
+  bandCount: number;
+  dataType: RasterDataType;
+  colorModel: ColorModel;
+  /** True when the last band is opacity. */
+  hasAlpha: boolean;
+  /** Set for the `palette` colour model. */
+  palette: PaletteEntry[] | null;
+  noData: number | null;
+  geoTransform: GeoTransform | null;
+  /** The full resolution, then the file's overviews in decreasing size. All cover one extent. */
+  levels: RasterLevel[];
 }
