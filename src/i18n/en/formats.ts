@@ -3,4 +3,65 @@ import type {ErrorTexts} from '../types';
 
 export const messages = {};
 
-export const errors: ErrorTexts<FormatsErrorCode> = {};
+export const errors: ErrorTexts<FormatsErrorCode> = {
+  missingSibling: {
+    title: '{{fileName}} is missing {{missingExtensions}}',
+    body: '{{format}} data is a set of files with one name. Pick all of them together, or a ZIP of the set.',
+  },
+  siblingMismatch: {
+    title: '{{fileName}} does not match {{siblingName}}',
+    body: 'The first has {{recordCount}} records and the second has {{siblingRecordCount}}. Copy the whole set of files again.',
+  },
+  fileTruncated: {
+    title: '{{fileName}} is cut off',
+    body: 'The file ends before its data does. Copy or download it again.',
+  },
+  fileDamaged: {
+    title: '{{fileName}} is damaged',
+    body: 'Save it again from the program that made it. Details: {{detail}}',
+  },
+  recordDamaged: {
+    title: '{{fileName}} is damaged at record {{recordNumber}}',
+    body: 'Save it again from the program that made it. Details: {{detail}}',
+  },
+  lineDamaged: {
+    title: '{{fileName}} cannot be read at line {{lineNumber}}',
+    body: 'Correct that line or save the file again. Details: {{detail}}',
+  },
+  unsupportedVariant: {
+    title: '{{fileName}} cannot be opened',
+    body: 'Mensula does not read this kind of file ({{variant}}). Save a copy as GeoPackage, SHP or GeoTIFF.',
+  },
+  unsupportedEncoding: {
+    title: 'The encoding {{encoding}} is not supported',
+    body: 'Choose another encoding, or save the file as UTF-8.',
+  },
+  nestingTooDeep: {
+    title: '{{fileName}} is nested too deeply',
+    body: 'It has more than {{maxDepth}} levels, so it is probably damaged. Save it again from the program that made it.',
+  },
+  documentTooLarge: {
+    title: '{{fileName}} is too large for its format',
+    body: 'Such a file is read whole and may hold up to {{maxMegabytes}} MB. Split it, or save it as GeoPackage or SHP.',
+  },
+  noFeatures: {
+    title: '{{fileName}} has no objects',
+    body: 'The file is readable, but holds no points, lines or polygons. Check that it is the right file.',
+  },
+  geometryColumnsNotFound: {
+    title: '{{fileName}} has no coordinates',
+    body: 'A table needs two columns of coordinates, or one column of WKT geometry, under a row of column names.',
+  },
+  invalidCoordinate: {
+    title: '{{fileName}}, line {{lineNumber}}: “{{value}}” is not a coordinate',
+    body: 'Correct or clear this cell of the column “{{columnName}}”.',
+  },
+  ambiguousDate: {
+    title: '{{fileName}}, line {{lineNumber}}: the date “{{value}}” is ambiguous',
+    body: 'In the column “{{columnName}}” either the day or the month may come first. Save dates as 31.12.2024 or 2024-12-31.',
+  },
+  ambiguousNumber: {
+    title: '{{fileName}}, line {{lineNumber}}: the number “{{value}}” is ambiguous',
+    body: 'In the column “{{columnName}}” the separator may mark either a fraction or thousands. Save numbers without thousands separators.',
+  },
+};

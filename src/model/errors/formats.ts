@@ -1,1 +1,16 @@
-export type FormatsErrorCode = never;
+export type FormatsErrorCode =
+  | 'missingSibling'
+  | 'siblingMismatch'
+  | 'fileTruncated'
+  | 'fileDamaged'
+  | 'recordDamaged'
+  | 'lineDamaged'
+  | 'unsupportedVariant'
+  | 'unsupportedEncoding'
+  | 'nestingTooDeep'
+  | 'documentTooLarge'
+  | 'noFeatures'
+  | 'geometryColumnsNotFound'
+  | 'invalidCoordinate'
+  | 'ambiguousDate'
+  | 'ambiguousNumber';

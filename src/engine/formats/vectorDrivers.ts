@@ -1,0 +1,3 @@
+import type {FormatDriver} from './driver';
+
+export const vectorDrivers: FormatDriver[] = [];
