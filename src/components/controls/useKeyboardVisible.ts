@@ -1,0 +1,23 @@
+import {useEffect, useState} from 'react';
+import {Keyboard} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+export function useKeyboardVisible(): boolean {
+  const [visible, setVisible] = useState(() => Keyboard.isVisible());
+  useEffect(() => {
+    // Android sends only the `Did` events.
+    const subscriptions = [
+      Keyboard.addListener('keyboardWillShow', () => setVisible(true)),
+      Keyboard.addListener('keyboardDidShow', () => setVisible(true)),
+      Keyboard.addListener('keyboardDidHide', () => setVisible(false)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+  return visible;
+}
+
+/** Returns the height of the home bar, or 0 while the keyboard covers it. */
+export function useBottomInset(): number {
+  const {bottom} = useSafeAreaInsets();
+  return useKeyboardVisible() ? 0 : bottom;
+}

@@ -1,0 +1,12 @@
+export {describeError} from './describeError';
+export {
+  formatDate,
+  formatEditableNumber,
+  formatFileSize,
+  formatNumber,
+  formatPercent,
+  formatRelativeDate,
+  formatTime,
+  getLocalizedName,
+} from './format';
+export {getLanguage, i18n, type Language} from './instance';
