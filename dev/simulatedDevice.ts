@@ -1,4 +1,5 @@
 import type {
+  BackButton,
   Clipboard,
   LocationFix,
   LocationPermission,
@@ -84,6 +85,23 @@ export function createSimulatedClipboard(): Clipboard {
     getText: async () => text,
     setText(value) {
       text = value;
+    },
+  };
+}
+
+export interface SimulatedBackButton extends BackButton {
+  press(): void;
+}
+
+export function createSimulatedBackButton(): SimulatedBackButton {
+  const handlers = new Set<() => boolean>();
+  return {
+    press() {
+      [...handlers].reverse().some(handler => handler());
+    },
+    subscribe(handler) {
+      handlers.add(handler);
+      return () => handlers.delete(handler);
     },
   };
 }

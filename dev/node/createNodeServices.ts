@@ -3,6 +3,7 @@ import path from 'node:path';
 import type {AppServices} from '../../src/services/AppServices';
 import {createFakeGeocoder} from '../geocoder.fake';
 import {
+  createSimulatedBackButton,
   createSimulatedClipboard,
   createSimulatedLocation,
   createSimulatedNetwork,
@@ -62,6 +63,7 @@ export function createNodeServices(
     location: createSimulatedLocation(),
     network: createSimulatedNetwork(),
     clipboard: createSimulatedClipboard(),
+    backButton: createSimulatedBackButton(),
     geocoder: createFakeGeocoder(),
     pdf: createNodePdfExporter(files),
     share: createNodeShareSheet(exportFile),

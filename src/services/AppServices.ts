@@ -1,5 +1,6 @@
 import type {DatabaseService} from './database';
 import type {
+  BackButton,
   Clipboard,
   LocationService,
   NetworkStatus,
@@ -22,6 +23,7 @@ export interface AppServices {
   location: LocationService;
   network: NetworkStatus;
   clipboard: Clipboard;
+  backButton: BackButton;
   geocoder: Geocoder;
   pdf: PdfExporter;
   share: ShareSheet;

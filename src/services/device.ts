@@ -38,3 +38,12 @@ export interface Clipboard {
   getText(): Promise<string>;
   setText(text: string): void;
 }
+
+/** Android's system Back button. */
+export interface BackButton {
+  /**
+   * The newest handler runs first; returning true consumes the press. Returns the function that
+   * unsubscribes.
+   */
+  subscribe(handler: () => boolean): () => void;
+}
