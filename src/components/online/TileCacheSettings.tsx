@@ -1,0 +1,4 @@
+/** The tile cache's section of Settings. */
+export function TileCacheSettings() {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type {OpenDataTabProps} from '../openData/OpenDataTab';
+
+/** A tab of the Open Data sheet. Its root is `OpenDataTabBody`. */
+export function WmsTab(_props: OpenDataTabProps) {
+  return null;
+}

@@ -1,0 +1,6 @@
+import {Screen} from '../components/controls';
+import type {ScreenProps} from '../navigation/routes';
+
+export function ReportEditorScreen({route}: ScreenProps<'ReportEditor'>) {
+  return <Screen title={route.name} />;
+}
