@@ -1,1 +1,10 @@
-export type AnalysisErrorCode = never;
+export type AnalysisErrorCode =
+  | 'invalidGeometry'
+  | 'invalidWkt'
+  | 'overlayFailed'
+  | 'geometryOutsideProjection'
+  | 'invalidAnalysisDistance'
+  | 'invalidBufferSegments'
+  | 'analysisFieldNotFound'
+  | 'analysisFieldNotNumeric'
+  | 'analysisFailedAtFeature';

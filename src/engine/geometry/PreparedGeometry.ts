@@ -1,0 +1,144 @@
+import type {Bounds, Geometry, Position} from '../../model/geometry';
+import {computePlanarBounds, doBoundsContain, doBoundsIntersect} from './bounds';
+import {type GeometryParts, getParts, getPaths} from './parts';
+import {type PointLocation, PointLocator} from './PointLocator';
+import {type SpatialPredicate, testPredicate} from './predicates';
+import {listSegments} from './SegmentIndex';
+import {classifyContact, getSegmentBounds, type SegmentContact} from './segments';
+
+/**
+ * Where a geometry lies relative to a polygon. `inside` and `outside` exclude any contact with
+ * the boundary. `partial` means that it has points on both sides, and `touching` only that it
+ * meets the boundary. `undecided` is for a prepared geometry that is not a polygon.
+ */
+export type Placement = 'inside' | 'outside' | 'partial' | 'touching' | 'undecided';
+
+/**
+ * A geometry indexed for tests against many others.
+ *
+ * Fast path, "placement": for a polygon, most others are wholly inside, wholly outside or cross
+ * its boundary, which the index shows without building a topology. `testPredicate` does the rest.
+ */
+export class PreparedGeometry {
+  readonly bounds: Bounds | null;
+  readonly parts: GeometryParts;
+  /** Null unless the geometry is a polygon or a multipolygon. */
+  readonly locator: PointLocator | null;
+
+  constructor(readonly geometry: Geometry) {
+    this.bounds = computePlanarBounds(geometry);
+    this.parts = getParts(geometry);
+    const isPolygonal = geometry.type === 'Polygon' || geometry.type === 'MultiPolygon';
+    this.locator = isPolygonal ? new PointLocator(getPaths(this.parts)) : null;
+  }
+
+  locatePoint(x: number, y: number): PointLocation {
+    if (this.locator) {
+      return this.locator.locatePoint(x, y);
+    }
+    const point: Geometry = {type: 'Point', coordinates: [x, y]};
+    if (!testPredicate('intersects', this.geometry, point)) {
+      return 'exterior';
+    }
+    return testPredicate('contains', this.geometry, point) ? 'interior' : 'boundary';
+  }
+
+  intersects(other: Geometry): boolean {
+    return this.test('intersects', other);
+  }
+
+  contains(other: Geometry): boolean {
+    return this.test('contains', other);
+  }
+
+  /** Equals `testPredicate(predicate, this.geometry, other)`. */
+  test(predicate: SpatialPredicate, other: Geometry): boolean {
+    if (predicate === 'disjoint') {
+      return !this.test('intersects', other);
+    }
+    const placement = this.findPlacement(other);
+    if (placement === 'outside') {
+      return false;
+    }
+    if (placement === 'inside') {
+      return predicate === 'intersects' || predicate === 'contains';
+    }
+    if (placement !== 'undecided' && predicate === 'intersects') {
+      return true;
+    }
+    if (placement === 'partial' && predicate === 'contains') {
+      return false;
+    }
+    return testPredicate(predicate, this.geometry, other);
+  }
+
+  findPlacement(other: Geometry): Placement {
+    const {locator} = this;
+    if (locator && other.type === 'Point') {
+      return PLACEMENTS_BY_LOCATION[
+        locator.locatePoint(other.coordinates[0], other.coordinates[1])
+      ];
+    }
+    const otherBounds = computePlanarBounds(other);
+    if (!this.bounds || !otherBounds || !doBoundsIntersect(this.bounds, otherBounds)) {
+      return 'outside';
+    }
+    if (!locator) {
+      return 'undecided';
+    }
+    const otherParts = getParts(other);
+    const otherPaths = getPaths(otherParts);
+    const isNearBoundary = locator.segments.search(otherBounds).length > 0;
+    const contact = isNearBoundary ? findBoundaryContact(locator, otherPaths) : 'none';
+    if (contact !== 'none') {
+      return contact === 'crossing' ? 'partial' : 'touching';
+    }
+    if (isNearBoundary && this.hasRingInside(otherParts, otherBounds)) {
+      return 'partial';
+    }
+    // Without contact, each path lies on one side, so one of its vertices stands for it.
+    const samples = otherParts.points.concat(otherPaths.map(path => path[0]));
+    const locations = samples.map(([x, y]) => locator.locatePoint(x, y));
+    if (locations.includes('boundary')) {
+      return 'touching';
+    }
+    const isUniform = locations.every(location => location === locations[0]);
+    return isUniform ? PLACEMENTS_BY_LOCATION[locations[0]] : 'partial';
+  }
+
+  /** Whether a ring of this polygon lies in the polygons of `otherParts`, which it does not meet. */
+  private hasRingInside(otherParts: GeometryParts, otherBounds: Bounds): boolean {
+    const vertices = getPaths(this.parts)
+      .map(ring => ring[0])
+      .filter(([x, y]) => doBoundsContain(otherBounds, [x, y, x, y]));
+    return (
+      vertices.length > 0 &&
+      otherParts.polygons.some(rings => {
+        const otherLocator = new PointLocator(rings);
+        return vertices.some(([x, y]) => otherLocator.locatePoint(x, y) === 'interior');
+      })
+    );
+  }
+}
+
+const PLACEMENTS_BY_LOCATION: Record<PointLocation, Placement> = {
+  interior: 'inside',
+  boundary: 'touching',
+  exterior: 'outside',
+};
+
+/** Returns `touching` when any segments touch: at such a point a crossing may stay inside. */
+function findBoundaryContact({segments}: PointLocator, paths: Position[][]): SegmentContact {
+  const coordinates = listSegments(paths);
+  let result: SegmentContact = 'none';
+  for (let segment = 0; segment < coordinates.length / 4; segment++) {
+    for (const candidate of segments.search(getSegmentBounds(coordinates, segment))) {
+      const contact = classifyContact(coordinates, segment, segments.coordinates, candidate);
+      if (contact === 'touching') {
+        return contact;
+      }
+      result = contact === 'crossing' ? contact : result;
+    }
+  }
+  return result;
+}

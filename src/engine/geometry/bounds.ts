@@ -1,0 +1,43 @@
+import type {Bounds, Geometry, Position} from '../../model/geometry';
+import {getParts, getPaths} from './parts';
+
+export function computePathBounds(paths: Position[][]): Bounds {
+  let minX = Infinity;
+  let minY = Infinity;
+  let maxX = -Infinity;
+  let maxY = -Infinity;
+  for (const path of paths) {
+    for (const position of path) {
+      minX = position[0] < minX ? position[0] : minX;
+      minY = position[1] < minY ? position[1] : minY;
+      maxX = position[0] > maxX ? position[0] : maxX;
+      maxY = position[1] > maxY ? position[1] : maxY;
+    }
+  }
+  return [minX, minY, maxX, maxY];
+}
+
+/** Returns the planar bounds of `geometry`, or null when it is empty. */
+export function computePlanarBounds(geometry: Geometry): Bounds | null {
+  const parts = getParts(geometry);
+  const paths = getPaths(parts);
+  paths.push(parts.points);
+  const bounds = computePathBounds(paths);
+  return bounds[0] <= bounds[2] ? bounds : null;
+}
+
+export function doBoundsIntersect(first: Bounds, second: Bounds): boolean {
+  return (
+    first[0] <= second[2] && second[0] <= first[2] && first[1] <= second[3] && second[1] <= first[3]
+  );
+}
+
+export function doBoundsContain(outer: Bounds, inner: Bounds): boolean {
+  return (
+    outer[0] <= inner[0] && outer[1] <= inner[1] && outer[2] >= inner[2] && outer[3] >= inner[3]
+  );
+}
+
+export function padBounds([minX, minY, maxX, maxY]: Bounds, padding: number): Bounds {
+  return [minX - padding, minY - padding, maxX + padding, maxY + padding];
+}
