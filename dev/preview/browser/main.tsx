@@ -1,0 +1,49 @@
+import {createRoot} from 'react-dom/client';
+import App from '../../../App';
+import type {AppContext} from '../../../src/stores/context';
+import {
+  createSimulatedBackButton,
+  createSimulatedLocation,
+  createSimulatedNetwork,
+} from '../../simulatedDevice';
+import {getAction} from '../defineAction';
+import {createBrowserServices} from './createBrowserServices';
+import {createProxy} from './createProxy';
+import {failRequestsWhileOffline} from './failRequestsWhileOffline';
+import {pinchOnWheel} from './pinchOnWheel';
+
+const network = createSimulatedNetwork();
+const location = createSimulatedLocation();
+const backButton = createSimulatedBackButton();
+const query = new URLSearchParams(window.location.search);
+network.setOnline(!query.has('offline'));
+if (query.has('denyLocation')) {
+  location.setPermission('denied');
+}
+failRequestsWhileOffline(network);
+pinchOnWheel();
+// Escape stands in for Back. An open Modal takes the key itself, as it takes Back on Android.
+document.addEventListener('keydown', event => {
+  if (event.key === 'Escape' && !document.querySelector('dialog, [aria-modal="true"]')) {
+    backButton.press();
+  }
+});
+
+async function startApp(): Promise<AppContext> {
+  const session = await createProxy('session', ['start']).start();
+  const services = createBrowserServices(session, {network, location, backButton});
+  return new Promise(resolve => {
+    createRoot(document.getElementById('root')!).render(
+      <App services={services} onContextCreated={resolve} />,
+    );
+  });
+}
+
+const pendingContext = startApp();
+
+window.preview = {
+  network,
+  location,
+  getContext: () => pendingContext,
+  runAction: async (name, parameters) => getAction(name).run(await pendingContext, parameters),
+};

@@ -1,0 +1,14 @@
+export interface Device {
+  width: number;
+  height: number;
+  /** Heights of the status bar and of the home indicator's area. */
+  insets: {top: number; bottom: number};
+}
+
+export const DEVICES = {
+  phone: {width: 390, height: 844, insets: {top: 47, bottom: 34}},
+  smallPhone: {width: 360, height: 640, insets: {top: 24, bottom: 16}},
+  tablet: {width: 1180, height: 820, insets: {top: 24, bottom: 20}},
+} satisfies Record<string, Device>;
+
+export type DeviceName = keyof typeof DEVICES;

@@ -1,0 +1,55 @@
+/* eslint-env browser */
+const {devices, notes} = window.pageData;
+const frame = document.querySelector('iframe');
+const form = document.querySelector('form');
+const controls = form.elements;
+
+/** The controls' state is kept in the address, so that it survives a reload. */
+function saveControls() {
+  const query = new URLSearchParams(new FormData(form));
+  history.replaceState(null, '', `?${query}`);
+  return query;
+}
+
+function restoreControls() {
+  const query = new URLSearchParams(location.search);
+  controls.device.value = query.get('device') ?? 'phone';
+  controls.offline.checked = query.has('offline');
+  controls.denyLocation.checked = query.has('denyLocation');
+}
+
+function restartApp() {
+  const {width, height} = devices[controls.device.value];
+  Object.assign(frame, {width, height, src: `/app?${saveControls()}`});
+}
+
+async function loadDemoWorkspace() {
+  controls.loadDemo.disabled = true;
+  controls.status.value = '';
+  try {
+    await frame.contentWindow.preview.runAction('loadDemoWorkspace');
+  } catch (error) {
+    controls.status.value = error.message;
+  } finally {
+    controls.loadDemo.disabled = false;
+  }
+}
+
+function addNote({label, value}) {
+  const term = Object.assign(document.createElement('dt'), {textContent: label});
+  const description = Object.assign(document.createElement('dd'), {textContent: value});
+  document.querySelector('dl').append(term, description);
+}
+
+controls.loadDemo.addEventListener('click', loadDemoWorkspace);
+controls.restart.addEventListener('click', restartApp);
+controls.device.addEventListener('change', restartApp);
+controls.denyLocation.addEventListener('change', restartApp);
+controls.offline.addEventListener('change', () => {
+  saveControls();
+  frame.contentWindow.preview.network.setOnline(!controls.offline.checked);
+});
+
+notes.forEach(addNote);
+restoreControls();
+restartApp();

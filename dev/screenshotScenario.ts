@@ -1,0 +1,10 @@
+import type {AppDriver} from '../e2e/support/AppDriver';
+
+/** Saves the screen as `<name>.png`, where `name` is `<screen>-<state>`, once it is at rest. */
+export type CaptureScreen = (name: string) => Promise<void>;
+
+/** Starts on a new installation and may capture any number of states. */
+export type ScreenshotScenario = (app: AppDriver, capture: CaptureScreen) => Promise<void>;
+
+/** What each file of `dev/screenshots` exports as `scenarios`, by name. */
+export type ScreenshotScenarios = Record<string, ScreenshotScenario>;

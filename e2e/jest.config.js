@@ -1,0 +1,14 @@
+const {transform, transformIgnorePatterns} = require('../jest.config');
+
+module.exports = {
+  rootDir: '..',
+  roots: ['<rootDir>/e2e'],
+  testEnvironment: '<rootDir>/e2e/support/environment.js',
+  testMatch: ['**/*.test.ts'],
+  transform,
+  transformIgnorePatterns,
+  globalSetup: '<rootDir>/e2e/support/globalSetup.js',
+  testTimeout: 120000,
+  // Each worker drives a Chromium, which itself uses several cores.
+  maxWorkers: '50%',
+};
