@@ -17,3 +17,8 @@ export function readExactly(source: ByteSource, offset: number, length: number):
 export function toIntegerValue(value: bigint): number | string {
   return Number.isSafeInteger(Number(value)) ? Number(value) : value.toString();
 }
+
+/** @param flag A power of two. */
+export function hasFlag(bits: number, flag: number): boolean {
+  return Math.floor(bits / flag) % 2 === 1;
+}

@@ -1,5 +1,5 @@
-import {detect} from 'chardet';
 import iconv from 'iconv-lite';
+import {detect} from 'jschardet';
 
 import {AppError} from '../../../model/errors/AppError';
 import type {ByteSource} from '../../io/ByteSource';
@@ -10,6 +10,12 @@ const CHUNK_BYTES = 256 * 1024;
 const SAMPLE_BYTES = 4096;
 const FIRST_NON_ASCII_BYTE = 0x80;
 const SPACE = 0x20;
+/** ASCII bytes below this one are digits, spaces and punctuation. */
+const FIRST_LETTER_BYTE = 0x41;
+const MAX_CONTEXT_BYTES = 16;
+
+/** A few names are too little text to tell all encodings apart, so the choice is narrowed. */
+const DETECTED_ENCODINGS = [UTF_8, 'windows-1251', 'IBM866', 'windows-1252'];
 
 const BYTE_ORDER_MARKS: [encoding: string, bytes: number[]][] = [
   [UTF_8, [0xef, 0xbb, 0xbf]],
@@ -89,27 +95,40 @@ export function detectFileEncoding(source: ByteSource): string {
 
 /** Detects the encoding of text that declares none. Plain ASCII is reported as UTF-8. */
 export function detectEncoding(chunks: Iterable<Uint8Array>): string {
-  const sample = sampleNonAsciiText(chunks);
-  return sample.length === 0 ? UTF_8 : findEncoding(detect(sample) ?? UTF_8) ?? UTF_8;
+  const sample = sampleNonAsciiWords(chunks);
+  if (sample.length === 0) {
+    return UTF_8;
+  }
+  const {encoding} = detect(sample, {detectEncodings: DETECTED_ENCODINGS});
+  return findEncoding(encoding ?? UTF_8) ?? UTF_8;
 }
 
 /** Collects the words with non-ASCII bytes: numbers and keywords would drown their statistics. */
-function sampleNonAsciiText(chunks: Iterable<Uint8Array>): Uint8Array {
+function sampleNonAsciiWords(chunks: Iterable<Uint8Array>): Uint8Array {
   const sample: number[] = [];
   let isInWord = false;
   for (const chunk of chunks) {
     for (let index = 0; index < chunk.length; index++) {
-      if (chunk[index] >= FIRST_NON_ASCII_BYTE) {
-        sample.push(chunk[index]);
+      const byte = chunk[index];
+      if (isInWord) {
+        isInWord = byte >= FIRST_LETTER_BYTE;
+        sample.push(isInWord ? byte : SPACE);
+        if (sample.length >= SAMPLE_BYTES && (!isInWord || sample.length >= 2 * SAMPLE_BYTES)) {
+          return Uint8Array.from(sample);
+        }
+      } else if (byte >= FIRST_NON_ASCII_BYTE) {
+        sample.push(...chunk.subarray(findWordStart(chunk, index), index + 1));
         isInWord = true;
-      } else if (isInWord) {
-        sample.push(SPACE);
-        isInWord = false;
       }
     }
-    if (sample.length >= SAMPLE_BYTES) {
-      break;
-    }
   }
-  return Uint8Array.from(sample.slice(0, SAMPLE_BYTES));
+  return Uint8Array.from(sample);
+}
+
+function findWordStart(chunk: Uint8Array, index: number): number {
+  let start = index;
+  while (index - start < MAX_CONTEXT_BYTES && chunk[start - 1] >= FIRST_LETTER_BYTE) {
+    start--;
+  }
+  return start;
 }

@@ -1,0 +1,160 @@
+import {parseShp} from 'shpjs';
+
+import {getErrorMessage} from '../../../model/errors/AppError';
+import type {Geometry} from '../../../model/geometry';
+import type {ByteSource} from '../../io/ByteSource';
+import {createDataView, readExactly} from '../common/binary';
+import {createDamagedError, createRecordError, createTruncatedError} from '../common/errors';
+import {
+  completeGeometry,
+  findShapeType,
+  measureRecord,
+  type ShapeRecord,
+  type ShapeType,
+} from './shapeRecord';
+import {
+  BYTES_PER_WORD,
+  SHAPE_TYPE,
+  SHP_FILE_CODE,
+  SHP_HEADER,
+  SHP_PARTS,
+  SHP_RECORD_HEADER,
+} from './shpLayout';
+
+/** Small slices let parsed positions die young, which keeps garbage collection cheap. */
+const SLICE_BYTES = 32 * 1024;
+
+/** The geometries of a `.shp`, in the order of its `.shx`. */
+export class ShpFile {
+  readonly name: string;
+  readonly recordCount: number;
+  private readonly shp: ByteSource;
+  private readonly shx: ByteSource;
+  private readonly shapeType: ShapeType;
+
+  constructor(shp: ByteSource, shx: ByteSource) {
+    const code = readHeader(shp).getInt32(SHP_HEADER.shapeType, true);
+    const shapeType = findShapeType(code);
+    if (!shapeType) {
+      throw createDamagedError(shp.name, `unknown shape type ${code}`);
+    }
+    const indexLength = readHeader(shx).getUint32(SHP_HEADER.fileLength) * BYTES_PER_WORD;
+    if (indexLength > shx.size || indexLength < SHP_HEADER.size) {
+      throw createTruncatedError(shx.name);
+    }
+    this.name = shp.name;
+    this.shp = shp;
+    this.shx = shx;
+    this.shapeType = shapeType;
+    this.recordCount = Math.floor((indexLength - SHP_HEADER.size) / SHP_RECORD_HEADER.size);
+  }
+
+  /** Yields the geometries of all records, a slice at a time. */
+  *readSlices(): Generator<(Geometry | null)[]> {
+    const indexLength = this.recordCount * SHP_RECORD_HEADER.size;
+    const index = createDataView(readExactly(this.shx, SHP_HEADER.size, indexLength));
+    for (let firstIndex = 0; firstIndex < this.recordCount; ) {
+      const geometries = this.readSlice(index, firstIndex);
+      firstIndex += geometries.length;
+      yield geometries;
+    }
+  }
+
+  /** Reads the records from `firstIndex` on, as long as they follow each other in the file. */
+  private readSlice(index: DataView, firstIndex: number): (Geometry | null)[] {
+    const getOffset = (at: number) => index.getUint32(at * SHP_RECORD_HEADER.size) * BYTES_PER_WORD;
+    const offset = getOffset(firstIndex);
+    if (offset === 0) {
+      return [null];
+    }
+    const slice = this.copySlice(offset);
+    const view = createDataView(slice);
+    const records: (ShapeRecord | null)[] = [];
+    let cursor = SHP_HEADER.size;
+    while (
+      firstIndex + records.length < this.recordCount &&
+      getOffset(firstIndex + records.length) === offset + cursor - SHP_HEADER.size &&
+      cursor + SHP_RECORD_HEADER.size <= slice.length
+    ) {
+      const start = cursor + SHP_RECORD_HEADER.size;
+      const end = start + view.getUint32(cursor + SHP_RECORD_HEADER.contentLength) * BYTES_PER_WORD;
+      if (end > slice.length) {
+        break;
+      }
+      try {
+        records.push(measureRecord(view, start, end, this.shapeType));
+      } catch (error) {
+        throw createRecordError(this.name, firstIndex + records.length + 1, getErrorMessage(error));
+      }
+      cursor = end;
+    }
+    return this.parseRecords(slice.subarray(0, cursor), records, firstIndex);
+  }
+
+  /** Returns a file header for shpjs, followed by at least the whole record at `offset`. */
+  private copySlice(offset: number): Uint8Array {
+    const recordHeader = createDataView(readExactly(this.shp, offset, SHP_RECORD_HEADER.size));
+    const contentLength = recordHeader.getUint32(SHP_RECORD_HEADER.contentLength) * BYTES_PER_WORD;
+    const preferredLength = Math.min(SLICE_BYTES, this.shp.size - offset);
+    const length = Math.max(SHP_RECORD_HEADER.size + contentLength, preferredLength);
+    const bytes = readExactly(this.shp, offset, length);
+    const slice = new Uint8Array(SHP_HEADER.size + length);
+    slice.set(bytes, SHP_HEADER.size);
+    return slice;
+  }
+
+  private parseRecords(
+    slice: Uint8Array,
+    records: (ShapeRecord | null)[],
+    firstIndex: number,
+  ): (Geometry | null)[] {
+    if (records.every(record => !record)) {
+      return records.map(() => null);
+    }
+    const view = createDataView(slice);
+    let recordIndex = 0;
+    try {
+      const parsed = parseShp(this.simplifyShapeType(slice, records));
+      return records.map((record, index) => {
+        recordIndex = index;
+        return record && parsed[index]
+          ? completeGeometry(parsed[index], view, record, this.shapeType)
+          : null;
+      });
+    } catch (error) {
+      throw createRecordError(this.name, firstIndex + recordIndex + 1, getErrorMessage(error));
+    }
+  }
+
+  /**
+   * Presents polygons and multipatches to shpjs as polylines, and everything as XY. It assigns
+   * holes by bounding box, drops the ones it cannot assign, and reads neither M nor multipatches.
+   */
+  private simplifyShapeType(slice: Uint8Array, records: (ShapeRecord | null)[]): ArrayBuffer {
+    const {baseType} = this.shapeType;
+    const copy = slice.slice();
+    const isPoints = baseType === SHAPE_TYPE.point || baseType === SHAPE_TYPE.multipoint;
+    createDataView(copy).setInt32(
+      SHP_HEADER.shapeType,
+      isPoints ? baseType : SHAPE_TYPE.polyline,
+      true,
+    );
+    if (baseType === SHAPE_TYPE.multipatch) {
+      records.forEach(record => record && removePatchTypes(copy, record));
+    }
+    return copy.buffer;
+  }
+}
+
+function removePatchTypes(slice: Uint8Array, record: ShapeRecord): void {
+  const typesOffset = record.start + SHP_PARTS.parts + record.partCount * 4;
+  slice.copyWithin(typesOffset, record.pointsOffset, record.end);
+}
+
+function readHeader(source: ByteSource): DataView {
+  const header = createDataView(readExactly(source, 0, SHP_HEADER.size));
+  if (header.getInt32(SHP_HEADER.fileCode) !== SHP_FILE_CODE) {
+    throw createDamagedError(source.name, 'not a shapefile header');
+  }
+  return header;
+}
