@@ -1,9 +1,11 @@
 import type {Bounds, Geometry, Position} from '../../model/geometry';
+import type {Crs} from '../../model/projections/crs';
 import {computePlanarBounds, doBoundsContain, doBoundsIntersect} from './bounds';
-import {type GeometryParts, getParts, getPaths} from './parts';
+import {expandBoundsByMeters, isWithinDistance} from './distance';
+import {buildGeometry, countVertices, type GeometryParts, getParts, getPaths} from './parts';
 import {type PointLocation, PointLocator} from './PointLocator';
 import {type SpatialPredicate, testPredicate} from './predicates';
-import {listSegments} from './SegmentIndex';
+import {listSegments, SegmentIndex} from './SegmentIndex';
 import {classifyContact, getSegmentBounds, type SegmentContact} from './segments';
 
 /**
@@ -22,12 +24,15 @@ export type Placement = 'inside' | 'outside' | 'partial' | 'touching' | 'undecid
 export class PreparedGeometry {
   readonly bounds: Bounds | null;
   readonly parts: GeometryParts;
+  readonly vertexCount: number;
   /** Null unless the geometry is a polygon or a multipolygon. */
   readonly locator: PointLocator | null;
+  private lineIndex: SegmentIndex | null = null;
 
   constructor(readonly geometry: Geometry) {
     this.bounds = computePlanarBounds(geometry);
     this.parts = getParts(geometry);
+    this.vertexCount = countVertices(geometry);
     const isPolygonal = geometry.type === 'Polygon' || geometry.type === 'MultiPolygon';
     this.locator = isPolygonal ? new PointLocator(getPaths(this.parts)) : null;
   }
@@ -70,6 +75,29 @@ export class PreparedGeometry {
       return false;
     }
     return testPredicate(predicate, this.geometry, other);
+  }
+
+  /** Equals `isWithinDistance`, but measures only to the segments that can be near enough. */
+  isWithinDistance(other: Geometry, crs: Crs, meters: number): boolean {
+    const otherBounds = computePlanarBounds(other);
+    if (!otherBounds || this.parts.points.length > 0) {
+      return isWithinDistance(this.geometry, other, crs, meters);
+    }
+    if (this.parts.polygons.length > 0 && this.intersects(other)) {
+      return meters >= 0;
+    }
+    const index =
+      this.locator?.segments ??
+      (this.lineIndex ??= new SegmentIndex(listSegments(getPaths(this.parts))));
+    const lines = index.search(expandBoundsByMeters(otherBounds, crs, meters)).map(segment => {
+      const [x0, y0, x1, y1] = index.coordinates.slice(segment * 4, segment * 4 + 4);
+      return [
+        [x0, y0],
+        [x1, y1],
+      ];
+    });
+    const nearby = buildGeometry({lines});
+    return nearby !== null && isWithinDistance(nearby, other, crs, meters);
   }
 
   findPlacement(other: Geometry): Placement {

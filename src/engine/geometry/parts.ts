@@ -120,6 +120,11 @@ export function getPaths({lines, polygons}: GeometryParts): Position[][] {
   return paths;
 }
 
+export function countVertices(geometry: Geometry): number {
+  const parts = getParts(geometry);
+  return getPaths(parts).reduce((count, path) => count + path.length, parts.points.length);
+}
+
 export function isSamePosition(first: Position, second: Position): boolean {
   return first[0] === second[0] && first[1] === second[1];
 }

@@ -5,7 +5,7 @@ import type {Geometry} from '../../model/geometry';
 import {computePlanarBounds, doBoundsContain, doBoundsIntersect} from './bounds';
 import {callJsts, convertToJsts} from './jsts';
 import {computeDifference, getValidMembers} from './overlay';
-import {getDimension} from './parts';
+import {buildGeometry, getDimension, getParts, removeRepeatedPositions} from './parts';
 
 /** The OGC predicates. `contains` holds when the first geometry contains the second. */
 export type SpatialPredicate =
@@ -46,7 +46,7 @@ export function testPredicate(
     return false;
   }
   if (predicate === 'intersects') {
-    return booleanIntersects(first, second);
+    return testIntersects(first, second);
   }
   if (predicate === 'contains' && !doBoundsContain(firstBounds, secondBounds)) {
     return false;
@@ -73,6 +73,23 @@ export function testPredicate(
   return testMixedDimensions(predicate, first, second, interiorDimension);
 }
 
+function testIntersects(first: Geometry, second: Geometry): boolean {
+  return booleanIntersects(removeRepeatedVertices(first), removeRepeatedVertices(second));
+}
+
+/** Turf takes a segment of zero length to contain every point with the same Y. */
+function removeRepeatedVertices(geometry: Geometry): Geometry {
+  const {points, lines, polygons} = getParts(geometry);
+  const paths = lines.map(removeRepeatedPositions);
+  return (
+    buildGeometry({
+      points: points.concat(paths.filter(path => path.length === 1).flat()),
+      lines: paths.filter(path => path.length > 1),
+      polygons,
+    }) ?? geometry
+  );
+}
+
 /** Returns the dimension of the intersection of two interiors, or -1 when they do not meet. */
 function relateInteriors(first: Geometry, second: Geometry): number {
   return callJsts(() => RelateOp.relate(convertToJsts(first), convertToJsts(second)).get(0, 0));
@@ -86,7 +103,7 @@ function testMixedDimensions(
   interiorDimension: number,
 ): boolean {
   if (interiorDimension < 0) {
-    return predicate === 'touches' && booleanIntersects(first, second);
+    return predicate === 'touches' && testIntersects(first, second);
   }
   const isFirstCovered = computeDifference(first, second) === null;
   const isSecondCovered = computeDifference(second, first) === null;

@@ -41,7 +41,7 @@ export function getBufferMethod(geometry: Geometry, crs: Crs, meters: number): M
   return bounds ? getMeasurer(crs).getMethod(padBounds(bounds, padding)) : 'plane';
 }
 
-function assertBufferLimits(meters: number, segments: number): void {
+export function assertBufferLimits(meters: number, segments: number): void {
   if (!(Math.abs(meters) <= MAX_BUFFER_DISTANCE_METERS)) {
     throw new AppError(
       'invalidAnalysisDistance',

@@ -1,6 +1,6 @@
 /* eslint-disable no-bitwise -- hashing */
 
-const INITIAL_SLOT_COUNT = 256;
+const INITIAL_SLOT_COUNT = 64;
 const EMPTY_SLOT = 0;
 
 const hashInput = new Float64Array(2);
