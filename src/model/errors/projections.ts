@@ -1,1 +1,11 @@
-export type ProjectionsErrorCode = never;
+export type ProjectionsErrorCode =
+  | 'projectionUnexpectedToken'
+  | 'projectionIncomplete'
+  | 'projectionUnsupported'
+  | 'projectionUnknownDatum'
+  | 'projectionInvalidValue'
+  | 'projectionNotComputable'
+  | 'projectionNameTaken'
+  | 'projectionNameInvalid'
+  | 'projectionInUse'
+  | 'projectionFileEmpty';

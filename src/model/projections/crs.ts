@@ -39,7 +39,12 @@ export type CrsDeclaration =
   /** WKT (ESRI or OGC), a PROJ string, an OGC URN, or an old-style ArcInfo `.prj`. */
   | {type: 'text'; text: string}
   /** A MapInfo clause that starts with `CoordSys`, with or without `Bounds`. */
-  | {type: 'mapInfo'; coordSys: string};
+  | {type: 'mapInfo'; coordSys: string}
+  /**
+   * The datum of `baseEpsg`. `projection` (PROJ parameters, lengths in meters) and
+   * `metersPerUnit` replace those of the base unless they are null.
+   */
+  | {type: 'derived'; baseEpsg: number; projection: string | null; metersPerUnit: number | null};
 
 /** Mean length of one degree of latitude. */
 export const METERS_PER_DEGREE = 111_132;

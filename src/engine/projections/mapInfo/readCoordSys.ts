@@ -1,0 +1,95 @@
+import {
+  completeParameters,
+  createNonEarthDefinition,
+  createWebMercatorDefinition,
+  negateRotations,
+  WGS84_DATUM,
+} from '../definition';
+import type {DatumDefinition, ParsedCrs, ProjectionParameters} from '../definition';
+import {DATUMS, formatCoordSys, type CoordSys, type MapInfoDatum} from './coordSys';
+import {BELGIAN_LAMBERT_TYPE, ELLIPSOIDS, PROJECTIONS, type MapInfoProjection} from './tables';
+
+export const WEB_MERCATOR_DATUM_ID = 157;
+const UNSPECIFIED_DATUM_ID = 0;
+const KRASSOVSKY_ELLIPSOID_ID = 3;
+
+/**
+ * MapInfo's shifts for Pulkovo 1942 and 1995 are up to 7 m from the ones in the projections file.
+ * They are dropped in favor of those, so that TAB and SHP layers overlay on a map of any datum.
+ */
+const PULKOVO_CODES = [4284, 4200];
+
+/** The Belgian variant rotates the grid by 29.2985"; this is the equivalent change of meridian. */
+const BELGIAN_MERIDIAN_OFFSET = 29.2985 / 3600 / 0.7716421928;
+const KROVAK_SCALE_FACTOR = 0.9999;
+
+/** Converts a MapInfo coordinate system to the common form. */
+export function readCoordSys(coordSys: CoordSys): ParsedCrs {
+  const clause = formatCoordSys({...coordSys, bounds: null});
+  const projection = PROJECTIONS.find(({type}) => type === coordSys.projectionType);
+  if (!projection) {
+    return {coordSys: clause, definition: createNonEarthDefinition(coordSys.unit.meters)};
+  }
+  const {method, flags = []} = projection;
+  const parameters = readParameters(coordSys, projection);
+  const datum = findNumberedDatum(coordSys.datum);
+  const units = {
+    metersPerUnit: (coordSys.affine ?? coordSys).unit.meters,
+    affine: coordSys.affine?.coefficients,
+  };
+  return {
+    coordSys: clause,
+    datumCode: datum.geographicEpsg ?? undefined,
+    definition:
+      datum.id === WEB_MERCATOR_DATUM_ID && method === 'merc'
+        ? {...createWebMercatorDefinition(parameters), ...units}
+        : {...readDatum(datum), method, flags, parameters, ...units},
+  };
+}
+
+function readParameters(coordSys: CoordSys, projection: MapInfoProjection): ProjectionParameters {
+  const parameters: ProjectionParameters = {};
+  projection.parameters.forEach((name, index) => {
+    if (name) {
+      const isLength = name === 'x_0' || name === 'y_0';
+      parameters[name] = coordSys.parameters[index] * (isLength ? coordSys.unit.meters : 1);
+    }
+  });
+  if (projection.type === BELGIAN_LAMBERT_TYPE) {
+    parameters.lon_0 = (parameters.lon_0 ?? 0) + BELGIAN_MERIDIAN_OFFSET;
+  }
+  if (projection.method === 'krovak') {
+    parameters.k = KROVAK_SCALE_FACTOR;
+  }
+  return completeParameters(projection.method, parameters);
+}
+
+/** Old `.map` headers store a numbered datum by its values alone. */
+function findNumberedDatum(datum: MapInfoDatum): MapInfoDatum {
+  if (DATUMS.includes(datum) || datum.values.every(value => value === 0)) {
+    return datum;
+  }
+  const hasSameValues = (candidate: MapInfoDatum) =>
+    candidate.ellipsoidId === datum.ellipsoidId &&
+    candidate.values.every((value, index) => Math.abs(value - datum.values[index]) < 1e-9);
+  return DATUMS.find(hasSameValues) ?? datum;
+}
+
+export function readDatum({
+  id,
+  ellipsoidId,
+  values,
+  geographicEpsg,
+}: MapInfoDatum): DatumDefinition {
+  if (id === WEB_MERCATOR_DATUM_ID) {
+    return WGS84_DATUM;
+  }
+  const isPulkovo = PULKOVO_CODES.includes(geographicEpsg ?? 0);
+  const [semiMajorAxis, inverseFlattening] =
+    ELLIPSOIDS[isPulkovo ? KRASSOVSKY_ELLIPSOID_ID : ellipsoidId];
+  return {
+    ellipsoid: {semiMajorAxis, inverseFlattening},
+    shift: isPulkovo || id === UNSPECIFIED_DATUM_ID ? null : negateRotations(values.slice(0, 7)),
+    primeMeridian: values[7],
+  };
+}
