@@ -1,4 +1,4 @@
-import type {SerializedError} from './errors/AppError';
+import {AppError, deserializeError, type SerializedError} from './errors/AppError';
 import type {Field} from './feature';
 import type {Bounds, GeometryKind} from './geometry';
 import type {OnlineLayer} from './onlineLayer';
@@ -57,4 +57,28 @@ export type Layer = VectorLayer | RasterLayer | ThematicLayer | OnlineLayer;
 
 export function isVectorLayer(layer: Layer): layer is VectorLayer {
   return layer.kind === 'vector';
+}
+
+export function getLayer(layers: Layer[], layerId: string): Layer {
+  const layer = layers.find(({id}) => id === layerId);
+  if (!layer) {
+    throw new AppError('layerNotFound', `no layer: layerId=${layerId}`);
+  }
+  return layer;
+}
+
+export function getVectorLayer(layers: Layer[], layerId: string): VectorLayer {
+  return getLayer(layers.filter(isVectorLayer), layerId) as VectorLayer;
+}
+
+/** Throws unless the features of the layer are stored: an import has finished without damage. */
+export function assertLayerReady(layer: Layer): void {
+  if (layer.error) {
+    throw deserializeError(layer.error);
+  }
+  if (layer.state === 'loading') {
+    throw new AppError('layerNotEditable', `layer is still loading: name=${layer.name}`, {
+      layerName: layer.name,
+    });
+  }
 }

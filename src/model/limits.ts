@@ -4,8 +4,8 @@ export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_FILE_SIZE_BYTES = 500 * BYTES_PER_MEGABYTE;
 export const MAX_TILE_CACHE_BYTES = 200 * BYTES_PER_MEGABYTE;
 
-/** SQLite allows 2,000 columns; the rest is reserved for system and deleted columns. */
-export const MAX_FIELD_COUNT = 1900;
+/** Counts deleted fields too. The undo log passes a row to one SQL function of 1,000 arguments. */
+export const MAX_FIELD_COUNT = 990;
 
 export const MAX_BUFFER_DISTANCE_METERS = 1_000_000;
 export const MIN_BUFFER_SEGMENTS = 4;

@@ -45,3 +45,7 @@ export function deserializeError({code, message, parameters}: SerializedError): 
 export function isCancellation(error: unknown): boolean {
   return error instanceof AppError && error.code === 'cancelled';
 }
+
+export function createCancellation(): AppError {
+  return new AppError('cancelled', 'the operation was cancelled');
+}

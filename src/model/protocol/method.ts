@@ -4,7 +4,7 @@
  * Requests of `view` and `raster` share their worker and are never interrupted. The other lanes
  * run one request at a time, and cancelling a running request restarts their worker.
  */
-export type Lane = 'view' | 'raster' | 'table' | 'query' | 'import' | 'job';
+export type Lane = 'view' | 'raster' | 'table' | 'query' | 'open' | 'import' | 'job';
 
 /** Describes one engine method to both sides of the bridge. Both types must survive JSON. */
 export interface Method<Params, Result> {

@@ -1,0 +1,3 @@
+export {waitForImports, waitForState} from '../importPickedFiles';
+export {importFiles, importGeoJson, listSiblings} from './importFiles';
+export {openHeadlessApp, type HeadlessApp} from './openHeadlessApp';

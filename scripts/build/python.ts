@@ -1,0 +1,3 @@
+import type {BuildStep} from './buildStep';
+
+export const buildPythonAssets: BuildStep = async () => {};

@@ -1,0 +1,113 @@
+import type {Sqlite3Static} from '@sqlite.org/sqlite-wasm';
+import type {FeatureChange} from '../../model/changes/change';
+import {getChangeStatement} from '../../model/changes/changeSql';
+import type {AttributeValue, Feature, Field} from '../../model/feature';
+import {
+  getAddColumnsSql,
+  getCreateTableSql,
+  SNAPSHOT_TABLE,
+  SYSTEM_COLUMNS,
+  type TableShape,
+} from '../../model/featureTable';
+import {decodeWkb} from '../../model/wkb/decodeWkb';
+import type {ByteSource} from '../io/ByteSource';
+import {OverlayDatabase} from './OverlayDatabase';
+import type {Statement} from './Statement';
+
+interface FeatureQuery {
+  /** The fields to read. */
+  fields: Field[];
+  /** The default is all features. */
+  featureIds?: ArrayLike<number>;
+  /** With false, `Feature.geometry` is null. */
+  withGeometry?: boolean;
+}
+
+const FIRST_FIELD_COLUMN = 1 + SYSTEM_COLUMNS.length;
+
+/** A private copy of one layer's feature table: its snapshot plus the later changes. */
+export class LayerDatabase extends OverlayDatabase {
+  private columnCount: number;
+
+  /** A null `snapshot` gives an empty table of `shape`. */
+  constructor(sqlite: Sqlite3Static, snapshot: ByteSource | null, shape: TableShape) {
+    super(sqlite, snapshot);
+    if (!snapshot) {
+      this.connection.exec(getCreateTableSql(SNAPSHOT_TABLE, shape));
+    }
+    const statement = this.prepare(`SELECT * FROM ${SNAPSHOT_TABLE}`);
+    this.columnCount = statement.prepared.columnCount - FIRST_FIELD_COLUMN;
+    statement.finalize();
+    this.addColumns(shape);
+  }
+
+  /** Adds the columns of `shape` that the table lacks. */
+  addColumns(shape: TableShape): void {
+    if (shape.columnCount > this.columnCount) {
+      this.connection.exec(getAddColumnsSql(SNAPSHOT_TABLE, this.columnCount, shape).join(';'));
+      this.columnCount = shape.columnCount;
+    }
+  }
+
+  applyChange(change: FeatureChange): void {
+    const {sql, parameters} = getChangeStatement(SNAPSHOT_TABLE, change);
+    const statement = this.prepare(sql);
+    try {
+      statement.bindAll(parameters).step();
+    } finally {
+      statement.finalize();
+    }
+  }
+
+  /** Yields features in id order. */
+  *readFeatures({fields, featureIds, withGeometry = true}: FeatureQuery): Generator<Feature> {
+    const columns = [
+      'fid',
+      withGeometry ? 'geom' : 'NULL',
+      ...SYSTEM_COLUMNS.slice(1),
+      ...fields.map(field => field.column),
+    ];
+    const condition = featureIds ? 'WHERE fid IN (SELECT value FROM json_each(?))' : '';
+    const statement = this.prepare(
+      `SELECT ${columns.join(', ')} FROM ${SNAPSHOT_TABLE} ${condition} ORDER BY fid`,
+    );
+    try {
+      if (featureIds) {
+        statement.bind(1, JSON.stringify(Array.from(featureIds)));
+      }
+      while (statement.step()) {
+        yield readFeature(statement, fields);
+      }
+    } finally {
+      statement.finalize();
+    }
+  }
+}
+
+/** Reads the value of `field` from a result column. */
+export function readAttribute(statement: Statement, column: number, field: Field): AttributeValue {
+  const value = statement.getValue(column) as AttributeValue;
+  return field.type === 'logical' && value !== null ? value !== 0 : value;
+}
+
+export function readJsonColumn<Value>(statement: Statement, column: number): Value | null {
+  const json = statement.getText(column);
+  return json === null ? null : JSON.parse(json);
+}
+
+function readFeature(statement: Statement, fields: Field[]): Feature {
+  const wkb = statement.getBlobView(1);
+  return {
+    geometry: wkb && decodeWkb(wkb),
+    id: statement.getNumber(0),
+    styleId: statement.getText(2),
+    labelOverride: readJsonColumn(statement, 3),
+    textObject: readJsonColumn(statement, 4),
+    attributes: Object.fromEntries(
+      fields.map((field, index) => [
+        field.name,
+        readAttribute(statement, FIRST_FIELD_COLUMN + index, field),
+      ]),
+    ),
+  };
+}

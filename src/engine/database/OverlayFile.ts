@@ -1,0 +1,60 @@
+import type {ByteSource} from '../io/ByteSource';
+
+const BLOCK_SIZE = 16384;
+
+/** A writable file over read-only bytes. Written blocks stay in memory. */
+export class OverlayFile {
+  size: number;
+  private readonly blocks = new Map<number, Uint8Array>();
+
+  constructor(private readonly base: ByteSource | null) {
+    this.size = base?.size ?? 0;
+  }
+
+  /** Fills `target` from `offset`, with zeros past the end of the file. */
+  read(target: Uint8Array, offset: number): void {
+    forEachBlock(offset, target.length, (blockIndex, blockOffset, start, length) => {
+      const bytes =
+        this.blocks.get(blockIndex)?.subarray(blockOffset, blockOffset + length) ??
+        this.base?.readRange(offset + start, length) ??
+        [];
+      target.set(bytes, start);
+      target.fill(0, start + bytes.length, start + length);
+    });
+  }
+
+  write(bytes: Uint8Array, offset: number): void {
+    forEachBlock(offset, bytes.length, (blockIndex, blockOffset, start, length) => {
+      let block = this.blocks.get(blockIndex);
+      if (!block) {
+        block = new Uint8Array(BLOCK_SIZE);
+        this.read(block, blockIndex * BLOCK_SIZE);
+        this.blocks.set(blockIndex, block);
+      }
+      block.set(bytes.subarray(start, start + length), blockOffset);
+    });
+    this.size = Math.max(this.size, offset + bytes.length);
+  }
+
+  *readChunks(chunkSize: number): Generator<Uint8Array> {
+    for (let offset = 0; offset < this.size; offset += chunkSize) {
+      const chunk = new Uint8Array(Math.min(chunkSize, this.size - offset));
+      this.read(chunk, offset);
+      yield chunk;
+    }
+  }
+}
+
+/** Splits a range at block boundaries. `start` is relative to the range. */
+function forEachBlock(
+  offset: number,
+  length: number,
+  visit: (blockIndex: number, blockOffset: number, start: number, length: number) => void,
+): void {
+  for (let start = 0; start < length; ) {
+    const blockOffset = (offset + start) % BLOCK_SIZE;
+    const pieceLength = Math.min(BLOCK_SIZE - blockOffset, length - start);
+    visit(Math.floor((offset + start) / BLOCK_SIZE), blockOffset, start, pieceLength);
+    start += pieceLength;
+  }
+}

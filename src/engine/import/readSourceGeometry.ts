@@ -1,0 +1,33 @@
+import type {FileSource} from '../../model/source';
+import type {FeatureStyle} from '../../model/style';
+import type {VectorReader} from '../formats/driver';
+import type {FileAccess} from '../runtime/EngineContext';
+import {GeometryStore} from '../store/GeometryStore';
+import {openVectorSource, readDataset} from './openSource';
+import {StyleRegistry} from './StyleRegistry';
+
+const PROGRESS_INTERVAL_FEATURES = 1024;
+
+/** Reads what the map needs from a source file. Feature and style ids equal the snapshot's. */
+export async function readSourceGeometry(
+  files: FileAccess,
+  source: FileSource,
+  reportProgress?: (fraction: number) => void,
+): Promise<{reader: VectorReader; store: GeometryStore; styles: Record<string, FeatureStyle>}> {
+  const reader = await openVectorSource(files, source);
+  const store = new GeometryStore();
+  const registry = new StyleRegistry();
+  await readDataset(source.entry, () => {
+    for (const {geometry, style, textObject} of reader.readFeatures({withAttributes: false})) {
+      store.setFeature(store.count + 1, {
+        geometry,
+        styleId: registry.getStyleId(style),
+        textObject,
+      });
+      if (store.count % PROGRESS_INTERVAL_FEATURES === 0) {
+        reportProgress?.(store.count / reader.estimatedCount);
+      }
+    }
+  });
+  return {reader, store, styles: registry.styles};
+}

@@ -1,0 +1,133 @@
+import type {FieldDefinition} from '../../model/feature';
+import {
+  createTableShape,
+  getAttributeColumns,
+  SNAPSHOT_TABLE,
+  type TableShape,
+} from '../../model/featureTable';
+import {createEmptyExtent, extendExtent} from '../../model/geometryParts';
+import {BYTES_PER_MEGABYTE} from '../../model/limits';
+import type {LayerContent} from '../../model/protocol/import';
+import type {StoredFile} from '../../model/source';
+import {WkbEncoder} from '../../model/wkb/encodeWkb';
+import {LayerDatabase} from '../database/LayerDatabase';
+import {loadSqlite} from '../database/sqlite';
+import type {Statement} from '../database/Statement';
+import type {SourceFeature} from '../formats/driver';
+import type {EngineContext} from '../runtime/EngineContext';
+import {MAX_CHUNK_BYTES} from '../runtime/RequestServer';
+import {StyleRegistry} from './StyleRegistry';
+
+/** A part is built in memory, so a larger layer is written as several. */
+const MAX_PART_BYTES = 80 * BYTES_PER_MEGABYTE;
+/** Of the progress of one part, the share of building it; the rest is sending it. */
+const BUILD_SHARE = 0.5;
+const PROGRESS_INTERVAL_FEATURES = 256;
+
+interface SnapshotInput {
+  fields: FieldDefinition[];
+  features: Iterable<SourceFeature>;
+  /** When given, progress is reported against it. */
+  estimatedCount?: number;
+}
+
+class PartBuilder {
+  readonly database: LayerDatabase;
+  private readonly statement: Statement;
+  private readonly encoder = new WkbEncoder();
+
+  constructor(database: LayerDatabase, private readonly shape: TableShape) {
+    const columns = ['fid', 'geom', 'style_id', 'text_object'].concat(
+      getAttributeColumns(shape.columnCount),
+    );
+    this.database = database;
+    database.connection.exec('PRAGMA journal_mode = OFF; PRAGMA cache_size = -2048; BEGIN');
+    this.statement = database.prepare(
+      `INSERT INTO ${SNAPSHOT_TABLE} (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
+    );
+  }
+
+  insert(featureId: number, feature: SourceFeature, styleId: string | null): void {
+    const {statement} = this;
+    statement.bind(1, featureId);
+    statement.bind(2, feature.geometry && this.encoder.encode(feature.geometry));
+    statement.bind(3, styleId);
+    statement.bind(4, feature.textObject ? JSON.stringify(feature.textObject) : null);
+    for (let index = 0; index < this.shape.columnCount; index++) {
+      statement.bind(5 + index, feature.values[index] ?? null);
+    }
+    statement.step();
+    statement.reset();
+  }
+
+  commit(): void {
+    this.statement.finalize();
+    this.database.connection.exec('COMMIT');
+  }
+}
+
+/**
+ * Writes the features, with ids from 1, into snapshot files in `directory`.
+ * The app passes the result to `workspaceStore.addDerivedLayer`.
+ */
+export async function writeLayerSnapshot(
+  context: Pick<EngineContext, 'writeFile' | 'reportProgress'>,
+  directory: string,
+  {fields, features, estimatedCount}: SnapshotInput,
+): Promise<LayerContent> {
+  const sqlite = await loadSqlite();
+  const shape = createTableShape(fields);
+  const registry = new StyleRegistry();
+  const extent = createEmptyExtent();
+  const parts: StoredFile[] = [];
+  const createBuilder = () => new PartBuilder(new LayerDatabase(sqlite, null, shape), shape);
+  let builder = createBuilder();
+  let featureCount = 0;
+  let sentCount = 0;
+
+  function reportProgress(sentFraction: number): void {
+    const partShare = BUILD_SHARE + (1 - BUILD_SHARE) * sentFraction;
+    if (estimatedCount) {
+      context.reportProgress((sentCount + (featureCount - sentCount) * partShare) / estimatedCount);
+    }
+  }
+
+  function* readPartChunks(): Generator<Uint8Array> {
+    const {file} = builder.database;
+    let sentSize = 0;
+    for (const chunk of file.readChunks(MAX_CHUNK_BYTES)) {
+      yield chunk;
+      sentSize += chunk.length;
+      reportProgress(sentSize / file.size);
+    }
+  }
+
+  async function sendPart(): Promise<void> {
+    builder.commit();
+    const name = `part-${parts.length}.sqlite`;
+    const path = `${directory}/${name}`;
+    parts.push({name, path, size: await context.writeFile(path, readPartChunks())});
+    sentCount = featureCount;
+  }
+
+  try {
+    for (const feature of features) {
+      if (builder.database.file.size > MAX_PART_BYTES) {
+        await sendPart();
+        builder.database.close();
+        builder = createBuilder();
+      }
+      builder.insert(++featureCount, feature, registry.getStyleId(feature.style));
+      if (feature.geometry) {
+        extendExtent(extent, feature.geometry);
+      }
+      if (featureCount % PROGRESS_INTERVAL_FEATURES === 0) {
+        reportProgress(0);
+      }
+    }
+    await sendPart();
+  } finally {
+    builder.database.close();
+  }
+  return {...extent, fields, featureCount, styles: registry.styles, parts};
+}

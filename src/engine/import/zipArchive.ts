@@ -1,0 +1,159 @@
+/** Reads ZIP members on demand. Layout: PKWARE APPNOTE.TXT, sections 4.3.7, 4.3.12 and 4.3.16. */
+import {buf as computeCrc32} from 'crc-32';
+import {Inflate} from 'fflate';
+import {AppError, getErrorMessage} from '../../model/errors/AppError';
+import {assertFileSize} from '../../model/fileSize';
+import {createDamagedError} from '../formats/common/errors';
+import {createBlockSource} from '../io/blockSource';
+import type {ByteSource} from '../io/ByteSource';
+
+const END_RECORD = {signature: 0x06054b50, size: 22, entryCount: 10, directoryOffset: 16};
+const DIRECTORY_ENTRY = {
+  signature: 0x02014b50,
+  size: 46,
+  flags: 8,
+  method: 10,
+  crc: 16,
+  packedSize: 20,
+  unpackedSize: 24,
+  nameLength: 28,
+  extraLength: 30,
+  commentLength: 32,
+  headerOffset: 42,
+};
+const LOCAL_HEADER = {size: 30, nameLength: 26, extraLength: 28};
+const MAX_COMMENT_LENGTH = 0xffff;
+const METHOD = {stored: 0, deflate: 8};
+const ENCRYPTED_FLAG = 1;
+/** Deflate expands at most 1,032 times, so one step never unpacks more than 68 MB. */
+const INFLATE_STEP_BYTES = 65536;
+
+/** The resource forks that macOS adds look like datasets. */
+const IGNORED_MEMBER_PATTERN = /(^|\/)(__MACOSX\/|\._)|\/$/;
+const UNSAFE_PATH_PATTERN = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
+
+interface Member {
+  path: string;
+  isEncrypted: boolean;
+  method: number;
+  crc: number;
+  packedSize: number;
+  unpackedSize: number;
+  headerOffset: number;
+}
+
+function readView(archive: ByteSource, offset: number, length: number): DataView {
+  const bytes = archive.readRange(offset, length);
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+}
+
+/** Russian Windows writes member names in its OEM code page, which is never valid UTF-8. */
+function decodeMemberName(bytes: Uint8Array): string {
+  const name = new TextDecoder().decode(bytes);
+  return name.includes('\ufffd') ? new TextDecoder('ibm866').decode(bytes) : name;
+}
+
+function readEndRecord(archive: ByteSource): DataView {
+  const tailOffset = Math.max(0, archive.size - END_RECORD.size - MAX_COMMENT_LENGTH);
+  const tail = readView(archive, tailOffset, archive.size);
+  for (let offset = tail.byteLength - END_RECORD.size; offset >= 0; offset--) {
+    if (tail.getUint32(offset, true) === END_RECORD.signature) {
+      return readView(archive, tailOffset + offset, END_RECORD.size);
+    }
+  }
+  throw createDamagedError(archive.name, 'the ZIP directory is missing');
+}
+
+function readDirectory(archive: ByteSource): Member[] {
+  const end = readEndRecord(archive);
+  const members: Member[] = [];
+  let offset = end.getUint32(END_RECORD.directoryOffset, true);
+  while (members.length < end.getUint16(END_RECORD.entryCount, true)) {
+    const entry = readView(archive, offset, DIRECTORY_ENTRY.size);
+    if (
+      entry.byteLength < DIRECTORY_ENTRY.size ||
+      entry.getUint32(0, true) !== DIRECTORY_ENTRY.signature
+    ) {
+      throw createDamagedError(archive.name, `no ZIP directory entry at offset ${offset}`);
+    }
+    const nameLength = entry.getUint16(DIRECTORY_ENTRY.nameLength, true);
+    const name = decodeMemberName(archive.readRange(offset + DIRECTORY_ENTRY.size, nameLength));
+    members.push({
+      path: name.replaceAll('\\', '/'),
+      isEncrypted: entry.getUint16(DIRECTORY_ENTRY.flags, true) % 2 === ENCRYPTED_FLAG,
+      method: entry.getUint16(DIRECTORY_ENTRY.method, true),
+      crc: entry.getInt32(DIRECTORY_ENTRY.crc, true),
+      packedSize: entry.getUint32(DIRECTORY_ENTRY.packedSize, true),
+      unpackedSize: entry.getUint32(DIRECTORY_ENTRY.unpackedSize, true),
+      headerOffset: entry.getUint32(DIRECTORY_ENTRY.headerOffset, true),
+    });
+    offset +=
+      DIRECTORY_ENTRY.size +
+      nameLength +
+      entry.getUint16(DIRECTORY_ENTRY.extraLength, true) +
+      entry.getUint16(DIRECTORY_ENTRY.commentLength, true);
+  }
+  return members;
+}
+
+function unpackMember(archive: ByteSource, member: Member): Uint8Array {
+  if (member.isEncrypted || !Object.values(METHOD).includes(member.method)) {
+    throw new Error(`member is encrypted or not deflated: method=${member.method}`);
+  }
+  const header = readView(archive, member.headerOffset, LOCAL_HEADER.size);
+  const start =
+    member.headerOffset +
+    LOCAL_HEADER.size +
+    header.getUint16(LOCAL_HEADER.nameLength, true) +
+    header.getUint16(LOCAL_HEADER.extraLength, true);
+  const bytes = new Uint8Array(member.unpackedSize);
+  let length = 0;
+  // `set` throws when the member unpacks to more than it declares.
+  const append = (chunk: Uint8Array) => {
+    bytes.set(chunk, length);
+    length += chunk.length;
+  };
+  const inflate = new Inflate(append);
+  const packedSize = Math.min(member.packedSize, archive.size);
+  for (let offset = 0; offset < packedSize; offset += INFLATE_STEP_BYTES) {
+    const stepSize = Math.min(INFLATE_STEP_BYTES, packedSize - offset);
+    const chunk = archive.readRange(start + offset, stepSize);
+    if (member.method === METHOD.stored) {
+      append(chunk);
+    } else {
+      inflate.push(chunk, offset + stepSize === packedSize);
+    }
+  }
+  if (length !== member.unpackedSize || computeCrc32(bytes) !== member.crc) {
+    throw new Error('checksum mismatch');
+  }
+  return bytes;
+}
+
+/** Returns the members, named `<archive name>/<path>`. Each is unpacked on its first read. */
+export function listArchiveMembers(archive: ByteSource): ByteSource[] {
+  const members = readDirectory(archive).filter(({path}) => !IGNORED_MEMBER_PATTERN.test(path));
+  return members.map(member => {
+    const name = `${archive.name}/${member.path}`;
+    if (UNSAFE_PATH_PATTERN.test(member.path)) {
+      throw new AppError('unsafeArchive', `member is outside the archive: name=${name}`, {
+        fileName: archive.name,
+        memberName: member.path,
+      });
+    }
+    assertFileSize(name, member.unpackedSize);
+    return createBlockSource({
+      name,
+      size: member.unpackedSize,
+      blockSize: member.unpackedSize,
+      cachedBlockCount: 1,
+      readBlock() {
+        try {
+          return unpackMember(archive, member);
+        } catch (error) {
+          throw createDamagedError(name, getErrorMessage(error));
+        }
+      },
+    });
+  });
+}

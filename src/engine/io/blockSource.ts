@@ -1,0 +1,56 @@
+import type {ByteSource} from './ByteSource';
+
+interface BlockSourceOptions {
+  name: string;
+  size: number;
+  blockSize: number;
+  cachedBlockCount: number;
+  readBlock(blockIndex: number): Uint8Array;
+}
+
+/** Serves ranges from fixed-size blocks, keeping the most recently used ones. */
+export function createBlockSource(options: BlockSourceOptions): ByteSource {
+  const {name, size, blockSize, cachedBlockCount, readBlock} = options;
+  const blocks = new Map<number, Uint8Array>();
+  let lastIndex = -1;
+  let lastBlock: Uint8Array = new Uint8Array(0);
+
+  function getBlock(blockIndex: number): Uint8Array {
+    if (blockIndex !== lastIndex) {
+      lastBlock = blocks.get(blockIndex) ?? readBlock(blockIndex);
+      lastIndex = blockIndex;
+      // A Map iterates in insertion order, so its first key is the least recently used.
+      blocks.delete(blockIndex);
+      blocks.set(blockIndex, lastBlock);
+      if (blocks.size > cachedBlockCount) {
+        const [oldestIndex] = blocks.keys();
+        blocks.delete(oldestIndex);
+      }
+    }
+    return lastBlock;
+  }
+
+  function readWithinBlock(offset: number, end: number): Uint8Array {
+    const blockIndex = Math.floor(offset / blockSize);
+    const blockStart = blockIndex * blockSize;
+    return getBlock(blockIndex).subarray(offset - blockStart, end - blockStart);
+  }
+
+  function readRange(offset: number, length: number): Uint8Array {
+    const end = Math.min(offset + length, size);
+    if (!(offset >= 0 && offset < end)) {
+      return new Uint8Array(0);
+    }
+    const head = readWithinBlock(offset, end);
+    if (head.length === end - offset) {
+      return head;
+    }
+    const bytes = new Uint8Array(end - offset);
+    for (let start = offset; start < end; start += blockSize - (start % blockSize)) {
+      bytes.set(readWithinBlock(start, end), start - offset);
+    }
+    return bytes;
+  }
+
+  return {name, size, readRange};
+}

@@ -1,0 +1,88 @@
+import {AppError, getErrorMessage} from '../../model/errors/AppError';
+import {BYTES_PER_MEGABYTE} from '../../model/limits';
+import {getSegmentPath} from '../../model/paths';
+import type {StoredFile} from '../../model/source';
+import {createBlockSource} from './blockSource';
+import {createMemorySource, type ByteSource} from './ByteSource';
+
+declare const FileReaderSync: new () => {readAsArrayBuffer(blob: Blob): ArrayBuffer};
+
+const READ_AHEAD_BYTES = BYTES_PER_MEGABYTE;
+const CACHED_BYTES = 32 * BYTES_PER_MEGABYTE;
+
+function createUnreadableError(fileName: string, detail: string): AppError {
+  return new AppError('fileUnreadable', `cannot read file: name=${fileName}, ${detail}`, {
+    fileName,
+  });
+}
+
+/** Android's WebView refuses `fetch` of a file, and readers need their bytes synchronously. */
+function loadUrl(url: URL, responseType: 'blob' | 'arraybuffer', fileName: string): unknown {
+  const request = new XMLHttpRequest();
+  request.open('GET', url, false);
+  request.responseType = responseType;
+  try {
+    request.send();
+  } catch (error) {
+    throw createUnreadableError(fileName, getErrorMessage(error));
+  }
+  // A file URL has status 0.
+  if (request.status >= 400 || request.response === null) {
+    throw createUnreadableError(fileName, `status=${request.status}`);
+  }
+  return request.response;
+}
+
+function resolvePath(path: string, directoryUrl: URL): URL {
+  return new URL(path.split('/').map(encodeURIComponent).join('/'), directoryUrl);
+}
+
+function assertSize(fileName: string, size: number, expectedSize: number): void {
+  if (size !== expectedSize) {
+    throw createUnreadableError(fileName, `size=${size}, expectedSize=${expectedSize}`);
+  }
+}
+
+function openSegmentedFile(file: StoredFile, segmentSize: number, dataUrl: URL): ByteSource {
+  return createBlockSource({
+    name: file.name,
+    size: file.size,
+    blockSize: segmentSize,
+    cachedBlockCount: Math.max(2, CACHED_BYTES / segmentSize),
+    readBlock(index) {
+      const url = resolvePath(getSegmentPath(file.path, index), dataUrl);
+      const bytes = new Uint8Array(loadUrl(url, 'arraybuffer', file.name) as ArrayBuffer);
+      assertSize(file.name, bytes.length, Math.min(segmentSize, file.size - index * segmentSize));
+      return bytes;
+    },
+  });
+}
+
+function openWholeFile(file: StoredFile, dataUrl: URL): ByteSource {
+  let blob: Blob | undefined;
+  return createBlockSource({
+    name: file.name,
+    size: file.size,
+    blockSize: READ_AHEAD_BYTES,
+    cachedBlockCount: CACHED_BYTES / READ_AHEAD_BYTES,
+    readBlock(index) {
+      blob ??= loadUrl(resolvePath(file.path, dataUrl), 'blob', file.name) as Blob;
+      assertSize(file.name, blob.size, file.size);
+      const block = blob.slice(index * READ_AHEAD_BYTES, (index + 1) * READ_AHEAD_BYTES);
+      return new Uint8Array(new FileReaderSync().readAsArrayBuffer(block));
+    },
+  });
+}
+
+/** Opens a file of the data directory at `dataUrl`. Nothing is loaded before the first read. */
+export function openStoredFile(file: StoredFile, dataUrl: URL): ByteSource {
+  return file.segmentSize
+    ? openSegmentedFile(file, file.segmentSize, dataUrl)
+    : openWholeFile(file, dataUrl);
+}
+
+/** Loads a whole file of unknown size from the directory at `directoryUrl`. */
+export function loadFile(path: string, directoryUrl: URL): ByteSource {
+  const buffer = loadUrl(resolvePath(path, directoryUrl), 'arraybuffer', path) as ArrayBuffer;
+  return createMemorySource(path, new Uint8Array(buffer));
+}

@@ -1,0 +1,3 @@
+import type {Handler} from '../runtime/EngineContext';
+
+export const reportsHandlers: Handler[] = [];

@@ -1,0 +1,14 @@
+<!DOCTYPE html>
+<html>
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="default-src 'none'; script-src 'self' 'wasm-unsafe-eval' 'unsafe-eval' file: blob:; worker-src blob:; connect-src 'self' file: blob:; form-action 'none'; base-uri 'none'"
+    />
+    <title>Mensula engine</title>
+  </head>
+  <body>
+    <script src="page.js"></script>
+  </body>
+</html>

@@ -1,0 +1,61 @@
+/** Entry point of the engine page. It relays messages between the app and a worker per lane. */
+import {createEnvelope, PAGE_READY, PageSignal, parseEnvelope} from '../../model/protocol/messages';
+import type {Lane} from '../../model/protocol/method';
+import type {WorkerMessage, WorkerSetup} from './workerMessages';
+
+declare const ReactNativeWebView: {postMessage(message: string): void};
+
+const workers = new Map<Lane, Worker>();
+
+function startWorker(lane: Lane, scriptUrl: string): Worker {
+  const worker = new Worker(scriptUrl, {name: lane});
+  worker.onmessage = ({data}: MessageEvent<WorkerMessage>) => {
+    if (typeof data === 'string') {
+      ReactNativeWebView.postMessage(createEnvelope(lane, data));
+    } else if (data.type === 'store') {
+      getWorker('view', scriptUrl).postMessage(data, data.buffers);
+    }
+  };
+  worker.onerror = () => {
+    stopWorker(lane);
+    ReactNativeWebView.postMessage(createEnvelope(lane, PageSignal.crashed));
+  };
+  const setup: WorkerSetup = {type: 'setup', pageUrl: location.href};
+  worker.postMessage(setup);
+  workers.set(lane, worker);
+  return worker;
+}
+
+function getWorker(lane: Lane, scriptUrl: string): Worker {
+  return workers.get(lane) ?? startWorker(lane, scriptUrl);
+}
+
+function stopWorker(lane: Lane): void {
+  workers.get(lane)?.terminate();
+  workers.delete(lane);
+}
+
+function startRelay(scriptUrl: string): void {
+  function relayMessage(event: Event): void {
+    const {lane, payload} = parseEnvelope((event as MessageEvent<string>).data);
+    if (payload === PageSignal.stop) {
+      stopWorker(lane);
+    } else if (payload === PageSignal.start) {
+      getWorker(lane, scriptUrl);
+    } else {
+      getWorker(lane, scriptUrl).postMessage(payload);
+    }
+  }
+  // The event is dispatched on `document` on Android and on `window` on iOS.
+  document.addEventListener('message', relayMessage);
+  window.addEventListener('message', relayMessage);
+  ReactNativeWebView.postMessage(PAGE_READY);
+}
+
+// A worker cannot start from a file URL, so its script is loaded into a Blob.
+const request = new XMLHttpRequest();
+request.open('GET', 'worker.js');
+request.responseType = 'arraybuffer';
+request.onload = () =>
+  startRelay(URL.createObjectURL(new Blob([request.response], {type: 'text/javascript'})));
+request.send();

@@ -1,0 +1,18 @@
+import type {GeometryStore} from '../store/GeometryStore';
+
+/** The page's first message to a worker. */
+export interface WorkerSetup {
+  type: 'setup';
+  pageUrl: string;
+}
+
+/** Geometry on its way from one worker, through the page, to the view worker. */
+export interface StoreTransfer {
+  type: 'store';
+  layerId: string;
+  store: GeometryStore;
+  buffers: ArrayBuffer[];
+}
+
+/** A string is the JSON of a message from or to the app. */
+export type WorkerMessage = string | WorkerSetup | StoreTransfer;

@@ -1,0 +1,67 @@
+import type {FeatureChange} from '../../model/changes/change';
+import {getChangedIdsStatement} from '../../model/changes/changeSql';
+import {SNAPSHOT_TABLE, SYSTEM_COLUMNS} from '../../model/featureTable';
+import {readJsonColumn, type LayerDatabase} from '../database/LayerDatabase';
+import type {Statement} from '../database/Statement';
+import {GeometryStore} from './GeometryStore';
+
+const STORE_COLUMNS = SYSTEM_COLUMNS.join(', ');
+
+/** Copies a row of `fid` and the system columns into the store. */
+function copyRow(statement: Statement, store: GeometryStore): void {
+  store.setFeature(statement.getNumber(0), {
+    styleId: statement.getText(2),
+    labelOverride: readJsonColumn(statement, 3),
+    textObject: readJsonColumn(statement, 4),
+    // Last, because the view is valid only until the next allocation in SQLite.
+    geometry: statement.getBlobView(1),
+  });
+}
+
+export function loadGeometryStore(database: LayerDatabase): GeometryStore {
+  const store = new GeometryStore();
+  const statement = database.prepare(`SELECT fid, ${STORE_COLUMNS} FROM ${SNAPSHOT_TABLE}`);
+  try {
+    while (statement.step()) {
+      copyRow(statement, store);
+    }
+  } finally {
+    statement.finalize();
+  }
+  return store;
+}
+
+/** False for a change of attributes alone. */
+export function affectsGeometryStore(change: FeatureChange): boolean {
+  if (change.type === 'insert' || change.type === 'delete') {
+    return true;
+  }
+  const columns = change.type === 'assign' ? Object.keys(change.values) : change.columns;
+  return columns.some(column => SYSTEM_COLUMNS.includes(column));
+}
+
+/** Reloads the features that `change` names from a database that has already applied it. */
+export function refreshGeometryStore(
+  store: GeometryStore,
+  database: LayerDatabase,
+  change: FeatureChange,
+): void {
+  const changedIds = getChangedIdsStatement(change);
+  const isDeletedColumn = 1 + SYSTEM_COLUMNS.length;
+  const statement = database.prepare(
+    `WITH changed(id) AS (${changedIds.sql})
+     SELECT id, ${STORE_COLUMNS}, fid IS NULL FROM changed LEFT JOIN ${SNAPSHOT_TABLE} ON fid = id`,
+  );
+  try {
+    statement.bindAll(changedIds.parameters);
+    while (statement.step()) {
+      if (statement.getNumber(isDeletedColumn)) {
+        store.deleteFeature(statement.getNumber(0));
+      } else {
+        copyRow(statement, store);
+      }
+    }
+  } finally {
+    statement.finalize();
+  }
+}

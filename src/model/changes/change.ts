@@ -1,0 +1,50 @@
+import type {AttributeValue} from '../feature';
+import type {GeometryExtent} from '../geometryParts';
+import type {VectorLayer} from '../layer';
+
+/**
+ * Rows of a feature table. `rowsJson` is an array of `[fid, ...values]` in the order of `columns`,
+ * with `geom` as hexadecimal WKB. It stays text so that only SQLite loops over it.
+ */
+export interface RowsChange {
+  type: 'insert' | 'update';
+  layerId: string;
+  columns: string[];
+  rowsJson: string;
+  /** Of the new geometries; the layer's extent grows to include it. */
+  extent?: GeometryExtent;
+}
+
+/** Gives the features of the JSON array `idsJson` the same values, by column. */
+export interface AssignChange {
+  type: 'assign';
+  layerId: string;
+  idsJson: string;
+  values: Record<string, AttributeValue>;
+}
+
+export interface DeleteChange {
+  type: 'delete';
+  layerId: string;
+  idsJson: string;
+}
+
+export type FeatureChange = RowsChange | AssignChange | DeleteChange;
+
+export type UndoableProperties = Partial<
+  Pick<VectorLayer, 'fields' | 'columnCount' | 'styles' | 'defaultStyle' | 'labelRule'>
+>;
+
+export type Change =
+  | FeatureChange
+  | {type: 'setProperties'; layerId: string; properties: UndoableProperties}
+  /** Adds an empty layer on top. */
+  | {type: 'addLayer'; layerId: string; layer: VectorLayer}
+  /** The inverse of `addLayer`; the layer is empty again by then. */
+  | {type: 'removeLayer'; layerId: string};
+
+/** An entry of the log that the engine replays on a snapshot. */
+export interface LoggedChange {
+  revision: number;
+  change: FeatureChange;
+}

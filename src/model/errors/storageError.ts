@@ -1,0 +1,10 @@
+import {AppError, getErrorMessage} from './AppError';
+
+/** Reports a failure of the database or the file system, such as a full disk, to the user. */
+export function toStorageError(error: unknown): AppError {
+  if (error instanceof AppError) {
+    return error;
+  }
+  const detail = getErrorMessage(error);
+  return new AppError('storageFailed', `storage operation failed: ${detail}`, {detail});
+}

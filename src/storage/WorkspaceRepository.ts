@@ -1,0 +1,136 @@
+import {AppError} from '../model/errors/AppError';
+import {toStorageError} from '../model/errors/storageError';
+import {getWorkspaceDirectory, WORKSPACE_DATABASE_NAME} from '../model/paths';
+import type {FileSystem} from '../services/fileSystem';
+import type {StorageServices} from './Catalog';
+import {Database, runTransaction} from './Database';
+import {dropStagingTables} from './layerContent';
+import {WORKSPACE_MIGRATIONS} from './migrations';
+import {readWorkspaceState, writeWorkspaceState} from './workspaceState';
+import {WorkspaceTransaction, type WorkspaceState} from './WorkspaceTransaction';
+
+type StateListener = (state: WorkspaceState, previousState: WorkspaceState) => void;
+
+function getDatabasePath(workspaceId: string): string {
+  return `${getWorkspaceDirectory(workspaceId)}/${WORKSPACE_DATABASE_NAME}`;
+}
+
+/** The system of record of one open workspace: its database, its files and its committed state. */
+export class WorkspaceRepository {
+  /** Awaited before released files are deleted, since the engine may still be reading them. */
+  waitForReaders: () => Promise<void> = async () => {};
+  private readonly listeners = new Set<StateListener>();
+  private readonly deletions = new Set<Promise<void>>();
+
+  private constructor(
+    readonly workspaceId: string,
+    readonly database: Database,
+    readonly files: FileSystem,
+    public state: WorkspaceState,
+  ) {}
+
+  static async create({database}: StorageServices, workspaceId: string): Promise<void> {
+    await (
+      await Database.open(database, getDatabasePath(workspaceId), WORKSPACE_MIGRATIONS)
+    ).close();
+  }
+
+  /** Opens the workspace and removes what an interrupted job left behind. */
+  static async open(services: StorageServices, workspaceId: string): Promise<WorkspaceRepository> {
+    const path = getDatabasePath(workspaceId);
+    // The database library would create an empty database in place of a missing one.
+    if (!(await services.files.exists(path))) {
+      throw new AppError('fileUnreadable', `no workspace database: path=${path}`, {
+        fileName: WORKSPACE_DATABASE_NAME,
+      });
+    }
+    const database = await Database.open(services.database, path, WORKSPACE_MIGRATIONS);
+    try {
+      const state = await readWorkspaceState(database);
+      const repository = new WorkspaceRepository(workspaceId, database, services.files, state);
+      const pendingRows = await database.execute<{path: string}>('SELECT path FROM pending_paths');
+      await repository.deletePaths(pendingRows.map(row => row.path));
+      // A full disk must not keep the workspace from opening; the tables stay for the next time.
+      await Promise.allSettled([dropStagingTables(database)]);
+      return repository;
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
+  }
+
+  subscribe(listener: StateListener): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Runs `change` in one transaction. Listeners learn of the new state only after the commit. */
+  update<Result>(
+    change: (transaction: WorkspaceTransaction) => Promise<Result> | Result,
+  ): Promise<Result> {
+    return this.database.runExclusively(async sql => {
+      const previousState = this.state;
+      const transaction = new WorkspaceTransaction(sql, this.workspaceId, previousState);
+      const result = await runTransaction(sql, async () => {
+        const changeResult = await change(transaction);
+        await writeWorkspaceState(sql, transaction.state, previousState);
+        for (const path of transaction.releasedPaths) {
+          await sql.execute('INSERT OR IGNORE INTO pending_paths VALUES (?)', [path]);
+        }
+        return changeResult;
+      });
+      this.state = transaction.state;
+      this.listeners.forEach(listener => listener(this.state, previousState));
+      this.scheduleDeletion(transaction.releasedPaths);
+      return result;
+    });
+  }
+
+  /**
+   * Makes a new directory for `fill`. Unless a transaction keeps its path, the directory is
+   * deleted when `fill` ends, or at the next opening after a crash.
+   */
+  async withPendingDirectory<Result>(
+    directory: string,
+    fill: () => Promise<Result>,
+  ): Promise<Result> {
+    await this.database.execute('INSERT OR IGNORE INTO pending_paths VALUES (?)', [directory]);
+    try {
+      await this.files.makeDirectory(directory);
+      return await fill();
+    } catch (error) {
+      throw toStorageError(error);
+    } finally {
+      await this.deletePaths([directory]);
+    }
+  }
+
+  async close(): Promise<void> {
+    await Promise.all([...this.deletions]);
+    await this.database.close();
+  }
+
+  private scheduleDeletion(paths: string[]): void {
+    if (paths.length > 0) {
+      const deletion: Promise<void> = this.waitForReaders()
+        .then(() => this.deletePaths(paths))
+        .finally(() => this.deletions.delete(deletion));
+      this.deletions.add(deletion);
+    }
+  }
+
+  /** Deletes those that are still pending. A failure leaves a path for the next opening. */
+  private async deletePaths(paths: string[]): Promise<void> {
+    await Promise.allSettled(
+      paths.map(async path => {
+        const rows = await this.database.execute('SELECT 1 FROM pending_paths WHERE path = ?', [
+          path,
+        ]);
+        if (rows.length > 0) {
+          await this.files.remove(path);
+          await this.database.execute('DELETE FROM pending_paths WHERE path = ?', [path]);
+        }
+      }),
+    );
+  }
+}

@@ -1,0 +1,85 @@
+import {createId} from '../model/createId';
+import {getCreateTableSql, SNAPSHOT_TABLE, type TableShape} from '../model/featureTable';
+import {getVectorLayer, type VectorLayer} from '../model/layer';
+import {BYTES_PER_MEGABYTE} from '../model/limits';
+import {getSnapshotDirectory} from '../model/paths';
+import type {StoredFile} from '../model/source';
+import type {FileSystem} from '../services/fileSystem';
+import type {SqlExecutor} from './Database';
+import {splitLargeFile} from './segmentedFiles';
+import type {WorkspaceRepository} from './WorkspaceRepository';
+import {getFeatureTable, type WorkspaceState} from './WorkspaceTransaction';
+
+const SNAPSHOT_NAME = 'snapshot.sqlite';
+const SNAPSHOT_PAGE_SIZE = 16384;
+
+/** Past either limit, a new snapshot costs less than replaying the log in every worker. */
+const MAX_LOGGED_CHANGE_COUNT = 300;
+const MAX_LOGGED_CHARACTER_COUNT = 2 * BYTES_PER_MEGABYTE;
+
+/** Runs the statements with the file at `path` attached as schema `snapshot`. */
+export async function executeWithSnapshot(
+  sql: SqlExecutor,
+  files: FileSystem,
+  path: string,
+  statements: string[],
+): Promise<void> {
+  await sql.execute('ATTACH ? AS snapshot', [files.getAbsolutePath(path)]);
+  try {
+    for (const statement of statements) {
+      await sql.execute(statement);
+    }
+  } finally {
+    await sql.execute('DETACH snapshot');
+  }
+}
+
+/** Copies `table` into a new file in `directory`, within SQLite. */
+export async function writeSnapshotFile(
+  sql: SqlExecutor,
+  files: FileSystem,
+  directory: string,
+  table: string,
+  shape: TableShape,
+): Promise<StoredFile> {
+  const path = `${directory}/${SNAPSHOT_NAME}`;
+  await executeWithSnapshot(sql, files, path, [
+    `PRAGMA snapshot.page_size = ${SNAPSHOT_PAGE_SIZE}`,
+    getCreateTableSql(`snapshot.${SNAPSHOT_TABLE}`, shape),
+    `INSERT INTO snapshot.${SNAPSHOT_TABLE} SELECT * FROM main.${table}`,
+  ]);
+  return {name: SNAPSHOT_NAME, path, size: await files.getSize(path)};
+}
+
+export function isSnapshotBehind({changeLog}: WorkspaceState, layer: VectorLayer): boolean {
+  const changes = changeLog.map(entry => entry.change).filter(({layerId}) => layerId === layer.id);
+  const characterCount = changes.reduce(
+    (sum, change) => sum + ('idsJson' in change ? change.idsJson : change.rowsJson).length,
+    0,
+  );
+  return changes.length > MAX_LOGGED_CHANGE_COUNT || characterCount > MAX_LOGGED_CHARACTER_COUNT;
+}
+
+/** Gives the layer a snapshot of its current features and releases the previous one. */
+export function refreshSnapshot(repository: WorkspaceRepository, layerId: string): Promise<void> {
+  const {database, files, workspaceId} = repository;
+  const directory = getSnapshotDirectory(workspaceId, createId());
+  return repository.withPendingDirectory(directory, async () => {
+    const {file, revision} = await database.runExclusively(async sql => {
+      const layer = getVectorLayer(repository.state.layers, layerId);
+      const table = getFeatureTable(layerId);
+      return {
+        file: await writeSnapshotFile(sql, files, directory, table, layer),
+        revision: layer.revision,
+      };
+    });
+    const snapshot = {file: await splitLargeFile(files, file), revision};
+    await repository.update(async transaction => {
+      const layer = transaction.getVectorLayer(layerId);
+      transaction.releaseSnapshot(layer);
+      transaction.replaceLayer({...layer, snapshot});
+      await transaction.trimChangeLog(layerId, revision);
+      await transaction.keepPath(directory);
+    });
+  });
+}

@@ -1,0 +1,102 @@
+import type {CallOptions} from '../../bridge/EngineClient';
+import {AppError, isCancellation} from '../../model/errors/AppError';
+import {getVectorLayer, isVectorLayer, type VectorLayer} from '../../model/layer';
+import {buildSnapshot} from '../../model/protocol/import';
+import type {FileSource} from '../../model/source';
+import {forgetLayerHistory} from '../../storage/history';
+import {storeLayerContent} from '../../storage/layerContent';
+import {defineWorkspaceStore} from '../context';
+import {workspaceStore} from './workspaceStore';
+
+interface LayerImportState {
+  /** From 0 to 1, for each layer whose rows are being stored. Removing the layer cancels it. */
+  progressByLayerId: Record<string, number>;
+  /** Stores the rows of a `loading` layer. If that fails, the layer is removed. */
+  importLayer(layerId: string): Promise<void>;
+  /** Starts again the imports that were interrupted. */
+  resumeImports(): void;
+  /** Reads the source of an unedited layer again. */
+  reopenWithEncoding(layerId: string, encoding: string, options?: CallOptions): Promise<void>;
+}
+
+function assertUnedited(layer: VectorLayer): void {
+  if (layer.revision > 0) {
+    throw new AppError('layerAlreadyEdited', `layer was edited: name=${layer.name}`, {
+      layerName: layer.name,
+    });
+  }
+}
+
+export const layerImportStore = defineWorkspaceStore<LayerImportState>((context, set, get) => {
+  const {engine, repository} = context;
+  const hasLayer = (layerId: string) => repository.state.layers.some(({id}) => id === layerId);
+  const getSource = (layerId: string) =>
+    getVectorLayer(repository.state.layers, layerId).source as FileSource;
+
+  function setProgress(layerId: string, fraction: number | null): void {
+    const progressByLayerId = {...get().progressByLayerId, [layerId]: fraction ?? 0};
+    if (fraction === null) {
+      delete progressByLayerId[layerId];
+    }
+    set({progressByLayerId});
+  }
+
+  async function storeSource(
+    layerId: string,
+    source: FileSource,
+    options?: CallOptions,
+  ): Promise<void> {
+    await storeLayerContent(
+      repository,
+      layerId,
+      directory => engine.call(buildSnapshot, {source, directory}, options),
+      async (transaction, properties) => {
+        const layer = transaction.getVectorLayer(layerId);
+        assertUnedited(layer);
+        transaction.releaseSnapshot(layer);
+        transaction.replaceLayer({...layer, ...properties, source});
+        await forgetLayerHistory(transaction, layerId);
+      },
+    );
+  }
+
+  return {
+    progressByLayerId: {},
+
+    async importLayer(layerId) {
+      const controller = new AbortController();
+      const unsubscribe = repository.subscribe(() => !hasLayer(layerId) && controller.abort());
+      const onProgress = (fraction: number) => setProgress(layerId, fraction);
+      try {
+        onProgress(0);
+        await storeSource(layerId, getSource(layerId), {signal: controller.signal, onProgress});
+      } catch (error) {
+        if (hasLayer(layerId) && !isCancellation(error) && !context.closeSignal.aborted) {
+          await context.getState(workspaceStore).removeLayer(layerId);
+          throw error;
+        }
+      } finally {
+        unsubscribe();
+        setProgress(layerId, null);
+      }
+    },
+
+    resumeImports() {
+      for (const layer of repository.state.layers.filter(isVectorLayer)) {
+        if (layer.state === 'loading') {
+          get().importLayer(layer.id).catch(context.reportError);
+        }
+      }
+    },
+
+    async reopenWithEncoding(layerId, encoding, options) {
+      assertUnedited(getVectorLayer(repository.state.layers, layerId));
+      const source = getSource(layerId);
+      await storeSource(
+        layerId,
+        {...source, encoding, options: {...source.options, encoding}},
+        options,
+      );
+    },
+  };
+});
