@@ -1,9 +1,12 @@
-/**
- * @format
- */
-
+import {useState} from 'react';
 import {AppRegistry} from 'react-native';
 import App from './App';
 import {name as appName} from './app.json';
+import {createNativeServices} from './src/native/createNativeServices';
 
-AppRegistry.registerComponent(appName, () => App);
+function PhoneApp(launchProperties) {
+  const [services] = useState(() => createNativeServices(launchProperties));
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => PhoneApp);

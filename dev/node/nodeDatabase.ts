@@ -1,3 +1,4 @@
+import {relative} from 'node:path';
 import {setImmediate} from 'node:timers/promises';
 import {types} from 'node:util';
 import Database from 'better-sqlite3';
@@ -17,6 +18,8 @@ const MISSING_FUNCTIONS = `acos acosh asin asinh atan atan2 atanh ceil ceiling c
 const MISSING_MODULE_PATTERN = /^\s*CREATE\s+VIRTUAL\s+TABLE\b.*?\bUSING\s+(\w+)/is;
 const MISSING_FUNCTION_PATTERN = new RegExp(`\\b(${MISSING_FUNCTIONS.join('|')})\\(`, 'i');
 const QUOTED_TEXT_PATTERN = /'[^']*'|"[^"]*"/g;
+const FILE_STATEMENT_PATTERN =
+  /^\s*(?:ATTACH(?:\s+DATABASE)?|VACUUM\b.*?\bINTO)\s*(?:'((?:[^']|'')*)')?/is;
 const INT64_LIMIT = 2 ** 63;
 
 function assertPhoneSupport(sql: string): void {
@@ -28,6 +31,15 @@ function assertPhoneSupport(sql: string): void {
   const functionName = MISSING_FUNCTION_PATTERN.exec(code)?.[1];
   if (functionName) {
     throw new Error(`no such function: ${functionName}`);
+  }
+}
+
+/** A phone's sandbox confines the file of ATTACH and VACUUM INTO; here this check does. */
+function assertFileIsInside(dataDirectory: string, sql: string, parameters: SqlValue[]): void {
+  const match = FILE_STATEMENT_PATTERN.exec(sql);
+  const filePath = match && String(match[1]?.replaceAll("''", "'") ?? parameters[0]);
+  if (filePath && filePath !== ':memory:') {
+    resolveInside(dataDirectory, relative(dataDirectory, filePath));
   }
 }
 
@@ -98,6 +110,7 @@ export function createNodeDatabase(dataDirectory: string): NodeDatabaseService {
           // On the phone other JavaScript runs between a call and its result.
           await setImmediate();
           try {
+            assertFileIsInside(dataDirectory, sql, parameters);
             return executeStatement(database, sql, parameters);
           } catch (error) {
             // SqliteError belongs to another realm under Jest, where it is no instance of Error.

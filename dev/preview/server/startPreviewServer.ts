@@ -5,16 +5,12 @@ import type {AddressInfo} from 'node:net';
 import path from 'node:path';
 import {text} from 'node:stream/consumers';
 import {pipeline} from 'node:stream/promises';
+import {ENGINE_BUILD_DIRECTORY} from '../../../scripts/engineBuildDirectory';
 import {getErrorMessage} from '../../../src/model/errors/AppError';
 import {createNodeServices, type NodeServices} from '../../node/createNodeServices';
 import {createPickedFile} from '../../node/nodeDocumentPicker';
 import {resolveInside} from '../../node/resolveInside';
-import {
-  ENGINE_DIRECTORY,
-  FONT_DIRECTORY,
-  PREVIEW_BUNDLE_DIRECTORY,
-  PROJECT_DIRECTORY,
-} from '../../projectPaths';
+import {FONT_DIRECTORY, PREVIEW_BUNDLE_DIRECTORY, PROJECT_DIRECTORY} from '../../projectPaths';
 import {decodeMessage, encodeMessage, type RemoteCall, type RemoteResponse} from '../protocol';
 import {createRemoteMethods} from './remoteMethods';
 import {PAGE_DIRECTORY, type PreviewNote, renderPage} from './renderPages';
@@ -82,7 +78,7 @@ export async function startPreviewServer(options: PreviewServerOptions): Promise
   const dataDirectory = path.join(stateDirectory, 'data');
   const systemDirectory = path.join(stateDirectory, 'system');
   const services = createNodeServices(dataDirectory, {
-    engineDirectory: ENGINE_DIRECTORY,
+    engineDirectory: ENGINE_BUILD_DIRECTORY,
     systemDirectory,
     locale,
   });

@@ -1,0 +1,40 @@
+import type {Language} from '../../src/i18n/instance';
+import {
+  createDefaultLabelRule,
+  createDefaultStyle,
+  createSolidStroke,
+} from '../../src/model/defaultStyle';
+import type {VectorLayer} from '../../src/model/layer';
+import type {LabelRule, Style} from '../../src/model/style';
+
+export const DEMO_WORKSPACE_NAMES = {en: 'Verenitsa town plan', ru: 'План города на Веренице'};
+
+const BASE_STYLE = createDefaultStyle(0);
+
+function createAreaStyle(fillColor: string, outlineColor: string): Style {
+  return {
+    ...BASE_STYLE,
+    fill: {...BASE_STYLE.fill, color: fillColor},
+    outline: createSolidStroke(outlineColor, 0.5),
+  };
+}
+
+function createNameLabels(language: Language, rule: Partial<LabelRule>): LabelRule {
+  return {...createDefaultLabelRule(language === 'ru' ? 'name' : 'name_en', 'center'), ...rule};
+}
+
+/** The settings of each layer of the demo workspace by dataset name, the lowest layer first. */
+export const DEMO_LAYERS: Record<string, (language: Language) => Partial<VectorLayer>> = {
+  relief: () => ({opacity: 0.3}),
+  districts: language => ({
+    labelRule: createNameLabels(language, {font: 'sans-bold', size: 13, color: '#5b4a73'}),
+  }),
+  parks: () => ({}),
+  river: () => ({}),
+  parcels: () => ({defaultStyle: createAreaStyle('#faf3e6', '#c9b394')}),
+  buildings: () => ({defaultStyle: createAreaStyle('#d8c0a5', '#b89c7d')}),
+  streets: () => ({}),
+  wells: () => ({
+    defaultStyle: {...BASE_STYLE, symbol: {...BASE_STYLE.symbol, color: '#2470b3', size: 8}},
+  }),
+};
