@@ -1,3 +1,15 @@
+const {existsSync, readFileSync} = require('node:fs');
+const path = require('node:path');
+const {packages} = require('./package-lock.json');
+
+/** Jest loads only CommonJS, so packages of ES modules are compiled like the project's files. */
+function listEsModulePackages() {
+  return Object.keys(packages).filter(directory => {
+    const manifestPath = path.join(__dirname, directory, 'package.json');
+    return existsSync(manifestPath) && JSON.parse(readFileSync(manifestPath)).type === 'module';
+  });
+}
+
 module.exports = {
   testEnvironment: 'node',
   roots: ['<rootDir>/__tests__'],
@@ -5,9 +17,8 @@ module.exports = {
   globalSetup: '<rootDir>/dev/jest/buildEngineSetup.js',
   testTimeout: 60000,
   transform: {'\\.(ts|tsx|js|mjs)$': '<rootDir>/dev/jest/esbuildTransformer.js'},
-  // These packages ship only ES modules.
   transformIgnorePatterns: [
-    'node_modules/(?!(flatbush|flatqueue|jsts|nanoid|quick-lru|robust-predicates|but-unzip|parsedbf|@sqlite.org)/)',
+    `<rootDir>/(?!(${listEsModulePackages().join('|')})/)node_modules/.*\\.js$`,
     '<rootDir>/dev/jest/',
   ],
 };
