@@ -36,3 +36,18 @@ export function getEllipsoid(crs: Crs): Ellipsoid {
   const {a, b} = new proj4.Proj(getGeographicBase(crs).proj4 ?? '');
   return {semiMajorAxis: a, flattening: (a - b) / a};
 }
+
+/**
+ * Returns the shift to WGS 84 as MapInfo and GOST 32453 write it: three translations, three
+ * rotations in the coordinate-frame convention and the scale. Null when no shift is applied.
+ */
+export function getDatumShift(crs: Crs): number[] | null {
+  const values =
+    /\+towgs84=(\S+)/
+      .exec(crs.proj4 ?? '')?.[1]
+      .split(',')
+      .map(Number) ?? [];
+  return values.some(value => value !== 0)
+    ? values.map((value, index) => (index >= 3 && index <= 5 ? 0 - value : value))
+    : null;
+}

@@ -6,7 +6,8 @@ import {
   WGS84_DATUM,
 } from '../definition';
 import type {DatumDefinition, ParsedCrs, ProjectionParameters} from '../definition';
-import {DATUMS, formatCoordSys, type CoordSys, type MapInfoDatum} from './coordSys';
+import {DATUMS, formatCoordSys, THREE_PARAMETER_DATUM_ID} from './coordSys';
+import type {CoordSys, MapInfoDatum} from './coordSys';
 import {BELGIAN_LAMBERT_TYPE, ELLIPSOIDS, PROJECTIONS, type MapInfoProjection} from './tables';
 
 export const WEB_MERCATOR_DATUM_ID = 157;
@@ -69,10 +70,15 @@ function findNumberedDatum(datum: MapInfoDatum): MapInfoDatum {
   if (DATUMS.includes(datum) || datum.values.every(value => value === 0)) {
     return datum;
   }
-  const hasSameValues = (candidate: MapInfoDatum) =>
-    candidate.ellipsoidId === datum.ellipsoidId &&
-    candidate.values.every((value, index) => Math.abs(value - datum.values[index]) < 1e-9);
-  return DATUMS.find(hasSameValues) ?? datum;
+  // The oldest headers have no rotations or scale.
+  const comparedValues =
+    datum.id === THREE_PARAMETER_DATUM_ID ? datum.values.slice(0, 3) : datum.values;
+  const matches = DATUMS.filter(
+    candidate =>
+      candidate.ellipsoidId === datum.ellipsoidId &&
+      comparedValues.every((value, index) => Math.abs(value - candidate.values[index]) < 1e-9),
+  );
+  return matches.find(match => Math.abs(match.values[7] - datum.values[7]) < 1e-9) ?? datum;
 }
 
 export function readDatum({
