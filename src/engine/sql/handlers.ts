@@ -1,3 +1,84 @@
-import type {Handler} from '../runtime/EngineContext';
+import {createId} from '../../model/createId';
+import {AppError} from '../../model/errors/AppError';
+import * as protocol from '../../model/protocol/sql';
+import {writeLayerSnapshot} from '../import/writeLayerSnapshot';
+import {handle} from '../runtime/EngineContext';
+import {loadEnvironment} from './environment';
+import {assignExpression, findMatchingIds, sampleExpression} from './expressions';
+import {convertResultToLayer, findGeometryColumn, findResultCrs} from './resultLayer';
+import {describeColumns, formatResultRow} from './resultValues';
+import {runSelect, runStatement, type SelectOutcome} from './runStatement';
 
-export const sqlHandlers: Handler[] = [];
+const FIRST_PAGE_ROW_COUNT = 100;
+
+/** The rows of the SQL window. They are lost when a cancellation restarts the worker. */
+let lastResult: (SelectOutcome & {resultId: string; columns: protocol.ResultColumn[]}) | null =
+  null;
+
+function getResult(resultId: string) {
+  if (lastResult?.resultId !== resultId) {
+    throw new AppError('sqlResultExpired', `Result ${resultId} is no longer kept`);
+  }
+  return lastResult;
+}
+
+export const sqlHandlers = [
+  handle(protocol.runSql, async ({sql}, context) => {
+    lastResult = null;
+    const outcome = runStatement(await loadEnvironment(context), sql);
+    if (outcome.kind === 'update') {
+      return outcome;
+    }
+    const {rows, rowFeatures, measureMethods} = outcome;
+    const columns = describeColumns(outcome);
+    lastResult = {...outcome, columns, resultId: createId()};
+    return {
+      kind: 'select' as const,
+      resultId: lastResult.resultId,
+      columns,
+      rowCount: rows.length,
+      firstRows: rows
+        .slice(0, FIRST_PAGE_ROW_COUNT)
+        .map(row => formatResultRow(row, columns, 'type')),
+      layerId: rowFeatures?.layerId ?? null,
+      crs: findResultCrs(rows, findGeometryColumn(columns)),
+      measureMethods,
+    };
+  }),
+
+  handle(protocol.getResultRows, ({resultId, offset, limit, geometryFormat}) => {
+    const {rows, columns} = getResult(resultId);
+    return rows
+      .slice(offset, offset + limit)
+      .map(row => formatResultRow(row, columns, geometryFormat));
+  }),
+
+  handle(protocol.getResultFeatureIds, ({resultId}) =>
+    [...new Set(getResult(resultId).rowFeatures?.featureIds)].filter(id => id !== null),
+  ),
+
+  handle(protocol.saveResult, ({resultId, directory}, context) =>
+    writeLayerSnapshot(context, directory, convertResultToLayer(getResult(resultId))),
+  ),
+
+  handle(protocol.selectRows, async ({sql, limit}, context) => {
+    const outcome = runSelect(await loadEnvironment(context), sql);
+    const columns = describeColumns(outcome);
+    const rows = outcome.rows.slice(0, limit).map(row => formatResultRow(row, columns, 'type'));
+    return {columns, rows, rowCount: outcome.rows.length};
+  }),
+
+  handle(protocol.validateExpression, async ({layerId, expression}, context) => ({
+    samples: await sampleExpression(context, layerId, expression),
+  })),
+
+  handle(
+    protocol.countMatchingFeatures,
+    async ({layerId, expression}, context) =>
+      findMatchingIds(await loadEnvironment(context), layerId, expression).length,
+  ),
+
+  handle(protocol.buildExpressionChanges, (parameters, context) =>
+    assignExpression(context, parameters),
+  ),
+];

@@ -1,0 +1,158 @@
+import {LayerSearcher} from '../../src/engine/sql/search/LayerSearcher';
+import {createBox, openSqlFixture, PARCELS, WELLS} from './sqlFixture';
+
+const GRID = Array.from({length: 36}, (_, index) => [index % 6, Math.floor(index / 6)]);
+
+let sql;
+let findFeatureIds;
+
+beforeAll(async () => {
+  sql = await openSqlFixture({
+    parcels: PARCELS,
+    wells: WELLS,
+    cells: {
+      fields: {},
+      rows: GRID.map(([x, y]) => [
+        createBox(499950 + x * 50, 5999950 + y * 50, 500000 + x * 50, 6000000 + y * 50),
+      ]),
+    },
+    roads: {
+      fields: {},
+      rows: GRID.map(([x, y]) => [
+        `LINESTRING (${499900 + x * 70} ${5999900 + y * 50}, ${500000 + y * 40} ${
+          6000020 + x * 20
+        })`,
+      ]),
+    },
+    fixes: {
+      epsg: 4326,
+      fields: {},
+      rows: GRID.map(([x, y]) => [`POINT (${38.9993 + x * 0.001} ${54.1477 + y * 0.0003})`]),
+    },
+    zones: {
+      epsg: 4326,
+      fields: {},
+      rows: GRID.map(([x, y]) => [
+        createBox(
+          38.9993 + x * 0.001,
+          54.1477 + y * 0.0003,
+          39.0003 + x * 0.001,
+          54.148 + y * 0.0003,
+        ),
+      ]),
+    },
+  });
+});
+
+beforeEach(() => {
+  findFeatureIds = jest.spyOn(LayerSearcher.prototype, 'findFeatureIds');
+});
+
+afterEach(() => findFeatureIds.mockRestore());
+
+describe.each([
+  [
+    'JOIN',
+    'SELECT p.name, count(*) FROM parcels p JOIN wells w ON ST_Contains(p.geom, w.geom) GROUP BY p.name ORDER BY 1',
+    [
+      ['Ёлкино', 2],
+      ['яблоневка', 1],
+    ],
+  ],
+  [
+    'the larger table first',
+    'SELECT sum(depth) FROM wells, parcels WHERE pop > 1000 AND ST_Within(wells.obj, parcels.obj) = 1',
+    [[30]],
+  ],
+  [
+    'LEFT JOIN',
+    'SELECT count(w.depth) FROM parcels p LEFT JOIN wells w ON ST_Intersects(p.geom, w.geom) AND depth > 10 GROUP BY p.fid',
+    [[2], [2], [0], [0]],
+  ],
+  [
+    'a correlated subquery',
+    'SELECT (SELECT name FROM parcels p WHERE ST_Contains(p.geom, w.geom)) FROM wells w WHERE depth >= 40',
+    [['яблоневка'], [null]],
+  ],
+  [
+    'NOT EXISTS',
+    'SELECT depth FROM wells w WHERE NOT EXISTS (SELECT 1 FROM parcels WHERE ST_DWithin(geom, w.geom, 29))',
+    [[50]],
+  ],
+  [
+    'a constant',
+    'SELECT name FROM parcels WHERE ST_Contains(geom, MakePoint(501005, 6000005))',
+    [['Москва']],
+  ],
+  [
+    'a computed geometry',
+    'SELECT count(*) FROM parcels p JOIN wells w ON ST_Intersects(ST_Buffer(p.geom, 31), w.geom) WHERE p.pop = 800',
+    [[3]],
+  ],
+  [
+    'a WITH table',
+    'WITH b AS (SELECT ST_Union(geom) AS geom FROM parcels) SELECT count(*) FROM wells w, b WHERE ST_Within(w.geom, b.geom)',
+    [[4]],
+  ],
+  [
+    'Selection',
+    'SELECT count(*) FROM wells w LEFT JOIN Selection s ON ST_Contains(s.geom, w.geom) WHERE s.fid NOTNULL',
+    [[1]],
+  ],
+  [
+    'three tables',
+    'SELECT count(*) FROM parcels p JOIN wells w ON ST_Contains(p.geom, w.geom) JOIN cells c ON ST_Contains(c.geom, w.geom)',
+    [[1]],
+  ],
+])('%s', (_title, statement, expectedRows) => {
+  test('gives the right rows', () => {
+    expect(sql.getRows(statement)).toEqual(expectedRows);
+  });
+
+  test('uses the spatial index', () => {
+    sql.run(statement);
+    expect(findFeatureIds).toHaveBeenCalled();
+  });
+});
+
+test('a predicate under OR is not a search', () => {
+  const statement =
+    'SELECT count(*) FROM parcels p, wells w WHERE ST_Contains(p.geom, w.geom) OR depth = 50';
+  expect(sql.getRows(statement)).toEqual([[7]]);
+});
+
+const TABLE_PAIRS = [
+  'parcels wells',
+  'parcels cells',
+  'roads parcels',
+  'parcels fixes',
+  'zones wells',
+  'zones parcels',
+  'parcels parcels',
+];
+const PREDICATES = [
+  'Intersects',
+  'Contains',
+  'Within',
+  'Touches',
+  'Crosses',
+  'Overlaps',
+  'Equals',
+  'DWithin',
+];
+
+test.each(TABLE_PAIRS)('the index and a full scan agree for %s', pair => {
+  const [first, second] = pair.split(' ');
+  const findPairs = (join: string, suffix: string) =>
+    PREDICATES.map(predicate => {
+      const call = `ST_${predicate}(a.geom, b.geom${predicate === 'DWithin' ? ', 35' : ''})`;
+      return sql.getRows(
+        `SELECT a.fid, b.fid FROM ${first} a ${join} ${second} b ON ${call} ${suffix} ORDER BY 1, 2`,
+      );
+    });
+  const scanned = findPairs('JOIN', '> 0');
+
+  expect(scanned.flat().length).toBeGreaterThan(0);
+  expect(findPairs('JOIN', '')).toEqual(scanned);
+  expect(findPairs('LEFT JOIN', 'WHERE b.fid + 0 > 0')).toEqual(scanned);
+});

@@ -1,0 +1,152 @@
+import {AppError} from '../../model/errors/AppError';
+import type {Geometry} from '../../model/geometry';
+import {forEachPart} from '../../model/geometryParts';
+import {BYTES_PER_MEGABYTE} from '../../model/limits';
+import type {Crs} from '../../model/projections/crs';
+import {createTransformer} from '../../model/projections/transform';
+import {
+  isWithinDistance,
+  PreparedGeometry,
+  testPredicate,
+  type SpatialPredicate,
+} from '../geometry';
+import {decodeGeometryValue, getGeometryCrs, UNKNOWN_CRS} from './geometryValue';
+
+/** Smaller values are decoded faster than they are looked up. */
+const MIN_CACHED_VALUE_BYTES = 256;
+const MAX_CACHED_BYTES = 8 * BYTES_PER_MEGABYTE;
+const HASH_SAMPLE_COUNT = 64;
+
+/** A geometry with its CRS. It keeps its index and its reprojection for the next row of a join. */
+export class Shape {
+  testCount = 0;
+  private preparedGeometry: PreparedGeometry | undefined;
+  private reprojection: {crs: Crs; shape: Shape | null} | undefined;
+
+  constructor(readonly geometry: Geometry, readonly crs: Crs) {}
+
+  get prepared(): PreparedGeometry {
+    return (this.preparedGeometry ??= new PreparedGeometry(this.geometry));
+  }
+
+  /** Returns null when a position is outside the domain of `crs`. */
+  tryTransform(crs: Crs): Shape | null {
+    if (crs.id === this.crs.id) {
+      return this;
+    }
+    if (this.reprojection?.crs.id !== crs.id) {
+      const geometry =
+        this.crs === UNKNOWN_CRS
+          ? this.geometry
+          : createTransformer(this.crs, crs).transformGeometry(this.geometry);
+      this.reprojection = {crs, shape: hasNaN(geometry) ? null : new Shape(geometry, crs)};
+    }
+    return this.reprojection.shape;
+  }
+
+  transform(crs: Crs): Shape {
+    const shape = this.tryTransform(crs);
+    if (!shape) {
+      throw new AppError('sqlOutsideProjection', `Geometry is outside the domain of ${crs.id}`, {
+        name: crs.name,
+      });
+    }
+    return shape;
+  }
+}
+
+function hasNaN(geometry: Geometry): boolean {
+  let result = false;
+  forEachPart(geometry, positions => {
+    result ||= positions.some(position => Number.isNaN(position[0]));
+  });
+  return result;
+}
+
+const cachedShapes = new Map<number, {value: Uint8Array; shape: Shape}>();
+let cachedByteCount = 0;
+
+/** Decodes a geometry value, or returns the shape of an equal value that was read recently. */
+export function readShape(value: Uint8Array): Shape {
+  const decode = () => new Shape(decodeGeometryValue(value), getGeometryCrs(value));
+  if (value.length < MIN_CACHED_VALUE_BYTES) {
+    return decode();
+  }
+  const hash = value
+    .subarray(-HASH_SAMPLE_COUNT)
+    .reduce((sum, byte) => (sum * 31 + byte) | 0, value.length);
+  let entry = cachedShapes.get(hash);
+  if (!entry || !areBytesEqual(entry.value, value)) {
+    if (cachedByteCount > MAX_CACHED_BYTES) {
+      clearShapeCache();
+    }
+    entry = {value: value.slice(), shape: decode()};
+    cachedShapes.set(hash, entry);
+    cachedByteCount += value.length;
+  }
+  return entry.shape;
+}
+
+export function clearShapeCache(): void {
+  cachedShapes.clear();
+  cachedByteCount = 0;
+}
+
+function areBytesEqual(first: Uint8Array, second: Uint8Array): boolean {
+  let index = 0;
+  while (index < first.length && first[index] === second[index]) {
+    index++;
+  }
+  return index === first.length && index === second.length;
+}
+
+/** Returns the CRS in which two shapes are combined: a geographic one can hold the other. */
+export function getCommonCrs(first: Shape, second: Shape): Crs {
+  const prefersSecond =
+    first.crs === UNKNOWN_CRS ||
+    (second.crs.kind === 'geographic' && first.crs.kind === 'projected');
+  return prefersSecond ? second.crs : first.crs;
+}
+
+/** Brings two shapes into one CRS. A point moves to the other shape, since that bends no edge. */
+export function alignShapes(first: Shape, second: Shape): [Shape, Shape] {
+  const isMovable = (point: Shape, other: Shape) =>
+    point.geometry.type === 'Point' && other.crs !== UNKNOWN_CRS && point.tryTransform(other.crs);
+  const crs = isMovable(second, first)
+    ? first.crs
+    : isMovable(first, second)
+    ? second.crs
+    : getCommonCrs(first, second);
+  return [first.transform(crs), second.transform(crs)];
+}
+
+const CONVERSE_PREDICATES: Partial<Record<SpatialPredicate, SpatialPredicate>> = {
+  contains: 'within',
+  within: 'contains',
+};
+
+/** Returns the predicate that holds for swapped arguments. */
+export function getConversePredicate(predicate: SpatialPredicate): SpatialPredicate {
+  return CONVERSE_PREDICATES[predicate] ?? predicate;
+}
+
+/** Indexes the shape that has been tested more often, once it comes a second time. */
+export function testShapes(predicate: SpatialPredicate, ...shapes: [Shape, Shape]): boolean {
+  const [first, second] = alignShapes(...shapes);
+  const [firstWeight, secondWeight] = [first, second].map(shape =>
+    shape.geometry.type === 'Point' ? 0 : shape.testCount++,
+  );
+  if (firstWeight === 0 && secondWeight === 0) {
+    return testPredicate(predicate, first.geometry, second.geometry);
+  }
+  const preparesFirst =
+    predicate === 'contains' || (predicate !== 'within' && firstWeight >= secondWeight);
+  return preparesFirst
+    ? first.prepared.test(predicate, second.geometry)
+    : second.prepared.test(getConversePredicate(predicate), first.geometry);
+}
+
+export function areShapesWithinDistance(first: Shape, second: Shape, meters: number): boolean {
+  const [{geometry, crs}, other] = alignShapes(first, second);
+  return meters >= 0 && isWithinDistance(geometry, other.geometry, crs, meters);
+}

@@ -1,0 +1,101 @@
+import {foldName, quoteName, unquoteToken} from '../../../model/sql/names';
+import {parseColumnReference} from '../syntax/clauses';
+import {isOperandEnd} from '../syntax/operands';
+import type {Rewriter} from '../syntax/Rewriter';
+import {getName, getRange, isGroup, isKeyword, isSubquery, type SyntaxNode} from '../syntax/tree';
+import {formatIdentifier} from './identifiers';
+import {findColumn, findColumnSource, isStar, type ResolvedBlock, type Source} from './sources';
+
+const AGGREGATE_FUNCTIONS = `avg count group_concat json_group_array json_group_object
+  jsonb_group_array jsonb_group_object string_agg sum total`.split(/\s+/);
+/** These aggregate with one argument, and are ordinary functions with more. */
+const UNARY_AGGREGATE_FUNCTIONS = ['min', 'max', 'st_union'];
+
+/** Returns the alias of a result column as typed, or null without one. */
+export function getAlias(resultColumn: SyntaxNode[]): string | null {
+  const [previous, last] = [resultColumn.at(-2), resultColumn[resultColumn.length - 1]];
+  const isAliasToken = getName(last) !== null || last.kind === 'string';
+  const isAlias =
+    isKeyword(previous, 'AS') ||
+    (isAliasToken && isOperandEnd(previous) && !isKeyword(previous, 'OVER'));
+  return isAlias && !isGroup(last) ? unquoteToken(last) : null;
+}
+
+/** Spells out `*` without the hidden columns, and names expressions after their source text. */
+export function translateResultColumns(
+  block: ResolvedBlock,
+  sql: string,
+  rewriter: Rewriter,
+): void {
+  for (const column of block.resultColumns) {
+    if (isStar(column)) {
+      const qualifier = getName(column[0]);
+      const sources = block.sources.filter(item => !qualifier || item.qualifier === qualifier);
+      if (block.hasHiddenColumns && sources.some(source => source.table)) {
+        rewriter.replace(column, sources.map(formatVisibleColumns).join(', '));
+      }
+    } else if (getAlias(column) === null && !parseColumnReference(column)) {
+      const last = column[column.length - 1];
+      const {start, end} = getRange(column);
+      if (isOperandEnd(last)) {
+        rewriter.insertAfter(last, ` AS ${quoteName(sql.slice(start, end))}`);
+      }
+    }
+  }
+}
+
+function formatVisibleColumns({table, qualifier}: Source): string {
+  const names = table?.columns.filter(column => !column.isHidden).map(column => column.name);
+  return (names?.map(formatIdentifier) ?? ['*'])
+    .map(name => `${quoteName(qualifier)}.${name}`)
+    .join(', ');
+}
+
+/**
+ * Returns the layer whose features the rows of `block` stand for: the one that gives the result its
+ * geometry, else its first column. Rows that merge several features stand for none.
+ */
+export function findRowSource(block: ResolvedBlock): Source | null {
+  const {sources, resultColumns, groupBy} = block;
+  if (block.isDistinct || !block.hasHiddenColumns) {
+    return null;
+  }
+  if (groupBy.length > 0 || hasAggregateCall(resultColumns.flat())) {
+    return groupBy.map(term => findSourceByRole(sources, term, 'id')).find(Boolean) ?? null;
+  }
+  const expressions = resultColumns.map(removeAlias);
+  const candidates = [
+    ...expressions.map(expression => findSourceByRole(sources, expression, 'geometry')),
+    ...expressions.map(expression =>
+      sources.find(item => item.qualifier === getName(expression[0])),
+    ),
+    ...sources,
+  ];
+  return candidates.find(source => source?.table) ?? null;
+}
+
+function removeAlias(resultColumn: SyntaxNode[]): SyntaxNode[] {
+  if (getAlias(resultColumn) === null) {
+    return resultColumn;
+  }
+  return resultColumn.slice(0, isKeyword(resultColumn.at(-2), 'AS') ? -2 : -1);
+}
+
+function findSourceByRole(sources: Source[], nodes: SyntaxNode[], role: 'id' | 'geometry') {
+  const reference = parseColumnReference(nodes);
+  const source = reference && findColumnSource(sources, reference);
+  return source && findColumn(source, foldName(reference.name))?.role === role ? source : undefined;
+}
+
+function hasAggregateCall(nodes: SyntaxNode[]): boolean {
+  return nodes.some((node, index) => {
+    if (!isGroup(node) || isSubquery(node)) {
+      return false;
+    }
+    const name = getName(nodes[index - 1]) ?? '';
+    const isUnary = !node.children.some(child => child.kind === 'operator' && child.text === ',');
+    const isAggregate =
+      AGGREGATE_FUNCTIONS.includes(name) || (isUnary && UNARY_AGGREGATE_FUNCTIONS.includes(name));
+    return (isAggregate && !isKeyword(nodes[index + 1], 'OVER')) || hasAggregateCall(node.children);
+  });
+}

@@ -1,0 +1,194 @@
+/**
+ * Finds conditions such as `ST_Contains(d.geom, p.geom)` that the spatial index of one layer can
+ * answer, and turns them into searches of that layer.
+ */
+import {quoteName} from '../../../model/sql/names';
+import {isOuterJoin, parseColumnReference, splitConjuncts} from '../syntax/clauses';
+import type {Rewriter} from '../syntax/Rewriter';
+import {
+  getName,
+  getParenthesized,
+  isOperator,
+  isSubquery,
+  listTokens,
+  splitAtCommas,
+  type SyntaxNode,
+} from '../syntax/tree';
+import type {SqlTable} from '../tables';
+import {findColumn, findColumnSource, isStar, type ResolvedBlock, type Source} from './sources';
+import {DISTANCE_COLUMN, ID_COLUMN, PROBE_COLUMN, SEARCH_COLUMN, SEARCH_TABLE} from './tableSql';
+
+/** The predicates that hold only between geometries whose bounds meet, or nearly. */
+const SEARCH_PREDICATES = [
+  'intersects',
+  'contains',
+  'within',
+  'touches',
+  'crosses',
+  'overlaps',
+  'equals',
+  'dwithin',
+] as const;
+
+export type SearchPredicate = (typeof SEARCH_PREDICATES)[number];
+
+/** "The features of `table` for which `predicate` holds with a given geometry", the probe. */
+export interface SpatialSearch {
+  table: SqlTable;
+  predicate: SearchPredicate;
+  /** As typed, for error messages. */
+  functionName: string;
+  isProbeFirstArgument: boolean;
+}
+
+export interface SearchPlan extends SpatialSearch {
+  source: Source;
+  condition: SyntaxNode[];
+  probe: SyntaxNode[];
+  distance: SyntaxNode[] | null;
+  /** The search is a list of ids in the ON clause of an outer join, instead of a joined table. */
+  isOuterJoin: boolean;
+}
+
+/** Returns at most one search for each source of `block`. */
+export function planSearches(block: ResolvedBlock): SearchPlan[] {
+  const {sources} = block;
+  if (!block.hasHiddenColumns) {
+    return [];
+  }
+  const hasJoin = (...words: string[]) =>
+    sources.some(({reference}) => reference.joinWords.some(word => words.includes(word)));
+  const innerSources = hasJoin('RIGHT', 'FULL')
+    ? []
+    : sources.filter(source => !isOuterJoin(source.reference));
+  // SQLite keeps the written order of outer and cross joins, so there the later table is searched.
+  const preferredSources = hasJoin('LEFT', 'CROSS')
+    ? [...innerSources].reverse()
+    : [...innerSources].sort((first, second) => getRowCount(second) - getRowCount(first));
+
+  const plans: SearchPlan[] = [];
+  const planConditions = (clause: SyntaxNode[], candidates: Source[]) => {
+    for (const condition of splitConjuncts(clause)) {
+      const plan = candidates
+        .filter(source => !plans.some(other => other.source === source))
+        .map(source => planSearch(block, condition, source))
+        .find(candidate => candidate && !plans.some(other => isCircular(candidate, other)));
+      if (plan) {
+        plans.push(plan);
+      }
+    }
+  };
+  for (const source of sources) {
+    planConditions(
+      source.reference.on,
+      isOuterJoin(source.reference) ? [source] : preferredSources,
+    );
+  }
+  planConditions(block.where, preferredSources);
+  return plans;
+}
+
+function getRowCount({table}: Source): number {
+  return table?.featureIds?.length ?? table?.layer.featureCount ?? 0;
+}
+
+function isCircular(first: SearchPlan, second: SearchPlan): boolean {
+  return refersTo(first.probe, second.source) && refersTo(second.probe, first.source);
+}
+
+function planSearch(block: ResolvedBlock, condition: SyntaxNode[], source: Source) {
+  const [functionName, argumentList, ...suffix] = condition;
+  const predicate = SEARCH_PREDICATES.find(name => getName(functionName) === `st_${name}`);
+  const [first, second, distance = null, extra] = splitAtCommas(
+    getParenthesized(argumentList) ?? [],
+  );
+  const isComparedWithTrue =
+    listTokens(suffix)
+      .map(token => token.text)
+      .join('') === '=1';
+  const hasValidArguments = second && !extra && (distance !== null) === (predicate === 'dwithin');
+  if (!source.table || !predicate || !hasValidArguments) {
+    return null;
+  }
+  const isSearchedGeometry = (argument: SyntaxNode[]) => {
+    const column = parseColumnReference(argument);
+    return (
+      column !== null &&
+      findColumnSource(block.sources, column) === source &&
+      findColumn(source, column.name)?.role === 'geometry'
+    );
+  };
+  const isProbeFirstArgument = isSearchedGeometry(second);
+  const probe = isProbeFirstArgument ? first : second;
+  const isSearchable =
+    (suffix.length === 0 || isComparedWithTrue) &&
+    (isProbeFirstArgument || isSearchedGeometry(first)) &&
+    !refersTo(
+      [...probe, ...(distance ?? [])].filter(node => !isSubquery(node)),
+      source,
+    );
+  const plan: SearchPlan = {
+    table: source.table,
+    predicate,
+    functionName: listTokens([functionName])[0].text,
+    isProbeFirstArgument,
+    source,
+    condition,
+    probe,
+    distance,
+    isOuterJoin: isOuterJoin(source.reference),
+  };
+  return isSearchable ? plan : null;
+}
+
+/** True when `nodes` may read a column of `source`. */
+function refersTo(nodes: SyntaxNode[], source: Source): boolean {
+  return listTokens(nodes).some((token, index, tokens) => {
+    const name = getName(token);
+    if (name === null || isOperator(tokens[index - 1], '.') || isOperator(tokens[index + 1], '(')) {
+      return false;
+    }
+    return isOperator(tokens[index + 1], '.')
+      ? name === source.qualifier
+      : findColumn(source, name) !== null;
+  });
+}
+
+/** True when `block` reads the searched layer anywhere but in the search's own condition. */
+export function readsSearchedFeatures(block: ResolvedBlock, plan: SearchPlan): boolean {
+  const conditionTokens = new Set(listTokens(plan.condition));
+  const otherTokens = listTokens(block.nodes).filter(token => !conditionTokens.has(token));
+  return (
+    block.resultColumns.some(column => column.length === 1 && isStar(column)) ||
+    block.sources.some(source => source.reference.hasUsing) ||
+    refersTo([...otherTokens, ...plan.probe, ...(plan.distance ?? [])], plan.source)
+  );
+}
+
+/** Replaces the predicate call with the comparisons that hand its arguments to the search. */
+export function rewriteSearchCondition(plan: SearchPlan, searchIndex: number, rewriter: Rewriter) {
+  const {condition, probe, distance} = plan;
+  const argumentTokens = new Set(listTokens([...probe, ...(distance ?? [])]));
+  rewriter.replace(
+    listTokens(condition).filter(token => !argumentTokens.has(token)),
+    '',
+  );
+  const qualifier = quoteName(plan.source.qualifier);
+  const searchQualifier = plan.isOuterJoin ? SEARCH_TABLE : qualifier;
+  const compare = (prefix: string, column: string, argument: SyntaxNode[]) => {
+    rewriter.insertBefore(argument[0], `${prefix} ${searchQualifier}.${column} = (`);
+    rewriter.insertAfter(argument[argument.length - 1], ')');
+  };
+  compare('', PROBE_COLUMN, probe);
+  if (distance) {
+    compare('AND', DISTANCE_COLUMN, distance);
+  }
+  if (plan.isOuterJoin) {
+    rewriter.insertBefore(
+      condition[0],
+      `${qualifier}.${ID_COLUMN} IN (SELECT ${ID_COLUMN} FROM ${SEARCH_TABLE}
+        WHERE ${SEARCH_COLUMN} = ${searchIndex} AND `,
+    );
+    rewriter.insertAfter(condition[condition.length - 1], ')');
+  }
+}
