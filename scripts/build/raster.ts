@@ -1,3 +1,4 @@
-import type {BuildStep} from './buildStep';
+import {copyAsset, type BuildStep} from './buildStep';
 
-export const buildRasterAssets: BuildStep = async () => {};
+export const buildRasterAssets: BuildStep = outputDirectory =>
+  copyAsset(require.resolve('@cornerstonejs/codec-openjpeg/decodewasm'), outputDirectory);

@@ -11,10 +11,19 @@ export type Samples =
   | Float32Array
   | Float64Array;
 
+/** Maps a full-resolution pixel coordinate to a level: `column / factor + columnOffset`. */
+export interface LevelAlignment {
+  factor: number;
+  columnOffset: number;
+  rowOffset: number;
+}
+
 /** One resolution of a raster, divided into the blocks that its format can decode separately. */
 export interface RasterLevel extends RasterSize {
   blockWidth: number;
   blockHeight: number;
+  /** When absent, the level covers exactly the extent of the raster. */
+  alignment?: LevelAlignment;
   /**
    * Returns the samples of a block, interleaved by pixel, in rows of `blockWidth` pixels from the
    * top. Rows below the raster may be absent. The result must not be modified.
@@ -40,6 +49,6 @@ export interface RasterReader extends RasterSize {
   palette: PaletteEntry[] | null;
   noData: number | null;
   geoTransform: GeoTransform | null;
-  /** The full resolution, then the file's overviews in decreasing size. All cover one extent. */
+  /** The full resolution, then the file's overviews in decreasing size. */
   levels: RasterLevel[];
 }

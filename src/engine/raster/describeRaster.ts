@@ -12,6 +12,8 @@ const MAX_LEGEND_CLASS_COUNT = 64;
 /** Multiples of the golden ratio spread evenly without falling into one block column. */
 const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
 const BYTE_RANGE: ValueRange = {min: 0, max: 255};
+/** Images of up to four bits, and masks, would be black in `BYTE_RANGE`. */
+const MAX_SUB_BYTE_VALUE = 15;
 
 interface BandSummary extends ValueRange {
   sampledValues: number[];
@@ -83,7 +85,7 @@ function getStretch(reader: RasterReader, summary: BandSummary): ValueRange {
     return getValueRange(summary);
   }
   if (reader.dataType === 'Byte') {
-    return BYTE_RANGE;
+    return summary.max <= MAX_SUB_BYTE_VALUE ? getValueRange(summary) : BYTE_RANGE;
   }
   const values = Float64Array.from(summary.sampledValues).sort();
   const cutCount = Math.floor(values.length * STRETCH_CUT);

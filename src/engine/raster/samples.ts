@@ -110,3 +110,13 @@ export function getStoredNoData({
   }
   return dataType === 'Float32' ? Math.fround(noData) : noData;
 }
+
+export function concatenateBytes(parts: ArrayLike<number>[]): Uint8Array {
+  const bytes = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}

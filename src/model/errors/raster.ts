@@ -1,1 +1,7 @@
-export type RasterErrorCode = never;
+export type RasterErrorCode =
+  | 'migUnsupported'
+  | 'gridFilesMissing'
+  | 'rasterImageMissing'
+  | 'rasterImageUnsupported'
+  | 'rasterBlockTooLarge'
+  | 'pyramidDamaged';

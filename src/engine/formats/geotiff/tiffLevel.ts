@@ -1,0 +1,124 @@
+import type {GeoTIFFImage} from 'geotiff';
+
+import type {ByteSource} from '../../io/ByteSource';
+import type {RasterLevel, Samples} from '../../raster/RasterReader';
+import {createSamples, interleaveBands} from '../../raster/samples';
+import {readExactly} from '../common/binary';
+import {createDamagedError, createTruncatedError} from '../common/errors';
+import {assertRasterSize} from '../rasterCommon/rasterDriver';
+import {createBlockDecoder} from './blockDecoder';
+import {loadNumbers} from './tiffImages';
+import {COMPRESSION, getRowBytes, PHOTOMETRIC, type TiffLayout} from './tiffLayout';
+
+/** An uncompressed image in a single strip is read this many rows at a time. */
+const SPLIT_STRIP_HEIGHT = 16;
+
+interface BlockTable {
+  blockHeight: number;
+  /** By band when the planes are separate, then by row, then by column. */
+  offsets: number[];
+  byteCounts: number[];
+}
+
+async function readBlockTable(image: GeoTIFFImage, layout: TiffLayout): Promise<BlockTable> {
+  const offsets = await loadNumbers(image, image.isTiled ? 'TileOffsets' : 'StripOffsets');
+  const byteCounts = await loadNumbers(image, image.isTiled ? 'TileByteCounts' : 'StripByteCounts');
+  return {
+    blockHeight: image.getTileHeight(),
+    offsets,
+    byteCounts:
+      layout.compression === COMPRESSION.none && byteCounts.length === 0
+        ? offsets.map(() => getRowBytes(layout) * image.getTileHeight())
+        : byteCounts,
+  };
+}
+
+function splitSingleStrips(
+  source: ByteSource,
+  {offsets, blockHeight: height}: BlockTable,
+  rowBytes: number,
+): BlockTable {
+  if (height * rowBytes > source.size) {
+    throw createTruncatedError(source.name);
+  }
+  const firstRows = Array.from(
+    {length: Math.ceil(height / SPLIT_STRIP_HEIGHT)},
+    (_, index) => index * SPLIT_STRIP_HEIGHT,
+  );
+  return {
+    blockHeight: SPLIT_STRIP_HEIGHT,
+    offsets: offsets.flatMap(offset => firstRows.map(row => offset + row * rowBytes)),
+    byteCounts: offsets.flatMap(() =>
+      firstRows.map(row => Math.min(SPLIT_STRIP_HEIGHT, height - row) * rowBytes),
+    ),
+  };
+}
+
+function reverseBits(byte: number): number {
+  let reversed = 0;
+  for (let bit = 0; bit < 8; bit++) {
+    reversed = (reversed << 1) | ((byte >> bit) & 1);
+  }
+  return reversed;
+}
+
+function convertCmykToRgba(samples: Samples): Samples {
+  return samples.map((ink, index) =>
+    index % 4 === 3 ? 255 : ((255 - ink) * (255 - samples[index | 3])) / 255,
+  );
+}
+
+export async function createTiffLevel(
+  source: ByteSource,
+  image: GeoTIFFImage,
+  layout: TiffLayout,
+  noData: number | null,
+): Promise<RasterLevel> {
+  const {blockWidth, bandsPerBlock, dataType} = layout;
+  const width = image.getWidth();
+  const height = image.getHeight();
+  assertRasterSize(source.name, {width, height}, layout.bandCount);
+  const storedTable = await readBlockTable(image, layout);
+  const isSplittable =
+    layout.compression === COMPRESSION.none &&
+    !image.isTiled &&
+    storedTable.blockHeight === height &&
+    storedTable.byteCounts.every(Boolean);
+  const {blockHeight, offsets, byteCounts} = isSplittable
+    ? splitSingleStrips(source, storedTable, getRowBytes(layout))
+    : storedTable;
+  const columnCount = Math.ceil(width / blockWidth);
+  const blocksPerPlane = columnCount * Math.ceil(height / blockHeight);
+  const planeCount = layout.bandCount / bandsPerBlock;
+  if (!(Math.min(offsets.length, byteCounts.length) >= blocksPerPlane * planeCount)) {
+    throw createDamagedError(
+      source.name,
+      `${offsets.length} blocks cannot hold ${width} x ${height} pixels`,
+    );
+  }
+  if (offsets.some((offset, index) => offset + byteCounts[index] > source.size)) {
+    throw createTruncatedError(source.name);
+  }
+  const decodeBlock = await createBlockDecoder(image, layout);
+
+  async function readPlane(index: number, rowCount: number): Promise<Samples> {
+    if (byteCounts[index] === 0) {
+      return createSamples(dataType, blockWidth * rowCount * bandsPerBlock).fill(noData ?? 0);
+    }
+    const bytes = readExactly(source, offsets[index], byteCounts[index]);
+    return decodeBlock(layout.hasReversedBits ? bytes.map(reverseBits) : bytes, rowCount);
+  }
+
+  async function readBlock(column: number, row: number): Promise<Samples> {
+    const rowCount = image.isTiled
+      ? blockHeight
+      : Math.min(blockHeight, height - row * blockHeight);
+    const planes = Array.from({length: planeCount}, (_, plane) =>
+      readPlane(plane * blocksPerPlane + row * columnCount + column, rowCount),
+    );
+    const samples = interleaveBands(await Promise.all(planes), dataType);
+    return layout.photometric === PHOTOMETRIC.cmyk ? convertCmykToRgba(samples) : samples;
+  }
+
+  return {width, height, blockWidth, blockHeight, readBlock};
+}

@@ -1,0 +1,49 @@
+import type {Samples} from '../RasterReader';
+
+/** Replaces, in place, each sample's difference from the pixel on its left by the sample. */
+export function undoDifferencing(samples: Samples, rowLength: number, pixelLength: number): void {
+  for (let rowStart = 0; rowStart < samples.length; rowStart += rowLength) {
+    const rowEnd = rowStart + rowLength;
+    for (let first = rowStart; first < rowStart + pixelLength; first++) {
+      let sum = 0;
+      for (let index = first; index < rowEnd; index += pixelLength) {
+        sum = (sum + samples[index]) | 0;
+        samples[index] = sum;
+      }
+    }
+  }
+}
+
+/** The inverse of `undoDifferencing`. */
+export function applyDifferencing(samples: Samples, rowLength: number, pixelLength: number): void {
+  for (let rowStart = 0; rowStart < samples.length; rowStart += rowLength) {
+    for (let index = rowStart + rowLength - 1; index >= rowStart + pixelLength; index--) {
+      samples[index] -= samples[index - pixelLength];
+    }
+  }
+}
+
+/**
+ * Undoes the floating-point predictor of TIFF Technical Note 3, which stores each row as
+ * differenced byte planes, most significant first. Returns little-endian samples.
+ */
+export function undoFloatPredictor(
+  bytes: Uint8Array,
+  rowLength: number,
+  pixelLength: number,
+  sampleSize: number,
+): Uint8Array {
+  const rowBytes = rowLength * sampleSize;
+  undoDifferencing(bytes, rowBytes, pixelLength);
+  const output = new Uint8Array(bytes.length);
+  for (let rowStart = 0; rowStart < bytes.length; rowStart += rowBytes) {
+    for (let plane = 0; plane < sampleSize; plane++) {
+      const from = rowStart + plane * rowLength;
+      const to = rowStart + sampleSize - 1 - plane;
+      for (let index = 0; index < rowLength; index++) {
+        output[to + index * sampleSize] = bytes[from + index];
+      }
+    }
+  }
+  return output;
+}

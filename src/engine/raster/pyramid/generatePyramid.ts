@@ -1,0 +1,77 @@
+import {listPyramidLevels} from '../../../model/raster/pyramidLevels';
+import type {RasterReader, Samples} from '../RasterReader';
+import {readWindow} from '../readWindow';
+import {concatenateBytes, createSamples} from '../samples';
+import {halveRows} from './halveRows';
+import {encodeIndex, encodeTile, TILE_PIXELS} from './pyramidFile';
+
+/** One reduced level while it is built. It holds only its current row of tiles. */
+interface LevelBuffer {
+  width: number;
+  height: number;
+  rows: Samples;
+  receivedRowCount: number;
+  indexEntries: number[];
+}
+
+function extractTile(
+  {rows, width}: LevelBuffer,
+  left: number,
+  rowCount: number,
+  {bandCount, dataType}: RasterReader,
+): Samples {
+  const tile = createSamples(dataType, TILE_PIXELS * rowCount * bandCount);
+  const length = Math.min(TILE_PIXELS, width - left) * bandCount;
+  for (let row = 0; row < rowCount; row++) {
+    const start = (row * width + left) * bandCount;
+    tile.set(rows.subarray(start, start + length), row * TILE_PIXELS * bandCount);
+  }
+  return tile;
+}
+
+/** Yields the bytes of a pyramid file, reading the raster once from top to bottom. */
+export async function* generatePyramid(
+  reader: RasterReader,
+  reportProgress: (fraction: number) => void,
+): AsyncGenerator<Uint8Array> {
+  const {width, height, bandCount, dataType} = reader;
+  const levels: LevelBuffer[] = listPyramidLevels(reader).map(size => ({
+    ...size,
+    rows: createSamples(dataType, size.width * TILE_PIXELS * bandCount),
+    receivedRowCount: 0,
+    indexEntries: [],
+  }));
+  let fileSize = 0;
+
+  async function encodeTileRow(level: LevelBuffer, rowCount: number): Promise<Uint8Array> {
+    const tiles = await Promise.all(
+      Array.from({length: Math.ceil(level.width / TILE_PIXELS)}, (_, column) =>
+        encodeTile(extractTile(level, column * TILE_PIXELS, rowCount, reader), reader),
+      ),
+    );
+    for (const tile of tiles) {
+      level.indexEntries.push(fileSize, tile.length);
+      fileSize += tile.length;
+    }
+    return concatenateBytes(tiles);
+  }
+
+  for (let top = 0; top < height; top += TILE_PIXELS) {
+    let size = {width, height: Math.min(TILE_PIXELS, height - top)};
+    let rows = await readWindow(reader.levels[0], reader, {left: 0, top, ...size});
+    // A level passes its rows on to the next one each time it completes a row of tiles.
+    for (const level of levels) {
+      const bufferedRowCount = level.receivedRowCount % TILE_PIXELS;
+      level.rows.set(halveRows(rows, size, reader), bufferedRowCount * level.width * bandCount);
+      level.receivedRowCount += Math.ceil(size.height / 2);
+      size = {width: level.width, height: bufferedRowCount + Math.ceil(size.height / 2)};
+      if (size.height < TILE_PIXELS && level.receivedRowCount < level.height) {
+        break;
+      }
+      yield await encodeTileRow(level, size.height);
+      rows = level.rows;
+    }
+    reportProgress(Math.min(1, (top + TILE_PIXELS) / height));
+  }
+  yield encodeIndex(levels.map(level => level.indexEntries));
+}

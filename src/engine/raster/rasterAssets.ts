@@ -1,0 +1,17 @@
+import type {AssetReader} from '../projections/resolveCrs';
+
+export const OPENJPEG_ASSET_NAME = 'openjpegwasm_decode.wasm';
+
+let assets: AssetReader | undefined;
+
+/** Tells a worker's format drivers, which get no request context, where the engine's assets are. */
+export function provideRasterAssets(reader: AssetReader): void {
+  assets = reader;
+}
+
+export function getRasterAssets(): AssetReader {
+  if (!assets) {
+    throw new Error('provideRasterAssets was not called');
+  }
+  return assets;
+}

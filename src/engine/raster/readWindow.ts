@@ -1,0 +1,152 @@
+import {BYTES_PER_MEGABYTE} from '../../model/limits';
+import type {RasterSize} from '../../model/raster/geoTransform';
+import {ByteLimitedCache} from './ByteLimitedCache';
+import type {RasterLevel, RasterReader, Samples} from './RasterReader';
+import {createSamples} from './samples';
+
+const MAX_CACHED_BYTES = 96 * BYTES_PER_MEGABYTE;
+/** Blocks that are decoded at the same time. */
+const CONCURRENT_BLOCK_COUNT = 16;
+
+export interface PixelWindow extends RasterSize {
+  left: number;
+  top: number;
+}
+
+export type SampleLayout = Pick<RasterReader, 'bandCount' | 'dataType'>;
+
+/** The cells of a subsampled level that one block holds, along one axis. */
+interface BlockSpan {
+  blockIndex: number;
+  firstCell: number;
+  /** For each cell, the position of its pixel within the block. */
+  positions: number[];
+}
+
+const blockCache = new ByteLimitedCache<Samples>(MAX_CACHED_BYTES);
+const levelIds = new WeakMap<RasterLevel, number>();
+let lastLevelId = 0;
+
+function getLevelId(level: RasterLevel): number {
+  const id = levelIds.get(level) ?? ++lastLevelId;
+  levelIds.set(level, id);
+  return id;
+}
+
+/** A cell of `step` pixels takes the pixel at its middle; the last cell may be narrower. */
+function listBlockSpans(
+  start: number,
+  count: number,
+  step: number,
+  length: number,
+  blockLength: number,
+): BlockSpan[] {
+  const getPixel = (cell: number) => Math.min(cell * step + Math.floor(step / 2), length - 1);
+  const getBlockIndex = (cell: number) => Math.floor(getPixel(cell) / blockLength);
+  const spans: BlockSpan[] = [];
+  let cell = start;
+  while (cell > 0 && getBlockIndex(cell - 1) === getBlockIndex(start)) {
+    cell--;
+  }
+  while (cell < start + count && cell * step < length) {
+    const span: BlockSpan = {blockIndex: getBlockIndex(cell), firstCell: cell, positions: []};
+    for (; cell * step < length && getBlockIndex(cell) === span.blockIndex; cell++) {
+      span.positions.push(getPixel(cell) - span.blockIndex * blockLength);
+    }
+    spans.push(span);
+  }
+  return spans;
+}
+
+function subsampleBlock(
+  block: Samples,
+  blockWidth: number,
+  {bandCount, dataType}: SampleLayout,
+  columns: number[],
+  rows: number[],
+): Samples {
+  const samples = createSamples(dataType, columns.length * rows.length * bandCount);
+  let index = 0;
+  for (const row of rows) {
+    for (let cell = 0; cell < columns.length; cell++) {
+      const start = (row * blockWidth + columns[cell]) * bandCount;
+      for (let band = 0; band < bandCount; band++) {
+        samples[index++] = block[start + band];
+      }
+    }
+  }
+  return samples;
+}
+
+/**
+ * Reads a window of a level, interleaved by pixel. With `step`, the level is subsampled to one
+ * cell for `step` x `step` pixels, and `window` counts cells. It must start inside the
+ * level; cells beyond its right and bottom edges are 0.
+ * Only the subsampled blocks are cached, so an overview of a large file takes little memory.
+ */
+export async function readWindow(
+  level: RasterLevel,
+  layout: SampleLayout,
+  window: PixelWindow,
+  step = 1,
+): Promise<Samples> {
+  const {bandCount, dataType} = layout;
+  const output = createSamples(dataType, window.width * window.height * bandCount);
+
+  async function loadBlock(columns: BlockSpan, rows: BlockSpan): Promise<Samples> {
+    const key = `${getLevelId(level)}/${step}/${columns.blockIndex}/${rows.blockIndex}`;
+    let samples = blockCache.get(key);
+    if (!samples) {
+      const block = await level.readBlock(columns.blockIndex, rows.blockIndex);
+      samples =
+        step === 1
+          ? block
+          : subsampleBlock(block, level.blockWidth, layout, columns.positions, rows.positions);
+      blockCache.set(key, samples);
+    }
+    return samples;
+  }
+
+  async function copyBlock(columns: BlockSpan, rows: BlockSpan): Promise<void> {
+    const samples = await loadBlock(columns, rows);
+    const rowWidth = step === 1 ? level.blockWidth : columns.positions.length;
+    const left = Math.max(window.left, columns.firstCell);
+    const right = Math.min(
+      window.left + window.width,
+      columns.firstCell + columns.positions.length,
+    );
+    const bottom = Math.min(window.top + window.height, rows.firstCell + rows.positions.length);
+    for (let row = Math.max(window.top, rows.firstCell); row < bottom; row++) {
+      const start = ((row - rows.firstCell) * rowWidth + left - columns.firstCell) * bandCount;
+      const target = ((row - window.top) * window.width + left - window.left) * bandCount;
+      output.set(samples.subarray(start, start + (right - left) * bandCount), target);
+    }
+  }
+
+  const columnSpans = listBlockSpans(
+    window.left,
+    window.width,
+    step,
+    level.width,
+    level.blockWidth,
+  );
+  const rowSpans = listBlockSpans(window.top, window.height, step, level.height, level.blockHeight);
+  const blockCount = columnSpans.length * rowSpans.length;
+  let nextIndex = 0;
+  async function copyRemainingBlocks(): Promise<void> {
+    while (nextIndex < blockCount) {
+      const index = nextIndex++;
+      await copyBlock(
+        columnSpans[index % columnSpans.length],
+        rowSpans[Math.floor(index / columnSpans.length)],
+      );
+    }
+  }
+  const blockBytes = level.blockWidth * level.blockHeight * bandCount * output.BYTES_PER_ELEMENT;
+  const concurrency = Math.min(
+    CONCURRENT_BLOCK_COUNT,
+    Math.ceil(MAX_CACHED_BYTES / blockBytes / 2),
+  );
+  await Promise.all(Array.from({length: concurrency}, copyRemainingBlocks));
+  return output;
+}

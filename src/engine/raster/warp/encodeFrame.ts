@@ -1,0 +1,116 @@
+import {fromByteArray} from 'base64-js';
+
+import {EMPTY_DISPLAY_LIST, type DisplayList} from '../../../model/displayList';
+import {createDataView} from '../../formats/common/binary';
+import {createCanvasContext, type RgbaImage} from '../codecs/platformImage';
+import type {PixelWindow} from '../readWindow';
+import {concatenateBytes} from '../samples';
+import {getPixelWords} from './warpImage';
+
+const JPEG_QUALITY = 0.92;
+const JPEG_MARKER_BYTES = 2;
+const JPEG_PROFILE_MARKER = 0xffe2;
+const JPEG_SCAN_MARKER = 0xffda;
+const PNG_SIGNATURE_BYTES = 8;
+/** Length, type and checksum. */
+const PNG_CHUNK_OVERHEAD_BYTES = 12;
+const PNG_IMAGE_CHUNKS = ['IHDR', 'PLTE', 'tRNS', 'IDAT', 'IEND'];
+
+/** Returns the smallest window that holds every visible pixel, and whether all of it is opaque. */
+function findVisibleWindow(image: RgbaImage): (PixelWindow & {isOpaque: boolean}) | null {
+  const words = getPixelWords(image);
+  let [left, top, right, bottom] = [image.width, image.height, 0, 0];
+  let opaqueCount = 0;
+  for (let row = 0; row < image.height; row++) {
+    let first = -1;
+    let last = -1;
+    for (let column = 0, index = row * image.width; column < image.width; column++, index++) {
+      const alpha = words[index] >>> 24;
+      if (alpha !== 0) {
+        first = first < 0 ? column : first;
+        last = column;
+        opaqueCount += alpha === 0xff ? 1 : 0;
+      }
+    }
+    if (first >= 0) {
+      [left, top, right, bottom] = [
+        Math.min(left, first),
+        Math.min(top, row),
+        Math.max(right, last + 1),
+        row + 1,
+      ];
+    }
+  }
+  const [width, height] = [right - left, bottom - top];
+  return width > 0 ? {left, top, width, height, isOpaque: opaqueCount === width * height} : null;
+}
+
+function listUntaggedJpegParts(bytes: Uint8Array): Uint8Array[] {
+  const view = createDataView(bytes);
+  for (let offset = JPEG_MARKER_BYTES; view.getUint16(offset) !== JPEG_SCAN_MARKER; ) {
+    const end = offset + JPEG_MARKER_BYTES + view.getUint16(offset + JPEG_MARKER_BYTES);
+    if (view.getUint16(offset) === JPEG_PROFILE_MARKER) {
+      return [bytes.subarray(0, offset), bytes.subarray(end)];
+    }
+    offset = end;
+  }
+  return [bytes];
+}
+
+function listUntaggedPngParts(bytes: Uint8Array): Uint8Array[] {
+  const parts = [bytes.subarray(0, PNG_SIGNATURE_BYTES)];
+  for (let offset = PNG_SIGNATURE_BYTES; offset < bytes.length; ) {
+    const end = offset + createDataView(bytes).getUint32(offset) + PNG_CHUNK_OVERHEAD_BYTES;
+    if (PNG_IMAGE_CHUNKS.includes(String.fromCharCode(...bytes.subarray(offset + 4, offset + 8)))) {
+      parts.push(bytes.subarray(offset, end));
+    }
+    offset = end;
+  }
+  return parts;
+}
+
+interface FrameOptions {
+  /** The position of the image in the viewport, in output pixels. */
+  window: PixelWindow;
+  pixelRatio: number;
+  /** True for continuous tones, which are sent as JPEG when they have no transparency. */
+  allowsLossy: boolean;
+}
+
+/** Encodes the visible part of a warped image. Colour tags are removed: they slow Skia down. */
+export async function encodeFrame(
+  image: RgbaImage,
+  {window, pixelRatio, allowsLossy}: FrameOptions,
+): Promise<DisplayList> {
+  const visible = findVisibleWindow(image);
+  if (!visible) {
+    return EMPTY_DISPLAY_LIST;
+  }
+  const context = createCanvasContext(visible);
+  context.putImageData(
+    new ImageData(image.pixels, image.width, image.height),
+    -visible.left,
+    -visible.top,
+  );
+  const isJpeg = allowsLossy && visible.isOpaque;
+  const mimeType = isJpeg ? 'image/jpeg' : 'image/png';
+  const tagged = new Uint8Array(
+    await (
+      await context.canvas.convertToBlob({type: mimeType, quality: JPEG_QUALITY})
+    ).arrayBuffer(),
+  );
+  const parts = isJpeg ? listUntaggedJpegParts(tagged) : listUntaggedPngParts(tagged);
+  return {
+    items: [
+      {
+        type: 'image',
+        mimeType,
+        base64: fromByteArray(concatenateBytes(parts)),
+        x: (window.left + visible.left) / pixelRatio,
+        y: (window.top + visible.top) / pixelRatio,
+        width: visible.width / pixelRatio,
+        height: visible.height / pixelRatio,
+      },
+    ],
+  };
+}

@@ -1,0 +1,34 @@
+import type {DisplayList} from '../displayList';
+import type {Crs} from '../projections/crs';
+import type {RasterLayer} from '../rasterLayer';
+import type {Point, Viewport} from '../viewport';
+import {defineMethod} from './method';
+
+/** `layer` is passed whole, so a preview may differ from the saved layer. */
+export const renderRasterLayer = defineMethod<
+  {viewport: Viewport; layer: RasterLayer},
+  DisplayList
+>('renderRasterLayer', 'raster');
+
+export interface RasterCell {
+  layerId: string;
+  layerName: string;
+  column: number;
+  row: number;
+  /** One for each band; null is no-data. */
+  values: (number | null)[];
+  /** Name of the cell's class in a classified grid. */
+  label: string | null;
+}
+
+/** Reads the full-resolution cell at `position`, given in `crs`. Null outside the raster. */
+export const readRasterCell = defineMethod<
+  {layer: RasterLayer; position: Point; crs: Crs},
+  RasterCell | null
+>('readRasterCell', 'raster');
+
+/** Writes the layer's pyramid to `path`, whose directory must exist. */
+export const buildRasterPyramid = defineMethod<
+  {layer: RasterLayer; path: string},
+  {size: number; levelCount: number}
+>('buildRasterPyramid', 'job');
