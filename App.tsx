@@ -1,39 +1,77 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import {useEffect, useState} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {KeyboardAvoidingView, StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {
+  BackButtonContext,
+  DialogProvider,
+  ErrorBoundary,
+  OverlayHost,
+  ToastProvider,
+} from './src/components/controls';
+import {EngineHost} from './src/components/engine/EngineHost';
+import {BackgroundErrorToast} from './src/components/layout/BackgroundErrorToast';
+import {i18n} from './src/i18n';
+import {AppNavigator} from './src/navigation/AppNavigator';
+import type {AppServices} from './src/services/AppServices';
+import type {AppContext} from './src/stores/context';
+import {createAppContext} from './src/stores/context/createAppContext';
+import {AppContextProvider} from './src/stores/context/useStore';
+import {settingsStore} from './src/stores/shell/settingsStore';
+import {theme} from './src/theme';
 
-import {NewAppScreen} from '@react-native/new-app-screen';
-import {StatusBar, StyleSheet, useColorScheme, View} from 'react-native';
-import {SafeAreaProvider, useSafeAreaInsets} from 'react-native-safe-area-context';
+interface AppProps {
+  services: AppServices;
+  /** Receives the stores' context once the settings have been read. */
+  onContextCreated?(context: AppContext): void;
+}
 
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
+export default function App({services, onContextCreated}: AppProps) {
+  const [context] = useState(() => createAppContext(services));
+  const [subscribeToBack] = useState(
+    () => (handler: () => boolean) => services.backButton.subscribe(handler),
+  );
+  const [areSettingsLoaded, setSettingsLoaded] = useState(false);
+
+  // The first screen waits for the settings, so that it never shows in the wrong language.
+  useEffect(() => {
+    context
+      .getState(settingsStore)
+      .load()
+      .catch(context.reportError)
+      .finally(() => setSettingsLoaded(true));
+  }, [context]);
+  useEffect(() => {
+    if (areSettingsLoaded) {
+      onContextCreated?.(context);
+    }
+  }, [areSettingsLoaded, context, onContextCreated]);
 
   return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle="light-content" />
+      <SafeAreaProvider>
+        <AppContextProvider value={context}>
+          <EngineHost />
+          <I18nextProvider i18n={i18n}>
+            <BackButtonContext value={subscribeToBack}>
+              <KeyboardAvoidingView behavior="padding" style={styles.root}>
+                <OverlayHost>
+                  <ToastProvider>
+                    <DialogProvider>
+                      <BackgroundErrorToast />
+                      <ErrorBoundary>{areSettingsLoaded && <AppNavigator />}</ErrorBoundary>
+                    </DialogProvider>
+                  </ToastProvider>
+                </OverlayHost>
+              </KeyboardAvoidingView>
+            </BackButtonContext>
+          </I18nextProvider>
+        </AppContextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen templateFileName="App.tsx" safeAreaInsets={safeAreaInsets} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;
+const styles = StyleSheet.create({root: {flex: 1, backgroundColor: theme.colors.background}});

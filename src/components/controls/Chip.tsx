@@ -61,7 +61,12 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  touchArea: {minHeight: theme.sizes.touchTarget, maxWidth: '100%', justifyContent: 'center'},
+  touchArea: {
+    minHeight: theme.sizes.touchTarget,
+    maxWidth: '100%',
+    flexShrink: 1,
+    justifyContent: 'center',
+  },
   pill: {
     minHeight: 34,
     minWidth: theme.sizes.touchTarget,

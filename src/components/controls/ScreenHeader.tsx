@@ -64,7 +64,6 @@ const styles = StyleSheet.create({
     gap: theme.spacing.md,
     paddingLeft: theme.spacing.lg,
     paddingRight: theme.spacing.md,
-    backgroundColor: theme.colors.background,
     borderBottomColor: theme.colors.border,
     borderBottomWidth: 1,
   },

@@ -11,7 +11,12 @@ interface SegmentedTabsProps<Value> {
   onChange(value: Value): void;
 }
 
-export function SegmentedTabs<Value>({label, options, value, onChange}: SegmentedTabsProps<Value>) {
+export function SegmentedTabs<const Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedTabsProps<Value>) {
   return (
     <View role="tablist" aria-label={label} style={styles.bar}>
       {options.map(option => {

@@ -12,7 +12,12 @@ interface SelectFieldProps<Value> extends FieldFrameProps {
   disabled?: boolean;
 }
 
-export function SelectField<Value>({options, value, onChange, ...field}: SelectFieldProps<Value>) {
+export function SelectField<const Value>({
+  options,
+  value,
+  onChange,
+  ...field
+}: SelectFieldProps<Value>) {
   const [isOpen, setOpen] = useState(false);
   const selected = options.find(option => option.value === value);
   return (

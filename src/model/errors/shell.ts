@@ -1,1 +1,1 @@
-export type ShellErrorCode = never;
+export type ShellErrorCode = 'crsFileMissing' | 'crsNotRecognized';

@@ -21,7 +21,7 @@ interface GridRowViewProps extends GridRowHandlers {
   selected: boolean;
 }
 
-export const GridRowView = memo(function GridRowView({
+function GridRowCells({
   rowIndex,
   row,
   columns,
@@ -73,7 +73,9 @@ export const GridRowView = memo(function GridRowView({
       })}
     </View>
   );
-});
+}
+
+export const GridRowView = memo(GridRowCells);
 
 const styles = StyleSheet.create({
   row: {

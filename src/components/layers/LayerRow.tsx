@@ -1,0 +1,123 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import {useTranslation} from 'react-i18next';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {formatPercent} from '../../i18n';
+import type {Layer} from '../../model/layer';
+import {isRasterLayer} from '../../model/rasterLayer';
+import {useStore} from '../../stores/context/useStore';
+import {layerImportStore} from '../../stores/workspace/layerImportStore';
+import {theme} from '../../theme';
+import {LayerSwatch} from '../cartography/LayerSwatch';
+import {IconButton, ProgressBar, Row, Tag, Text} from '../controls';
+import {describeLayer} from './describeLayer';
+import {useLayerActions} from './useLayerActions';
+
+function LayerTag({layer}: {layer: Layer}) {
+  const {t} = useTranslation('shell');
+  if (layer.state === 'error') {
+    return <Tag tone="error" label={t('layers.error')} />;
+  }
+  if (layer.state === 'offline') {
+    return <Tag tone="warning" label={t('layers.offline')} />;
+  }
+  if (isRasterLayer(layer) && !layer.geoTransform) {
+    return <Tag tone="warning" label={t('layers.notPlaced')} />;
+  }
+  return layer.kind === 'vector' && layer.filter ? (
+    <Tag tone="accent" label={t('layers.filtered')} />
+  ) : null;
+}
+
+function LayerProgress({layerId}: {layerId: string}) {
+  const {t} = useTranslation('shell');
+  const fraction = useStore(layerImportStore, state => state.progressByLayerId[layerId] || null);
+  const label = t('layers.opening');
+  return (
+    <View style={styles.progress}>
+      <Text variant="caption" color="textTertiary">
+        {fraction === null ? label : `${label} ${formatPercent(fraction)}`}
+      </Text>
+      <ProgressBar fraction={fraction} label={label} />
+    </View>
+  );
+}
+
+export function LayerRow({layer, onShowMenu}: {layer: Layer; onShowMenu(): void}) {
+  const {t} = useTranslation(['shell', 'common']);
+  const {updateLayer} = useLayerActions(layer);
+  const {name, visible} = layer;
+  return (
+    <View style={styles.row}>
+      <Pressable
+        role="button"
+        aria-label={name}
+        accessibilityHint={describeLayer(layer)}
+        onPress={onShowMenu}
+        onLongPress={onShowMenu}
+        style={({pressed}) => [styles.body, pressed && styles.faded]}
+      >
+        <View style={[styles.swatch, !visible && styles.faded]}>
+          <LayerSwatch layer={layer} />
+        </View>
+        <View style={styles.texts}>
+          <Row gap="sm">
+            <Text
+              variant="label"
+              color={visible ? 'text' : 'textSecondary'}
+              numberOfLines={1}
+              style={styles.name}
+            >
+              {name}
+            </Text>
+            <LayerTag layer={layer} />
+          </Row>
+          {layer.state === 'loading' ? (
+            <LayerProgress layerId={layer.id} />
+          ) : (
+            <Text variant="caption" color="textTertiary" numberOfLines={2}>
+              {describeLayer(layer)}
+            </Text>
+          )}
+        </View>
+      </Pressable>
+      <IconButton
+        icon={visible ? Eye : EyeOff}
+        label={t(visible ? 'layers.hide' : 'layers.show', {name})}
+        variant="plain"
+        color={visible ? 'text' : 'textTertiary'}
+        onPress={() => updateLayer({visible: !visible})}
+      />
+      <IconButton
+        icon={EllipsisVertical}
+        label={t('common:actionsFor', {name})}
+        variant="plain"
+        color="textTertiary"
+        onPress={onShowMenu}
+        style={styles.menuButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flex: 1, flexDirection: 'row', alignItems: 'center'},
+  body: {flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 10},
+  faded: {opacity: theme.disabledOpacity},
+  swatch: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: theme.colors.raised,
+    borderColor: theme.colors.border,
+    borderRadius: theme.radii.md,
+    borderWidth: 1,
+  },
+  texts: {flex: 1},
+  name: {flexShrink: 1},
+  progress: {gap: theme.spacing.xs},
+  menuButton: {marginLeft: -6},
+});

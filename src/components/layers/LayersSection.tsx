@@ -1,0 +1,127 @@
+import Layers from 'lucide-react-native/icons/layers';
+import Maximize from 'lucide-react-native/icons/maximize';
+import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {getLanguage} from '../../i18n';
+import {getShortCrsName} from '../../model/projections/displayName';
+import {useStore, useWorkspaceContext} from '../../stores/context/useStore';
+import {layoutStore} from '../../stores/shell/layoutStore';
+import {workspaceStore} from '../../stores/workspace/workspaceStore';
+import {theme} from '../../theme';
+import {Button, Card, EmptyState, IconButton, ScreenBody, ScreenHeader} from '../controls';
+import {NewLayerSheet} from '../editing/NewLayerSheet';
+import {ShareWorkspaceButton} from '../layout/ShareWorkspaceButton';
+import {useOpenWorkspace} from '../layout/useOpenWorkspace';
+import {BaseMapSection} from '../online/BaseMapSection';
+import {OfflineBanner} from '../online/OfflineBanner';
+import {LayerList} from './LayerList';
+
+function useHasLayers(): boolean {
+  return useStore(workspaceStore, state => state.layers.length > 0);
+}
+
+function useMapProjectionText(): string {
+  const {t} = useTranslation('shell');
+  const crs = useStore(workspaceStore, state => state.mapProjection?.crs);
+  return crs
+    ? t('layers.mapProjection', {name: getShortCrsName(crs, getLanguage())})
+    : t('layers.noMapProjection');
+}
+
+function ZoomToAllButton() {
+  const {t} = useTranslation('shell');
+  const context = useWorkspaceContext();
+  const zoomToAll = () => {
+    context.getState(layoutStore).showSection('map');
+  };
+  return (
+    <IconButton
+      icon={Maximize}
+      label={t('layers.zoomToAll')}
+      disabled={!useHasLayers()}
+      onPress={zoomToAll}
+    />
+  );
+}
+
+function AddLayerButtons() {
+  const {t} = useTranslation('shell');
+  const openDataSheet = useStore(layoutStore, state => state.openDataSheet);
+  const [isNewLayerOpen, setNewLayerOpen] = useState(false);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label={t('layers.newLayer')}
+        onPress={() => setNewLayerOpen(true)}
+      />
+      <Button grow icon={Plus} label={t('layers.addData')} onPress={openDataSheet} />
+      {isNewLayerOpen && <NewLayerSheet onClose={() => setNewLayerOpen(false)} />}
+    </>
+  );
+}
+
+function NoLayers() {
+  const {t} = useTranslation('shell');
+  return (
+    <EmptyState icon={Layers} title={t('layers.emptyTitle')} message={t('layers.emptyMessage')} />
+  );
+}
+
+/** The phone's Layers section. */
+export function LayersSection({onBack}: {onBack(): void}) {
+  const {t} = useTranslation('shell');
+  return (
+    <>
+      <ScreenHeader
+        title={t('sections.layers')}
+        subtitle={useMapProjectionText()}
+        onBack={onBack}
+        actions={<ZoomToAllButton />}
+      />
+      <ScreenBody top={<OfflineBanner />} footer={<AddLayerButtons />}>
+        {useHasLayers() ? (
+          <Card padded={false}>
+            <LayerList />
+          </Card>
+        ) : (
+          <NoLayers />
+        )}
+        <BaseMapSection />
+      </ScreenBody>
+    </>
+  );
+}
+
+/** The tablet's side panel. */
+export function LayersPanel() {
+  return (
+    <>
+      <ScreenHeader
+        title={useOpenWorkspace()?.name ?? ''}
+        subtitle={useMapProjectionText()}
+        actions={
+          <>
+            <ZoomToAllButton />
+            <ShareWorkspaceButton />
+          </>
+        }
+      />
+      <ScreenBody scroll={false} footer={<AddLayerButtons />}>
+        <ScrollView contentContainerStyle={styles.panelContent}>
+          {useHasLayers() ? <LayerList /> : <NoLayers />}
+          <View style={styles.baseMap}>
+            <BaseMapSection />
+          </View>
+        </ScrollView>
+      </ScreenBody>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panelContent: {flexGrow: 1},
+  baseMap: {padding: theme.spacing.lg},
+});

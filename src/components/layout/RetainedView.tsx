@@ -1,0 +1,27 @@
+import {useState, type ReactNode} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {ErrorBoundary} from '../controls';
+
+interface RetainedViewProps {
+  visible: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Mounts its children when first visible, and keeps them and their state while hidden. */
+export function RetainedView({visible, style, children}: RetainedViewProps) {
+  const [hasBeenVisible, setHasBeenVisible] = useState(visible);
+  if (visible && !hasBeenVisible) {
+    setHasBeenVisible(true);
+  }
+  if (!hasBeenVisible) {
+    return null;
+  }
+  return (
+    <View style={[style, !visible && styles.hidden]}>
+      <ErrorBoundary>{children}</ErrorBoundary>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({hidden: {display: 'none'}});

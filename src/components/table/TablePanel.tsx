@@ -1,0 +1,3 @@
+export function TablePanel(_props: {active: boolean}) {
+  return null;
+}

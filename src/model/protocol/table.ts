@@ -1,0 +1,51 @@
+import type {AttributeValue} from '../feature';
+import {defineMethod} from './method';
+
+/** Which rows of a layer the table shows, within the layer's filter, and in what order. */
+export interface TableQuery {
+  layerId: string;
+  /** `column` is a `Field.column`. Null keeps the id order. */
+  sort: {column: string; isDescending: boolean} | null;
+  searchText: string;
+  onlySelection: boolean;
+}
+
+export interface TableRow {
+  id: number;
+  /** In the order of the layer's fields. */
+  values: AttributeValue[];
+}
+
+export interface NumericStatistics {
+  sum: number;
+  mean: number;
+  median: number;
+  /** Of the population. */
+  standardDeviation: number;
+}
+
+export interface FieldStatistics {
+  valueCount: number;
+  emptyCount: number;
+  distinctCount: number;
+  min: AttributeValue;
+  max: AttributeValue;
+  /** Null unless the field is numeric and has a value. */
+  numeric: NumericStatistics | null;
+  /** Values that occur more than once, the most frequent first. */
+  frequentValues: {value: AttributeValue; count: number}[];
+}
+
+export const countTableRows = defineMethod<TableQuery, number>('countTableRows', 'table');
+
+export const getTableRows = defineMethod<
+  {query: TableQuery; offset: number; limit: number},
+  TableRow[]
+>('getTableRows', 'table');
+
+export const listTableRowIds = defineMethod<TableQuery, number[]>('listTableRowIds', 'table');
+
+export const getFieldStatistics = defineMethod<
+  {query: TableQuery; column: string},
+  FieldStatistics
+>('getFieldStatistics', 'table');

@@ -1,0 +1,125 @@
+import type {CallOptions} from '../../bridge/EngineClient';
+import {isCancellation, serializeError, type SerializedError} from '../../model/errors/AppError';
+import {isVectorLayer, type Layer, type VectorLayer} from '../../model/layer';
+import {
+  countTableRows,
+  getFieldStatistics,
+  getTableRows,
+  listTableRowIds,
+  type FieldStatistics,
+  type TableQuery,
+  type TableRow,
+} from '../../model/protocol/table';
+import {defineWorkspaceStore} from '../context';
+import {selectionStore, type SelectionMode} from '../workspace/selectionStore';
+
+type RowOptions = Omit<TableQuery, 'layerId'>;
+
+/** The outcome of a query. Each refresh makes a new one. */
+export interface TableResult {
+  query: TableQuery;
+  rowCount: number;
+}
+
+interface TableState extends RowOptions {
+  /** Null until a layer has been shown; see `findTableLayer`. */
+  layerId: string | null;
+  result: TableResult | null;
+  isRefreshing: boolean;
+  error: SerializedError | null;
+  showLayer(layerId: string): void;
+  setRowOptions(options: Partial<RowOptions>): void;
+  /** Runs the query again. Calls made while it runs are served by one further run. */
+  refresh(): Promise<void>;
+  /** Stops a slow search or sort and goes back to the plain table. */
+  cancelRefresh(): void;
+  loadRows(query: TableQuery, offset: number, limit: number): Promise<TableRow[]>;
+  loadStatistics(query: TableQuery, column: string, options: CallOptions): Promise<FieldStatistics>;
+  selectRows(query: TableQuery, mode: SelectionMode): Promise<void>;
+}
+
+const DEFAULT_ROW_OPTIONS: RowOptions = {sort: null, searchText: '', onlySelection: false};
+
+/** Returns the chosen layer; failing that one with a selection, or the topmost vector layer. */
+export function findTableLayer(
+  layers: Layer[],
+  layerId: string | null,
+  selectedLayerIds: string[],
+): VectorLayer | undefined {
+  const vectorLayers = layers.filter(isVectorLayer);
+  return (
+    vectorLayers.find(({id}) => id === layerId) ??
+    vectorLayers.find(({id}) => selectedLayerIds.includes(id)) ??
+    vectorLayers[0]
+  );
+}
+
+export const tableStore = defineWorkspaceStore<TableState>((context, set, get) => {
+  const {engine} = context;
+  let controller = new AbortController();
+  let isStale = false;
+
+  async function runQuery(): Promise<void> {
+    const {layerId, sort, searchText, onlySelection} = get();
+    if (layerId === null) {
+      return;
+    }
+    const query = {layerId, sort, searchText: searchText.trim(), onlySelection};
+    controller = new AbortController();
+    try {
+      const rowCount = await engine.call(countTableRows, query, {signal: controller.signal});
+      if (get().layerId === layerId) {
+        set({result: {query, rowCount}, error: null});
+      }
+    } catch (error) {
+      if (!isCancellation(error) && get().layerId === layerId) {
+        set({error: serializeError(error)});
+      }
+    }
+  }
+
+  return {
+    ...DEFAULT_ROW_OPTIONS,
+    layerId: null,
+    result: null,
+    isRefreshing: false,
+    error: null,
+
+    showLayer(layerId) {
+      if (layerId !== get().layerId) {
+        set({...DEFAULT_ROW_OPTIONS, layerId, result: null, error: null});
+      }
+    },
+
+    setRowOptions: options => set(options),
+
+    async refresh() {
+      isStale = true;
+      if (get().isRefreshing) {
+        return;
+      }
+      set({isRefreshing: true});
+      while (isStale) {
+        isStale = false;
+        await runQuery();
+      }
+      set({isRefreshing: false});
+    },
+
+    cancelRefresh() {
+      isStale = true;
+      set({sort: null, searchText: ''});
+      controller.abort();
+    },
+
+    loadRows: (query, offset, limit) => engine.call(getTableRows, {query, offset, limit}),
+
+    loadStatistics: (query, column, options) =>
+      engine.call(getFieldStatistics, {query, column}, options),
+
+    async selectRows(query, mode) {
+      const featureIds = await engine.call(listTableRowIds, query);
+      context.getState(selectionStore).select(query.layerId, featureIds, mode);
+    },
+  };
+});
