@@ -2,11 +2,11 @@ import SnapIfNeededOverlayOp from 'jsts/org/locationtech/jts/operation/overlay/s
 import LineMerger from 'jsts/org/locationtech/jts/operation/linemerge/LineMerger.js';
 import UnaryUnionOp from 'jsts/org/locationtech/jts/operation/union/UnaryUnionOp.js';
 import type {Geometry, Position} from '../../model/geometry';
-import {EdgeGraph, isPositiveWinding} from './edgeGraph/EdgeGraph';
 import {VertexTable} from './edgeGraph/VertexTable';
 import {callJsts, convertFromJsts, convertToJsts, type JstsGeometry} from './jsts';
 import {buildGeometry, getParts, type PolygonRings} from './parts';
 import {PointLocator} from './PointLocator';
+import {PolygonUnion} from './PolygonUnion';
 import {listSegments, SegmentIndex} from './SegmentIndex';
 import {getSide} from './segments';
 
@@ -14,18 +14,18 @@ import {getSide} from './segments';
 export class UnionBuilder {
   private readonly points = new VertexTable();
   private readonly lines: Position[][] = [];
-  private readonly graph = new EdgeGraph();
+  private readonly polygons = new PolygonUnion();
 
   add(geometry: Geometry): void {
     const {points, lines, polygons} = getParts(geometry);
     points.forEach(([x, y]) => this.points.addVertex(x, y));
     lines.forEach(line => this.lines.push(line));
-    this.graph.addPolygons(polygons, 1);
+    polygons.forEach(rings => this.polygons.add(rings));
   }
 
   /** Returns the union. Lines are joined end to end, and covered parts are left out. */
-  build(): Geometry | null {
-    const {polygons} = this.graph.buildPolygons(isPositiveWinding);
+  build(onProgress: (fraction: number) => void = () => {}): Geometry | null {
+    const polygons = this.polygons.build(onProgress);
     const lines = this.lines.length > 0 ? unionLines(this.lines, polygons) : [];
     const points = this.points.vertexCount > 0 ? this.listUncoveredPoints(lines, polygons) : [];
     return buildGeometry({points, lines, polygons});

@@ -1,16 +1,9 @@
 import type {Bounds, Geometry, Position} from '../../model/geometry';
 import {computePathBounds} from './bounds';
 import {cutPath} from './cutPath';
-import {EdgeGraph} from './edgeGraph/EdgeGraph';
+import {EdgeGraph, getRingWeight} from './edgeGraph/EdgeGraph';
 import {computeDifference, computeIntersection, overlayMembers} from './overlay';
-import {
-  buildGeometry,
-  computeSignedArea,
-  extractDimension,
-  getDimension,
-  getParts,
-  type PolygonRings,
-} from './parts';
+import {buildGeometry, extractDimension, getDimension, getParts, type PolygonRings} from './parts';
 import type {PointLocator} from './PointLocator';
 import type {Placement, PreparedGeometry} from './PreparedGeometry';
 import {reduceRingToBounds} from './reduceRing';
@@ -111,9 +104,7 @@ function addReducedMask(graph: EdgeGraph, mask: PreparedGeometry, bounds: Bounds
   // A reduced ring can have either orientation, so the weights come from the whole rings.
   const ringWeights =
     ringWeightsByMask.get(mask) ??
-    polygons.map(rings =>
-      rings.map((ring, ringIndex) => (computeSignedArea(ring) > 0 === (ringIndex === 0) ? 1 : -1)),
-    );
+    polygons.map(rings => rings.map((ring, ringIndex) => getRingWeight(ring, ringIndex === 0)));
   ringWeightsByMask.set(mask, ringWeights);
   polygons.forEach((rings, polygonIndex) =>
     rings.forEach((ring, ringIndex) =>

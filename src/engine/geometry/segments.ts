@@ -83,6 +83,16 @@ export function findNearestFraction(
   return Math.min(1, Math.max(0, projection / (deltaX * deltaX + deltaY * deltaY)));
 }
 
+/** Returns the dot product of two segments: positive when they head less than 90° apart. */
+export function computeDotProduct(coordinates: Coordinates, first: number, second: number): number {
+  return (
+    (coordinates[first * 4 + 2] - coordinates[first * 4]) *
+      (coordinates[second * 4 + 2] - coordinates[second * 4]) +
+    (coordinates[first * 4 + 3] - coordinates[first * 4 + 1]) *
+      (coordinates[second * 4 + 3] - coordinates[second * 4 + 1])
+  );
+}
+
 export function interpolateSegment(
   coordinates: Coordinates,
   segment: number,

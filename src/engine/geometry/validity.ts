@@ -13,7 +13,7 @@ import {
   type Ring,
 } from './parts';
 import {listSegments, SegmentIndex} from './SegmentIndex';
-import {classifyContact, findNearestFraction, getSide} from './segments';
+import {classifyContact, computeDotProduct, getSide} from './segments';
 
 export type ValidityReason =
   | 'invalidCoordinate'
@@ -98,14 +98,9 @@ function findPolygonProblem(polygons: PolygonRings[]): ValidityProblem | null {
 function isSimpleRing(ring: Ring): boolean {
   const index = new SegmentIndex(listSegments([ring]));
   const {coordinates, segmentCount} = index;
-  const doublesBack = (previous: number, next: number) => {
-    const x = coordinates[next * 4 + 2];
-    const y = coordinates[next * 4 + 3];
-    return (
-      findNearestFraction(coordinates, previous, x, y) < 1 &&
-      getSide(coordinates, previous, x, y) === 0
-    );
-  };
+  const doublesBack = (previous: number, next: number) =>
+    computeDotProduct(coordinates, previous, next) < 0 &&
+    getSide(coordinates, previous, coordinates[next * 4 + 2], coordinates[next * 4 + 3]) === 0;
   let isSimple = segmentCount >= MIN_RING_LENGTH - 1;
   index.forEachPair(0, (first, second) => {
     if (second === first + 1) {

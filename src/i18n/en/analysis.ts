@@ -1,7 +1,100 @@
 import type {AnalysisErrorCode} from '../../model/errors/analysis';
 import type {ErrorTexts} from '../types';
 
-export const messages = {};
+export const messages = {
+  title: 'Analysis',
+  operation: 'Operation',
+  operations: {buffer: 'Buffer', overlay: 'Overlay', dissolve: 'Dissolve', query: 'Query'},
+  subtitles: {
+    buffer: 'Zones around objects',
+    overlay: 'Cut one layer by another',
+    dissolve: 'Merge objects by a field',
+    query: 'Find objects by location',
+  },
+  empty: {
+    title: 'Nothing to analyse yet',
+    message: 'Add a layer with points, lines or polygons.',
+    action: 'Add data',
+  },
+  inputLayer: 'Layer',
+  otherLayer: {overlay: 'Overlay layer', query: 'Objects of layer'},
+  objectCount_one: '{{count, number}} object',
+  objectCount_other: '{{count, number}} objects',
+  layerNotReady: 'Not ready yet',
+  selectedOnly: 'Selected objects only',
+  selectedCount: '{{count, number}} selected',
+  filtered: 'The layer’s filter applies',
+  distance: 'Distance',
+  units: 'Units',
+  unitNames: {m: 'm', km: 'km'},
+  segments: 'Segments per quarter circle',
+  dissolveBuffers: 'Merge into one object',
+  method: 'Method',
+  methods: {intersect: 'Intersect', union: 'Union', difference: 'Difference', clip: 'Clip'},
+  methodHints: {
+    intersect: 'The common part of each pair, with the fields of both layers',
+    union: 'All parts of both layers, with the fields of both',
+    difference: 'What the overlay layer does not cover',
+    clip: 'What the overlay layer covers, with the fields of the first layer',
+  },
+  proportional: 'Split by area',
+  proportionalNote:
+    'Each piece gets its share of the value, so a total is not counted twice. Lines are split by length.',
+  dissolveField: 'Merge objects with the same',
+  allObjects: 'Merge all objects',
+  sums: 'Add up',
+  sumsNote: 'Each merged object gets the total of these fields and a count of its objects.',
+  relation: 'Find objects that',
+  relations: {
+    intersects: 'Intersect',
+    within: 'Are within',
+    contains: 'Contain',
+    withinDistance: 'Are within a distance of',
+  },
+  outputName: 'New layer',
+  nameSuffixes: {
+    buffer: 'buffer',
+    intersect: 'intersection',
+    union: 'union',
+    difference: 'difference',
+    clip: 'clip',
+    dissolve: 'dissolved',
+    query: 'found',
+  },
+  problems: {
+    distance: 'Enter a distance above 0 and at most {{maxKilometers, number}} km',
+    otherLayer: 'Add a second layer, or select objects in this one',
+  },
+  preview: {
+    label: 'Preview of the result',
+    whole: 'Preview',
+    sample: 'Preview: {{sampleCount, number}} of {{inputCount, number}}',
+    empty: 'No result',
+    emptySample: 'No result in the {{sampleCount, number}} previewed',
+    failed: 'No preview',
+  },
+  measured: {
+    plane: 'Measured in the plane of {{projection}}',
+    ellipsoid: 'Measured on the ellipsoid',
+    mixed:
+      'Measured in the plane of {{projection}}, and on the ellipsoid where that plane distorts',
+  },
+  running: 'Analysing…',
+  result: {
+    title: 'Layer “{{name}}” added',
+    again: 'New analysis',
+    openTable: 'Open the table',
+    showMap: 'Show on map',
+    select: 'Select',
+    ids: 'Objects: {{ids}}',
+    moreIds: 'Objects: {{ids}} and {{count, number}} more',
+  },
+  issues: {
+    repaired: 'Invalid geometry repaired in “{{layer}}”: {{count, number}}',
+    noGeometry: 'Left out of “{{layer}}”, without usable geometry: {{count, number}}',
+    outsideProjection: 'Left out of “{{layer}}”, outside the projection: {{count, number}}',
+  },
+};
 
 export const errors: ErrorTexts<AnalysisErrorCode> = {
   invalidGeometry: {
@@ -35,6 +128,10 @@ export const errors: ErrorTexts<AnalysisErrorCode> = {
   analysisFieldNotNumeric: {
     title: '“{{field}}” is not a numeric field',
     body: 'Only numbers can be summed or split by area. Choose another field.',
+  },
+  analysisResultEmpty: {
+    title: 'The result has no objects',
+    body: 'No layer was added. Check the layers and the condition.',
   },
   analysisFailedAtFeature: {
     title: 'Object {{featureId}} of “{{layer}}” could not be processed',

@@ -7,4 +7,5 @@ export type AnalysisErrorCode =
   | 'invalidBufferSegments'
   | 'analysisFieldNotFound'
   | 'analysisFieldNotNumeric'
+  | 'analysisResultEmpty'
   | 'analysisFailedAtFeature';

@@ -3,7 +3,7 @@ import type {Crs} from '../../../model/projections/crs';
 import {getGeographicBase} from '../../../model/projections/geographicBase';
 import {mapPositions} from '../../../model/projections/transform';
 import {computePathBounds, computePlanarBounds} from '../bounds';
-import {EdgeGraph, isPositiveWinding} from '../edgeGraph/EdgeGraph';
+import {EdgeGraph, getRingWeight, isPositiveWinding} from '../edgeGraph/EdgeGraph';
 import {densifyGeometry, densifyPath, LocalPlane} from '../LocalPlane';
 import {
   convertToGeographic,
@@ -12,7 +12,7 @@ import {
   transformWhole,
   unwrapLongitudes,
 } from '../longitudes';
-import {buildGeometry, computeSignedArea, getParts, type PolygonRings, type Ring} from '../parts';
+import {buildGeometry, getParts, type PolygonRings, type Ring} from '../parts';
 import {makeValid} from '../validity';
 import {bufferInPlane} from './planarBuffer';
 
@@ -92,10 +92,6 @@ function splitIntoSmallLines(path: Position[]): Geometry[] {
   }
   const middle = Math.floor(coordinates.length / 2);
   return [coordinates.slice(0, middle + 1), coordinates.slice(middle)].flatMap(splitIntoSmallLines);
-}
-
-function getRingWeight(ring: Ring, isShell: boolean): number {
-  return computeSignedArea(ring) > 0 === isShell ? 1 : -1;
 }
 
 function unprojectRing(ring: Ring, isShell: boolean, plane: LocalPlane): WeightedRing {

@@ -3,6 +3,7 @@ import type {Geometry} from '../../../model/geometry';
 import {EdgeGraph, isPositiveWinding} from '../edgeGraph/EdgeGraph';
 import {callJsts, convertFromJsts, convertToJsts} from '../jsts';
 import {getParts, type PolygonRings, removeRepeatedPositions} from '../parts';
+import {traceMonotoneOutline} from './monotoneOutline';
 import {createCircle, createOffsetCurve} from './offsetCurve';
 
 /** Buffers a valid `geometry` by `distance` in coordinate units, with `segments` per quarter. */
@@ -20,13 +21,15 @@ export function bufferInPlane(
     return bufferWithJsts(geometry, distance, segments);
   }
   // Fast path, "offset curve": the method of jsts, without an object for every vertex and edge.
+  const paths = lines.map(removeRepeatedPositions);
+  const curves = paths.map(path => createOffsetCurve(path, distance, segments));
+  const outline = geometry.type === 'LineString' && traceMonotoneOutline(paths[0], curves[0]);
+  if (outline) {
+    return [[outline]];
+  }
   const graph = new EdgeGraph();
-  for (const point of points) {
-    graph.addRing(createCircle(point, distance, segments), 1);
-  }
-  for (const line of lines) {
-    graph.addRing(createOffsetCurve(removeRepeatedPositions(line), distance, segments), 1);
-  }
+  points.forEach(point => graph.addRing(createCircle(point, distance, segments), 1));
+  curves.forEach(curve => graph.addRing(curve, 1));
   return graph.buildPolygons(isPositiveWinding).polygons;
 }
 

@@ -25,13 +25,18 @@ export class EdgeGraph {
 
   /** Adds `weight` to the winding number on the left of `ring`, which may cross itself. */
   addRing(ring: Ring, weight: number): void {
-    if (ring.length === 0) {
+    this.addCoordinates(packRing(ring), weight);
+  }
+
+  /** The same for a ring of interleaved X and Y. */
+  addCoordinates(coordinates: number[], weight: number): void {
+    if (coordinates.length === 0) {
       return;
     }
-    const first = this.vertices.addVertex(ring[0][0], ring[0][1]);
+    const first = this.vertices.addVertex(coordinates[0], coordinates[1]);
     let start = first;
-    for (let index = 1; index < ring.length; index++) {
-      const end = this.vertices.addVertex(ring[index][0], ring[index][1]);
+    for (let offset = 2; offset < coordinates.length; offset += 2) {
+      const end = this.vertices.addVertex(coordinates[offset], coordinates[offset + 1]);
       appendEdge(this.edges, start, end, weight);
       start = end;
     }
@@ -41,10 +46,7 @@ export class EdgeGraph {
   /** Adds `weight` to the winding number inside valid `polygons` of any ring orientation. */
   addPolygons(polygons: PolygonRings[], weight: number): void {
     for (const rings of polygons) {
-      rings.forEach((ring, ringIndex) => {
-        const hasInteriorOnLeft = computeSignedArea(ring) > 0 === (ringIndex === 0);
-        this.addRing(ring, hasInteriorOnLeft ? weight : -weight);
-      });
+      rings.forEach((ring, index) => this.addRing(ring, weight * getRingWeight(ring, index === 0)));
     }
   }
 
@@ -54,6 +56,21 @@ export class EdgeGraph {
     const rings = new HalfEdgeMesh(noded, this.vertices).traceRings(isSelected);
     return {polygons: assemblePolygons(rings), wasSnapped: noded.wasSnapped};
   }
+}
+
+/** Returns the weight, 1 or -1, with which `ring` adds 1 inside its polygon. */
+export function getRingWeight(ring: Ring, isShell: boolean): number {
+  return computeSignedArea(ring) > 0 === isShell ? 1 : -1;
+}
+
+/** Returns the interleaved X and Y of `ring`. */
+export function packRing(ring: Ring): number[] {
+  const coordinates = new Array<number>(ring.length * 2);
+  for (let index = 0; index < ring.length; index++) {
+    coordinates[index * 2] = ring[index][0];
+    coordinates[index * 2 + 1] = ring[index][1];
+  }
+  return coordinates;
 }
 
 export const isPositiveWinding = (winding: number) => winding > 0;

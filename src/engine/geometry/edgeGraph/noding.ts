@@ -2,6 +2,7 @@ import {AppError} from '../../../model/errors/AppError';
 import type {SegmentIndex} from '../SegmentIndex';
 import {
   classifyContact,
+  computeDotProduct,
   findCrossingFraction,
   findNearestFraction,
   interpolateSegment,
@@ -65,6 +66,9 @@ class NodingPass {
 
   intersectEdges(first: number, second: number): void {
     const {starts, ends} = this.edges;
+    if (this.isPlainCorner(first, second)) {
+      return;
+    }
     const contactCount =
       Number(this.snapVertex(starts[second], first)) +
       Number(this.snapVertex(ends[second], first)) +
@@ -101,6 +105,14 @@ class NodingPass {
     return result;
   }
 
+  /** Most pairs are consecutive edges that do not turn back, and so meet only at their corner. */
+  private isPlainCorner(first: number, second: number): boolean {
+    if (this.edges.ends[first] !== this.edges.starts[second]) {
+      return false;
+    }
+    return computeDotProduct(this.coordinates, first, second) > 0;
+  }
+
   /** Joins `vertex` to `edge` when it is within the tolerance, and returns whether they meet. */
   private snapVertex(vertex: number, edge: number): boolean {
     const start = this.edges.starts[edge];
@@ -118,11 +130,8 @@ class NodingPass {
     if (cross * cross > this.tolerance * this.tolerance * squaredLength) {
       return false;
     }
-    const nearEnd = [start, end].find(
-      other => Math.hypot(xs[other] - xs[vertex], ys[other] - ys[vertex]) <= this.tolerance,
-    );
-    if (nearEnd !== undefined) {
-      this.mergeVertices(vertex, nearEnd);
+    if (this.areNear(vertex, start) || this.areNear(vertex, end)) {
+      this.mergeVertices(vertex, this.areNear(vertex, start) ? start : end);
       return true;
     }
     const projection = deltaX * offsetX + deltaY * offsetY;
@@ -132,6 +141,11 @@ class NodingPass {
     this.wasSnapped ||= cross !== 0;
     this.addNode(edge, vertex);
     return true;
+  }
+
+  private areNear(first: number, second: number): boolean {
+    const {xs, ys} = this.vertices;
+    return Math.hypot(xs[first] - xs[second], ys[first] - ys[second]) <= this.tolerance;
   }
 
   private addNode(edge: number, vertex: number): void {

@@ -1,0 +1,136 @@
+import type {AttributeValue} from '../../model/feature';
+import type {Bounds, Geometry} from '../../model/geometry';
+import type {Crs} from '../../model/projections/crs';
+import {createTransformer, mapPositions} from '../../model/projections/transform';
+import {
+  computePlanarBounds,
+  expandBoundsByMeters,
+  PreparedGeometry,
+  UnionBuilder,
+} from '../geometry';
+import {doBoundsIntersect, padBounds} from '../geometry/bounds';
+import {FULL_TURN_DEGREES} from '../geometry/longitudes';
+import {GeometryStore} from '../store/GeometryStore';
+import type {AnalysisInput, AnalysisRun, ProgressRange} from './AnalysisRun';
+
+/** Prepared geometries take some 150 bytes a vertex; the cache is emptied at this many. */
+const MAX_CACHED_VERTEX_COUNT = 600_000;
+/** Transformed bounds are sampled, so they get a margin of this fraction of their size. */
+const BOUNDS_MARGIN = 0.05;
+/** A shape may continue beyond ±180°, where it meets features stored a full turn away. */
+const LONGITUDE_SHIFTS = [0, FULL_TURN_DEGREES, -FULL_TURN_DEGREES];
+
+interface IndexOptions {
+  crs: Crs;
+  range: ProgressRange;
+  /** Features farther than `marginMeters` from the bounds of this layer are not loaded. */
+  near: AnalysisInput;
+  marginMeters: number;
+}
+
+/** The valid features of the second layer of an analysis, in the CRS of the work. */
+export class FeatureIndex {
+  private readonly store = new GeometryStore();
+  private readonly values: AttributeValue[][] = [];
+  private readonly shifts: number[];
+  private readonly cache = new Map<number | string, PreparedGeometry>();
+  private cachedVertexCount = 0;
+
+  constructor(run: AnalysisRun, input: AnalysisInput, options: IndexOptions) {
+    this.shifts = options.crs.kind === 'geographic' ? LONGITUDE_SHIFTS : [0];
+    const window = findSearchWindow(input, options);
+    for (const feature of run.readFeatures(input, options.range)) {
+      const bounds = window && computePlanarBounds(feature.geometry);
+      const isFar = window && bounds && !doBoundsIntersect(window, bounds);
+      const geometry = isFar ? null : run.prepareGeometry(input, feature, options.crs);
+      if (geometry) {
+        this.store.setFeature(this.values.push(feature.values), {geometry});
+      }
+    }
+  }
+
+  /** Returns, in layer order, a key for each feature whose bounds meet `bounds`. */
+  search([minX, minY, maxX, maxY]: Bounds): number[] {
+    const keys: number[] = [];
+    this.shifts.forEach((shift, shiftIndex) => {
+      for (const index of this.store.search([minX - shift, minY, maxX - shift, maxY])) {
+        keys.push(index * this.shifts.length + shiftIndex);
+      }
+    });
+    return keys.length > 1 ? keys.sort((first, second) => first - second) : keys;
+  }
+
+  getValues(key: number): AttributeValue[] {
+    return this.values[this.getStoreIndex(key)];
+  }
+
+  getVertexCount(key: number): number {
+    const {partStarts, partEnds, vertexStarts} = this.store;
+    const index = this.getStoreIndex(key);
+    return vertexStarts[partEnds[index]] - vertexStarts[partStarts[index]];
+  }
+
+  getGeometry(key: number): Geometry {
+    const geometry = this.store.getGeometry(this.getStoreIndex(key)) as Geometry;
+    const shift = this.shifts[key % this.shifts.length];
+    return shift === 0 ? geometry : mapPositions(geometry, ([x, y]) => [x + shift, y]);
+  }
+
+  getPrepared(key: number): PreparedGeometry {
+    return this.cache.get(key) ?? this.addToCache(key, this.getGeometry(key));
+  }
+
+  /** Returns the union of the features. Neighbors of one input often recur for the next. */
+  getPreparedUnion(keys: number[]): PreparedGeometry {
+    if (keys.length === 1) {
+      return this.getPrepared(keys[0]);
+    }
+    const cacheKey = keys.join();
+    const cached = this.cache.get(cacheKey);
+    if (cached) {
+      return cached;
+    }
+    const builder = new UnionBuilder();
+    keys.forEach(key => builder.add(this.getGeometry(key)));
+    return this.addToCache(cacheKey, builder.build() ?? this.getGeometry(keys[0]));
+  }
+
+  private getStoreIndex(key: number): number {
+    return Math.floor(key / this.shifts.length);
+  }
+
+  private addToCache(key: number | string, geometry: Geometry): PreparedGeometry {
+    if (this.cachedVertexCount > MAX_CACHED_VERTEX_COUNT) {
+      this.cache.clear();
+      this.cachedVertexCount = 0;
+    }
+    const prepared = new PreparedGeometry(geometry);
+    this.cache.set(key, prepared);
+    this.cachedVertexCount += prepared.vertexCount;
+    return prepared;
+  }
+}
+
+/**
+ * Returns the part of `input`, in its own CRS, that can affect the result, or null for all of it.
+ * This also keeps far features of a world layer out of a zone's projection, where they are garbage.
+ */
+function findSearchWindow(input: AnalysisInput, {near, marginMeters}: IndexOptions): Bounds | null {
+  if (!near.bounds) {
+    return null;
+  }
+  const expanded = expandBoundsByMeters(near.bounds, near.crs, marginMeters);
+  const bounds = expanded.every(Number.isFinite)
+    ? createTransformer(near.crs, input.crs).transformBounds(expanded)
+    : null;
+  if (!bounds) {
+    return null;
+  }
+  const size = Math.max(bounds[2] - bounds[0], bounds[3] - bounds[1], 1 / input.crs.metersPerUnit);
+  const window = padBounds(bounds, size * BOUNDS_MARGIN);
+  const isBeyondAntimeridian = (extent: Bounds | null) =>
+    !extent || Math.max(-extent[0], extent[2]) > FULL_TURN_DEGREES / 2;
+  return input.crs.kind === 'geographic' && [window, input.bounds].some(isBeyondAntimeridian)
+    ? [-Infinity, window[1], Infinity, window[3]]
+    : window;
+}
