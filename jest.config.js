@@ -15,6 +15,7 @@ module.exports = {
   roots: ['<rootDir>/__tests__'],
   testMatch: ['**/*.test.ts'],
   globalSetup: '<rootDir>/dev/jest/buildEngineSetup.js',
+  setupFiles: ['<rootDir>/dev/jest/workerGlobals.js'],
   testTimeout: 60000,
   transform: {'\\.(ts|tsx|js|mjs)$': '<rootDir>/dev/jest/esbuildTransformer.js'},
   transformIgnorePatterns: [

@@ -11,7 +11,8 @@ module.exports = {
       jsx: 'automatic',
       supported: {'dynamic-import': false},
       define: {'import.meta.url': JSON.stringify(pathToFileURL(filePath).href)},
-      sourcefile: filePath,
+      // In an .mjs file esbuild would make a default import the whole CommonJS module.
+      sourcefile: filePath.replace(/\.mjs$/, '.js'),
       sourcemap: 'inline',
     });
   },
