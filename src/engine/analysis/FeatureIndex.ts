@@ -1,13 +1,9 @@
 import type {AttributeValue} from '../../model/feature';
 import type {Bounds, Geometry} from '../../model/geometry';
+import {getGeometryBounds} from '../../model/geometryParts';
 import type {Crs} from '../../model/projections/crs';
 import {createTransformer, mapPositions} from '../../model/projections/transform';
-import {
-  computePlanarBounds,
-  expandBoundsByMeters,
-  PreparedGeometry,
-  UnionBuilder,
-} from '../geometry';
+import {expandBoundsByMeters, PreparedGeometry, UnionBuilder} from '../geometry';
 import {doBoundsIntersect, padBounds} from '../geometry/bounds';
 import {FULL_TURN_DEGREES} from '../geometry/longitudes';
 import {GeometryStore} from '../store/GeometryStore';
@@ -40,7 +36,7 @@ export class FeatureIndex {
     this.shifts = options.crs.kind === 'geographic' ? LONGITUDE_SHIFTS : [0];
     const window = findSearchWindow(input, options);
     for (const feature of run.readFeatures(input, options.range)) {
-      const bounds = window && computePlanarBounds(feature.geometry);
+      const bounds = window && getGeometryBounds(feature.geometry);
       const isFar = window && bounds && !doBoundsIntersect(window, bounds);
       const geometry = isFar ? null : run.prepareGeometry(input, feature, options.crs);
       if (geometry) {

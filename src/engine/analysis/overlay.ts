@@ -1,8 +1,9 @@
 import {keepsOtherFields, type OverlayOperation} from '../../model/analysis/operation';
 import type {AttributeValue} from '../../model/feature';
 import type {Geometry} from '../../model/geometry';
+import {getGeometryBounds} from '../../model/geometryParts';
 import type {SourceFeature} from '../formats/driver';
-import {computePlanarBounds, overlayPrepared, PreparedGeometry} from '../geometry';
+import {overlayPrepared, PreparedGeometry} from '../geometry';
 import {restoreOrdinates} from '../geometry/ordinates';
 import {countVertices} from '../geometry/parts';
 import {
@@ -55,7 +56,7 @@ export function overlayFeatures(
       marginMeters: 0,
     });
     for (const feature of run.readValidFeatures(subjects, crs, [middle, end])) {
-      const bounds = computePlanarBounds(feature.geometry);
+      const bounds = getGeometryBounds(feature.geometry);
       const keys = bounds ? index.search(bounds) : [];
       yield* processFeature(subjects, feature, () => compute(feature, index, keys));
     }

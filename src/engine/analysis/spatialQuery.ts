@@ -1,13 +1,9 @@
 import type {QueryOperation} from '../../model/analysis/operation';
 import type {Geometry} from '../../model/geometry';
+import {getGeometryBounds} from '../../model/geometryParts';
 import type {Crs} from '../../model/projections/crs';
 import type {SourceFeature} from '../formats/driver';
-import {
-  computePlanarBounds,
-  expandBoundsByMeters,
-  getBufferMethod,
-  PreparedGeometry,
-} from '../geometry';
+import {expandBoundsByMeters, getBufferMethod, PreparedGeometry} from '../geometry';
 import {countVertices} from '../geometry/parts';
 import {
   type AnalysisInput,
@@ -65,7 +61,7 @@ function hasMatch(
   {relation, distanceMeters}: QueryOperation,
   crs: Crs,
 ): boolean {
-  const bounds = computePlanarBounds(subject);
+  const bounds = getGeometryBounds(subject);
   if (!bounds) {
     return false;
   }

@@ -1,6 +1,7 @@
 import type {Bounds, Geometry, Position} from '../../model/geometry';
+import {getGeometryBounds} from '../../model/geometryParts';
 import type {Crs} from '../../model/projections/crs';
-import {computePlanarBounds, doBoundsContain, doBoundsIntersect} from './bounds';
+import {doBoundsContain, doBoundsIntersect} from './bounds';
 import {expandBoundsByMeters, isWithinDistance} from './distance';
 import {buildGeometry, countVertices, type GeometryParts, getParts, getPaths} from './parts';
 import {type PointLocation, PointLocator} from './PointLocator';
@@ -30,7 +31,7 @@ export class PreparedGeometry {
   private lineIndex: SegmentIndex | null = null;
 
   constructor(readonly geometry: Geometry) {
-    this.bounds = computePlanarBounds(geometry);
+    this.bounds = getGeometryBounds(geometry);
     this.parts = getParts(geometry);
     this.vertexCount = countVertices(geometry);
     const isPolygonal = geometry.type === 'Polygon' || geometry.type === 'MultiPolygon';
@@ -79,7 +80,7 @@ export class PreparedGeometry {
 
   /** Equals `isWithinDistance`, but measures only to the segments that can be near enough. */
   isWithinDistance(other: Geometry, crs: Crs, meters: number): boolean {
-    const otherBounds = computePlanarBounds(other);
+    const otherBounds = getGeometryBounds(other);
     if (!otherBounds || this.parts.points.length > 0) {
       return isWithinDistance(this.geometry, other, crs, meters);
     }
@@ -107,7 +108,7 @@ export class PreparedGeometry {
         locator.locatePoint(other.coordinates[0], other.coordinates[1])
       ];
     }
-    const otherBounds = computePlanarBounds(other);
+    const otherBounds = getGeometryBounds(other);
     if (!this.bounds || !otherBounds || !doBoundsIntersect(this.bounds, otherBounds)) {
       return 'outside';
     }

@@ -1,5 +1,4 @@
-import type {Bounds, Geometry, Position} from '../../model/geometry';
-import {getParts, getPaths} from './parts';
+import type {Bounds, Position} from '../../model/geometry';
 
 export function computePathBounds(paths: Position[][]): Bounds {
   let minX = Infinity;
@@ -15,15 +14,6 @@ export function computePathBounds(paths: Position[][]): Bounds {
     }
   }
   return [minX, minY, maxX, maxY];
-}
-
-/** Returns the planar bounds of `geometry`, or null when it is empty. */
-export function computePlanarBounds(geometry: Geometry): Bounds | null {
-  const parts = getParts(geometry);
-  const paths = getPaths(parts);
-  paths.push(parts.points);
-  const bounds = computePathBounds(paths);
-  return bounds[0] <= bounds[2] ? bounds : null;
 }
 
 export function doBoundsIntersect(first: Bounds, second: Bounds): boolean {

@@ -4,7 +4,7 @@ import InteriorPoint from 'jsts/org/locationtech/jts/algorithm/InteriorPoint.js'
 import TopologyPreservingSimplifier from 'jsts/org/locationtech/jts/simplify/TopologyPreservingSimplifier.js';
 import type {Point} from 'geojson';
 import type {Geometry} from '../../model/geometry';
-import {computePlanarBounds} from './bounds';
+import {getGeometryBounds} from '../../model/geometryParts';
 import {callJsts, convertFromJsts, convertToJsts, type JstsGeometry} from './jsts';
 import {restoreOrdinates} from './ordinates';
 import {getDimension} from './parts';
@@ -29,7 +29,7 @@ export function computePointOnSurface(geometry: Geometry): Point | null {
 
 /** Returns the bounding rectangle; a point or a line where it has no area. */
 export function computeEnvelope(geometry: Geometry): Geometry | null {
-  const bounds = computePlanarBounds(geometry);
+  const bounds = getGeometryBounds(geometry);
   if (!bounds) {
     return null;
   }

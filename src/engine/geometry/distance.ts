@@ -1,9 +1,10 @@
 import DistanceOp from 'jsts/org/locationtech/jts/operation/distance/DistanceOp.js';
 import {type Bounds, type Geometry, mergeBounds, type Position} from '../../model/geometry';
+import {getGeometryBounds} from '../../model/geometryParts';
 import {getMeasurer} from '../../model/measure/measurer';
 import type {Crs} from '../../model/projections/crs';
 import {mapPositions} from '../../model/projections/transform';
-import {computePlanarBounds, padBounds} from './bounds';
+import {padBounds} from './bounds';
 import {callJsts, convertToJsts} from './jsts';
 import {densifyGeometry, LocalPlane} from './LocalPlane';
 import {convertToGeographic, FULL_TURN_DEGREES} from './longitudes';
@@ -27,8 +28,8 @@ export function measureGeometryDistance(
   if (first.type === 'Point' && second.type === 'Point') {
     return measurer.measureDistance(first.coordinates, second.coordinates).value;
   }
-  const firstBounds = computePlanarBounds(first);
-  const secondBounds = computePlanarBounds(second);
+  const firstBounds = getGeometryBounds(first);
+  const secondBounds = getGeometryBounds(second);
   if (!firstBounds || !secondBounds) {
     return null;
   }

@@ -2,7 +2,6 @@
  * The geometry kernel of SQL, Analysis, editing and scripts. Arguments of one call are in one CRS,
  * and null stands for an empty result. Only the functions that take a CRS work in meters.
  */
-export {computePlanarBounds} from './bounds';
 export {bufferGeometry, getBufferMethod} from './buffer/bufferGeometry';
 export {
   computeCentroid,

@@ -4,7 +4,8 @@ import {intersect} from '@turf/intersect';
 import {union} from '@turf/union';
 import SnapIfNeededOverlayOp from 'jsts/org/locationtech/jts/operation/overlay/snap/SnapIfNeededOverlayOp.js';
 import type {Geometry} from '../../model/geometry';
-import {computePathBounds, computePlanarBounds, doBoundsIntersect} from './bounds';
+import {getGeometryBounds} from '../../model/geometryParts';
+import {computePathBounds, doBoundsIntersect} from './bounds';
 import {overlayWithEdgeGraph, type PolygonOperation} from './edgeGraph/EdgeGraph';
 import {callJsts, convertFromJsts, convertToJsts} from './jsts';
 import {
@@ -134,7 +135,7 @@ function arePolygonal(...geometries: Geometry[]): boolean {
 }
 
 function haveIntersectingBounds(first: Geometry, second: Geometry): boolean {
-  const firstBounds = computePlanarBounds(first);
-  const secondBounds = computePlanarBounds(second);
+  const firstBounds = getGeometryBounds(first);
+  const secondBounds = getGeometryBounds(second);
   return !!firstBounds && !!secondBounds && doBoundsIntersect(firstBounds, secondBounds);
 }

@@ -2,7 +2,8 @@ import {booleanIntersects} from '@turf/boolean-intersects';
 import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
 import RelateOp from 'jsts/org/locationtech/jts/operation/relate/RelateOp.js';
 import type {Geometry} from '../../model/geometry';
-import {computePlanarBounds, doBoundsContain, doBoundsIntersect} from './bounds';
+import {getGeometryBounds} from '../../model/geometryParts';
+import {doBoundsContain, doBoundsIntersect} from './bounds';
 import {callJsts, convertToJsts} from './jsts';
 import {computeDifference, getValidMembers} from './overlay';
 import {buildGeometry, getDimension, getParts, removeRepeatedPositions} from './parts';
@@ -40,8 +41,8 @@ export function testPredicate(
   if (predicate === 'within') {
     return testPredicate('contains', second, first);
   }
-  const firstBounds = computePlanarBounds(first);
-  const secondBounds = computePlanarBounds(second);
+  const firstBounds = getGeometryBounds(first);
+  const secondBounds = getGeometryBounds(second);
   if (!firstBounds || !secondBounds || !doBoundsIntersect(firstBounds, secondBounds)) {
     return false;
   }

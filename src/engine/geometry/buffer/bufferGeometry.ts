@@ -1,5 +1,6 @@
 import {AppError} from '../../../model/errors/AppError';
 import type {Geometry} from '../../../model/geometry';
+import {getGeometryBounds} from '../../../model/geometryParts';
 import {
   DEFAULT_BUFFER_SEGMENTS,
   MAX_BUFFER_DISTANCE_METERS,
@@ -8,7 +9,7 @@ import {
 } from '../../../model/limits';
 import {getMeasurer, type MeasureMethod} from '../../../model/measure/measurer';
 import type {Crs} from '../../../model/projections/crs';
-import {computePlanarBounds, padBounds} from '../bounds';
+import {padBounds} from '../bounds';
 import {buildGeometry} from '../parts';
 import {makeValid} from '../validity';
 import {bufferOnEllipsoid} from './ellipsoidBuffer';
@@ -36,7 +37,7 @@ export function bufferGeometry(
 
 /** Returns the method by which distances within `meters` of `geometry` are measured. */
 export function getBufferMethod(geometry: Geometry, crs: Crs, meters: number): MeasureMethod {
-  const bounds = computePlanarBounds(geometry);
+  const bounds = getGeometryBounds(geometry);
   const padding = Math.max(0, meters) / crs.metersPerUnit;
   return bounds ? getMeasurer(crs).getMethod(padBounds(bounds, padding)) : 'plane';
 }

@@ -1,8 +1,9 @@
 import type {Bounds, Geometry, Position} from '../../../model/geometry';
+import {getGeometryBounds} from '../../../model/geometryParts';
 import type {Crs} from '../../../model/projections/crs';
 import {getGeographicBase} from '../../../model/projections/geographicBase';
 import {mapPositions} from '../../../model/projections/transform';
-import {computePathBounds, computePlanarBounds} from '../bounds';
+import {computePathBounds} from '../bounds';
 import {EdgeGraph, getRingWeight, isPositiveWinding} from '../edgeGraph/EdgeGraph';
 import {densifyGeometry, densifyPath, LocalPlane} from '../LocalPlane';
 import {
@@ -51,14 +52,14 @@ export function bufferOnEllipsoid(
   );
 
   const bufferPiece = (piece: Geometry, distance: number): WeightedRing[][] => {
-    const [minX, minY, maxX, maxY] = computePlanarBounds(piece) ?? [0, 0, 0, 0];
+    const [minX, minY, maxX, maxY] = getGeometryBounds(piece) ?? [0, 0, 0, 0];
     const plane = new LocalPlane(crs, [(minX + maxX) / 2, (minY + maxY) / 2]);
     return bufferInPlane(mapPositions(piece, plane.project), distance, segments).map(rings =>
       rings.map((ring, index) => unprojectRing(densifyPath(ring, chordMeters), index === 0, plane)),
     );
   };
 
-  if (isSmallExtent(computePlanarBounds(source) ?? [0, 0, 0, 0])) {
+  if (isSmallExtent(getGeometryBounds(source) ?? [0, 0, 0, 0])) {
     return assembleBuffer(bufferPiece(source, meters), crs, true);
   }
   // The buffer of a large geometry is its area, plus or minus the buffers of its outline's pieces.
