@@ -1,7 +1,12 @@
 import Flatbush from 'flatbush';
 
 import type {Bounds, Geometry, Position} from '../../../model/geometry';
-import {getPathsBounds} from '../../../model/measure/geometryParts';
+import {
+  getLines,
+  getPathsBounds,
+  getPoints,
+  getPolygons,
+} from '../../../model/measure/geometryParts';
 
 type Ring = Position[];
 
@@ -145,4 +150,17 @@ function locatePoint([x, y]: Position, ring: Ring): 'inside' | 'outside' | 'boun
     }
   }
   return isInside ? 'inside' : 'outside';
+}
+
+/** Returns a multi-geometry for a collection whose parts are all of one kind. */
+export function mergeParts(geometry: Geometry | null): Geometry | null {
+  if (geometry?.type !== 'GeometryCollection' || geometry.hasM) {
+    return geometry;
+  }
+  const parts = [
+    createPointGeometry(getPoints(geometry)),
+    createLineGeometry(getLines(geometry)),
+    createPolygonGeometry(getPolygons(geometry)),
+  ].filter(part => part !== null);
+  return parts.length === 1 ? parts[0] : geometry;
 }

@@ -14,6 +14,7 @@ import {createDamagedError, createRecordError, createUnsupportedError} from '../
 import {FieldCollector} from '../common/FieldCollector';
 import {getBaseName, getExtension, openEntry} from '../common/siblings';
 import {swapAxes} from '../common/swapAxes';
+import {WGS84_DECLARATION} from '../common/wgs84';
 import type {FormatDriver, VectorReader} from '../driver';
 import {isRecord, readGeometry} from './geoJsonGeometry';
 import {JsonStream} from './jsonStream';
@@ -22,7 +23,6 @@ const EXTENSIONS = ['.geojson', '.geojsonl', '.geojsons'];
 const GENERIC_EXTENSIONS = ['.json', '.jsonl', '.ndjson'];
 const IDENTIFY_BYTES = 64 * 1024;
 const CONTENT_PATTERN = /"(?:features|geometry|geometries|coordinates|Topology)"/;
-const WGS84_EPSG = 4326;
 const ID_FIELD = 'id';
 
 interface RawFeature {
@@ -56,7 +56,7 @@ export function openGeoJson(
 ): VectorReader {
   const encoding = options.encoding ?? detectFileEncoding(source);
   const collector = new FieldCollector(source.name);
-  let crs: CrsDeclaration | null = {type: 'epsg', code: WGS84_EPSG};
+  let crs: CrsDeclaration | null = WGS84_DECLARATION;
   const readRoot = (root: Record<string, unknown>) => {
     crs = root.crs ? readLegacyCrs(root.crs) : crs;
   };
@@ -161,8 +161,9 @@ function readLegacyCrs(member: unknown): CrsDeclaration | null {
   if (typeof text !== 'string') {
     return null;
   }
-  const code = /CRS:?84$/i.test(text)
-    ? WGS84_EPSG
-    : /^[^[]*epsg\b.*?\b(\d{4,6})(?:\/[\w/]*)?$/i.exec(text)?.[1];
+  if (/CRS:?84$/i.test(text)) {
+    return WGS84_DECLARATION;
+  }
+  const code = /^[^[]*epsg\b.*?\b(\d{4,6})(?:\/[\w/]*)?$/i.exec(text)?.[1];
   return code ? {type: 'epsg', code: Number(code)} : {type: 'text', text};
 }

@@ -16,6 +16,7 @@ import {detectDbfEncoding, type AttributeTable} from '../dbf/dbfTable';
 import type {FileSet, FormatDriver, SourceFeature} from '../driver';
 import {findCharsetEncoding} from '../mapinfo/charsets';
 import {StyleCache} from '../mapinfo/styleClauses';
+import {readRasterTable} from '../rasterTab/rasterTable';
 import {openTabAttributes} from './datTable';
 import {MapFile} from './MapFile';
 import {readMapHeader} from './mapHeader';
@@ -33,7 +34,12 @@ export const tabDriver: FormatDriver = {
     // Other formats use `.dat` too; MapInfo's starts with the dBASE version byte.
     const isForeignData =
       getExtension(name) === '.dat' && files.find(name)?.readRange(0, 1)[0] !== DBF_VERSION;
-    return !isForeignData && isFirstPresentSibling(name, files, EXTENSIONS);
+    // A grid's raster table is claimed by no driver, since the grid itself is the dataset.
+    return (
+      !isForeignData &&
+      isFirstPresentSibling(name, files, EXTENSIONS) &&
+      !readRasterTable(name, files)
+    );
   },
 
   async open(name, files, options) {
