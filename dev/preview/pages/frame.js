@@ -23,11 +23,19 @@ function restartApp() {
   Object.assign(frame, {width, height, src: `/app?${saveControls()}`});
 }
 
+/** The app page defines `preview` some time after it has loaded. */
+async function getPreviewHandle() {
+  while (!frame.contentWindow.preview) {
+    await new Promise(requestAnimationFrame);
+  }
+  return frame.contentWindow.preview;
+}
+
 async function loadDemoWorkspace() {
   controls.loadDemo.disabled = true;
   controls.status.value = '';
   try {
-    await frame.contentWindow.preview.runAction('loadDemoWorkspace');
+    await (await getPreviewHandle()).runAction('loadDemoWorkspace');
   } catch (error) {
     controls.status.value = error.message;
   } finally {
@@ -45,9 +53,9 @@ controls.loadDemo.addEventListener('click', loadDemoWorkspace);
 controls.restart.addEventListener('click', restartApp);
 controls.device.addEventListener('change', restartApp);
 controls.denyLocation.addEventListener('change', restartApp);
-controls.offline.addEventListener('change', () => {
+controls.offline.addEventListener('change', async () => {
   saveControls();
-  frame.contentWindow.preview.network.setOnline(!controls.offline.checked);
+  (await getPreviewHandle()).network.setOnline(!controls.offline.checked);
 });
 
 notes.forEach(addNote);
