@@ -66,7 +66,6 @@ export const messages = {
     otherLayer: 'Add a second layer, or select objects in this one',
   },
   preview: {
-    label: 'Preview of the result',
     whole: 'Preview',
     sample: 'Preview: {{sampleCount, number}} of {{inputCount, number}}',
     empty: 'No result',

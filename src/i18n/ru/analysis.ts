@@ -74,7 +74,6 @@ export const messages: Translation<typeof english.messages> = {
     otherLayer: 'Добавьте второй слой или выберите объекты в этом',
   },
   preview: {
-    label: 'Предпросмотр результата',
     whole: 'Предпросмотр',
     sample: 'Предпросмотр: {{sampleCount, number}} из {{inputCount, number}}',
     empty: 'Результат пуст',

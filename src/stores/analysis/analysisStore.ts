@@ -32,6 +32,7 @@ interface AnalysisState {
   /** Adds the result as a layer. It never rejects: the outcome is in the state. */
   run(request: AnalysisRequest, layerName: string): Promise<void>;
   cancel(): void;
+  dismissOutcome(): void;
   loadPreview(request: AnalysisRequest, signal: AbortSignal): Promise<AnalysisPreview>;
 }
 
@@ -74,31 +75,36 @@ export const analysisStore = defineWorkspaceStore<AnalysisState>((context, set, 
     progress: null,
     ...NO_OUTCOME,
 
-    updateForm: patch =>
-      set({form: {...get().form, ...patch}, ...(get().isRunning ? {} : NO_OUTCOME)}),
+    updateForm(patch) {
+      set({form: {...get().form, ...patch}});
+      get().dismissOutcome();
+    },
 
     async run(request, layerName) {
       if (get().isRunning) {
         return;
       }
       controller = new AbortController();
-      set({isRunning: true, progress: null, ...NO_OUTCOME});
+      // Without a chosen input, the new topmost layer would become the default.
+      const {form} = get();
+      const input = {...form.input, layerId: request.input.layerId};
+      const other = {...form.other, layerId: request.other?.layerId ?? form.other.layerId};
+      set({isRunning: true, progress: null, form: {...form, input, other}, ...NO_OUTCOME});
       try {
         const resultLayerId = await addResultLayer(request, layerName, controller.signal);
-        // Without a chosen input, the new topmost layer would become the default.
-        const {form} = get();
-        const input = {...form.input, layerId: form.input.layerId ?? request.input.layerId};
-        const other = {
-          ...form.other,
-          layerId: form.other.layerId ?? request.other?.layerId ?? null,
-        };
-        set({isRunning: false, resultLayerId, form: {...form, input, other, outputName: ''}});
+        set({isRunning: false, resultLayerId, form: {...get().form, outputName: ''}});
       } catch (error) {
         set({isRunning: false, error: isCancellation(error) ? null : error});
       }
     },
 
     cancel: () => controller?.abort(),
+
+    dismissOutcome() {
+      if (!get().isRunning) {
+        set(NO_OUTCOME);
+      }
+    },
 
     loadPreview: (request, signal) => context.engine.call(previewAnalysis, request, {signal}),
   };
