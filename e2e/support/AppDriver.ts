@@ -2,7 +2,7 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import type {FlatNamespace, TFunction} from 'i18next';
-import type {Browser, Locator, Page} from 'playwright-core';
+import {type Browser, errors, type Locator, type Page} from 'playwright-core';
 import type {NodeServices} from '../../dev/node/createNodeServices';
 import type {PreviewAction} from '../../dev/preview/defineAction';
 import {type DeviceName, DEVICES} from '../../dev/preview/devices';
@@ -117,6 +117,20 @@ export class AppDriver {
     await this.find(target).waitFor({state: 'hidden'});
   }
 
+  /** Waits until nothing visible is `aria-busy`, such as a map being drawn. False on timeout. */
+  async waitForIdle(timeoutMs = DEFAULT_TIMEOUT_MS): Promise<boolean> {
+    const busyElement = this.page.locator(`[aria-busy="true"]${EXPOSED_SELECTOR}`).first();
+    try {
+      await busyElement.waitFor({state: 'hidden', timeout: timeoutMs});
+      return true;
+    } catch (error) {
+      if (error instanceof errors.TimeoutError) {
+        return false;
+      }
+      throw error;
+    }
+  }
+
   /** Waits until `target` is enabled, at rest and uncovered, then taps it. */
   async tap(target: Target): Promise<void> {
     await this.find(target).tap();
@@ -150,8 +164,9 @@ export class AppDriver {
     return {x: x + width / 2, y: y + height / 2};
   }
 
-  /** Reads what the user sees within the bounds of `target`, or on the whole screen. */
+  /** Once idle, reads what the user sees within the bounds of `target`, or on the whole screen. */
   async readPixels(target?: Target): Promise<ScreenImage> {
+    await this.waitForIdle();
     const bounds = target ? await this.getBounds(target) : undefined;
     const clip = bounds && {...bounds, x: Math.round(bounds.x), y: Math.round(bounds.y)};
     const png = await this.page.screenshot({clip, scale: 'css'});
