@@ -3,6 +3,7 @@ import {provideSqliteBinary} from '../database/sqlite';
 import {handlers} from '../handlers';
 import {readAllBytes} from '../io/ByteSource';
 import {loadFile, openStoredFile} from '../io/fileSource';
+import {provideRasterAssets} from '../raster/rasterAssets';
 import {GeometryStore} from '../store/GeometryStore';
 import type {FileAccess} from './EngineContext';
 import {RequestServer} from './RequestServer';
@@ -19,6 +20,7 @@ function createServer(pageUrl: string): RequestServer {
     loadFile: path => loadFile(path, dataUrl),
   };
   provideSqliteBinary(() => readAllBytes(files.openAsset('sqlite3.wasm')));
+  provideRasterAssets(files);
   return new RequestServer(handlers, files, (message, transfer) =>
     self.postMessage(message, {transfer}),
   );
