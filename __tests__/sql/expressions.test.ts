@@ -62,6 +62,7 @@ test('an assignment changes only the selection', async () => {
 
 test.each([
   ['ёЛК', 1],
+  ['елкино', 1],
   ['[1]*', 1],
   ['ё?к', 0],
 ])('the search pattern for %s gives %d', async (text, expected) => {

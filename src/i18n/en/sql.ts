@@ -30,6 +30,7 @@ export const messages = {
   rows_other: '{{count, number}} rows',
   updated_one: '{{count, number}} row updated in {{name}}',
   updated_other: '{{count, number}} rows updated in {{name}}',
+  updateUndone: 'The update was undone.',
   seconds: '{{value}} s',
   measured: {
     plane: 'measured in the plane',

@@ -35,6 +35,7 @@ export const messages: Translation<typeof english.messages> = {
   updated_few: 'Обновлены {{count, number}} строки в слое {{name}}',
   updated_many: 'Обновлено {{count, number}} строк в слое {{name}}',
   updated_other: 'Обновлены {{count, number}} строки в слое {{name}}',
+  updateUndone: 'Обновление отменено.',
   seconds: '{{value}} с',
   measured: {
     plane: 'измерено на плоскости',

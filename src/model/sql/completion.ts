@@ -5,6 +5,8 @@ import {
   type Completion,
   type CompletionList,
 } from '../editor/completion';
+import type {VectorLayer} from '../layer';
+import {getSqlColumns} from './columns';
 import {SQL_FUNCTIONS} from './functions';
 import {foldName, formatName, unquoteToken} from './names';
 import {tokenize, type Token} from './tokenize';
@@ -90,4 +92,9 @@ function listFields(tables: TableSchema[]): Completion[] {
 
 function listTables(tables: TableSchema[]): Completion[] {
   return tables.map(({name}) => ({kind: 'table', label: name, text: formatName(name)}));
+}
+
+export function getTableSchema({name, fields}: Pick<VectorLayer, 'name' | 'fields'>): TableSchema {
+  const columns = getSqlColumns(fields).filter(column => !column.isHidden);
+  return {name, columnNames: columns.map(column => column.name)};
 }

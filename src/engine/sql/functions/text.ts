@@ -11,6 +11,9 @@ const INTEGER_PATTERN = /^[+-]?\d+$/;
 /** As many as SQLite prints. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
 
+/** Russians often write е for ё, so a search takes them as one letter. */
+const YE_LETTERS = ['е', 'ё', 'Е', 'Ё'];
+
 const decoder = new TextDecoder();
 const preparedConnections = new WeakSet<Database>();
 let lastLikePattern = {source: '', escape: '', segments: compileLikePattern('', '')};
@@ -118,7 +121,8 @@ export function registerTextFunctions(sqlite: Sqlite3Static, connection: Databas
 /** Returns a GLOB pattern for "contains `text` in any letter case". GLOB needs no callback. */
 export function createSearchPattern(text: string): string {
   const parts = Array.from(text, character => {
-    const variants = new Set([character, character.toLowerCase(), character.toUpperCase()]);
+    const cases = [character, character.toLowerCase(), character.toUpperCase()];
+    const variants = new Set(YE_LETTERS.includes(character) ? YE_LETTERS : cases);
     const singleVariants = [...variants].filter(variant => variant.length === character.length);
     const needsClass = singleVariants.length > 1 || '*?['.includes(character);
     return needsClass ? `[${singleVariants.join('')}]` : character;

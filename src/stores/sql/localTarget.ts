@@ -1,0 +1,60 @@
+import {getLayer, isVectorLayer, type Layer} from '../../model/layer';
+import {
+  getResultFeatureIds,
+  getResultRows,
+  runSql,
+  saveResult,
+  type QueryResult,
+  type UpdateOutcome,
+} from '../../model/protocol/sql';
+import {getTableSchema} from '../../model/sql/completion';
+import type {WorkspaceContext} from '../context';
+import {workspaceStore} from '../workspace/workspaceStore';
+import type {QueryRows, QueryTarget, QueryUpdate} from './queryTarget';
+
+export const LOCAL_TARGET_ID = 'local';
+
+function wrapResult({engine}: WorkspaceContext, result: QueryResult): QueryRows {
+  const {resultId, columns, rowCount, firstRows, layerId, crs, measureMethods} = result;
+  return {
+    kind: 'rows',
+    columns,
+    rowCount,
+    crs,
+    measureMethods,
+    loadRows: async (offset, limit) =>
+      Math.min(offset + limit, rowCount) <= firstRows.length
+        ? firstRows.slice(offset, offset + limit)
+        : engine.call(getResultRows, {resultId, offset, limit, geometryFormat: 'type'}),
+    findFeatures:
+      layerId === null
+        ? null
+        : async () => ({layerId, featureIds: await engine.call(getResultFeatureIds, {resultId})}),
+    buildLayer: (directory, options) => engine.call(saveResult, {resultId, directory}, options),
+  };
+}
+
+function wrapUpdate(context: WorkspaceContext, outcome: UpdateOutcome): QueryUpdate {
+  const {layerId, revision, changes, updatedCount} = outcome;
+  const {layers, applyChanges} = context.getState(workspaceStore);
+  return {
+    kind: 'update',
+    tableName: getLayer(layers, layerId).name,
+    updatedCount,
+    apply: () => applyChanges(changes, {expectedRevisions: {[layerId]: revision}}),
+  };
+}
+
+export function createLocalTarget(context: WorkspaceContext, layers: Layer[]): QueryTarget {
+  return {
+    id: LOCAL_TARGET_ID,
+    name: null,
+    tables: layers.filter(isVectorLayer).map(getTableSchema),
+    async run(sql, signal) {
+      const outcome = await context.engine.call(runSql, {sql}, {signal});
+      return outcome.kind === 'select'
+        ? wrapResult(context, outcome)
+        : wrapUpdate(context, outcome);
+    },
+  };
+}
