@@ -19,7 +19,6 @@ export function LicenseList() {
   const renderRow = (license: License) => (
     <ListRow
       key={license.name}
-      chevron
       title={license.name}
       subtitle={license.terms}
       onPress={() => setShownLicense(license)}
