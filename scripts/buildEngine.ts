@@ -5,7 +5,9 @@ import path from 'node:path';
 import {ENGINE_VERSION_FILE} from '../src/model/paths';
 import {PROJECT_DIRECTORY} from './build/buildStep';
 import {buildEditorAssets} from './build/editor';
+import {buildFontsAssets} from './build/fonts';
 import {buildGazetteerAssets} from './build/gazetteer';
+import {buildLicensesAssets} from './build/licenses';
 import {buildProjectionsAssets} from './build/projections';
 import {buildPythonAssets} from './build/python';
 import {buildRasterAssets} from './build/raster';
@@ -15,7 +17,9 @@ import {ENGINE_BUILD_DIRECTORY} from './engineBuildDirectory';
 
 const BUILD_STEPS = [
   buildEditorAssets,
+  buildFontsAssets,
   buildGazetteerAssets,
+  buildLicensesAssets,
   buildProjectionsAssets,
   buildPythonAssets,
   buildRasterAssets,

@@ -1,5 +1,6 @@
 import type {AttributeValue} from './feature';
 import type {LayerBase} from './layer';
+import type {Style} from './style';
 
 /**
  * Themes refer to fields of the base layer by `Field.column`, which survives a rename.
@@ -119,4 +120,21 @@ export function getDotCount(value: number, dotValue: number): number {
 
 export function listThemeColumns(theme: Theme): string[] {
   return 'series' in theme ? theme.series.map(series => series.column) : [theme.column];
+}
+
+/** Separates the bars, sectors and markers of a theme from each other. */
+export const THEME_OUTLINE_COLOR = '#ffffff';
+
+/** A thinner line does not show its color. */
+const MIN_CLASS_LINE_WIDTH = 2;
+
+/** Returns the style of one class or category: the base layer's default in `color`. */
+export function createClassStyle(baseStyle: Style, color: string): Style {
+  const {fill, line, symbol} = baseStyle;
+  return {
+    ...baseStyle,
+    fill: {...fill, color, opacity: 1, pattern: null},
+    line: {...line, color, width: Math.max(line.width, MIN_CLASS_LINE_WIDTH)},
+    symbol: {...symbol, color},
+  };
 }

@@ -55,8 +55,41 @@ export function getViewportBounds(viewport: ScreenGeometry, marginDp = 0): Bound
   return [minX, minY, maxX, maxY];
 }
 
-/** Returns the range of `MapView.scale` that the user can zoom through. */
-export function getScaleLimits({crs}: MapProjection): {min: number; max: number} {
+/** Returns the view after its content has been dragged by this many dp. */
+export function panView(viewport: ScreenGeometry, deltaX: number, deltaY: number): MapView {
+  'worklet';
+  const [centerX, centerY] = screenToMap(viewport, [
+    viewport.width / 2 - deltaX,
+    viewport.height / 2 - deltaY,
+  ]);
+  return {centerX, centerY, scale: viewport.scale};
+}
+
+/** Returns the view magnified by `factor`, with the map staying put under `screenPoint`. */
+export function zoomView(
+  viewport: ScreenGeometry,
+  factor: number,
+  screenPoint: Point,
+  limits: ScaleLimits,
+): MapView {
+  'worklet';
+  const scale = Math.min(limits.max, Math.max(limits.min, viewport.scale / factor));
+  const [x, y] = screenToMap(viewport, screenPoint);
+  const ratio = scale / viewport.scale;
+  return {
+    centerX: x + (viewport.centerX - x) * ratio,
+    centerY: y + (viewport.centerY - y) * ratio,
+    scale,
+  };
+}
+
+/** The range of `MapView.scale` that the user can zoom through. */
+export interface ScaleLimits {
+  min: number;
+  max: number;
+}
+
+export function getScaleLimits({crs}: MapProjection): ScaleLimits {
   return {min: MIN_METERS_PER_DP / crs.metersPerUnit, max: MAX_METERS_PER_DP / crs.metersPerUnit};
 }
 

@@ -1,3 +1,111 @@
-import type {Handler} from '../runtime/EngineContext';
+import type {DisplayItem} from '../../model/displayList';
+import {serializeError} from '../../model/errors/AppError';
+import {FONT_METRICS_ASSET_NAME} from '../../model/mapFonts';
+import type {FontMetrics} from '../../model/mapFonts';
+import {
+  getDisplayBounds,
+  renderGeometries,
+  renderLabels,
+  renderSelection,
+  renderTheme,
+  renderVectorLayer,
+} from '../../model/protocol/map';
+import type {LabelFrame, LayerReference} from '../../model/protocol/map';
+import {listThemeColumns} from '../../model/thematicLayer';
+import type {Viewport} from '../../model/viewport';
+import {readAllBytes} from '../io/ByteSource';
+import {handle} from '../runtime/EngineContext';
+import type {EngineContext, Handler} from '../runtime/EngineContext';
+import {evaluateExpression} from '../sql/expressions';
+import {GeometryStore} from '../store/GeometryStore';
+import {computeDisplayBounds} from './displayBounds';
+import {createLabelSource} from './labels/createLabelSource';
+import type {LabelSource} from './labels/labelCandidates';
+import {placeLabels} from './labels/placeLabels';
+import {getColumnValues, getFeaturesById, getVisibleFeatures, resolveLayer} from './layerData';
+import {createUniformStyling, paintFeatures} from './paintFeatures';
+import {paintVectorLayer} from './paintVectorLayer';
+import {paintTheme} from './thematic/paintTheme';
 
-export const renderHandlers: Handler[] = [];
+let fontMetrics: FontMetrics | undefined;
+
+function getFontMetrics(context: EngineContext): FontMetrics {
+  fontMetrics ??= JSON.parse(
+    new TextDecoder().decode(readAllBytes(context.openAsset(FONT_METRICS_ASSET_NAME))),
+  ) as FontMetrics;
+  return fontMetrics;
+}
+
+async function loadLabelSources(
+  context: EngineContext,
+  reference: LayerReference,
+  viewport: Viewport,
+): Promise<LabelSource[]> {
+  const layer = resolveLayer(context, reference);
+  const {id: layerId, labelRule: rule, defaultStyle: style} = layer;
+  if (!rule) {
+    return [];
+  }
+  const features = await getVisibleFeatures(context, layer);
+  const evaluate = (featureIds: number[]) =>
+    evaluateExpression(context, layerId, rule.expression, featureIds);
+  return [await createLabelSource({layerId, features, rule, style, evaluate}, viewport)];
+}
+
+export const renderHandlers: Handler[] = [
+  handle(renderVectorLayer, async (params, context) => {
+    const layer = resolveLayer(context, params.layer);
+    return {items: paintVectorLayer(params, await getVisibleFeatures(context, layer), layer)};
+  }),
+
+  handle(renderTheme, async (params, context) => {
+    const layer = resolveLayer(context, params.layer);
+    const features = await getVisibleFeatures(context, layer);
+    const columns = await Promise.all(
+      listThemeColumns(params.theme).map(column =>
+        getColumnValues(context, layer, features.store, column),
+      ),
+    );
+    return {
+      items: paintTheme(params, features, params.theme, {baseStyle: layer.defaultStyle, columns}),
+    };
+  }),
+
+  handle(renderSelection, async (params, context) => {
+    const items: DisplayItem[] = [];
+    for (const layerId of params.layerIds) {
+      const features = await getFeaturesById(
+        context,
+        layerId,
+        context.workspace.getSelection(layerId),
+      );
+      items.push(...paintFeatures(params, features, createUniformStyling(params.style)));
+    }
+    return {items};
+  }),
+
+  handle(renderGeometries, params => {
+    const store = new GeometryStore();
+    params.geometries.forEach((geometry, index) => store.setFeature(index + 1, {geometry}));
+    const features = {store, crs: params.crs, mask: null};
+    return {items: paintFeatures(params, features, createUniformStyling(params.style))};
+  }),
+
+  handle(renderLabels, async ({viewport, layers, retainedKeys}, context) => {
+    const sources: LabelSource[] = [];
+    const errorsByLayerId: LabelFrame['errorsByLayerId'] = {};
+    for (const reference of layers) {
+      try {
+        sources.push(...(await loadLabelSources(context, reference, viewport)));
+      } catch (error) {
+        errorsByLayerId[reference.layerId] = serializeError(error);
+      }
+    }
+    const {items, labelKeys} = placeLabels(sources, getFontMetrics(context), retainedKeys);
+    return {displayList: {items}, labelKeys, errorsByLayerId};
+  }),
+
+  handle(getDisplayBounds, async ({layerId, featureIds}, context) =>
+    computeDisplayBounds(await getFeaturesById(context, layerId, featureIds)),
+  ),
+];

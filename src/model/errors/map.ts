@@ -1,1 +1,1 @@
-export type MapErrorCode = never;
+export type MapErrorCode = 'dotLimitExceeded' | 'themeFieldMissing';

@@ -1,0 +1,15 @@
+import type {FontName} from './style';
+
+/** The file in `src/assets/fonts`, without its extension, of each font of the map. */
+export const MAP_FONT_FILE_NAMES: Record<FontName, string> = {
+  sans: 'Inter-Regular',
+  'sans-bold': 'Inter-Bold',
+  'sans-italic': 'Inter-Italic',
+  mono: 'JetBrainsMono-Regular',
+};
+
+export const FONT_METRICS_ASSET_NAME = 'font-metrics.json';
+export const FONT_UNITS_PER_EM = 1000;
+
+/** For each font, the advance width of each character that it has, in `FONT_UNITS_PER_EM`. */
+export type FontMetrics = Record<FontName, Record<string, number | undefined>>;
