@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {getCellSize} from '../../model/raster/geoTransform';
+import {fitsFullScan} from '../../model/raster/pyramidLevels';
 import type {RasterLayer} from '../../model/rasterLayer';
-import {ListGroup, ListRow, Section} from '../controls';
+import {Column, ListGroup, ListRow, Section} from '../controls';
 import {formatCellValue} from './formatCellValue';
+import {StatisticsSection} from './StatisticsSection';
 
 const CELL_SIZE_DIGITS = 4;
 
@@ -27,18 +29,25 @@ export function RasterDetails({layer}: {layer: RasterLayer}) {
   const cellSize = describeCellSize();
   return (
     <Section title={t(layer.kind === 'grid' ? 'details.gridTitle' : 'details.rasterTitle')}>
-      <ListGroup>
-        <ListRow title={t('details.size')} value={t('details.pixelSize', {width, height})} />
-        {cellSize !== null && <ListRow title={t('details.cellSize')} value={cellSize} />}
-        <ListRow title={t('details.bands')} value={`${bandCount} × ${dataType}`} />
-        {colorModel === 'scalar' && (
-          <ListRow
-            title={t('details.valueRange')}
-            value={`${formatCellValue(valueRange.min)} … ${formatCellValue(valueRange.max)}`}
-          />
+      <Column>
+        <ListGroup>
+          <ListRow title={t('details.size')} value={t('details.pixelSize', {width, height})} />
+          {cellSize !== null && <ListRow title={t('details.cellSize')} value={cellSize} />}
+          <ListRow title={t('details.bands')} value={`${bandCount} × ${dataType}`} />
+          {colorModel === 'scalar' && (
+            <ListRow
+              title={t('details.valueRange')}
+              value={`${formatCellValue(valueRange.min)} … ${formatCellValue(valueRange.max)}`}
+            />
+          )}
+          {noData !== null && (
+            <ListRow title={t('details.noData')} value={formatCellValue(noData)} />
+          )}
+        </ListGroup>
+        {colorModel !== 'palette' && fitsFullScan(layer.description) && (
+          <StatisticsSection layer={layer} />
         )}
-        {noData !== null && <ListRow title={t('details.noData')} value={formatCellValue(noData)} />}
-      </ListGroup>
+      </Column>
     </Section>
   );
 }

@@ -1,8 +1,14 @@
 import {EMPTY_DISPLAY_LIST} from '../../model/displayList';
-import {buildRasterPyramid, readRasterCell, renderRasterLayer} from '../../model/protocol/raster';
+import {
+  buildRasterPyramid,
+  computeBandStatistics,
+  readRasterCell,
+  renderRasterLayer,
+} from '../../model/protocol/raster';
 import {listPyramidLevels} from '../../model/raster/pyramidLevels';
 import {handle, type Handler} from '../runtime/EngineContext';
 import {drawRaster} from './draw/drawRaster';
+import {measureBands} from './measureBands';
 import {openRaster, openRasterSource} from './openRaster';
 import {generatePyramid} from './pyramid/generatePyramid';
 import {readCell} from './readCell';
@@ -25,6 +31,10 @@ export const rasterHandlers: Handler[] = [
 
   handle(readRasterCell, async ({layer, position, crs}, context) =>
     readCell(await openRaster(context, layer), layer, position, crs),
+  ),
+
+  handle(computeBandStatistics, async ({layer}, context) =>
+    measureBands(await openRasterSource(context, layer), context.reportProgress),
   ),
 
   handle(buildRasterPyramid, async ({layer, path}, context) => {

@@ -14,9 +14,13 @@ export const messages = {
     valueRange: 'Values',
     noData: 'No-data value',
   },
+  statistics: {
+    compute: 'Compute statistics',
+    band: 'Band {{number}}',
+    summary: 'From {{min}} to {{max}}, mean {{mean}}',
+  },
   display: {
     title: 'Display',
-    preview: 'Preview of {{name}}',
     ramp: 'Colour ramp',
     reverse: 'Reverse the colours',
     min: 'From',
@@ -74,6 +78,8 @@ export const messages = {
     image: 'Image',
     map: 'Map',
     hint: 'Move the image and the map until both crosshairs mark the same spot, then add a point.',
+    typedHint:
+      'Move the image until the crosshair marks a spot whose coordinates you know, then add a point.',
     needsMore: 'Add one more point, far from the first.',
     collinear: 'The points coincide or lie on one line. Add a point off that line.',
     exact: 'Ready. From the fourth point on, you see the error of each.',

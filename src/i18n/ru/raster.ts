@@ -15,9 +15,13 @@ export const messages: Translation<typeof english.messages> = {
     valueRange: 'Значения',
     noData: 'Значение «нет данных»',
   },
+  statistics: {
+    compute: 'Вычислить статистику',
+    band: 'Канал {{number}}',
+    summary: 'От {{min}} до {{max}}, среднее {{mean}}',
+  },
   display: {
     title: 'Отображение',
-    preview: 'Предпросмотр слоя {{name}}',
     ramp: 'Цветовая шкала',
     reverse: 'Обратный порядок цветов',
     min: 'От',
@@ -79,6 +83,7 @@ export const messages: Translation<typeof english.messages> = {
     image: 'Растр',
     map: 'Карта',
     hint: 'Наведите оба перекрестия на одно и то же место растра и карты и добавьте точку.',
+    typedHint: 'Наведите перекрестие на место с известными координатами и добавьте точку.',
     needsMore: 'Добавьте ещё одну точку подальше от первой.',
     collinear: 'Точки совпадают или лежат на одной прямой. Добавьте точку в стороне от неё.',
     exact: 'Готово. Начиная с четвёртой точки видна невязка каждой.',

@@ -32,3 +32,15 @@ export const buildRasterPyramid = defineMethod<
   {layer: RasterLayer; path: string},
   {size: number; levelCount: number}
 >('buildRasterPyramid', 'job');
+
+export interface BandStatistics {
+  min: number;
+  max: number;
+  mean: number;
+}
+
+/** Reads every cell. A band that holds only no-data gives null. */
+export const computeBandStatistics = defineMethod<{layer: RasterLayer}, (BandStatistics | null)[]>(
+  'computeBandStatistics',
+  'job',
+);

@@ -2,7 +2,7 @@ import {MIN_PYRAMID_LEVEL_PIXELS} from '../limits';
 import type {RasterSize} from './geoTransform';
 
 /** Only a sparse tile set is larger, and it has its own zoom levels. */
-const MAX_PYRAMID_SOURCE_PIXEL_COUNT = 2 ** 32;
+const MAX_SCANNED_PIXEL_COUNT = 2 ** 32;
 
 /** Halves the raster until its longer side is at most `MIN_PYRAMID_LEVEL_PIXELS`. */
 export function listPyramidLevels({width, height}: RasterSize): RasterSize[] {
@@ -13,8 +13,11 @@ export function listPyramidLevels({width, height}: RasterSize): RasterSize[] {
   return [level, ...listPyramidLevels(level)];
 }
 
+/** False for a raster whose pixels are too many to read them all. */
+export function fitsFullScan({width, height}: RasterSize): boolean {
+  return width * height <= MAX_SCANNED_PIXEL_COUNT;
+}
+
 export function canBuildPyramid(size: RasterSize): boolean {
-  return (
-    listPyramidLevels(size).length > 0 && size.width * size.height <= MAX_PYRAMID_SOURCE_PIXEL_COUNT
-  );
+  return listPyramidLevels(size).length > 0 && fitsFullScan(size);
 }

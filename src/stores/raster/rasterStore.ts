@@ -1,6 +1,11 @@
 import type {CallOptions} from '../../bridge/EngineClient';
 import {createMapProjection} from '../../model/projections/mapProjection';
-import {readRasterCell, type RasterCell} from '../../model/protocol/raster';
+import {
+  computeBandStatistics,
+  readRasterCell,
+  type BandStatistics,
+  type RasterCell,
+} from '../../model/protocol/raster';
 import type {ControlPoint, GeoTransform} from '../../model/raster/geoTransform';
 import {applyPlacement} from '../../model/raster/placement';
 import {isRasterLayer, type RasterLayer, type RasterStyle} from '../../model/rasterLayer';
@@ -15,6 +20,7 @@ const PLACEMENT_DRAFT_KIND = 'placementDraft';
 interface RasterActions {
   /** Reads the cells of the visible rasters and grids at a map position, topmost first. */
   readCells(position: Point, options?: CallOptions): Promise<RasterCell[]>;
+  computeStatistics(layerId: string, options?: CallOptions): Promise<(BandStatistics | null)[]>;
   updateStyle(layerId: string, patch: Partial<RasterStyle>): Promise<void>;
   placeImage(layerId: string, geoTransform: GeoTransform, points: ControlPoint[]): Promise<void>;
   loadPlacementDraft(layerId: string): Promise<ControlPoint[] | null>;
@@ -36,6 +42,13 @@ export const rasterStore = defineWorkspaceStore<RasterActions>(context => ({
     );
     return cells.filter(cell => cell !== null);
   },
+
+  computeStatistics: (layerId, options) =>
+    context.engine.call(
+      computeBandStatistics,
+      {layer: getRasterLayer(context.repository.state.layers, layerId)},
+      options,
+    ),
 
   updateStyle: (layerId, patch) =>
     context

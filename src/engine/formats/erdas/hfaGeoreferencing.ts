@@ -121,27 +121,25 @@ function getGeodeticBase(spheroid: HfaRecord, datum: HfaRecord | undefined): Geo
   );
 }
 
+function declareEsriCrs(band: HfaNode): CrsDeclaration | null {
+  const node = findChild(band, 'ProjectionX');
+  const text = node && /(?:PROJCS|GEOGCS)\[[^\0]+\]/.exec(decodeAscii(node.readData()))?.[0];
+  return text ? {type: 'text', text} : null;
+}
+
 function declareCrs(band: HfaNode, units: string): CrsDeclaration | null {
-  const esriNode = findChild(band, 'ProjectionX');
-  const text =
-    esriNode && /(?:PROJCS|GEOGCS)\[[^\0]+\]/.exec(decodeAscii(esriNode.readData()))?.[0];
-  if (text) {
-    return {type: 'text', text};
-  }
   const node = findChild(band, 'Projection');
-  if (!node) {
-    return null;
+  const record = node?.readRecord();
+  const projection = record ? formatProjection(record) : null;
+  if (!record || (!projection && record.getNumber('proNumber') !== GEOGRAPHIC_PROJECTION)) {
+    return declareEsriCrs(band);
   }
-  const record = node.readRecord();
-  const projection = formatProjection(record);
-  if (!projection && record.getNumber('proNumber') !== GEOGRAPHIC_PROJECTION) {
-    return null;
-  }
-  const base = getGeodeticBase(
-    record.getRecord('proSpheroid'),
-    findChild(node, 'Datum')?.readRecord(),
-  );
-  return declareCustomCrs(base, projection, UNIT_METERS[units]);
+  const datum = findChild(node, 'Datum')?.readRecord();
+  const base = getGeodeticBase(record.getRecord('proSpheroid'), datum);
+  const ownCrs = declareCustomCrs(base, projection, UNIT_METERS[units]);
+  // The ESRI text is the fuller definition, but it cannot hold the shift of a custom datum.
+  const hasCustomShift = typeof base === 'string' && datum?.getNumbers('params').some(Boolean);
+  return hasCustomShift ? ownCrs : declareEsriCrs(band) ?? ownCrs;
 }
 
 export function readHfaGeoreferencing(band: HfaNode): Georeferencing {

@@ -3,13 +3,18 @@ import {getDecoder, type GeoTIFFImage} from 'geotiff';
 import {decodeCcitt, type CcittScheme} from '../../raster/codecs/ccitt';
 import {decodeLzw} from '../../raster/codecs/lzw';
 import {decodeImage, extractBands} from '../../raster/codecs/platformImage';
-import {undoDifferencing, undoFloatPredictor} from '../../raster/codecs/predictor';
+import {
+  undoDifferencing,
+  undoFloatPredictor,
+  undoWideDifferencing,
+} from '../../raster/codecs/predictor';
 import {decompressZlib} from '../../raster/codecs/zlib';
 import type {Samples} from '../../raster/RasterReader';
 import {
   createSamples,
   decodeSamples,
   findDataType,
+  getSampleBytes,
   getSampleSize,
   unpackBits,
 } from '../../raster/samples';
@@ -105,18 +110,15 @@ function convertToSamples(bytes: Uint8Array, layout: TiffLayout, rowCount: numbe
   if (predictor !== PREDICTOR.differencing) {
     return decodeSamples(bytes, dataType, isLittleEndian);
   }
+  const differences = getSampleBytes(decodeSamples(bytes, dataType, isLittleEndian));
   // Differences are those of the bit patterns, also for floating-point samples.
   const integerType = findDataType('unsigned', bitCount);
-  if (!integerType) {
-    throw new Error(`predictor 2 with ${bitCount}-bit samples`);
+  if (integerType) {
+    undoDifferencing(decodeSamples(differences, integerType, true), rowLength, bandsPerBlock);
+  } else {
+    undoWideDifferencing(differences, rowLength, bandsPerBlock);
   }
-  const integers = decodeSamples(bytes, integerType, isLittleEndian);
-  undoDifferencing(integers, rowLength, bandsPerBlock);
-  return decodeSamples(
-    new Uint8Array(integers.buffer, integers.byteOffset, integers.byteLength),
-    dataType,
-    true,
-  );
+  return decodeSamples(differences, dataType, true);
 }
 
 async function createPictureDecoder(

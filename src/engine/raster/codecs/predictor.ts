@@ -14,6 +14,20 @@ export function undoDifferencing(samples: Samples, rowLength: number, pixelLengt
   }
 }
 
+/** `undoDifferencing` for the aligned bytes of 64-bit samples. */
+export function undoWideDifferencing(
+  bytes: Uint8Array,
+  rowLength: number,
+  pixelLength: number,
+): void {
+  const samples = new BigUint64Array(bytes.buffer, bytes.byteOffset, bytes.length / 8);
+  for (let index = 0; index < samples.length; index++) {
+    if (index % rowLength >= pixelLength) {
+      samples[index] += samples[index - pixelLength];
+    }
+  }
+}
+
 /** The inverse of `undoDifferencing`. */
 export function applyDifferencing(samples: Samples, rowLength: number, pixelLength: number): void {
   for (let rowStart = 0; rowStart < samples.length; rowStart += rowLength) {

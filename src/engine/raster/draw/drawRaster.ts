@@ -1,5 +1,6 @@
 import {getMeasurer} from '../../../model/measure/measurer';
 import {applyGeoTransform, type GeoTransform} from '../../../model/raster/geoTransform';
+import {fitsFullScan} from '../../../model/raster/pyramidLevels';
 import type {RasterLayer} from '../../../model/rasterLayer';
 import type {Viewport} from '../../../model/viewport';
 import type {RgbaImage} from '../codecs/platformImage';
@@ -11,9 +12,6 @@ import {chooseWindow, type LevelWindow} from './chooseWindow';
 import {colorizeSamples} from './colorize';
 import {applyHillshade} from './hillshade';
 import {createPixelSource} from './pixelSource';
-
-/** More stored pixels than this are in view only far above the first zoom level of a tile set. */
-const MAX_DECODED_PIXEL_COUNT = 2 ** 32;
 
 /** Returns the transform from the cells of a window to metres on the ground at the raster's centre. */
 function getGroundTransform(
@@ -54,7 +52,8 @@ export async function drawRaster(
   }
   const choice = chooseWindow(reader.levels, mesh.sourceBounds, mesh.sourceScale);
   const {level, window, step, bounds} = choice;
-  if (window.width * window.height * step * step > MAX_DECODED_PIXEL_COUNT) {
+  // This happens only far above the first zoom level of a sparse tile set.
+  if (!fitsFullScan({width: window.width * step, height: window.height * step})) {
     return null;
   }
   const samples = await readWindow(level, reader, window, step);
