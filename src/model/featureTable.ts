@@ -3,7 +3,11 @@ import type {Field, FieldDefinition, FieldType} from './feature';
 import {MAX_FIELD_COUNT} from './limits';
 import {getUniqueName} from './uniqueName';
 
-/** The name of the feature table in a snapshot and in the engine's copy of a layer. */
+/**
+ * The feature table of a snapshot and of the engine's copy of a layer. A feature table is a view
+ * of two tables with a row for every feature: attributes and geometries. Kept apart, attributes
+ * are scanned and updated without touching the geometry, which is most of a layer's size.
+ */
 export const SNAPSHOT_TABLE = 'features';
 
 /** The columns between `fid` and the attribute columns. The last two hold JSON. */
@@ -60,21 +64,72 @@ export function getColumnDefinitions({fields, columnCount}: TableShape): string[
   return getAttributeColumns(columnCount).map(column => `${column} ${types.get(column) ?? ''}`);
 }
 
+export function getAttributeTable(table: string): string {
+  return `${table}_attributes`;
+}
+
+export function getGeometryTable(table: string): string {
+  return `${table}_geometries`;
+}
+
+/** Returns the two tables behind the view `table`. */
+export function getBaseTables(table: string): string[] {
+  return [getAttributeTable(table), getGeometryTable(table)];
+}
+
+function getAttributeTableColumns(shape: TableShape): string {
+  const textColumns = SYSTEM_COLUMNS.slice(1).map(column => `${column} TEXT`);
+  return ['fid INTEGER PRIMARY KEY', ...textColumns, ...getColumnDefinitions(shape)].join(', ');
+}
+
+/** Creates one plain table with all the columns of a feature table. */
 export function getCreateTableSql(table: string, shape: TableShape): string {
-  const columns = [
-    'fid INTEGER PRIMARY KEY',
-    'geom BLOB',
-    'style_id TEXT',
-    'label_override TEXT',
-    'text_object TEXT',
-    ...getColumnDefinitions(shape),
+  return `CREATE TABLE ${table} (${getAttributeTableColumns(shape)}, geom BLOB)`;
+}
+
+export function getCreateBaseTablesSql(
+  table: string,
+  shape: TableShape,
+  schema = 'main',
+): string[] {
+  return [
+    `CREATE TABLE ${schema}.${getAttributeTable(table)} (${getAttributeTableColumns(shape)})`,
+    `CREATE TABLE ${schema}.${getGeometryTable(table)} (fid INTEGER PRIMARY KEY, geom BLOB)`,
   ];
-  return `CREATE TABLE ${table} (${columns.join(', ')})`;
+}
+
+/** Unlike a join, the subquery costs nothing in a statement that does not use `geom`. */
+export function getCreateViewSql(table: string, schema = 'main'): string {
+  return `CREATE VIEW ${schema}.${table} AS
+          SELECT a.*, (SELECT geom FROM ${getGeometryTable(table)} AS g WHERE g.fid = a.fid) AS geom
+          FROM ${getAttributeTable(table)} AS a`;
+}
+
+export function getCreateFeatureTableSql(
+  table: string,
+  shape: TableShape,
+  schema = 'main',
+): string[] {
+  return [...getCreateBaseTablesSql(table, shape, schema), getCreateViewSql(table, schema)];
+}
+
+export function getDropFeatureTableSql(table: string): string[] {
+  return [
+    `DROP VIEW IF EXISTS ${table}`,
+    ...getBaseTables(table).map(name => `DROP TABLE IF EXISTS ${name}`),
+  ];
+}
+
+/** Copies all rows between feature tables of one shape. Names may have a schema. */
+export function getCopyFeaturesSql(sourceTable: string, targetTable: string): string[] {
+  return [getAttributeTable, getGeometryTable].map(
+    getTable => `INSERT INTO ${getTable(targetTable)} SELECT * FROM ${getTable(sourceTable)}`,
+  );
 }
 
 /** Returns the statements that widen a table of `columnCount` attribute columns to `shape`. */
 export function getAddColumnsSql(table: string, columnCount: number, shape: TableShape): string[] {
   return getColumnDefinitions(shape)
     .slice(columnCount)
-    .map(definition => `ALTER TABLE ${table} ADD COLUMN ${definition}`);
+    .map(definition => `ALTER TABLE ${getAttributeTable(table)} ADD COLUMN ${definition}`);
 }

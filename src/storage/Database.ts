@@ -10,6 +10,22 @@ export interface SqlExecutor {
 /** Entry N holds the statements that bring `user_version` from N to N + 1. */
 export type Migrations = string[][];
 
+export async function executeAll(sql: SqlExecutor, statements: string[]): Promise<void> {
+  for (const statement of statements) {
+    await sql.execute(statement);
+  }
+}
+
+/** Returns the column `value` of the query's first row. */
+export async function selectValue<Value>(
+  sql: SqlExecutor,
+  query: string,
+  parameters?: SqlValue[],
+): Promise<Value> {
+  const [{value}] = await sql.execute<{value: Value}>(query, parameters);
+  return value;
+}
+
 export async function runTransaction<Result>(
   sql: SqlExecutor,
   run: () => Promise<Result>,
@@ -88,9 +104,7 @@ export class Database implements SqlExecutor {
     }
     if (version < migrations.length) {
       await this.transact(async sql => {
-        for (const statement of migrations.slice(version).flat()) {
-          await sql.execute(statement);
-        }
+        await executeAll(sql, migrations.slice(version).flat());
         await sql.execute(`PRAGMA user_version = ${migrations.length}`);
       });
     }

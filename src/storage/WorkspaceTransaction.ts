@@ -1,11 +1,12 @@
 import type {LoggedChange} from '../model/changes/change';
 import {AppError} from '../model/errors/AppError';
+import {getDropFeatureTableSql} from '../model/featureTable';
 import {getLayer, getVectorLayer, type Layer, type VectorLayer} from '../model/layer';
 import {getLayerDirectory, getParentDirectory} from '../model/paths';
 import {canShareMap, createMapProjection} from '../model/projections/mapProjection';
 import {isSameName} from '../model/uniqueName';
 import type {MapProjection} from '../model/workspace';
-import type {SqlExecutor} from './Database';
+import {executeAll, type SqlExecutor} from './Database';
 
 export interface WorkspaceState {
   /** Topmost first. */
@@ -80,7 +81,7 @@ export class WorkspaceTransaction {
     const layers = this.state.layers.filter(other => other !== layer);
     const mapProjection = layers.length > 0 ? this.state.mapProjection : null;
     this.state = {...this.state, layers, mapProjection};
-    await this.sql.execute(`DROP TABLE IF EXISTS ${getFeatureTable(layerId)}`);
+    await executeAll(this.sql, getDropFeatureTableSql(getFeatureTable(layerId)));
     await this.sql.execute('DELETE FROM documents WHERE id = ?', [layerId]);
     await this.trimChangeLog(layerId, this.state.revision);
     this.releasedPaths.push(getLayerDirectory(this.workspaceId, layerId));

@@ -1,54 +1,12 @@
 import type {Change, FeatureChange, UndoableProperties} from '../model/changes/change';
-import {
-  getChangedIdsStatement,
-  getChangeStatement,
-  getRowsJsonSql,
-} from '../model/changes/changeSql';
-import {
-  getAddColumnsSql,
-  getAttributeColumns,
-  getCreateTableSql,
-  SYSTEM_COLUMNS,
-} from '../model/featureTable';
+import {getChangeStatements, getOperation} from '../model/changes/changeSql';
+import {getAddColumnsSql, getCreateFeatureTableSql} from '../model/featureTable';
 import {mergeBounds} from '../model/geometry';
-import {assertLayerReady, type VectorLayer} from '../model/layer';
+import {assertLayerReady} from '../model/layer';
 import {getUniqueName} from '../model/uniqueName';
-import type {SqlValue} from '../services/database';
-import type {SqlExecutor} from './Database';
+import {executeAll, selectValue} from './Database';
+import {createInverseChange} from './inverseChange';
 import {getFeatureTable, type WorkspaceTransaction} from './WorkspaceTransaction';
-
-async function selectValue<Value>(
-  sql: SqlExecutor,
-  query: string,
-  parameters: SqlValue[] = [],
-): Promise<Value> {
-  const [{value}] = await sql.execute<{value: Value}>(query, parameters);
-  return value;
-}
-
-/** Reads what `change` is about to overwrite. SQLite encodes it, so no row passes through here. */
-async function readInverse(
-  sql: SqlExecutor,
-  layer: VectorLayer,
-  change: FeatureChange,
-): Promise<FeatureChange> {
-  const layerId = layer.id;
-  const ids = getChangedIdsStatement(change);
-  if (change.type === 'insert') {
-    const query = `WITH changed(id) AS (${ids.sql}) SELECT json_group_array(id) AS value FROM changed`;
-    return {type: 'delete', layerId, idsJson: await selectValue(sql, query, ids.parameters)};
-  }
-  const columns =
-    change.type === 'delete'
-      ? [...SYSTEM_COLUMNS, ...getAttributeColumns(layer.columnCount)]
-      : change.type === 'assign'
-      ? Object.keys(change.values)
-      : change.columns;
-  const query = `SELECT ${getRowsJsonSql(columns)} AS value
-                 FROM ${getFeatureTable(layerId)} WHERE fid IN (${ids.sql})`;
-  const rowsJson = await selectValue<string>(sql, query, ids.parameters);
-  return {type: change.type === 'delete' ? 'insert' : 'update', layerId, columns, rowsJson};
-}
 
 async function applyFeatureChange(
   transaction: WorkspaceTransaction,
@@ -58,14 +16,16 @@ async function applyFeatureChange(
   const layer = {...transaction.getVectorLayer(change.layerId)};
   assertLayerReady(layer);
   const table = getFeatureTable(layer.id);
-  const inverse = await readInverse(sql, layer, change);
-  const statement = getChangeStatement(table, change);
-  await sql.execute(statement.sql, statement.parameters);
+  const inverse = await createInverseChange(sql, layer, change);
+  for (const statement of getChangeStatements(table, change)) {
+    await sql.execute(statement.sql, statement.parameters);
+  }
 
-  if (change.type === 'insert' || change.type === 'delete') {
+  const operation = getOperation(change);
+  if (operation !== 'update') {
     const rowCount = await selectValue<number>(sql, 'SELECT changes() AS value');
     const lastId = await selectValue<number | null>(sql, `SELECT max(fid) AS value FROM ${table}`);
-    layer.featureCount += change.type === 'insert' ? rowCount : -rowCount;
+    layer.featureCount += operation === 'insert' ? rowCount : -rowCount;
     layer.lastFeatureId = Math.max(layer.lastFeatureId, lastId ?? 0);
   }
   if ('extent' in change && change.extent) {
@@ -98,9 +58,10 @@ async function setProperties(
     ...properties,
     columnCount: Math.max(columnCount, previous.columnCount),
   };
-  for (const statement of getAddColumnsSql(getFeatureTable(layerId), previous.columnCount, layer)) {
-    await transaction.sql.execute(statement);
-  }
+  await executeAll(
+    transaction.sql,
+    getAddColumnsSql(getFeatureTable(layerId), previous.columnCount, layer),
+  );
   transaction.replaceLayer(layer);
   const keys = Object.keys(properties) as (keyof UndoableProperties)[];
   return {
@@ -125,7 +86,10 @@ export async function applyChange(
         ...change.layer,
         name: getUniqueName(change.layer.name, takenNames),
       });
-      await transaction.sql.execute(getCreateTableSql(getFeatureTable(layerId), change.layer));
+      await executeAll(
+        transaction.sql,
+        getCreateFeatureTableSql(getFeatureTable(layerId), change.layer),
+      );
       return {type: 'removeLayer', layerId};
     }
     case 'removeLayer': {

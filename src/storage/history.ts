@@ -1,7 +1,8 @@
 /** A history step holds the changes that revert it: first to undo it, then to redo it. */
 import type {Change} from '../model/changes/change';
 import {applyChange} from './applyChange';
-import type {SqlExecutor} from './Database';
+import {executeAll, type SqlExecutor} from './Database';
+import {BACKUP_TABLE_PREFIX} from './inverseChange';
 import type {WorkspaceState, WorkspaceTransaction} from './WorkspaceTransaction';
 
 export const MAX_UNDO_STEPS = 200;
@@ -13,7 +14,16 @@ export async function readHistoryFlags(
   return {canUndo: rows.some(row => !row.is_undone), canRedo: rows.some(row => row.is_undone)};
 }
 
-async function refreshFlags(transaction: WorkspaceTransaction): Promise<void> {
+/** Drops the backup tables of deleted steps and updates the undo and redo flags. */
+async function finishHistoryChange(transaction: WorkspaceTransaction): Promise<void> {
+  const unusedTables = await transaction.sql.execute<{name: string}>(
+    `SELECT name FROM sqlite_master WHERE name GLOB '${BACKUP_TABLE_PREFIX}*'
+     EXCEPT SELECT backup_table FROM history`,
+  );
+  await executeAll(
+    transaction.sql,
+    unusedTables.map(({name}) => `DROP TABLE ${name}`),
+  );
   const flags = await readHistoryFlags(transaction.sql);
   transaction.state = {...transaction.state, ...flags};
 }
@@ -26,14 +36,15 @@ async function applyStep(
 ): Promise<void> {
   for (const change of changes) {
     const inverse = await applyChange(transaction, change);
-    await transaction.sql.execute('INSERT INTO history VALUES (?, ?, ?, ?)', [
+    await transaction.sql.execute('INSERT INTO history VALUES (?, ?, ?, ?, ?)', [
       step,
       Number(isUndone),
       change.layerId,
+      inverse.type === 'restore' ? inverse.backupTable : null,
       JSON.stringify(inverse),
     ]);
   }
-  await refreshFlags(transaction);
+  await finishHistoryChange(transaction);
 }
 
 /** Applies the changes as one new undo step. */
@@ -75,5 +86,5 @@ export async function forgetLayerHistory(
   layerId: string,
 ): Promise<void> {
   await transaction.sql.execute('DELETE FROM history WHERE layer_id = ?', [layerId]);
-  await refreshFlags(transaction);
+  await finishHistoryChange(transaction);
 }

@@ -1,10 +1,18 @@
 import {createId} from '../model/createId';
-import {createTableShape, getCreateTableSql, SNAPSHOT_TABLE} from '../model/featureTable';
+import {
+  createTableShape,
+  getBaseTables,
+  getCopyFeaturesSql,
+  getCreateBaseTablesSql,
+  getCreateViewSql,
+  getDropFeatureTableSql,
+  SNAPSHOT_TABLE,
+} from '../model/featureTable';
 import type {VectorLayer} from '../model/layer';
 import {getSnapshotDirectory} from '../model/paths';
 import type {LayerContent, LayerSummary} from '../model/protocol/import';
 import type {StoredFile} from '../model/source';
-import type {SqlExecutor} from './Database';
+import {executeAll, type SqlExecutor} from './Database';
 import {splitLargeFile} from './segmentedFiles';
 import {executeWithSnapshot, writeSnapshotFile} from './snapshots';
 import type {WorkspaceRepository} from './WorkspaceRepository';
@@ -35,9 +43,10 @@ export async function dropStagingTables(sql: SqlExecutor): Promise<void> {
     "SELECT name FROM sqlite_master WHERE type = 'table' AND name GLOB ?",
     [`${STAGING_PREFIX}*`],
   );
-  for (const {name} of tables) {
-    await sql.execute(`DROP TABLE ${name}`);
-  }
+  await executeAll(
+    sql,
+    tables.map(({name}) => `DROP TABLE ${name}`),
+  );
 }
 
 /** Copies the parts into `table`, and returns one snapshot file that holds them all. */
@@ -48,10 +57,10 @@ async function copyParts(
   directory: string,
 ): Promise<StoredFile> {
   const shape = createTableShape(content.fields);
-  await database.execute(getCreateTableSql(table, shape));
+  await executeAll(database, getCreateBaseTablesSql(table, shape));
   for (const part of content.parts) {
-    const copy = `INSERT INTO main.${table} SELECT * FROM snapshot.${SNAPSHOT_TABLE}`;
-    await database.runExclusively(sql => executeWithSnapshot(sql, files, part.path, [copy]));
+    const copy = getCopyFeaturesSql(`snapshot.${SNAPSHOT_TABLE}`, `main.${table}`);
+    await database.runExclusively(sql => executeWithSnapshot(sql, files, part.path, copy));
     if (content.parts.length > 1) {
       await files.remove(part.path);
     }
@@ -59,6 +68,17 @@ async function copyParts(
   return content.parts.length === 1
     ? content.parts[0]
     : database.runExclusively(sql => writeSnapshotFile(sql, files, directory, table, shape));
+}
+
+function getReplaceTableSql(stagingTable: string, table: string): string[] {
+  const newNames = getBaseTables(table);
+  return [
+    ...getDropFeatureTableSql(table),
+    ...getBaseTables(stagingTable).map(
+      (name, index) => `ALTER TABLE ${name} RENAME TO ${newNames[index]}`,
+    ),
+    getCreateViewSql(table),
+  ];
 }
 
 /**
@@ -83,17 +103,18 @@ export function storeLayerContent<Content extends LayerContent>(
       const wholeFile = await copyParts(repository, content, stagingTable, directory);
       const snapshot = {file: await splitLargeFile(repository.files, wholeFile), revision: 0};
       await repository.update(async transaction => {
-        const table = getFeatureTable(layerId);
         await saveLayer(transaction, {...getContentProperties(content), snapshot, state: 'ready'});
-        await transaction.sql.execute(`DROP TABLE IF EXISTS ${table}`);
-        await transaction.sql.execute(`ALTER TABLE ${stagingTable} RENAME TO ${table}`);
+        await executeAll(
+          transaction.sql,
+          getReplaceTableSql(stagingTable, getFeatureTable(layerId)),
+        );
         await transaction.keepPath(directory);
       });
       return content;
     } catch (error) {
       // If this fails too, the next opening drops the table.
       await Promise.allSettled([
-        repository.database.execute(`DROP TABLE IF EXISTS ${stagingTable}`),
+        executeAll(repository.database, getDropFeatureTableSql(stagingTable)),
       ]);
       throw error;
     }

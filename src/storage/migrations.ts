@@ -21,7 +21,8 @@ export const WORKSPACE_MIGRATIONS: Migrations = [
     'CREATE TABLE layers (id TEXT PRIMARY KEY, json TEXT NOT NULL)',
     'CREATE TABLE change_log (revision INTEGER PRIMARY KEY, layer_id TEXT NOT NULL, json TEXT NOT NULL)',
     `CREATE TABLE history (
-      step INTEGER NOT NULL, is_undone INTEGER NOT NULL, layer_id TEXT NOT NULL, json TEXT NOT NULL)`,
+      step INTEGER NOT NULL, is_undone INTEGER NOT NULL, layer_id TEXT NOT NULL,
+      backup_table TEXT, json TEXT NOT NULL)`,
     'CREATE TABLE pending_paths (path TEXT PRIMARY KEY)',
     CREATE_DOCUMENTS,
   ],

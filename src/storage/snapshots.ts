@@ -1,11 +1,17 @@
+import {getChangeLength} from '../model/changes/changeSql';
 import {createId} from '../model/createId';
-import {getCreateTableSql, SNAPSHOT_TABLE, type TableShape} from '../model/featureTable';
+import {
+  getCopyFeaturesSql,
+  getCreateFeatureTableSql,
+  SNAPSHOT_TABLE,
+  type TableShape,
+} from '../model/featureTable';
 import {getVectorLayer, type VectorLayer} from '../model/layer';
 import {BYTES_PER_MEGABYTE} from '../model/limits';
 import {getSnapshotDirectory} from '../model/paths';
 import type {StoredFile} from '../model/source';
 import type {FileSystem} from '../services/fileSystem';
-import type {SqlExecutor} from './Database';
+import {executeAll, type SqlExecutor} from './Database';
 import {splitLargeFile} from './segmentedFiles';
 import type {WorkspaceRepository} from './WorkspaceRepository';
 import {getFeatureTable, type WorkspaceState} from './WorkspaceTransaction';
@@ -26,9 +32,7 @@ export async function executeWithSnapshot(
 ): Promise<void> {
   await sql.execute('ATTACH ? AS snapshot', [files.getAbsolutePath(path)]);
   try {
-    for (const statement of statements) {
-      await sql.execute(statement);
-    }
+    await executeAll(sql, statements);
   } finally {
     await sql.execute('DETACH snapshot');
   }
@@ -45,18 +49,17 @@ export async function writeSnapshotFile(
   const path = `${directory}/${SNAPSHOT_NAME}`;
   await executeWithSnapshot(sql, files, path, [
     `PRAGMA snapshot.page_size = ${SNAPSHOT_PAGE_SIZE}`,
-    getCreateTableSql(`snapshot.${SNAPSHOT_TABLE}`, shape),
-    `INSERT INTO snapshot.${SNAPSHOT_TABLE} SELECT * FROM main.${table}`,
+    // The file counts only once the workspace refers to it, so it needs no journal.
+    'PRAGMA snapshot.journal_mode = OFF',
+    ...getCreateFeatureTableSql(SNAPSHOT_TABLE, shape, 'snapshot'),
+    ...getCopyFeaturesSql(`main.${table}`, `snapshot.${SNAPSHOT_TABLE}`),
   ]);
   return {name: SNAPSHOT_NAME, path, size: await files.getSize(path)};
 }
 
 export function isSnapshotBehind({changeLog}: WorkspaceState, layer: VectorLayer): boolean {
   const changes = changeLog.map(entry => entry.change).filter(({layerId}) => layerId === layer.id);
-  const characterCount = changes.reduce(
-    (sum, change) => sum + ('idsJson' in change ? change.idsJson : change.rowsJson).length,
-    0,
-  );
+  const characterCount = changes.reduce((sum, change) => sum + getChangeLength(change), 0);
   return changes.length > MAX_LOGGED_CHANGE_COUNT || characterCount > MAX_LOGGED_CHARACTER_COUNT;
 }
 

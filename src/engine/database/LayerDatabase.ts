@@ -1,10 +1,10 @@
 import type {Sqlite3Static} from '@sqlite.org/sqlite-wasm';
 import type {FeatureChange} from '../../model/changes/change';
-import {getChangeStatement} from '../../model/changes/changeSql';
+import {getChangeStatements} from '../../model/changes/changeSql';
 import type {AttributeValue, Feature, Field} from '../../model/feature';
 import {
   getAddColumnsSql,
-  getCreateTableSql,
+  getCreateFeatureTableSql,
   SNAPSHOT_TABLE,
   SYSTEM_COLUMNS,
   type TableShape,
@@ -33,7 +33,7 @@ export class LayerDatabase extends OverlayDatabase {
   constructor(sqlite: Sqlite3Static, snapshot: ByteSource | null, shape: TableShape) {
     super(sqlite, snapshot);
     if (!snapshot) {
-      this.connection.exec(getCreateTableSql(SNAPSHOT_TABLE, shape));
+      this.connection.exec(getCreateFeatureTableSql(SNAPSHOT_TABLE, shape).join(';'));
     }
     const statement = this.prepare(`SELECT * FROM ${SNAPSHOT_TABLE}`);
     this.columnCount = statement.prepared.columnCount - FIRST_FIELD_COLUMN;
@@ -50,12 +50,13 @@ export class LayerDatabase extends OverlayDatabase {
   }
 
   applyChange(change: FeatureChange): void {
-    const {sql, parameters} = getChangeStatement(SNAPSHOT_TABLE, change);
-    const statement = this.prepare(sql);
-    try {
-      statement.bindAll(parameters).step();
-    } finally {
-      statement.finalize();
+    for (const {sql, parameters} of getChangeStatements(SNAPSHOT_TABLE, change)) {
+      const statement = this.prepare(sql);
+      try {
+        statement.bindAll(parameters).step();
+      } finally {
+        statement.finalize();
+      }
     }
   }
 

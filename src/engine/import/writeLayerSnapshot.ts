@@ -2,6 +2,8 @@ import type {FieldDefinition} from '../../model/feature';
 import {
   createTableShape,
   getAttributeColumns,
+  getAttributeTable,
+  getGeometryTable,
   SNAPSHOT_TABLE,
   type TableShape,
 } from '../../model/featureTable';
@@ -32,36 +34,41 @@ interface SnapshotInput {
 }
 
 class PartBuilder {
-  readonly database: LayerDatabase;
-  private readonly statement: Statement;
+  private readonly insertAttributes: Statement;
+  private readonly insertGeometry: Statement;
   private readonly encoder = new WkbEncoder();
 
-  constructor(database: LayerDatabase, private readonly shape: TableShape) {
-    const columns = ['fid', 'geom', 'style_id', 'text_object'].concat(
-      getAttributeColumns(shape.columnCount),
-    );
-    this.database = database;
+  constructor(readonly database: LayerDatabase, private readonly shape: TableShape) {
+    const columns = ['fid', 'style_id', 'text_object', ...getAttributeColumns(shape.columnCount)];
     database.connection.exec('PRAGMA journal_mode = OFF; PRAGMA cache_size = -2048; BEGIN');
-    this.statement = database.prepare(
-      `INSERT INTO ${SNAPSHOT_TABLE} (${columns.join()}) VALUES (${columns.map(() => '?').join()})`,
+    this.insertAttributes = database.prepare(
+      `INSERT INTO ${getAttributeTable(SNAPSHOT_TABLE)} (${columns.join()})
+       VALUES (${columns.map(() => '?').join()})`,
+    );
+    this.insertGeometry = database.prepare(
+      `INSERT INTO ${getGeometryTable(SNAPSHOT_TABLE)} VALUES (?, ?)`,
     );
   }
 
   insert(featureId: number, feature: SourceFeature, styleId: string | null): void {
-    const {statement} = this;
-    statement.bind(1, featureId);
-    statement.bind(2, feature.geometry && this.encoder.encode(feature.geometry));
-    statement.bind(3, styleId);
-    statement.bind(4, feature.textObject ? JSON.stringify(feature.textObject) : null);
+    const {insertAttributes, insertGeometry} = this;
+    insertAttributes.bind(1, featureId);
+    insertAttributes.bind(2, styleId);
+    insertAttributes.bind(3, feature.textObject ? JSON.stringify(feature.textObject) : null);
     for (let index = 0; index < this.shape.columnCount; index++) {
-      statement.bind(5 + index, feature.values[index] ?? null);
+      insertAttributes.bind(4 + index, feature.values[index] ?? null);
     }
-    statement.step();
-    statement.reset();
+    insertAttributes.step();
+    insertAttributes.reset();
+    insertGeometry.bind(1, featureId);
+    insertGeometry.bind(2, feature.geometry && this.encoder.encode(feature.geometry));
+    insertGeometry.step();
+    insertGeometry.reset();
   }
 
   commit(): void {
-    this.statement.finalize();
+    this.insertAttributes.finalize();
+    this.insertGeometry.finalize();
     this.database.connection.exec('COMMIT');
   }
 }

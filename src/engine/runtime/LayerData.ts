@@ -86,7 +86,11 @@ export class LayerData {
     );
     this.database.addColumns(layer);
     for (; this.databaseLogIndex < this.log.length; this.databaseLogIndex++) {
-      this.database.applyChange(this.log[this.databaseLogIndex].change);
+      const {change, revision} = this.log[this.databaseLogIndex];
+      if (change.type === 'restore') {
+        throw new Error(`a change cannot be replayed: revision=${revision}`);
+      }
+      this.database.applyChange(change);
     }
     return this.database;
   }

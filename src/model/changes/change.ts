@@ -29,7 +29,19 @@ export interface DeleteChange {
   idsJson: string;
 }
 
-export type FeatureChange = RowsChange | AssignChange | DeleteChange;
+/**
+ * The inverse of a change too large for JSON: inserts or updates rows from a table of the app's
+ * database. The engine cannot replay it and asks for a new snapshot instead.
+ */
+export interface RestoreChange {
+  type: 'restore';
+  layerId: string;
+  operation: RowsChange['type'];
+  columns: string[];
+  backupTable: string;
+}
+
+export type FeatureChange = RowsChange | AssignChange | DeleteChange | RestoreChange;
 
 export type UndoableProperties = Partial<
   Pick<VectorLayer, 'fields' | 'columnCount' | 'styles' | 'defaultStyle' | 'labelRule'>

@@ -1,68 +1,121 @@
 import type {AttributeValue} from '../feature';
-import type {FeatureChange} from './change';
+import {getAttributeTable, getBaseTables, getGeometryTable} from '../featureTable';
+import type {AssignChange, FeatureChange, RestoreChange, RowsChange} from './change';
 
 export interface SqlStatement {
   sql: string;
   parameters: AttributeValue[];
 }
 
+/** Where an insert or update takes its rows from. */
+interface RowSource {
+  from: string;
+  parameters: AttributeValue[];
+  getValue(column: string): string;
+}
+
 function decodeValue(column: string, expression: string): string {
   return column === 'geom' ? `unhex(${expression})` : expression;
 }
 
-function getRowValues(columns: string[]): string[] {
-  return columns.map((column, index) => decodeValue(column, `entry.value ->> ${index + 1}`));
+function getRowSource(change: RowsChange | RestoreChange): RowSource {
+  if (change.type === 'restore') {
+    return {
+      from: `${change.backupTable} AS source`,
+      parameters: [],
+      getValue: column => `source.${column}`,
+    };
+  }
+  const rowColumns = ['fid', ...change.columns];
+  return {
+    from: 'json_each(?) AS source',
+    parameters: [change.rowsJson],
+    getValue: column => decodeValue(column, `source.value ->> ${rowColumns.indexOf(column)}`),
+  };
+}
+
+export function getOperation(change: FeatureChange): 'insert' | 'update' | 'delete' {
+  if (change.type === 'restore') {
+    return change.operation;
+  }
+  return change.type === 'assign' ? 'update' : change.type;
 }
 
 /** Returns a query for the feature ids that the change names. */
 export function getChangedIdsStatement(change: FeatureChange): SqlStatement {
-  return 'idsJson' in change
-    ? {sql: 'SELECT value FROM json_each(?)', parameters: [change.idsJson]}
-    : {sql: 'SELECT value ->> 0 FROM json_each(?)', parameters: [change.rowsJson]};
-}
-
-/** Returns the statement that applies the change. The app and the engine both run it. */
-export function getChangeStatement(table: string, change: FeatureChange): SqlStatement {
-  switch (change.type) {
-    case 'insert':
-      return {
-        sql: `INSERT INTO ${table} (${['fid', ...change.columns].join(', ')})
-              SELECT ${['entry.value ->> 0', ...getRowValues(change.columns)].join(', ')}
-              FROM json_each(?) AS entry`,
-        parameters: [change.rowsJson],
-      };
-    case 'update':
-      return {
-        sql: `UPDATE ${table}
-              SET (${change.columns.join(', ')}) = (${getRowValues(change.columns).join(', ')})
-              FROM json_each(?) AS entry WHERE fid = entry.value ->> 0`,
-        parameters: [change.rowsJson],
-      };
-    case 'assign': {
-      const assignments = Object.keys(change.values).map(
-        column => `${column} = ${decodeValue(column, '?')}`,
-      );
-      return {
-        sql: `UPDATE ${table} SET ${assignments.join(', ')}
-              WHERE fid IN (SELECT value FROM json_each(?))`,
-        parameters: [...Object.values(change.values), change.idsJson],
-      };
-    }
-    case 'delete':
-      return {
-        sql: `DELETE FROM ${table} WHERE fid IN (SELECT value FROM json_each(?))`,
-        parameters: [change.idsJson],
-      };
+  if ('idsJson' in change) {
+    return {sql: 'SELECT value FROM json_each(?)', parameters: [change.idsJson]};
   }
+  const {from, parameters, getValue} = getRowSource(change);
+  return {sql: `SELECT ${getValue('fid')} FROM ${from}`, parameters};
 }
 
-/** Returns an aggregate expression that encodes the selected rows as `RowsChange.rowsJson`. */
-export function getRowsJsonSql(columns: string[]): string {
-  const values = columns.map(column =>
-    column === 'geom'
-      ? "nullif(hex(geom), '')"
-      : // SQLite's JSON functions round a real to 15 digits; quote() keeps its exact value.
-        `json(iif(typeof(${column}) = 'real', quote(${column}), json_quote(${column})))`,
-  );
-  return `json_group_array(json_array(${['fid', ...values].join(', ')}))`;
+/** Sorts columns by the base table that holds them. */
+function splitColumns(table: string, columns: string[]): {baseTable: string; columns: string[]}[] {
+  return [
+    {baseTable: getAttributeTable(table), columns: columns.filter(column => column !== 'geom')},
+    {baseTable: getGeometryTable(table), columns: columns.filter(column => column === 'geom')},
+  ];
+}
+
+function getInsertStatements(table: string, change: RowsChange | RestoreChange): SqlStatement[] {
+  const {from, parameters, getValue} = getRowSource(change);
+  return splitColumns(table, change.columns).map(({baseTable, columns}) => {
+    const rowColumns = ['fid', ...columns];
+    return {
+      sql: `INSERT INTO ${baseTable} (${rowColumns.join()}) SELECT ${rowColumns
+        .map(getValue)
+        .join()} FROM ${from}`,
+      parameters,
+    };
+  });
+}
+
+function getUpdateStatements(table: string, change: RowsChange | RestoreChange): SqlStatement[] {
+  const {from, parameters, getValue} = getRowSource(change);
+  return splitColumns(table, change.columns)
+    .filter(({columns}) => columns.length > 0)
+    .map(({baseTable, columns}) => ({
+      sql: `UPDATE ${baseTable} AS target SET (${columns.join()}) = (${columns
+        .map(getValue)
+        .join()})
+            FROM ${from} WHERE target.fid = ${getValue('fid')}`,
+      parameters,
+    }));
+}
+
+function getAssignStatements(table: string, {values, idsJson}: AssignChange): SqlStatement[] {
+  return splitColumns(table, Object.keys(values))
+    .filter(({columns}) => columns.length > 0)
+    .map(({baseTable, columns}) => ({
+      sql: `UPDATE ${baseTable} SET ${columns
+        .map(column => `${column} = ${decodeValue(column, '?')}`)
+        .join()}
+            WHERE fid IN (SELECT value FROM json_each(?))`,
+      parameters: [...columns.map(column => values[column]), idsJson],
+    }));
+}
+
+/** Returns the statements that apply the change. The app and the engine both run them. */
+export function getChangeStatements(table: string, change: FeatureChange): SqlStatement[] {
+  if (change.type === 'delete') {
+    return getBaseTables(table).map(baseTable => ({
+      sql: `DELETE FROM ${baseTable} WHERE fid IN (SELECT value FROM json_each(?))`,
+      parameters: [change.idsJson],
+    }));
+  }
+  if (change.type === 'assign') {
+    return getAssignStatements(table, change);
+  }
+  return getOperation(change) === 'insert'
+    ? getInsertStatements(table, change)
+    : getUpdateStatements(table, change);
+}
+
+/** Returns the length of the change's JSON data; a `restore` counts as too long to replay. */
+export function getChangeLength(change: FeatureChange): number {
+  if (change.type === 'restore') {
+    return Infinity;
+  }
+  return ('idsJson' in change ? change.idsJson : change.rowsJson).length;
 }

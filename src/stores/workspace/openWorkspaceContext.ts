@@ -17,15 +17,19 @@ export interface OpenWorkspace {
 
 /** An engine whose calls end with the workspace, and which repairs a damaged snapshot. */
 function createWorkspaceEngine(getContext: () => WorkspaceContext): Engine {
-  function callOnce<Params, Result>(
+  async function callOnce<Params, Result>(
     method: Method<Params, Result>,
     params: Params,
     options?: CallOptions,
   ): Promise<Result> {
-    const {closeSignal, engineClient} = getContext();
-    return closeSignal.aborted
-      ? Promise.reject(createCancellation())
-      : engineClient.call(method, params, options);
+    const {closeSignal, engineClient, getState} = getContext();
+    if (getState(snapshotStore).hasOversizedChange()) {
+      await getState(snapshotStore).absorbOversizedChanges();
+    }
+    if (closeSignal.aborted) {
+      throw createCancellation();
+    }
+    return engineClient.call(method, params, options);
   }
 
   return {

@@ -1,11 +1,20 @@
+import {getChangeLength} from '../../model/changes/changeSql';
 import type {AppError} from '../../model/errors/AppError';
 import {isVectorLayer} from '../../model/layer';
+import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import {isSnapshotBehind, refreshSnapshot} from '../../storage/snapshots';
 import {defineWorkspaceStore} from '../context';
+
+/** A longer change is not sent over the bridge: engine calls wait for a snapshot that has it. */
+const MAX_SENT_CHANGE_LENGTH = 8 * BYTES_PER_MEGABYTE;
 
 interface SnapshotState {
   /** Writes new snapshots, in the background, for the layers whose change log has grown long. */
   refreshStaleSnapshots(): void;
+  /** True while the change log holds a change that is too large to send or replay. */
+  hasOversizedChange(): boolean;
+  /** Resolves when snapshots hold all such changes, or could not be written. */
+  absorbOversizedChanges(): Promise<void>;
   /** Rewrites the snapshot that a `layerDataDamaged` error names, or else rethrows the error. */
   repair(error: AppError): Promise<void>;
 }
@@ -13,7 +22,8 @@ interface SnapshotState {
 export const snapshotStore = defineWorkspaceStore<SnapshotState>(context => {
   const {repository} = context;
   const refreshes = new Map<string, Promise<void>>();
-  const repairedLayerIds = new Set<string>();
+  /** By layer id: the workspace's revision at its latest repair, which is not tried twice. */
+  const repairedRevisions = new Map<string, number>();
 
   function refresh(layerId: string): Promise<void> {
     const running =
@@ -21,6 +31,12 @@ export const snapshotStore = defineWorkspaceStore<SnapshotState>(context => {
       refreshSnapshot(repository, layerId).finally(() => refreshes.delete(layerId));
     refreshes.set(layerId, running);
     return running;
+  }
+
+  function findOversizedChange() {
+    return repository.state.changeLog.find(
+      ({change}) => getChangeLength(change) > MAX_SENT_CHANGE_LENGTH,
+    );
   }
 
   return {
@@ -33,14 +49,27 @@ export const snapshotStore = defineWorkspaceStore<SnapshotState>(context => {
       Promise.allSettled(layers.map(layer => refresh(layer.id)));
     },
 
+    hasOversizedChange: () => findOversizedChange() !== undefined,
+
+    async absorbOversizedChanges() {
+      for (let entry = findOversizedChange(); entry; entry = findOversizedChange()) {
+        const [{status}] = await Promise.allSettled([refresh(entry.change.layerId)]);
+        if (status === 'rejected') {
+          // The other layers must keep working; the engine reports this one when it is read.
+          return;
+        }
+      }
+    },
+
     async repair(error) {
       const layerId = String(error.parameters.layerId);
-      if (repairedLayerIds.has(layerId) && !refreshes.has(layerId)) {
+      const {revision} = repository.state;
+      if (repairedRevisions.get(layerId) === revision && !refreshes.has(layerId)) {
         return;
       }
-      repairedLayerIds.add(layerId);
+      repairedRevisions.set(layerId, revision);
       await refresh(layerId).catch(() => {
-        repairedLayerIds.delete(layerId);
+        repairedRevisions.delete(layerId);
         throw error;
       });
     },

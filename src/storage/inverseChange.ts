@@ -1,0 +1,73 @@
+import type {FeatureChange} from '../model/changes/change';
+import {getChangedIdsStatement, getOperation} from '../model/changes/changeSql';
+import {createId} from '../model/createId';
+import {getAttributeColumns, SYSTEM_COLUMNS} from '../model/featureTable';
+import type {VectorLayer} from '../model/layer';
+import {BYTES_PER_MEGABYTE} from '../model/limits';
+import {selectValue, type SqlExecutor} from './Database';
+import {getFeatureTable} from './WorkspaceTransaction';
+
+export const BACKUP_TABLE_PREFIX = 'backup_';
+
+/** Larger data is kept in a backup table, so that it never passes through the app thread. */
+export const MAX_INVERSE_JSON_BYTES = 2 * BYTES_PER_MEGABYTE;
+const JSON_BYTES_PER_VALUE = 8;
+
+function getOverwrittenColumns(layer: VectorLayer, change: FeatureChange): string[] {
+  if (change.type === 'delete') {
+    return [...SYSTEM_COLUMNS, ...getAttributeColumns(layer.columnCount)];
+  }
+  return change.type === 'assign' ? Object.keys(change.values) : change.columns;
+}
+
+/** Returns an aggregate expression that encodes the selected rows as `RowsChange.rowsJson`. */
+function getRowsJsonSql(columns: string[]): string {
+  const values = columns.map(column =>
+    column === 'geom'
+      ? "nullif(hex(geom), '')"
+      : // SQLite's JSON functions round a real to 15 digits; quote() keeps its exact value.
+        `json(iif(typeof(${column}) = 'real', quote(${column}), json_quote(${column})))`,
+  );
+  return `json_group_array(json_array(${['fid', ...values].join()}))`;
+}
+
+/** Saves what `change` is about to overwrite, and returns the change that puts it back. */
+export async function createInverseChange(
+  sql: SqlExecutor,
+  layer: VectorLayer,
+  change: FeatureChange,
+): Promise<FeatureChange> {
+  const layerId = layer.id;
+  const ids = getChangedIdsStatement(change);
+  if (getOperation(change) === 'insert') {
+    const query = `WITH changed(id) AS (${ids.sql}) SELECT json_group_array(id) AS value FROM changed`;
+    return {type: 'delete', layerId, idsJson: await selectValue(sql, query, ids.parameters)};
+  }
+
+  const operation = change.type === 'delete' ? 'insert' : 'update';
+  const columns = getOverwrittenColumns(layer, change);
+  const rows = `FROM ${getFeatureTable(layerId)} WHERE fid IN (${ids.sql})`;
+  const geometrySize = columns.includes('geom') ? '2 * total(length(geom))' : '0';
+  const estimatedSize = await selectValue<number>(
+    sql,
+    `SELECT count(*) * ${
+      (columns.length + 1) * JSON_BYTES_PER_VALUE
+    } + ${geometrySize} AS value ${rows}`,
+    ids.parameters,
+  );
+  if (estimatedSize > MAX_INVERSE_JSON_BYTES) {
+    const backupTable = BACKUP_TABLE_PREFIX + createId();
+    await sql.execute(
+      `CREATE TABLE ${backupTable} AS SELECT ${['fid', ...columns].join()} ${rows}`,
+      ids.parameters,
+    );
+    return {type: 'restore', layerId, operation, columns, backupTable};
+  }
+  const query = `SELECT ${getRowsJsonSql(columns)} AS value ${rows}`;
+  return {
+    type: operation,
+    layerId,
+    columns,
+    rowsJson: await selectValue(sql, query, ids.parameters),
+  };
+}
