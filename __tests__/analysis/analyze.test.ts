@@ -276,3 +276,32 @@ describe('bad input', () => {
     );
   });
 });
+
+test('a world layer in degrees finds a small layer in a projection', () => {
+  const world = createInput('world', [[createBox(-180, -90, 180, 90), 'world', 1]], WGS84);
+  const wells = createInput('wells', [[createPoint(413_000, 6_179_000), 'well', 1]], UTM_37N);
+
+  expect(
+    runOperation({type: 'query', relation: 'contains', distanceMeters: 0}, world, wells).rows,
+  ).toHaveLength(1);
+});
+
+test('a country that reaches beyond a zone contains a well in that zone', () => {
+  const wells = createInput('wells', [[createPoint(413_000, 6_179_000), 'well', 1]], UTM_37N);
+  const countries = createInput('countries', [[createBox(27, 41, 180, 78), 'country', 1]], WGS84);
+
+  expect(
+    runOperation({type: 'query', relation: 'within', distanceMeters: 0}, wells, countries).rows,
+  ).toHaveLength(1);
+});
+
+test('a country that reaches beyond a zone clips a parcel in that zone', () => {
+  const parcels = createInput(
+    'parcels',
+    [[createBox(413_000, 6_179_000, 413_100, 6_179_100), 'a', 1]],
+    UTM_37N,
+  );
+  const countries = createInput('countries', [[createBox(27, 41, 180, 78), 'country', 1]], WGS84);
+
+  expect(runOperation(createOverlay('clip'), parcels, countries).rows).toHaveLength(1);
+});

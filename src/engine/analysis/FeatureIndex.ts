@@ -1,3 +1,4 @@
+import {getExtentMeters, MAX_ZONE_EXTENT_METERS} from '../../model/analysis/workCrs';
 import type {AttributeValue} from '../../model/feature';
 import type {Bounds, Geometry} from '../../model/geometry';
 import {getGeometryBounds} from '../../model/geometryParts';
@@ -109,23 +110,26 @@ export class FeatureIndex {
 
 /**
  * Returns the part of `input`, in its own CRS, that can affect the result, or null for all of it.
- * This also keeps far features of a world layer out of a zone's projection, where they are garbage.
  */
 function findSearchWindow(input: AnalysisInput, {near, marginMeters}: IndexOptions): Bounds | null {
   if (!near.bounds) {
     return null;
   }
   const expanded = expandBoundsByMeters(near.bounds, near.crs, marginMeters);
-  const bounds = expanded.every(Number.isFinite)
-    ? createTransformer(near.crs, input.crs).transformBounds(expanded)
-    : null;
+  const transformer = createTransformer(near.crs, input.crs);
+  const extent = getExtentMeters({crs: near.crs, bounds: expanded});
+  // Sampling wider bounds can miss the whole domain of a zone.
+  const isReliable = transformer.isIdentity
+    ? Number.isFinite(extent)
+    : extent <= MAX_ZONE_EXTENT_METERS;
+  const bounds = isReliable ? transformer.transformBounds(expanded) : null;
   if (!bounds) {
     return null;
   }
   const size = Math.max(bounds[2] - bounds[0], bounds[3] - bounds[1], 1 / input.crs.metersPerUnit);
   const window = padBounds(bounds, size * BOUNDS_MARGIN);
-  const isBeyondAntimeridian = (extent: Bounds | null) =>
-    !extent || Math.max(-extent[0], extent[2]) > FULL_TURN_DEGREES / 2;
+  const isBeyondAntimeridian = (tested: Bounds | null) =>
+    !tested || Math.max(-tested[0], tested[2]) > FULL_TURN_DEGREES / 2;
   return input.crs.kind === 'geographic' && [window, input.bounds].some(isBeyondAntimeridian)
     ? [-Infinity, window[1], Infinity, window[3]]
     : window;

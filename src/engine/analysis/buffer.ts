@@ -1,4 +1,5 @@
 import type {BufferOperation} from '../../model/analysis/operation';
+import {getWorkCrs} from '../../model/analysis/workCrs';
 import type {SourceFeature} from '../formats/driver';
 import {bufferGeometry, getBufferMethod, UnionBuilder} from '../geometry';
 import {assertBufferLimits} from '../geometry/buffer/bufferGeometry';
@@ -15,15 +16,16 @@ import {COUNT_FIELD} from './dissolve';
 /** Of the progress of a dissolved buffer, the share of the single buffers. */
 const BUFFER_SHARE = 0.3;
 
-/** Buffers each feature in the map CRS. A dissolved result is one feature with the count of its sources. */
+/** Buffers each feature. A dissolved result is one feature with the count of its sources. */
 export function bufferFeatures(
   run: AnalysisRun,
-  {distanceMeters, segments, dissolve}: BufferOperation,
+  operation: BufferOperation,
   input: AnalysisInput,
 ): AnalysisOutput {
+  const {distanceMeters, segments, dissolve} = operation;
   assertValidDistance(distanceMeters);
   assertBufferLimits(distanceMeters, segments);
-  const crs = run.mapCrs;
+  const crs = getWorkCrs(operation, run.mapCrs, input, null);
 
   function* generateBuffers(range: ProgressRange): Generator<SourceFeature> {
     for (const feature of run.readValidFeatures(input, crs, range)) {

@@ -1,13 +1,42 @@
 import {type LayerReference, previewAnalysis, runAnalysis} from '../../model/protocol/analysis';
+import type {SourceFeature} from '../formats/driver';
 import {writeLayerSnapshot} from '../import/writeLayerSnapshot';
-import {handle, type Handler} from '../runtime/EngineContext';
-import {AnalysisRun} from './AnalysisRun';
+import {type EngineContext, handle, type Handler} from '../runtime/EngineContext';
+import {type AnalysisOutput, AnalysisRun} from './AnalysisRun';
 import {analyze} from './analyze';
 import {findInputIds, getMapCrs, openInput} from './openInput';
 import {createPreview} from './preview';
 
-/** Of the progress, the share of computing the features; the rest is storing them. */
-const COMPUTE_SHARE = 0.85;
+/** Of the progress, the share of computing the features; `writeLayerSnapshot` reports the rest. */
+const COMPUTE_SHARE = 0.5;
+
+/** Stores `output`, whose feature count is known only when it has been computed. */
+function storeOutput(
+  context: EngineContext,
+  directory: string,
+  {fields, features}: AnalysisOutput,
+) {
+  let featureCount = 0;
+  let isComputed = false;
+  function* countFeatures(): Generator<SourceFeature> {
+    for (const feature of features) {
+      featureCount++;
+      yield feature;
+    }
+    isComputed = true;
+  }
+  // Against an estimate of 1, the reported fraction is the number of stored features.
+  const reportProgress = (storedCount: number) => {
+    if (isComputed && featureCount > 0) {
+      context.reportProgress(storedCount / featureCount);
+    }
+  };
+  return writeLayerSnapshot({writeFile: context.writeFile, reportProgress}, directory, {
+    fields,
+    features: countFeatures(),
+    estimatedCount: 1,
+  });
+}
 
 export const analysisHandlers: Handler[] = [
   handle(runAnalysis, async ({operation, input, other, directory}, context) => {
@@ -17,7 +46,7 @@ export const analysisHandlers: Handler[] = [
       context.reportProgress(fraction * COMPUTE_SHARE),
     );
     const output = analyze(run, operation, await open(input), other && (await open(other)));
-    const content = await writeLayerSnapshot(context, directory, output);
+    const content = await storeOutput(context, directory, output);
     return {content, report: run.getReport()};
   }),
 

@@ -1,4 +1,5 @@
 import {keepsOtherFields, type OverlayOperation} from '../../model/analysis/operation';
+import {getWorkCrs} from '../../model/analysis/workCrs';
 import type {AttributeValue} from '../../model/feature';
 import type {Geometry} from '../../model/geometry';
 import {getGeometryBounds} from '../../model/geometryParts';
@@ -23,7 +24,7 @@ const INDEX_SHARE = 0.1;
 const MAX_TESTED_NEIGHBOR_COUNT = 8;
 
 /**
- * Overlays `input` with `other` in the CRS of `input`.
+ * Overlays `input` with `other`.
  *
  * `intersect` gives one feature for each overlapping pair, with both sets of fields. `union` adds
  * the uncovered rest of both layers. `clip` and `difference` give the covered and the uncovered
@@ -36,7 +37,7 @@ export function overlayFeatures(
   other: AnalysisInput,
 ): AnalysisOutput {
   const {method} = operation;
-  const {crs} = input;
+  const crs = getWorkCrs(operation, run.mapCrs, input, other);
   const inputShares = new ProportionalFields(input, operation.proportionalFields, crs);
   const otherShares = new ProportionalFields(other, operation.otherProportionalFields, crs);
   const otherFields = keepsOtherFields(method) ? otherShares.fields : [];

@@ -1,4 +1,5 @@
 import type {QueryOperation} from '../../model/analysis/operation';
+import {getWorkCrs} from '../../model/analysis/workCrs';
 import type {Geometry} from '../../model/geometry';
 import {getGeometryBounds} from '../../model/geometryParts';
 import type {Crs} from '../../model/projections/crs';
@@ -28,7 +29,7 @@ export function queryFeatures(
   if (measuresDistance) {
     assertValidDistance(operation.distanceMeters);
   }
-  const crs = measuresDistance ? run.mapCrs : input.crs;
+  const crs = getWorkCrs(operation, run.mapCrs, input, other);
   const marginMeters = measuresDistance ? operation.distanceMeters : 0;
 
   function* generateFeatures(): Generator<SourceFeature> {

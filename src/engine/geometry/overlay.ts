@@ -8,6 +8,7 @@ import {getGeometryBounds} from '../../model/geometryParts';
 import {computePathBounds, doBoundsIntersect} from './bounds';
 import {overlayWithEdgeGraph, type PolygonOperation} from './edgeGraph/EdgeGraph';
 import {callJsts, convertFromJsts, convertToJsts} from './jsts';
+import {restoreOrdinates} from './ordinates';
 import {
   buildGeometry,
   collectGeometries,
@@ -36,13 +37,14 @@ export function computeIntersection(first: Geometry, second: Geometry): Geometry
         (arePolygonal(member, other) ? overlayWithJsts('intersection', member, other) : null),
     ),
   );
-  return results.length === 1 ? results[0] : computeUnion(results);
+  const result = results.length === 1 ? results[0] : computeUnion(results);
+  return result && restoreOrdinates(result, [first]);
 }
 
 /** Returns the points of `first` that are not in `second`. Invalid arguments are repaired first. */
 export function computeDifference(first: Geometry, second: Geometry): Geometry | null {
   const subtrahends = haveIntersectingBounds(first, second) ? getValidMembers(second) : [];
-  return collectGeometries(
+  const result = collectGeometries(
     getValidMembers(first).map(member =>
       subtrahends.reduce<Geometry | null>(
         (rest, subtrahend) => rest && overlayMembers('difference', rest, subtrahend),
@@ -50,6 +52,7 @@ export function computeDifference(first: Geometry, second: Geometry): Geometry |
       ),
     ),
   );
+  return result && restoreOrdinates(result, [first]);
 }
 
 /** Returns the points that are in any of `geometries`. Invalid ones are repaired first. */

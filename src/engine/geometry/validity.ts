@@ -3,6 +3,7 @@ import TopologyValidationError from 'jsts/org/locationtech/jts/operation/valid/T
 import type {Geometry, Position} from '../../model/geometry';
 import {EdgeGraph, isPositiveWinding, overlayWithEdgeGraph} from './edgeGraph/EdgeGraph';
 import {callJsts, convertToJsts} from './jsts';
+import {restoreOrdinates} from './ordinates';
 import {
   buildGeometry,
   getParts,
@@ -125,13 +126,14 @@ export function makeValid(geometry: Geometry): Geometry | null {
   const {points, lines, polygons} = getParts(geometry);
   const graph = new EdgeGraph();
   polygons.forEach(rings => graph.addPolygons(repairPolygon(rings), 1));
-  return buildGeometry({
+  const repaired = buildGeometry({
     points: points.filter(isFinitePosition),
     lines: lines
       .map(line => removeRepeatedPositions(line.filter(isFinitePosition)))
       .filter(hasLength),
     polygons: graph.buildPolygons(isPositiveWinding).polygons,
   });
+  return repaired && restoreOrdinates(repaired, [geometry]);
 }
 
 function repairPolygon(rings: PolygonRings): PolygonRings[] {

@@ -1,5 +1,4 @@
 import {MAX_BUFFER_DISTANCE_METERS} from '../limits';
-import type {Crs} from '../projections/crs';
 
 export const OVERLAY_METHODS = ['intersect', 'union', 'difference', 'clip'] as const;
 export type OverlayMethod = (typeof OVERLAY_METHODS)[number];
@@ -51,11 +50,6 @@ export function needsOtherLayer(type: AnalysisOperation['type']): boolean {
 
 export function keepsOtherFields(method: OverlayMethod): boolean {
   return method === 'intersect' || method === 'union';
-}
-
-/** A buffer is built where it is measured. Other results keep the input's coordinates exact. */
-export function getOutputCrs(operation: AnalysisOperation, inputCrs: Crs, mapCrs: Crs): Crs {
-  return operation.type === 'buffer' ? mapCrs : inputCrs;
 }
 
 export function isValidDistance(meters: number): boolean {

@@ -1,5 +1,5 @@
 import {type AnalysisForm, INITIAL_ANALYSIS_FORM} from '../../model/analysis/form';
-import {getOutputCrs} from '../../model/analysis/operation';
+import {getOutputCrs} from '../../model/analysis/workCrs';
 import {AppError, isCancellation} from '../../model/errors/AppError';
 import {getVectorLayer, type VectorLayer} from '../../model/layer';
 import {
@@ -43,10 +43,11 @@ export const analysisStore = defineWorkspaceStore<AnalysisState>((context, set, 
 
   async function addResultLayer(request: AnalysisRequest, name: string, signal: AbortSignal) {
     const {layers, mapProjection, addDerivedLayer, updateLayer} = context.getState(workspaceStore);
-    const inputCrs = getVectorLayer(layers, request.input.layerId).crs;
+    const input = getVectorLayer(layers, request.input.layerId);
+    const other = request.other && getVectorLayer(layers, request.other.layerId);
     const {layerId} = await addDerivedLayer({
       name,
-      crs: getOutputCrs(request.operation, inputCrs, mapProjection?.crs ?? inputCrs),
+      crs: getOutputCrs(request.operation, mapProjection?.crs ?? input.crs, input, other),
       origin: 'analysis',
       async build(directory) {
         const {content, report} = await context.engine.call(
