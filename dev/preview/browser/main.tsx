@@ -1,3 +1,4 @@
+import type {CanvasKit as CanvasKitApi} from 'canvaskit-wasm';
 import {createRoot} from 'react-dom/client';
 import App from '../../../App';
 import type {AppContext} from '../../../src/stores/context';
@@ -6,11 +7,15 @@ import {
   createSimulatedLocation,
   createSimulatedNetwork,
 } from '../../simulatedDevice';
+import {matchPhoneSurfaces} from '../../skia/matchPhoneSurfaces';
 import {getAction} from '../defineAction';
 import {createBrowserServices} from './createBrowserServices';
 import {createProxy} from './createProxy';
 import {failRequestsWhileOffline} from './failRequestsWhileOffline';
 import {pinchOnWheel} from './pinchOnWheel';
+
+/** `app.html` loads it before this bundle. */
+declare const CanvasKit: CanvasKitApi;
 
 const network = createSimulatedNetwork();
 const location = createSimulatedLocation();
@@ -22,6 +27,7 @@ if (query.has('denyLocation')) {
 }
 failRequestsWhileOffline(network);
 pinchOnWheel();
+matchPhoneSurfaces(CanvasKit);
 // Escape stands in for Back. An open Modal takes the key itself, as it takes Back on Android.
 document.addEventListener('keydown', event => {
   if (event.key === 'Escape' && !document.querySelector('dialog, [aria-modal="true"]')) {

@@ -1,9 +1,104 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from '../../stores/context/useStore';
+import {mapViewStore} from '../../stores/map/mapViewStore';
+import {layoutStore} from '../../stores/shell/layoutStore';
+import {workspaceStore} from '../../stores/workspace/workspaceStore';
+import {theme} from '../../theme';
+import {MapLegend} from '../cartography/MapLegend';
+import {EmptyState} from '../controls';
+import {useMapTools} from '../editing/useMapTools';
+import {useMapToolMode} from '../layout/useMapToolMode';
+import {BaseMapUnderlay} from '../online/BaseMapUnderlay';
+import {CenterMark} from './CenterMark';
+import {MapCanvas} from './MapCanvas';
+import {ScaleBar} from './ScaleBar';
+import {useMapCamera} from './useMapCamera';
+import {useThumbnailWriter} from './useThumbnailWriter';
+
 interface MapSectionProps {
   /** True above the phone's table, where the map shows no search field, legend or tool bar. */
   compact: boolean;
 }
 
 /** The workspace's one map. It fills its parent and stays mounted. */
-export function MapSection(_props: MapSectionProps) {
-  return null;
+export function MapSection({compact}: MapSectionProps) {
+  const isEmpty = useStore(workspaceStore, state => state.layers.length === 0);
+  return isEmpty ? <EmptyMap /> : <WorkspaceMap compact={compact} />;
 }
+
+function EmptyMap() {
+  const {t} = useTranslation('shell');
+  const openDataSheet = useStore(layoutStore, state => state.openDataSheet);
+  return (
+    <EmptyState
+      icon={MapIcon}
+      title={t('layers.emptyTitle')}
+      message={t('layers.emptyMessage')}
+      action={{label: t('layers.addData'), icon: Plus, onPress: () => openDataSheet()}}
+    />
+  );
+}
+
+function WorkspaceMap({compact}: MapSectionProps) {
+  const view = useStore(mapViewStore, state => state.view);
+  const setView = useStore(mapViewStore, state => state.setView);
+  const setSize = useStore(mapViewStore, state => state.setSize);
+  const writeThumbnail = useThumbnailWriter();
+  const camera = useMapCamera();
+  const tools = useMapTools(camera);
+  const mode = compact ? null : tools.mode;
+  useMapToolMode(mode !== null);
+
+  return (
+    <View style={styles.fill}>
+      {mode?.header}
+      <View style={styles.fill}>
+        <MapCanvas
+          {...tools.gestures}
+          showSelection
+          camera={camera}
+          view={view}
+          onViewChange={setView}
+          onSizeChange={setSize}
+          onPicture={writeThumbnail}
+          underlay={<BaseMapUnderlay camera={camera} />}
+        >
+          {tools.canvasOverlay}
+        </MapCanvas>
+        {!compact && !mode && <CenterMark />}
+        {tools.viewOverlay}
+        <View style={styles.controls}>
+          <View style={styles.top}>
+            {!compact && !mode && tools.searchField}
+            {!compact && !mode && <MapLegend />}
+          </View>
+          <View style={styles.scaleBar}>
+            <ScaleBar />
+          </View>
+          {!compact && <View style={styles.toolBar}>{tools.toolBar}</View>}
+        </View>
+      </View>
+      {mode?.panel}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  controls: {position: 'absolute', inset: theme.spacing.md, pointerEvents: 'box-none'},
+  top: {flexShrink: 1, maxWidth: 440, gap: theme.spacing.sm, zIndex: 1, pointerEvents: 'box-none'},
+  scaleBar: {position: 'absolute', left: 0, bottom: 0, pointerEvents: 'none'},
+  toolBar: {
+    position: 'absolute',
+    right: 0,
+    top: 0,
+    bottom: 0,
+    justifyContent: 'flex-end',
+    alignItems: 'flex-end',
+    gap: theme.spacing.sm,
+    pointerEvents: 'box-none',
+  },
+});

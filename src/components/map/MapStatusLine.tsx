@@ -1,4 +1,92 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, StyleSheet} from 'react-native';
+import {formatCoordinates} from '../../model/projections/coordinateText';
+import type {Crs} from '../../model/projections/crs';
+import {getShortCrsName} from '../../model/projections/displayName';
+import {createTransformer} from '../../model/projections/transform';
+import {getScaleDenominator} from '../../model/viewport';
+import {useStore} from '../../stores/context/useStore';
+import {mapViewStore} from '../../stores/map/mapViewStore';
+import {settingsStore} from '../../stores/shell/settingsStore';
+import {workspaceStore} from '../../stores/workspace/workspaceStore';
+import {theme} from '../../theme';
+import {Text, useToast} from '../controls';
+import {ProjectionPicker} from '../projections/ProjectionPicker';
+
+const HEIGHT = 30;
+const SCALE_DIGIT_COUNT = 3;
+
 /** Cursor coordinates, scale and projection, under the map. */
 export function MapStatusLine() {
-  return null;
+  const {t, i18n} = useTranslation('map');
+  const toast = useToast();
+  const view = useStore(mapViewStore, state => state.view);
+  const readoutCrs = useStore(mapViewStore, state => state.readoutCrs);
+  const setReadoutCrs = useStore(mapViewStore, state => state.setReadoutCrs);
+  const projection = useStore(workspaceStore, state => state.mapProjection);
+  const format = useStore(settingsStore, state => state.coordinateFormat);
+  const [isPicking, setPicking] = useState(false);
+  if (!view || !projection) {
+    return null;
+  }
+
+  function selectCrs(crs: Crs): void {
+    try {
+      setReadoutCrs(crs);
+      setPicking(false);
+    } catch (error) {
+      toast.showError(error);
+    }
+  }
+
+  const crs = readoutCrs ?? projection.crs;
+  const position = createTransformer(projection.crs, crs).transformPoint(
+    view.centerX,
+    view.centerY,
+  );
+  const denominator = Math.round(
+    Number(getScaleDenominator(view.scale, projection).toPrecision(SCALE_DIGIT_COUNT)),
+  );
+  return (
+    <>
+      <Pressable
+        role="button"
+        accessibilityHint={t('coordinatesHint')}
+        hitSlop={{top: theme.sizes.touchTarget - HEIGHT}}
+        onPress={() => setPicking(true)}
+        style={({pressed}) => [styles.line, pressed && styles.pressed]}
+      >
+        <Text variant="smallMono" color="textSecondary" style={styles.coordinates}>
+          {formatCoordinates(position, crs, format)}
+        </Text>
+        <Text variant="tiny" color="textTertiary" numberOfLines={1}>
+          {t('scale', {denominator})}
+        </Text>
+        <Text variant="tiny" color="activeText" numberOfLines={1} style={styles.crsName}>
+          {getShortCrsName(crs, i18n.language)}
+        </Text>
+      </Pressable>
+      <ProjectionPicker
+        visible={isPicking}
+        onSelect={selectCrs}
+        onClose={() => setPicking(false)}
+      />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: theme.spacing.sm,
+    paddingHorizontal: theme.spacing.md,
+    overflow: 'hidden',
+    backgroundColor: theme.colors.background,
+  },
+  pressed: {backgroundColor: theme.colors.pressed},
+  coordinates: {flexGrow: 1, flexShrink: 0},
+  crsName: {flexShrink: 1},
+});
