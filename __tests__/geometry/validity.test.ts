@@ -44,3 +44,9 @@ test('a valid geometry is returned as it is', () => {
 test('a polygon without area cannot be repaired', () => {
   expect(makeValid(readWkt('POLYGON((0 0, 1 1, 2 2, 0 0))'))).toBeNull();
 });
+
+test('a pentagram, which circles its center twice, is invalid', () => {
+  const pentagram = readWkt('POLYGON((0 10, 6 -8, -10 3, 10 3, -6 -8, 0 10))');
+
+  expect(findValidityProblem(pentagram).reason).toBe('selfIntersection');
+});

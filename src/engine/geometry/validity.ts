@@ -13,8 +13,7 @@ import {
   removeRepeatedPositions,
   type Ring,
 } from './parts';
-import {listSegments, SegmentIndex} from './SegmentIndex';
-import {classifyContact, computeDotProduct, getSide} from './segments';
+import {isSimpleRing} from './simpleRing';
 
 export type ValidityReason =
   | 'invalidCoordinate'
@@ -90,29 +89,6 @@ function findPolygonProblem(polygons: PolygonRings[]): ValidityProblem | null {
     const {x, y} = error.getCoordinate();
     return {reason: REASONS_BY_JSTS_TYPE[error.getErrorType()], location: [x, y]};
   });
-}
-
-/**
- * Fast path, "simple ring": most polygons are one ring, which is valid when only consecutive
- * segments meet. jsts builds a topology graph to find that out, at thirty times the cost.
- */
-function isSimpleRing(ring: Ring): boolean {
-  const index = new SegmentIndex(listSegments([ring]));
-  const {coordinates, segmentCount} = index;
-  const doublesBack = (previous: number, next: number) =>
-    computeDotProduct(coordinates, previous, next) < 0 &&
-    getSide(coordinates, previous, coordinates[next * 4 + 2], coordinates[next * 4 + 3]) === 0;
-  let isSimple = segmentCount >= MIN_RING_LENGTH - 1;
-  index.forEachPair(0, (first, second) => {
-    if (second === first + 1) {
-      isSimple &&= !doublesBack(first, second);
-    } else if (first === 0 && second === segmentCount - 1) {
-      isSimple &&= !doublesBack(second, first);
-    } else {
-      isSimple &&= classifyContact(coordinates, first, coordinates, second) === 'none';
-    }
-  });
-  return isSimple;
 }
 
 /**
