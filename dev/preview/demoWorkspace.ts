@@ -4,10 +4,14 @@ import {
   createDefaultStyle,
   createSolidStroke,
 } from '../../src/model/defaultStyle';
+import type {Bounds} from '../../src/model/geometry';
 import type {VectorLayer} from '../../src/model/layer';
 import type {LabelRule, Style} from '../../src/model/style';
 
-export const DEMO_WORKSPACE_NAMES = {en: 'Verenitsa town plan', ru: 'План города на Веренице'};
+export const DEMO_WORKSPACE_NAMES = {en: 'Town plan', ru: 'План города'};
+
+/** The middle of the town, in UTM 37N. */
+export const DEMO_VIEW_BOUNDS: Bounds = [483350, 6104850, 484750, 6106850];
 
 const BASE_STYLE = createDefaultStyle(0);
 
@@ -25,7 +29,7 @@ function createNameLabels(language: Language, rule: Partial<LabelRule>): LabelRu
 
 /** The settings of each layer of the demo workspace by dataset name, the lowest layer first. */
 export const DEMO_LAYERS: Record<string, (language: Language) => Partial<VectorLayer>> = {
-  relief: () => ({opacity: 0.3}),
+  relief: () => ({opacity: 0.25}),
   districts: language => ({
     labelRule: createNameLabels(language, {font: 'sans-bold', size: 13, color: '#5b4a73'}),
   }),

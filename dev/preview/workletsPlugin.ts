@@ -8,7 +8,7 @@ import {PROJECT_DIRECTORY} from '../projectPaths';
 const CACHE_DIRECTORY = path.join(PROJECT_DIRECTORY, 'node_modules/.cache/mensula-worklets');
 const APP_FILE_PATTERN = /\.tsx?$/;
 const LIBRARY_FILE_PATTERN =
-  /node_modules.(react-native-gesture-handler|@shopify.react-native-skia).*\.js$/;
+  /node_modules.(react-native-(gesture-handler|reanimated)|@shopify.react-native-skia).*\.js$/;
 const WORKLET_PATTERN =
   /['"]worklet['"]|from ['"]react-native-(reanimated|gesture-handler|worklets)/;
 

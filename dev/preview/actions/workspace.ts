@@ -1,12 +1,13 @@
 import {getLanguage} from '../../../src/i18n/instance';
 import type {Layer} from '../../../src/model/layer';
 import type {AppContext} from '../../../src/stores/context';
+import {mapViewStore} from '../../../src/stores/map/mapViewStore';
 import {workspaceListStore} from '../../../src/stores/workspace/workspaceListStore';
 import {workspaceStore} from '../../../src/stores/workspace/workspaceStore';
 import {importPickedFiles} from '../../importPickedFiles';
 import {createProxy} from '../browser/createProxy';
 import {defineAction} from '../defineAction';
-import {DEMO_LAYERS, DEMO_WORKSPACE_NAMES} from '../demoWorkspace';
+import {DEMO_LAYERS, DEMO_VIEW_BOUNDS, DEMO_WORKSPACE_NAMES} from '../demoWorkspace';
 
 async function createWorkspace(context: AppContext, name: string): Promise<void> {
   const {create, open} = context.getState(workspaceListStore);
@@ -66,7 +67,7 @@ export const loadDemoWorkspace = defineAction('loadDemoWorkspace', async context
   await createWorkspace(context, DEMO_WORKSPACE_NAMES[getLanguage()]);
   const {updateLayer, moveLayer} = context.getState(workspaceStore);
   const layerIds = new Map<string, string>();
-  // The first layer sets the map's projection and view.
+  // The first layer sets the map's projection.
   for (const datasetName of new Set(['parcels', ...Object.keys(DEMO_LAYERS)])) {
     layerIds.set(datasetName, (await importSampleDataset(context, datasetName)).id);
   }
@@ -75,5 +76,8 @@ export const loadDemoWorkspace = defineAction('loadDemoWorkspace', async context
     await updateLayer(layerId, getPatch(getLanguage()));
     await moveLayer(layerId, 0);
   }
+  const mapView = context.getState(mapViewStore);
+  await mapView.restored;
+  mapView.zoomToBounds(DEMO_VIEW_BOUNDS, undefined, 0);
   await resetNavigation(['Workspaces', 'Workspace']);
 });
