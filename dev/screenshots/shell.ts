@@ -1,5 +1,13 @@
+import {createWorkspace, pickFiles, showLayers} from '../../e2e/shell/steps';
 import {getSampleFiles} from '../../e2e/support/sampleData';
+import {DEMO_WORKSPACE_NAMES} from '../preview/demoWorkspace';
+import {createEmptyWorkspaces} from '../preview/actions/shell';
+import {getLayers, loadDemoWorkspace} from '../preview/actions/workspace';
 import type {ScreenshotScenarios} from '../screenshotScenario';
+
+function getFilesWithout(datasetName: string, extension: string): string[] {
+  return getSampleFiles(datasetName).filter(filePath => !filePath.endsWith(extension));
+}
 
 export const scenarios: ScreenshotScenarios = {
   async firstRun(app, capture) {
@@ -7,18 +15,56 @@ export const scenarios: ScreenshotScenarios = {
     const common = app.getTranslator('common');
     await capture('workspaces-empty');
     await app.tap(t('workspaces.create'));
-    await app.type(common('name'), t('workspaces.namePlaceholder'));
     await capture('workspaces-create');
-    await app.tap(common('create'));
-    if (app.options.device !== 'tablet') {
-      await app.tap(t('sections.layers'));
-    }
+    await app.tap(common('cancel'));
+    await createWorkspace(app, DEMO_WORKSPACE_NAMES[app.options.language]);
     await capture('layers-empty');
     await app.tap(t('layers.addData'));
     await capture('open-data-empty');
-    app.queueFiles(getSampleFiles('buildings').filter(path => !path.endsWith('.dbf')));
-    await app.tap(t('openData.chooseFiles'));
+    await app.tap(common('close'));
+    await pickFiles(app, getFilesWithout('buildings', '.dbf'));
     await app.waitFor('.dbf');
     await capture('open-data-error');
+    await app.tap(common('close'));
+    await pickFiles(app, getFilesWithout('wells', '.prj'));
+    await app.waitFor(t('openData.chooseProjection'));
+    await capture('open-data-no-projection');
+  },
+
+  async workspace(app, capture) {
+    const t = app.getTranslator('shell');
+    const common = app.getTranslator('common');
+    await app.run(createEmptyWorkspaces, [t('workspaces.namePlaceholder')]);
+    await app.run(loadDemoWorkspace);
+    await showLayers(app);
+    await capture('layers-list');
+    const [{name}] = await app.run(getLayers);
+    await app.tap(common('actionsFor', {name}));
+    await capture('layers-menu');
+    await app.tap(t('layers.properties'));
+    await capture('layers-properties');
+    await app.pressBack();
+    if (app.options.device !== 'tablet') {
+      await app.tap(t('sections.tools'));
+      await capture('tools-grid');
+      await app.tap(t('sections.map'));
+    }
+    await app.pressBack();
+    await capture('workspaces-list');
+    await app.tap(common('actionsFor', {name: DEMO_WORKSPACE_NAMES[app.options.language]}));
+    await capture('workspaces-menu');
+    await app.tap(common('delete'));
+    await capture('workspaces-delete');
+  },
+
+  async settings(app, capture) {
+    const t = app.getTranslator('shell');
+    await app.tap(t('tools.settings.title'));
+    app.services.documentPicker.queueDirectory('/Surveys');
+    await app.tap(t('openData.tabs.file'));
+    await capture('settings-filled');
+    await app.tap(t('about.title'));
+    await app.waitFor('Inter');
+    await capture('settings-about');
   },
 };

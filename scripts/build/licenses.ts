@@ -13,7 +13,6 @@ interface PackageManifest {
 const LICENSE_FILE_PATTERN = /^(licen[sc]e|copying|notice)/i;
 /** The dependencies of these packages are build tools, Node adapters or unused modules. */
 const SELF_CONTAINED_PACKAGES = [
-  '@turf/turf',
   'axios',
   'pyodide',
   'react-native',

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {KeyboardTypeOptions} from 'react-native';
 import {describeError} from '../../i18n';
 import {Button} from './Button';
 import {Dialog} from './Dialog';
@@ -13,6 +14,7 @@ export interface PromptOptions {
   confirmLabel: string;
   initialValue?: string;
   placeholder?: string;
+  keyboardType?: KeyboardTypeOptions;
   /** Returns the error for the trimmed text, or null. Empty text is always refused. */
   validate?(text: string): string | null;
   /** Runs before the dialog closes. If it rejects, the dialog stays open and shows the error. */
@@ -30,6 +32,7 @@ export function PromptDialog({
   confirmLabel,
   initialValue = '',
   placeholder,
+  keyboardType,
   validate,
   onSubmit,
   onFinish,
@@ -69,6 +72,7 @@ export function PromptDialog({
         autoCapitalize="sentences"
         label={label}
         placeholder={placeholder}
+        keyboardType={keyboardType}
         value={text}
         error={submit.error ? describeError(submit.error).title : validationError}
         onChangeText={nextText => {

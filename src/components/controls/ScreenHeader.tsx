@@ -1,15 +1,19 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {theme} from '../../theme';
+import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
+  /** Makes the title a button that switches what the screen shows. */
+  titleAction?: {label: string; onPress(): void};
   /** Shows a back arrow. */
   onBack?(): void;
   /** Shows a cross instead, for a tool that is left rather than a screen. */
@@ -25,6 +29,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   subtitle,
+  titleAction,
   onBack,
   onClose,
   leading,
@@ -33,6 +38,21 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const {t} = useTranslation();
   const hasButton = Boolean(onBack ?? onClose);
+  const titles = (
+    <>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+        {titleAction && <Icon icon={ChevronDown} size={16} color="textSecondary" />}
+      </View>
+      {subtitle ? (
+        <Text variant="caption" color="textTertiary" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
+  );
   return (
     <View style={[styles.header, hasButton && styles.withButton]}>
       {onClose && <IconButton icon={X} label={t('close')} variant="plain" onPress={onClose} />}
@@ -40,16 +60,18 @@ export function ScreenHeader({
         <IconButton icon={ChevronLeft} label={t('back')} variant="plain" onPress={onBack} />
       )}
       {!hasButton && leading}
-      <View style={styles.titles}>
-        <Text role="heading" variant="heading" numberOfLines={1}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textTertiary" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      {titleAction ? (
+        <Pressable
+          role="button"
+          aria-label={titleAction.label}
+          onPress={() => titleAction.onPress()}
+          style={({pressed}) => [styles.titles, pressed && styles.pressed]}
+        >
+          {titles}
+        </Pressable>
+      ) : (
+        <View style={styles.titles}>{titles}</View>
+      )}
       <View style={styles.actions}>{actions}</View>
       {progress !== undefined && <View style={[styles.progress, {width: `${progress * 100}%`}]} />}
     </View>
@@ -68,7 +90,10 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   withButton: {paddingLeft: theme.spacing.xs, gap: theme.spacing.xs},
-  titles: {flex: 1},
+  titles: {flex: 1, alignSelf: 'stretch', justifyContent: 'center'},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: theme.spacing.xs},
+  title: {flexShrink: 1},
+  pressed: {opacity: theme.disabledOpacity},
   actions: {flexDirection: 'row', alignItems: 'center', gap: 6},
   progress: {
     position: 'absolute',

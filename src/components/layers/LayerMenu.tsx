@@ -15,6 +15,7 @@ import {useTranslation} from 'react-i18next';
 import type {Layer} from '../../model/layer';
 import {isRasterLayer} from '../../model/rasterLayer';
 import {useWorkspaceContext} from '../../stores/context/useStore';
+import {mapViewStore} from '../../stores/map/mapViewStore';
 import {layoutStore} from '../../stores/shell/layoutStore';
 import {ActionMenu, ErrorCard} from '../controls';
 import {ActionTiles, type TileAction} from './ActionTiles';
@@ -84,6 +85,7 @@ export function LayerMenu({layer, onOpenSheet, onClose}: LayerMenuProps) {
 
   function zoomToLayer() {
     context.getState(layoutStore).showSection('map');
+    context.getState(mapViewStore).zoomToLayer(layerId);
   }
 
   const tiles = listTiles().map(tile => ({

@@ -7,6 +7,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {getLanguage} from '../../i18n';
 import {getShortCrsName} from '../../model/projections/displayName';
 import {useStore, useWorkspaceContext} from '../../stores/context/useStore';
+import {mapViewStore} from '../../stores/map/mapViewStore';
 import {layoutStore} from '../../stores/shell/layoutStore';
 import {workspaceStore} from '../../stores/workspace/workspaceStore';
 import {theme} from '../../theme';
@@ -35,6 +36,7 @@ function ZoomToAllButton() {
   const context = useWorkspaceContext();
   const zoomToAll = () => {
     context.getState(layoutStore).showSection('map');
+    context.getState(mapViewStore).zoomToAll();
   };
   return (
     <IconButton

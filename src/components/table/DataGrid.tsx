@@ -1,5 +1,13 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useImperativeHandle, useMemo, useRef, useState, type Ref} from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type Ref,
+} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {theme} from '../../theme';
@@ -38,6 +46,8 @@ interface DataGridProps extends GridRowHandlers {
   rowCount: number;
   /** Must keep its identity between renders: a new function reloads the visible rows. */
   loadRows: LoadRows;
+  /** When it changes, the rows are other rows, and the grid goes back to the first one. */
+  orderKey?: string;
   sort?: GridSort | null;
   onHeaderPress?(columnIndex: number): void;
   isRowSelected?(row: GridRow): boolean;
@@ -50,6 +60,7 @@ export function DataGrid({
   columns,
   rowCount,
   loadRows,
+  orderKey,
   sort,
   onHeaderPress,
   isRowSelected,
@@ -94,6 +105,10 @@ export function DataGrid({
     rowWindow.jumpTo(rowIndex);
   };
   useImperativeHandle(ref, () => ({scrollToRow}));
+  const scrollToTop = useEffectEvent(() => firstVisibleRow.get() > 0 && scrollToRow(0));
+  useEffect(() => {
+    scrollToTop();
+  }, [orderKey]);
 
   if (error !== null) {
     return (

@@ -52,7 +52,7 @@ export const messages: Translation<typeof english.messages> = {
   go: 'Перейти',
   rowNumber: 'Номер строки',
   rowNumberRange: 'Введите число от 1 до {{max, number}}',
-  updating: 'Поиск и сортировка…',
+  updating: 'Чтение строк…',
   noLayers: {
     title: 'Таблиц пока нет',
     message: 'Добавьте векторный слой, чтобы смотреть и править его атрибуты.',
@@ -60,7 +60,6 @@ export const messages: Translation<typeof english.messages> = {
   noRows: {
     title: 'Таблица пуста',
     message: 'Нарисуйте объект на карте, и появится первая строка.',
-    action: 'Перейти к карте',
   },
   noMatches: {title: 'Подходящих строк нет', message: 'Измените текст поиска или фильтр слоя.'},
   layerLoading: 'Таблица откроется, когда слой будет прочитан',
@@ -86,9 +85,11 @@ export const messages: Translation<typeof english.messages> = {
   },
   selection: {
     clear: 'Отменить выборку',
+    hint: 'Нажмите ячейку, чтобы изменить',
     zoom: 'Показать выборку на карте',
     delete: 'Удалить выбранные объекты',
     edit: 'Изменить выборку',
+    editShort: 'Изменить',
     deleted_one: 'Удалён {{count, number}} объект',
     deleted_few: 'Удалено {{count, number}} объекта',
     deleted_many: 'Удалено {{count, number}} объектов',
@@ -99,7 +100,8 @@ export const messages: Translation<typeof english.messages> = {
     mode: 'Способ заполнения',
     value: 'Значение',
     expression: 'Выражение',
-    expressionHint: 'SQL, вычисляется для каждой строки: pop * 2 или Area(obj, "hectare")',
+    newValue: 'Новое значение',
+    expressionLabel: 'Выражение SQL для каждой строки',
     emptyHint: 'Оставьте пустым, чтобы очистить поле',
     apply_one: 'Применить к {{count, number}} строке',
     apply_few: 'Применить к {{count, number}} строкам',

@@ -25,10 +25,15 @@ interface TableState extends RowOptions {
   /** Null until a layer has been shown; see `findTableLayer`. */
   layerId: string | null;
   result: TableResult | null;
+  /** The row that the user asked to go to. Each request is a new object. */
+  scrollRequest: {rowIndex: number} | null;
+  isSearchOpen: boolean;
   isRefreshing: boolean;
   error: SerializedError | null;
   showLayer(layerId: string): void;
   setRowOptions(options: Partial<RowOptions>): void;
+  toggleSearch(): void;
+  goToRow(rowIndex: number): void;
   /** Runs the query again. Calls made while it runs are served by one further run. */
   refresh(): Promise<void>;
   /** Stops a slow search or sort and goes back to the plain table. */
@@ -82,6 +87,8 @@ export const tableStore = defineWorkspaceStore<TableState>((context, set, get) =
     ...DEFAULT_ROW_OPTIONS,
     layerId: null,
     result: null,
+    scrollRequest: null,
+    isSearchOpen: false,
     isRefreshing: false,
     error: null,
 
@@ -92,6 +99,10 @@ export const tableStore = defineWorkspaceStore<TableState>((context, set, get) =
     },
 
     setRowOptions: options => set(options),
+
+    goToRow: rowIndex => set({scrollRequest: {rowIndex}}),
+
+    toggleSearch: () => set({isSearchOpen: !get().isSearchOpen, searchText: ''}),
 
     async refresh() {
       isStale = true;

@@ -1,0 +1,28 @@
+import type {VectorLayer} from '../../../src/model/layer';
+import {workspaceListStore} from '../../../src/stores/workspace/workspaceListStore';
+import {workspaceStore} from '../../../src/stores/workspace/workspaceStore';
+import {defineAction} from '../defineAction';
+
+export const createEmptyWorkspaces = defineAction(
+  'createEmptyWorkspaces',
+  async (context, names: string[]) => {
+    for (const name of names) {
+      await context.getState(workspaceListStore).create(name);
+    }
+  },
+);
+
+/** Draws all the features of a layer in one colour, so that a test can find them by pixel. */
+export const paintLayer = defineAction(
+  'paintLayer',
+  (context, {layerId, color}: {layerId: string; color: string}) =>
+    context.getState(workspaceStore).updateLayer<VectorLayer>(layerId, ({defaultStyle}) => ({
+      styles: {},
+      defaultStyle: {
+        ...defaultStyle,
+        fill: {...defaultStyle.fill, color, opacity: 1},
+        outline: {...defaultStyle.outline, color, width: 0.5},
+        line: {...defaultStyle.line, color, width: 2},
+      },
+    })),
+);
