@@ -8,6 +8,7 @@ export interface Device {
 export const DEVICES = {
   phone: {width: 390, height: 844, insets: {top: 47, bottom: 34}},
   smallPhone: {width: 360, height: 640, insets: {top: 24, bottom: 16}},
+  landscapePhone: {width: 844, height: 390, insets: {top: 0, bottom: 21}},
   tablet: {width: 1180, height: 820, insets: {top: 24, bottom: 20}},
 } satisfies Record<string, Device>;
 

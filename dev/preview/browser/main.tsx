@@ -9,6 +9,7 @@ import {
 } from '../../simulatedDevice';
 import {matchPhoneSurfaces} from '../../skia/matchPhoneSurfaces';
 import {getAction} from '../defineAction';
+import {cancelClickAfterLongPress} from './cancelClickAfterLongPress';
 import {createBrowserServices} from './createBrowserServices';
 import {createProxy} from './createProxy';
 import {failRequestsWhileOffline} from './failRequestsWhileOffline';
@@ -27,6 +28,7 @@ if (query.has('denyLocation')) {
 }
 failRequestsWhileOffline(network);
 pinchOnWheel();
+cancelClickAfterLongPress();
 matchPhoneSurfaces(CanvasKit);
 // Escape stands in for Back. An open Modal takes the key itself, as it takes Back on Android.
 document.addEventListener('keydown', event => {

@@ -37,6 +37,7 @@ body > div[style*='safe-area-inset-top'] {
 #status-bar {
   inset: 0 30px auto 38px;
   height: var(--inset-top);
+  overflow: hidden;
   display: flex;
   align-items: center;
   justify-content: space-between;

@@ -22,6 +22,7 @@
         <select name="device">
           <option value="phone">Phone</option>
           <option value="smallPhone">Small phone</option>
+          <option value="landscapePhone">Phone, landscape</option>
           <option value="tablet">Tablet</option>
         </select>
       </label>
