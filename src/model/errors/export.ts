@@ -1,1 +1,8 @@
-export type ExportErrorCode = never;
+export type ExportErrorCode =
+  | 'exportOutsideProjection'
+  | 'exportNeedsEarthCrs'
+  | 'exportCrsUnsupported'
+  | 'exportRecordTooLong'
+  | 'exportTooLarge'
+  | 'archiveInvalid'
+  | 'archiveWhileImporting';
