@@ -65,7 +65,7 @@ export class HeadlessApp {
     rmSync(this.temporaryDirectory, {recursive: true, force: true});
   }
 
-  private async stop(): Promise<void> {
+  async stop(): Promise<void> {
     await this.context.getState(workspaceListStore).close();
     this.context.engineClient.setWorkspace(null);
     await this.context.catalog.close();
