@@ -37,6 +37,19 @@ export const scenarios: ScreenshotScenarios = {
     await capture('analysis-dissolve');
   },
 
+  async emptyResult(app, capture) {
+    const t = app.getTranslator('analysis');
+    await app.run(openSampleWorkspace, {datasets: ['parcels', 'wells']});
+    await openAnalysis(app);
+    await app.tap(t('operations.query'));
+    await app.tap(t('relation'));
+    await app.tap(t('relations.contains'));
+    await app.tap(app.getTranslator('common')('run'));
+    await app.waitFor(app.page.getByRole('alert'));
+    await app.waitFor(t('preview.empty'));
+    await capture('analysis-error');
+  },
+
   async repaired(app, capture) {
     const t = app.getTranslator('analysis');
     await openAnalysisOfFile(app, 'damaged.geojson');

@@ -38,4 +38,4 @@ export function NumericFieldChips({label, hint, sources}: NumericFieldChipsProps
   );
 }
 
-const styles = StyleSheet.create({chips: {flexWrap: 'wrap'}});
+const styles = StyleSheet.create({chips: {flexWrap: 'wrap', rowGap: 0}});

@@ -72,6 +72,7 @@ function OverlayFields({resolved}: FieldsProps) {
   const [form, updateForm] = useAnalysisForm();
   const input = {formKey: 'input', layer: resolved.inputLayer} as const;
   const other = {formKey: 'other', layer: resolved.otherLayer} as const;
+  const keptSources = keepsOtherFields(form.method) ? [input, other] : [input];
   return (
     <>
       <LayerChoiceField
@@ -94,7 +95,9 @@ function OverlayFields({resolved}: FieldsProps) {
       <NumericFieldChips
         label={t('proportional')}
         hint={t('proportionalNote')}
-        sources={keepsOtherFields(form.method) ? [input, other] : [input]}
+        sources={keptSources.filter(({layer}) =>
+          layer.geometryKinds.some(kind => kind !== 'point'),
+        )}
       />
     </>
   );

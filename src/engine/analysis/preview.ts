@@ -81,12 +81,12 @@ export async function createPreview(
     geometry ? toMap.transformGeometry(geometry) : [],
   );
   const bounds = geometries.map(getGeometryBounds).reduce(mergeBounds, null);
+  const sampleBounds =
+    sample.bounds && createTransformer(inputLayer.crs, mapCrs).transformBounds(sample.bounds);
   const inputCount = inputIds?.length ?? inputLayer.featureCount;
   return {
     geometries: bounds ? limitVertexCount(geometries, bounds) : [],
-    bounds:
-      bounds ??
-      (sample.bounds && createTransformer(inputLayer.crs, mapCrs).transformBounds(sample.bounds)),
+    bounds: mergeBounds(sampleBounds, operation.type === 'buffer' ? bounds : null),
     sampleCount: sample.featureIds.length,
     inputCount,
     measureMethods: run.getReport().measureMethods,

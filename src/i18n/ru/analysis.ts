@@ -30,7 +30,7 @@ export const messages: Translation<typeof english.messages> = {
   distance: 'Расстояние',
   units: 'Единицы',
   unitNames: {m: 'м', km: 'км'},
-  segments: 'Сегментов на четверть круга',
+  segments: 'Сегментов на 90°',
   dissolveBuffers: 'Объединить в один объект',
   method: 'Способ',
   methods: {
@@ -81,10 +81,9 @@ export const messages: Translation<typeof english.messages> = {
     failed: 'Предпросмотр недоступен',
   },
   measured: {
-    plane: 'Измерено на плоскости проекции {{projection}}',
+    plane: 'Измерено на плоскости {{projection}}',
     ellipsoid: 'Измерено на эллипсоиде',
-    mixed:
-      'Измерено на плоскости проекции {{projection}}, а там, где она искажает, — на эллипсоиде',
+    mixed: 'Измерено на плоскости {{projection}}, а там, где она искажает, — на эллипсоиде',
   },
   running: 'Идёт анализ…',
   result: {
@@ -93,8 +92,8 @@ export const messages: Translation<typeof english.messages> = {
     openTable: 'Открыть таблицу',
     showMap: 'На карту',
     select: 'Выбрать',
-    ids: 'Объекты: {{ids}}',
-    moreIds: 'Объекты: {{ids}} и ещё {{count, number}}',
+    ids: 'Номера объектов: {{ids}}',
+    moreIds: 'Номера объектов: {{ids}} и ещё {{count, number}}',
   },
   issues: {
     repaired: 'Исправлена геометрия в слое «{{layer}}»: {{count, number}}',

@@ -40,7 +40,7 @@ export interface AnalysisResult {
 export interface AnalysisPreview {
   /** In the map CRS, like `bounds`. */
   geometries: Geometry[];
-  /** Of the result, or of the sampled input when the result is empty. */
+  /** Of the sampled input, and of its buffers. */
   bounds: Bounds | null;
   sampleCount: number;
   inputCount: number;
