@@ -29,7 +29,7 @@ export const scenarios: ScreenshotScenarios = {
     await capture('table-saved');
     await app.tap(common('undo'));
 
-    await app.longPress(findCells(app, 1).first());
+    await app.tap(findCells(app, 1).first());
     await capture('table-edit-cell');
     await app.tap(common('close'));
 

@@ -1,26 +1,31 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {useContext, type ReactNode} from 'react';
-import {
-  BackButtonContext,
-  ErrorBoundary,
-  OverlayHost,
-  useBackHandler,
-} from '../components/controls';
-
-/** Precedes the screen in the tree, so that the screen's own Back handlers take priority. */
-function RouteBackHandler() {
-  const navigation = useNavigation();
-  useBackHandler(navigation.canGoBack(), () => navigation.goBack());
-  return null;
-}
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useContext, useLayoutEffect, type ReactNode} from 'react';
+import {BackButtonContext, ErrorBoundary, OverlayHost} from '../components/controls';
 
 /** Gives each route its own sheets, its own Back handlers and an error boundary. */
 export function RouteFrame({children}: {children: ReactNode}) {
   const navigation = useNavigation();
   const subscribeToBack = useContext(BackButtonContext);
+  const subscribeWhileFocused = useCallback(
+    (handler: () => boolean) => subscribeToBack(() => navigation.isFocused() && handler()),
+    [navigation, subscribeToBack],
+  );
+
+  // A layout effect subscribes before the screen's own handlers, which therefore take priority.
+  useLayoutEffect(
+    () =>
+      subscribeWhileFocused(() => {
+        const canGoBack = navigation.canGoBack();
+        if (canGoBack) {
+          navigation.goBack();
+        }
+        return canGoBack;
+      }),
+    [navigation, subscribeWhileFocused],
+  );
+
   return (
-    <BackButtonContext value={useIsFocused() ? subscribeToBack : null}>
-      <RouteBackHandler />
+    <BackButtonContext value={subscribeWhileFocused}>
       <ErrorBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
         <OverlayHost>{children}</OverlayHost>
       </ErrorBoundary>

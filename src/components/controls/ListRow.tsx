@@ -101,7 +101,7 @@ export function ListRow(props: ListRowProps) {
           <ListRowContent {...props} />
         </Pressable>
       ) : (
-        <View style={styles.content}>
+        <View style={[styles.content, styles.dense]}>
           <ListRowContent {...props} />
         </View>
       )}
@@ -121,6 +121,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  dense: {minHeight: theme.sizes.touchTarget},
   texts: {flex: 1, gap: 1},
   value: {maxWidth: '58%'},
   trailing: {flexDirection: 'row', alignItems: 'center', paddingRight: theme.spacing.xs},

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet} from 'react-native';
+import {Keyboard, Pressable, StyleSheet} from 'react-native';
 import {FieldFrame, fieldBoxStyles, type FieldFrameProps} from './FieldFrame';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -31,7 +31,10 @@ export function PickerField({
         aria-label={frame.label}
         aria-valuetext={valueText ?? undefined}
         disabled={disabled}
-        onPress={() => onPress()}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
         style={({pressed}) => [
           fieldBoxStyles.box,
           Boolean(frame.error) && fieldBoxStyles.invalid,

@@ -4,7 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {theme} from '../../theme';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
-import {useBottomInset} from './useKeyboardVisible';
+import {useBottomInset, useIsCramped} from './useKeyboardVisible';
 
 export interface ScreenBodyProps {
   children?: ReactNode;
@@ -17,14 +17,25 @@ export interface ScreenBodyProps {
 }
 
 /** Content and footer without header or safe areas, for a section of the workspace. */
-export function ScreenBody({children, scroll = true, top, footer}: ScreenBodyProps) {
+export function ScreenBody({
+  children,
+  scroll = true,
+  top,
+  footer,
+  bottomInset = 0,
+}: ScreenBodyProps & {bottomInset?: number}) {
+  const isCramped = useIsCramped();
   return (
     <View style={styles.fill}>
       {top}
       {scroll ? (
         <ScrollView
           style={styles.fill}
-          contentContainerStyle={[styles.column, styles.content]}
+          contentContainerStyle={[
+            styles.column,
+            styles.content,
+            {paddingBottom: theme.spacing.lg + bottomInset},
+          ]}
           keyboardShouldPersistTaps="handled"
         >
           {children}
@@ -32,15 +43,24 @@ export function ScreenBody({children, scroll = true, top, footer}: ScreenBodyPro
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.column, styles.footer, isCramped && styles.hidden]}>{footer}</View>
+      ) : null}
     </View>
   );
 }
 
+interface SafeFrameProps {
+  /** Lets the children extend beneath the home bar. */
+  reachesBottom?: boolean;
+  children: ReactNode;
+}
+
 /** Keeps its children clear of the status bar, the home bar and display cutouts. */
-export function SafeFrame({children}: {children: ReactNode}) {
+export function SafeFrame({reachesBottom, children}: SafeFrameProps) {
   const {top, left, right} = useSafeAreaInsets();
-  const bottom = useBottomInset();
+  const bottomInset = useBottomInset();
+  const bottom = reachesBottom ? 0 : bottomInset;
   return (
     <View
       style={[
@@ -62,10 +82,17 @@ export function Screen({
   ...header
 }: ScreenHeaderProps & ScreenBodyProps) {
   const navigation = useNavigation();
+  const bottomInset = useBottomInset();
+  const scrollsToBottom = scroll !== false && !footer;
   return (
-    <SafeFrame>
+    <SafeFrame reachesBottom={scrollsToBottom}>
       <ScreenHeader onBack={header.leading ? undefined : () => navigation.goBack()} {...header} />
-      <ScreenBody scroll={scroll} top={top} footer={footer}>
+      <ScreenBody
+        scroll={scroll}
+        top={top}
+        footer={footer}
+        bottomInset={scrollsToBottom ? bottomInset : 0}
+      >
         {children}
       </ScreenBody>
     </SafeFrame>
@@ -75,6 +102,7 @@ export function Screen({
 const styles = StyleSheet.create({
   frame: {flex: 1, backgroundColor: theme.colors.background},
   fill: {flex: 1},
+  hidden: {display: 'none'},
   column: {width: '100%', maxWidth: theme.sizes.maxContentWidth, alignSelf: 'center'},
   content: {flexGrow: 1, padding: theme.spacing.lg, gap: theme.spacing.lg},
   footer: {

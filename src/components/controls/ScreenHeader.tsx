@@ -8,6 +8,7 @@ import {theme} from '../../theme';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
+import {useIsCramped} from './useKeyboardVisible';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -37,6 +38,7 @@ export function ScreenHeader({
   progress,
 }: ScreenHeaderProps) {
   const {t} = useTranslation();
+  const isCramped = useIsCramped();
   const hasButton = Boolean(onBack ?? onClose);
   const titles = (
     <>
@@ -54,7 +56,7 @@ export function ScreenHeader({
     </>
   );
   return (
-    <View style={[styles.header, hasButton && styles.withButton]}>
+    <View style={[styles.header, hasButton && styles.withButton, isCramped && styles.hidden]}>
       {onClose && <IconButton icon={X} label={t('close')} variant="plain" onPress={onClose} />}
       {onBack && !onClose && (
         <IconButton icon={ChevronLeft} label={t('back')} variant="plain" onPress={onBack} />
@@ -89,6 +91,7 @@ const styles = StyleSheet.create({
     borderBottomColor: theme.colors.border,
     borderBottomWidth: 1,
   },
+  hidden: {display: 'none'},
   withButton: {paddingLeft: theme.spacing.xs, gap: theme.spacing.xs},
   titles: {flex: 1, alignSelf: 'stretch', justifyContent: 'center'},
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: theme.spacing.xs},

@@ -14,7 +14,7 @@ import {IconTile, type IconComponent} from './Icon';
 import {IconButton} from './IconButton';
 import {useOverlayProgress} from './Overlay';
 import {Text} from './Text';
-import {useBottomInset} from './useKeyboardVisible';
+import {useBottomInset, useIsCramped} from './useKeyboardVisible';
 
 const DISMISS_DISTANCE = 80;
 const DISMISS_VELOCITY = 900;
@@ -56,6 +56,7 @@ export function SheetPanel({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const isCramped = useIsCramped();
   const windowHeight = useWindowDimensions().height;
   const progress = useOverlayProgress();
   const panelHeight = useSharedValue(windowHeight);
@@ -105,7 +106,7 @@ export function SheetPanel({
         <GestureDetector gesture={drag}>
           <View collapsable={false}>
             <View style={styles.handle} />
-            <View style={styles.header}>
+            <View style={[styles.header, isCramped && styles.hidden]}>
               {icon && <IconTile icon={icon} />}
               <View style={styles.fill}>
                 <Text role="heading" variant="heading" numberOfLines={2}>
@@ -136,7 +137,9 @@ export function SheetPanel({
             ) : (
               <View style={fullHeight ? styles.fill : styles.shrink}>{children}</View>
             )}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? (
+              <View style={[styles.footer, isCramped && styles.hidden]}>{footer}</View>
+            ) : null}
           </ErrorBoundary>
         </OnSurfaceContext>
       </Animated.View>
@@ -158,6 +161,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 0,
   },
   fill: {flex: 1},
+  hidden: {display: 'none'},
   shrink: {flexGrow: 0, flexShrink: 1},
   handle: {
     width: 38,

@@ -1,4 +1,4 @@
-import {useLayoutEffect, useState} from 'react';
+import {useCallback, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
@@ -28,6 +28,7 @@ export function LayerList() {
   );
   const overlayLayer = layers.find(({id}) => id === overlay?.layerId);
   const closeOverlay = () => setOverlay(null);
+  const showMenu = useCallback((layerId: string) => setOverlay({layerId, name: 'menu'}), []);
 
   const layerOrder = layers.map(({id}) => id).join();
   useLayoutEffect(() => drag.set(null), [drag, layerOrder]);
@@ -55,10 +56,7 @@ export function LayerList() {
           handleLabel={t('layers.reorder', {name: layer.name})}
           onMove={toIndex => dropLayer(layer.id, index, toIndex)}
         >
-          <LayerRow
-            layer={layer}
-            onShowMenu={() => setOverlay({layerId: layer.id, name: 'menu'})}
-          />
+          <LayerRow layer={layer} onShowMenu={showMenu} />
         </ReorderableRow>
       ))}
       {overlayLayer && overlay?.name === 'menu' && (

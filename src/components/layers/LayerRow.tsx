@@ -1,6 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {formatPercent} from '../../i18n';
@@ -44,18 +45,19 @@ function LayerProgress({layerId}: {layerId: string}) {
   );
 }
 
-export function LayerRow({layer, onShowMenu}: {layer: Layer; onShowMenu(): void}) {
+function LayerRowContent({layer, onShowMenu}: {layer: Layer; onShowMenu(layerId: string): void}) {
   const {t} = useTranslation(['shell', 'common']);
   const {updateLayer} = useLayerActions(layer);
   const {name, visible} = layer;
+  const showMenu = () => onShowMenu(layer.id);
   return (
     <View style={styles.row}>
       <Pressable
         role="button"
         aria-label={name}
         accessibilityHint={describeLayer(layer)}
-        onPress={onShowMenu}
-        onLongPress={onShowMenu}
+        onPress={showMenu}
+        onLongPress={showMenu}
         style={({pressed}) => [styles.body, pressed && styles.faded]}
       >
         <View style={[styles.swatch, !visible && styles.faded]}>
@@ -94,12 +96,14 @@ export function LayerRow({layer, onShowMenu}: {layer: Layer; onShowMenu(): void}
         label={t('common:actionsFor', {name})}
         variant="plain"
         color="textTertiary"
-        onPress={onShowMenu}
+        onPress={showMenu}
         style={styles.menuButton}
       />
     </View>
   );
 }
+
+export const LayerRow = memo(LayerRowContent);
 
 const styles = StyleSheet.create({
   row: {flex: 1, flexDirection: 'row', alignItems: 'center'},

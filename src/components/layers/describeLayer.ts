@@ -36,7 +36,8 @@ export function describeLayer(layer: Layer): string {
     parts.push(t('layers.class', {count: layer.theme.colors.length}));
   }
   if (layer.kind === 'vector') {
-    parts.push(describeFeatureCount(layer));
+    // A no-break space keeps the count on one line with its noun.
+    parts.push(describeFeatureCount(layer).replace(' ', '\u00a0'));
   }
   return parts.join(' · ');
 }

@@ -4,10 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {theme} from '../../theme';
 import {ErrorBoundary, useKeyboardVisible} from '../controls';
 import {TablePanel} from '../table/TablePanel';
+import {useTableLayer} from '../table/useTableLayer';
 import {ResizeHandle} from './ResizeHandle';
 import {RetainedView} from './RetainedView';
 
-const DEFAULT_MAP_FRACTION = 0.36;
+const DEFAULT_MAP_FRACTION = 0.34;
 const MAX_MAP_FRACTION = 0.7;
 /** The map is cropped rather than laid out any smaller. */
 const MIN_MAP_HEIGHT = 120;
@@ -27,7 +28,8 @@ export function MapAboveTable({isTableVisible, isLandscape, children}: MapAboveT
   const [mapFraction, setMapFraction] = useState(DEFAULT_MAP_FRACTION);
   const isKeyboardVisible = useKeyboardVisible();
   const sharedFraction = isLandscape ? DEFAULT_MAP_FRACTION : mapFraction;
-  const visibleMapFraction = isKeyboardVisible && !isLandscape ? 0 : sharedFraction;
+  const hasTable = useTableLayer() !== undefined;
+  const visibleMapFraction = !hasTable || (isKeyboardVisible && !isLandscape) ? 0 : sharedFraction;
   const resizeMap = (deltaY: number) =>
     setMapFraction(fraction => Math.max(0, Math.min(MAX_MAP_FRACTION, fraction + deltaY / height)));
 
@@ -37,7 +39,11 @@ export function MapAboveTable({isTableVisible, isLandscape, children}: MapAboveT
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
     >
       <View style={[styles.mapWindow, isTableVisible && {flexGrow: visibleMapFraction}]}>
-        <View style={styles.map}>
+        <View
+          collapsable={false}
+          aria-hidden={isTableVisible && visibleMapFraction === 0}
+          style={styles.map}
+        >
           <ErrorBoundary>{children}</ErrorBoundary>
         </View>
       </View>
@@ -45,7 +51,7 @@ export function MapAboveTable({isTableVisible, isLandscape, children}: MapAboveT
         visible={isTableVisible}
         style={[styles.table, {flexGrow: 1 - visibleMapFraction}]}
       >
-        {!isLandscape && <ResizeHandle label={t('resize')} onDrag={resizeMap} />}
+        {hasTable && !isLandscape && <ResizeHandle label={t('resize')} onDrag={resizeMap} />}
         <TablePanel active={isTableVisible} />
       </RetainedView>
     </View>

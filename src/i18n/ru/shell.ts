@@ -45,7 +45,7 @@ export const messages: Translation<typeof english.messages> = {
     noMapProjection: 'Проекцию карты задаст первый слой',
     addData: 'Добавить данные',
     newLayer: 'Новый слой',
-    zoomToAll: 'Показать все слои',
+    zoomToAll: 'Показать все слои целиком',
     emptyTitle: 'Слоёв пока нет',
     emptyMessage:
       'Откройте файл, таблицу базы данных или картографический сервис либо нарисуйте новый слой.',
@@ -58,7 +58,7 @@ export const messages: Translation<typeof english.messages> = {
     filtered: 'Фильтр',
     notPlaced: 'Не привязан',
     opacity: 'Непрозрачность',
-    zoom: 'Показать слой',
+    zoom: 'Приблизить к слою',
     style: 'Стиль',
     labels: 'Подписи',
     table: 'Таблица',
@@ -138,7 +138,7 @@ export const messages: Translation<typeof english.messages> = {
     title: 'Открыть данные',
     defaultDirectory: 'Папка по умолчанию: {{name}}',
     noDefaultDirectory: 'Файлы, базы данных и сервисы',
-    tabs: {file: 'Файл', database: 'База данных', wms: 'WMS', wfs: 'WFS', tiles: 'Тайлы'},
+    tabs: {file: 'Файл', database: 'СУБД', wms: 'WMS', wfs: 'WFS', tiles: 'Тайлы'},
     chooseFiles: 'Выбрать файлы',
     steps: {
       copying: 'Копирование {{name}}…',
