@@ -7,6 +7,7 @@ import {formatCellValue} from './formatCellValue';
 import {RampPicker} from './RampPicker';
 import {RangeFields} from './RangeFields';
 import {RasterLegend} from './RasterLegend';
+import {RasterPreview} from './RasterPreview';
 
 const EXAGGERATION = {min: 0.5, max: 20, step: 0.5};
 
@@ -23,6 +24,7 @@ export function RasterDisplay({layer}: {layer: RasterLayer}) {
       <Column>
         <Card>
           <Column>
+            {layer.geoTransform && <RasterPreview layer={layer} />}
             <RasterLegend layer={layer} />
             <RampPicker
               value={style.ramp}

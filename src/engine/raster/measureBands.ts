@@ -1,7 +1,7 @@
 import type {BandStatistics} from '../../model/protocol/raster';
 import type {RasterReader} from './RasterReader';
-import {readWindow} from './readWindow';
 import {getStoredNoData} from './samples';
+import {scanRaster} from './scanRaster';
 
 const ROWS_PER_WINDOW = 256;
 
@@ -10,7 +10,7 @@ export async function measureBands(
   reader: RasterReader,
   reportProgress: (fraction: number) => void,
 ): Promise<(BandStatistics | null)[]> {
-  const {width, height, bandCount} = reader;
+  const {bandCount} = reader;
   const noData = getStoredNoData(reader);
   const totals = Array.from({length: bandCount}, () => ({
     min: Infinity,
@@ -18,10 +18,7 @@ export async function measureBands(
     sum: 0,
     count: 0,
   }));
-  for (let top = 0; top < height; top += ROWS_PER_WINDOW) {
-    reportProgress(top / height);
-    const window = {left: 0, top, width, height: Math.min(ROWS_PER_WINDOW, height - top)};
-    const samples = await readWindow(reader.levels[0], reader, window);
+  for await (const {samples} of scanRaster(reader, ROWS_PER_WINDOW, reportProgress)) {
     totals.forEach((total, band) => {
       for (let index = band; index < samples.length; index += bandCount) {
         const value = samples[index];

@@ -1,6 +1,7 @@
 import type {AssetReader} from '../projections/resolveCrs';
 
 export const OPENJPEG_ASSET_NAME = 'openjpegwasm_decode.wasm';
+export const CODEC_WORKER_ASSET_NAME = 'rasterCodec.js';
 
 let assets: AssetReader | undefined;
 

@@ -6,7 +6,7 @@ import {createSamples} from './samples';
 
 const MAX_CACHED_BYTES = 96 * BYTES_PER_MEGABYTE;
 /** Blocks that are decoded at the same time. */
-const CONCURRENT_BLOCK_COUNT = 16;
+const CONCURRENT_BLOCK_COUNT = 32;
 
 export interface PixelWindow extends RasterSize {
   left: number;

@@ -6,8 +6,9 @@ import {getExtension} from '../common/siblings';
 import {defineRasterDriver, hasSignature} from '../rasterCommon/rasterDriver';
 import {parseDecimal} from '../rasterCommon/sidecars';
 import {readGeoreferencing} from './georeferencing';
+import {readTiffLayout} from './readTiffLayout';
 import {loadNumbers, readTiffImages} from './tiffImages';
-import {PHOTOMETRIC, readTiffLayout, type TiffLayout} from './tiffLayout';
+import {PHOTOMETRIC, type TiffLayout} from './tiffLayout';
 import {createTiffLevel} from './tiffLevel';
 
 const EXTENSIONS = ['.tif', '.tiff', '.gtif', '.geotiff'];

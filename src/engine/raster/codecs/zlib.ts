@@ -1,21 +1,13 @@
-/** The web engine's zlib is several times faster than a JavaScript one. */
-
-function openStream(
-  bytes: Uint8Array,
-  stream: CompressionStream | DecompressionStream,
-): ReadableStream<Uint8Array> {
-  const input = new ReadableStream<BufferSource>({
-    start(controller) {
-      controller.enqueue(bytes as Uint8Array<ArrayBuffer>);
-      controller.close();
-    },
-  });
-  return input.pipeThrough(stream);
-}
-
-/** Returns at most `maxLength` bytes of a zlib stream; the rest is never decompressed. */
+/**
+ * Returns at most `maxLength` bytes of a zlib stream. The web engine's zlib is several times
+ * faster than a JavaScript one.
+ */
 export async function decompressZlib(bytes: Uint8Array, maxLength: number): Promise<Uint8Array> {
-  const reader = openStream(bytes, new DecompressionStream('deflate')).getReader();
+  const stream = new DecompressionStream('deflate');
+  const writer = stream.writable.getWriter();
+  // A failure of either call also rejects the next read.
+  Promise.allSettled([writer.write(bytes as Uint8Array<ArrayBuffer>), writer.close()]);
+  const reader = stream.readable.getReader();
   const output = new Uint8Array(maxLength);
   let length = 0;
   while (length < maxLength) {
@@ -27,10 +19,4 @@ export async function decompressZlib(bytes: Uint8Array, maxLength: number): Prom
     length += value.length;
   }
   return output.subarray(0, length);
-}
-
-export async function compressZlib(bytes: Uint8Array): Promise<Uint8Array> {
-  return new Uint8Array(
-    await new Response(openStream(bytes, new CompressionStream('deflate'))).arrayBuffer(),
-  );
 }

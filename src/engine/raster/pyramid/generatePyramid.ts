@@ -1,9 +1,11 @@
 import {listPyramidLevels} from '../../../model/raster/pyramidLevels';
+import {runCodecTask} from '../pool/codecPool';
 import type {RasterReader, Samples} from '../RasterReader';
-import {readWindow} from '../readWindow';
-import {concatenateBytes, createSamples} from '../samples';
+import {concatenateBytes, createSamples, getSampleBytes} from '../samples';
+import {scanRaster} from '../scanRaster';
 import {halveRows} from './halveRows';
-import {encodeIndex, encodeTile, TILE_PIXELS} from './pyramidFile';
+import {encodeIndex, getPixelBytes} from './pyramidFile';
+import {TILE_PIXELS} from './tileCodec';
 
 /** One reduced level while it is built. It holds only its current row of tiles. */
 interface LevelBuffer {
@@ -34,7 +36,7 @@ export async function* generatePyramid(
   reader: RasterReader,
   reportProgress: (fraction: number) => void,
 ): AsyncGenerator<Uint8Array> {
-  const {width, height, bandCount, dataType} = reader;
+  const {bandCount, dataType} = reader;
   const levels: LevelBuffer[] = listPyramidLevels(reader).map(size => ({
     ...size,
     rows: createSamples(dataType, size.width * TILE_PIXELS * bandCount),
@@ -46,7 +48,11 @@ export async function* generatePyramid(
   async function encodeTileRow(level: LevelBuffer, rowCount: number): Promise<Uint8Array> {
     const tiles = await Promise.all(
       Array.from({length: Math.ceil(level.width / TILE_PIXELS)}, (_, column) =>
-        encodeTile(extractTile(level, column * TILE_PIXELS, rowCount, reader), reader),
+        runCodecTask(
+          'encodeTile',
+          getSampleBytes(extractTile(level, column * TILE_PIXELS, rowCount, reader)),
+          getPixelBytes(reader),
+        ),
       ),
     );
     for (const tile of tiles) {
@@ -56,9 +62,9 @@ export async function* generatePyramid(
     return concatenateBytes(tiles);
   }
 
-  for (let top = 0; top < height; top += TILE_PIXELS) {
-    let size = {width, height: Math.min(TILE_PIXELS, height - top)};
-    let rows = await readWindow(reader.levels[0], reader, {left: 0, top, ...size});
+  for await (const strip of scanRaster(reader, TILE_PIXELS, reportProgress)) {
+    let size = {width: reader.width, height: strip.rowCount};
+    let rows = strip.samples;
     // A level passes its rows on to the next one each time it completes a row of tiles.
     for (const level of levels) {
       const bufferedRowCount = level.receivedRowCount % TILE_PIXELS;
@@ -71,7 +77,6 @@ export async function* generatePyramid(
       yield await encodeTileRow(level, size.height);
       rows = level.rows;
     }
-    reportProgress(Math.min(1, (top + TILE_PIXELS) / height));
   }
   yield encodeIndex(levels.map(level => level.indexEntries));
 }

@@ -9,29 +9,21 @@ import {readExactly} from '../../formats/common/binary';
 import {createDamagedError} from '../../formats/common/errors';
 import {hasSignature} from '../../formats/rasterCommon/rasterDriver';
 import type {ByteSource} from '../../io/ByteSource';
-import {applyDifferencing, undoDifferencing} from '../codecs/predictor';
-import {compressZlib, decompressZlib} from '../codecs/zlib';
-import type {RasterLevel, Samples} from '../RasterReader';
+import {runCodecTask} from '../pool/codecPool';
+import type {RasterLevel} from '../RasterReader';
 import type {SampleLayout} from '../readWindow';
 import {concatenateBytes, decodeSamples, getSampleBytes, getSampleSize} from '../samples';
+import {TILE_PIXELS} from './tileCodec';
 
-export const TILE_PIXELS = 256;
 const SIGNATURE = 'MENSULA PYRAMID 1';
 const INDEX_ENTRY_BYTES = 2 * Float64Array.BYTES_PER_ELEMENT;
 
-function getPixelBytes({bandCount, dataType}: SampleLayout): number {
+export function getPixelBytes({bandCount, dataType}: SampleLayout): number {
   return bandCount * getSampleSize(dataType);
 }
 
 function countTiles({width, height}: RasterSize): number {
   return Math.ceil(width / TILE_PIXELS) * Math.ceil(height / TILE_PIXELS);
-}
-
-/** Overwrites `tile`, which has `TILE_PIXELS` columns. */
-export function encodeTile(tile: Samples, layout: SampleLayout): Promise<Uint8Array> {
-  const bytes = getSampleBytes(tile);
-  applyDifferencing(bytes, TILE_PIXELS * getPixelBytes(layout), getPixelBytes(layout));
-  return compressZlib(bytes);
 }
 
 /** @param entriesByLevel The offset and length of each tile in turn. */
@@ -69,11 +61,11 @@ export function openPyramid(source: ByteSource, raster: RasterSize & SampleLayou
         const [offset, length] = index.subarray(
           2 * (row * Math.ceil(size.width / TILE_PIXELS) + column),
         );
-        const bytes = await decompressZlib(
+        const bytes = await runCodecTask(
+          'decodeTile',
           readExactly(source, offset, length),
-          TILE_PIXELS * TILE_PIXELS * pixelBytes,
+          pixelBytes,
         );
-        undoDifferencing(bytes, TILE_PIXELS * pixelBytes, pixelBytes);
         return decodeSamples(bytes, raster.dataType, true);
       },
     };

@@ -56,18 +56,35 @@ function getCellScale({corners: [topLeft, topRight, bottomLeft], size}: WarpCell
   return Math.min(getDistance(topLeft, topRight), getDistance(topLeft, bottomLeft)) / size;
 }
 
-/** Returns NaN when a part of the cell is outside the domain of the mapping. */
-function measureError({left, top, size, corners}: WarpCell, mapping: Mapping): number {
-  const errors = TEST_FRACTIONS.map(([u, v]) => {
-    const weights = [(1 - u) * (1 - v), u * (1 - v), (1 - u) * v, u * v];
-    const interpolate = (axis: number) =>
-      corners.reduce((sum, corner, index) => sum + corner[axis] * weights[index], 0);
-    return getDistance([interpolate(0), interpolate(1)], mapping(left + u * size, top + v * size));
-  });
-  return Math.max(...errors);
+/** `u` and `v` are fractions of the cell, from its top left. */
+function interpolate({corners}: WarpCell, u: number, v: number): Point {
+  const [topLeft, topRight, bottomLeft, bottomRight] = corners;
+  const mixAxis = (axis: number) =>
+    (topLeft[axis] * (1 - u) + topRight[axis] * u) * (1 - v) +
+    (bottomLeft[axis] * (1 - u) + bottomRight[axis] * u) * v;
+  return [mixAxis(0), mixAxis(1)];
 }
 
-function getCellBounds({corners}: WarpCell): Bounds {
+/** Returns NaN when a part of the cell is outside the domain of the mapping. */
+function measureError(cell: WarpCell, mapping: Mapping): number {
+  const {left, top, size} = cell;
+  return Math.max(
+    ...TEST_FRACTIONS.map(([u, v]) =>
+      getDistance(interpolate(cell, u, v), mapping(left + u * size, top + v * size)),
+    ),
+  );
+}
+
+/** Returns the source bounds of the part of a cell that is left of `right` and above `bottom`. */
+function getCellBounds(cell: WarpCell, right = Infinity, bottom = Infinity): Bounds {
+  const u = Math.min(1, Math.max(0, right - cell.left) / cell.size);
+  const v = Math.min(1, Math.max(0, bottom - cell.top) / cell.size);
+  const corners = [
+    cell.corners[0],
+    interpolate(cell, u, 0),
+    interpolate(cell, 0, v),
+    interpolate(cell, u, v),
+  ];
   const xValues = corners.map(([x]) => x);
   const yValues = corners.map(([, y]) => y);
   return [Math.min(...xValues), Math.min(...yValues), Math.max(...xValues), Math.max(...yValues)];
@@ -169,7 +186,10 @@ export function createWarpMesh(viewport: Viewport, source: WarpSource): WarpMesh
     cells.map(cell => [cell.left, cell.top, cell.left + cell.size, cell.top + cell.size]),
     [0, 0, width, height],
   );
-  const sourceBounds = mergeAllBounds(cells.map(getCellBounds), source.bounds);
+  const sourceBounds = mergeAllBounds(
+    cells.map(cell => getCellBounds(cell, width, height)),
+    source.bounds,
+  );
   if (
     !(
       left < right &&

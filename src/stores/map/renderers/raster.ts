@@ -4,7 +4,13 @@ import type {LayerRenderer} from './LayerRenderer';
 
 export const rasterRenderer: LayerRenderer<RasterLayer> = {
   queue: 'raster',
-  listDependencies: layer => [layer],
+  listDependencies: ({source, crs, geoTransform, style, pyramidPath}) => [
+    source,
+    crs,
+    geoTransform,
+    style,
+    pyramidPath,
+  ],
   render: (layer, {context, viewport, signal}) =>
     context.engine.call(renderRasterLayer, {viewport, layer}, {signal}),
 };

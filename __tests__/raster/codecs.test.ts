@@ -1,0 +1,47 @@
+import {deflateSync, inflateSync} from 'node:zlib';
+import {decodeIntegerTile} from '../../src/engine/formats/arcInfoGrid/integerTile';
+import {compressZlib} from '../../src/engine/raster/codecs/runLengthZlib';
+import {decompressZlib} from '../../src/engine/raster/codecs/zlib';
+
+const NO_DATA = -99;
+
+function createFibonacciCounts() {
+  const counts = [1, 1];
+  while (counts.length < 22) {
+    counts.push(counts.at(-1) + counts.at(-2));
+  }
+  return counts.flatMap((count, value) => Array(count).fill([value, 255]).flat());
+}
+
+test.each([
+  ['one byte', [7]],
+  ['every byte value', Array.from({length: 256}, (_, value) => value)],
+  [
+    'runs of every length',
+    Array.from({length: 600}, (_, length) => Array(length).fill(length % 7)).flat(),
+  ],
+  ['counts that need codes longer than 15 bits', createFibonacciCounts()],
+])('zlib inflates the encoding of %s', (_name, values) => {
+  const bytes = Buffer.from(values);
+
+  expect(inflateSync(compressZlib(bytes)).equals(bytes)).toBe(true);
+});
+
+test('decompression stops at the expected length', async () => {
+  expect(await decompressZlib(deflateSync(Buffer.alloc(1_000_000)), 10)).toHaveLength(10);
+});
+
+test.each([
+  ['a constant', [0x00, 1, 5], [5, 5, 5, 5]],
+  ['a negative minimum', [0x08, 2, 0xff, 0xfe, 0, 1, 2, 3], [-2, -1, 0, 1]],
+  ['four-bit values', [0x04, 0, 0x12, 0x34], [1, 2, 3, 4]],
+  ['repeated values', [0xf0, 0, 3, 1, 0, 1, 0, 2], [256, 256, 256, 2]],
+  ['literals and no-data', [0xd7, 1, 10, 1, 5, 254, 1, 6], [15, NO_DATA, NO_DATA, 16]],
+  ['a CCITT row', [0xff, 1, 3, 0b01111100], [3, 3, 4, 4]],
+])('an ArcInfo tile of %s is decoded', (_name, bytes, expected) => {
+  const target = new Int16Array(4).fill(NO_DATA);
+
+  decodeIntegerTile(Uint8Array.from(bytes), {width: 4, height: 1}, target);
+
+  expect([...target]).toEqual(expected);
+});

@@ -1,0 +1,92 @@
+import {decodeLzw} from '../../raster/codecs/lzw';
+import {
+  undoDifferencing,
+  undoFloatPredictor,
+  undoWideDifferencing,
+} from '../../raster/codecs/predictor';
+import {decompressZlib} from '../../raster/codecs/zlib';
+import type {Samples} from '../../raster/RasterReader';
+import {
+  createSamples,
+  decodeSamples,
+  findDataType,
+  getSampleBytes,
+  getSampleSize,
+  unpackBits,
+} from '../../raster/samples';
+import {COMPRESSION, getRowBytes, type TiffLayout} from './tiffLayout';
+
+export const PREDICTOR = {none: 1, differencing: 2, floatingPoint: 3};
+const PREDICTED_COMPRESSIONS = [
+  COMPRESSION.lzw,
+  COMPRESSION.deflate,
+  COMPRESSION.oldDeflate,
+  COMPRESSION.zstd,
+];
+
+function unpackRows(bytes: Uint8Array, layout: TiffLayout, rowCount: number): Samples {
+  const rowLength = layout.blockWidth * layout.bandsPerBlock;
+  const samples = createSamples(layout.dataType, rowLength * rowCount);
+  for (let row = 0; row < rowCount; row++) {
+    const target = samples.subarray(row * rowLength, (row + 1) * rowLength);
+    unpackBits(bytes.subarray(row * getRowBytes(layout)), layout.bitCount, target);
+  }
+  return samples;
+}
+
+function convertToSamples(bytes: Uint8Array, layout: TiffLayout, rowCount: number): Samples {
+  const {bitCount, dataType, bandsPerBlock, isLittleEndian} = layout;
+  const sampleSize = getSampleSize(dataType);
+  const rowLength = layout.blockWidth * bandsPerBlock;
+  const predictor = PREDICTED_COMPRESSIONS.includes(layout.compression)
+    ? layout.predictor
+    : PREDICTOR.none;
+  if (bitCount !== sampleSize * 8) {
+    return unpackRows(bytes, layout, rowCount);
+  }
+  if (predictor === PREDICTOR.floatingPoint) {
+    return decodeSamples(
+      undoFloatPredictor(bytes, rowLength, bandsPerBlock, sampleSize),
+      dataType,
+      true,
+    );
+  }
+  if (predictor !== PREDICTOR.differencing) {
+    return decodeSamples(bytes, dataType, isLittleEndian);
+  }
+  const differences = getSampleBytes(decodeSamples(bytes, dataType, isLittleEndian));
+  // Differences are those of the bit patterns, also for floating-point samples.
+  const integerType = findDataType('unsigned', bitCount);
+  if (integerType) {
+    undoDifferencing(decodeSamples(differences, integerType, true), rowLength, bandsPerBlock);
+  } else {
+    undoWideDifferencing(differences, rowLength, bandsPerBlock);
+  }
+  return decodeSamples(differences, dataType, true);
+}
+
+/** Converts the decompressed bytes of a block, which a predictor overwrites. */
+export function decodeStoredBlock(
+  bytes: Uint8Array,
+  layout: TiffLayout,
+  rowCount: number,
+): Samples {
+  const length = getRowBytes(layout) * rowCount;
+  if (bytes.length < length) {
+    throw new Error(`a block has ${bytes.length} of its ${length} bytes`);
+  }
+  return convertToSamples(bytes.subarray(0, length), layout, rowCount);
+}
+
+/** Decodes LZW or Deflate. geotiff's own decoders are 12 to 20 times slower than GDAL's. */
+export async function decodeCompressedBlock(
+  bytes: Uint8Array,
+  {layout, rowCount}: {layout: TiffLayout; rowCount: number},
+): Promise<Samples> {
+  const length = getRowBytes(layout) * rowCount;
+  const stored =
+    layout.compression === COMPRESSION.lzw
+      ? decodeLzw(bytes, length)
+      : await decompressZlib(bytes, length);
+  return decodeStoredBlock(stored, layout, rowCount);
+}
