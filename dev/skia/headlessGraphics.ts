@@ -1,7 +1,6 @@
 import {getSkiaExports} from '@shopify/react-native-skia/lib/commonjs/headless';
 import initializeCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import {readMapFont} from '../../scripts/build/fonts';
-import {drawSheets} from '../../src/components/map/skia/drawSheets';
 import type {Graphics, SkiaApi} from '../../src/components/map/skia/PaintContext';
 import type {Sheet} from '../../src/components/map/skia/SheetPainter';
 import {MAP_FONT_FILE_NAMES} from '../../src/model/mapFonts';
@@ -17,6 +16,8 @@ async function createGraphics(): Promise<Graphics> {
   Object.assign(globalThis, {CanvasKit: canvasKit});
   // The headless build declares the same types a second time.
   const skia = getSkiaExports().Skia as unknown as SkiaApi;
+  // On a phone this is native code. The web version calls a function for each byte.
+  skia.Data.fromBase64 = base64 => skia.Data.fromBytes(Buffer.from(base64, 'base64'));
   const typefaces = Object.fromEntries(
     await Promise.all(
       Object.entries(MAP_FONT_FILE_NAMES).map(async ([font, fileName]) => {
@@ -36,7 +37,7 @@ export function loadHeadlessGraphics(): Promise<Graphics> {
   return pendingGraphics;
 }
 
-/** What the screen shows: sheets over white. Call `dispose` when done. */
+/** What the screen shows: sheets of `viewport` over white. Call `dispose` when done. */
 export class ScreenSurface {
   readonly width: number;
   readonly height: number;
@@ -48,8 +49,7 @@ export class ScreenSurface {
     this.surface = skia.Surface.Make(this.width, this.height)!;
     const canvas = this.surface.getCanvas();
     canvas.clear(skia.Color('#ffffff'));
-    canvas.scale(viewport.pixelRatio, viewport.pixelRatio);
-    drawSheets(skia, canvas, sheets, viewport);
+    sheets.forEach(sheet => canvas.drawImage(sheet.image, 0, 0));
   }
 
   readRgba(): Uint8Array {

@@ -70,7 +70,7 @@ function getSheetRectangle(
 }
 
 /** Draws each sheet where its part of the map lies in `target`. */
-export function drawSheets(
+function drawSheets(
   skia: SkiaApi,
   canvas: SkCanvas,
   sheets: Sheet[],

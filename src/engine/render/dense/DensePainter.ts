@@ -1,9 +1,8 @@
-import {fromByteArray} from 'base64-js';
-
 import type {DisplayItem} from '../../../model/displayList';
 import type {Bounds} from '../../../model/geometry';
-import type {StrokeStyle, Style} from '../../../model/style';
+import type {StrokeStyle, Style, SymbolStyle} from '../../../model/style';
 import type {Viewport} from '../../../model/viewport';
+import {encodeBase64} from '../../io/encodeBase64';
 import {getOuterStrokeWidth} from '../Painter';
 import type {Painter} from '../Painter';
 import {clipLines, clipPolygon} from '../shapes/clipShape';
@@ -16,7 +15,8 @@ import {AREA_SHIFT, blendInk, FULL_COVERAGE, INK_SHIFT, PixelSurface} from './Pi
 import {strokePaths} from './strokePaths';
 import {toPaletteImage} from './toPaletteImage';
 
-const TOLERANCE_PIXELS = 1;
+/** Measured as the sum of the steps along both axes. */
+const TOLERANCE_PIXELS = 1.5;
 const MAX_REACH_DP = 32;
 /** An outline is thinned to this fraction of a small polygon, so that the fill still shows. */
 const MAX_OUTLINE_FRACTION = 1 / 12;
@@ -33,12 +33,18 @@ interface Pen {
   width: number;
 }
 
+interface Disc extends Pen {
+  stamp: DiscStamp;
+}
+
 interface PixelStyle {
+  style: Style;
   areaBits: number | null;
   /** Bottom first. */
   outlinePens: Pen[];
   linePens: Pen[];
-  discPens: Pen[];
+  /** Prepared for the first point. */
+  discs: Disc[] | null;
 }
 
 /**
@@ -55,6 +61,7 @@ export class DensePainter implements Painter {
   private readonly box: Bounds;
   private readonly paintedBounds = Float64Array.of(Infinity, Infinity, -Infinity, -Infinity);
   private readonly pixelStyles = new Map<Style, PixelStyle>();
+  private lastPixelStyle: PixelStyle | null = null;
   private readonly stamps = new Map<number, DiscStamp>();
   /** For each pixel, the disc ink last drawn in the thinning cell that starts there. */
   private discInks: Uint8Array | null = null;
@@ -106,11 +113,11 @@ export class DensePainter implements Painter {
     if (!containsPoint(this.box, x, y)) {
       return;
     }
-    const {discPens} = this.getPixelStyle(style);
-    if (this.claimDiscCell(x, y, discPens[discPens.length - 1])) {
+    const discs = (this.getPixelStyle(style).discs ??= this.createDiscs(style.symbol));
+    if (this.claimDiscCell(x, y, discs[discs.length - 1])) {
       this.extendPaintedBounds(x, y, x, y);
-      for (const {inkBits, width} of discPens) {
-        this.getStamp(width).draw(x, y, inkBits);
+      for (let index = 0; index < discs.length; index++) {
+        discs[index].stamp.draw(x, y, discs[index].inkBits);
       }
     }
   }
@@ -131,7 +138,7 @@ export class DensePainter implements Painter {
       {
         type: 'image',
         mimeType: 'image/png',
-        base64: fromByteArray(png),
+        base64: encodeBase64(png),
         x: (left - padding) / pixelRatio,
         y: (top - padding) / pixelRatio,
         width: width / pixelRatio,
@@ -212,32 +219,37 @@ export class DensePainter implements Painter {
   }
 
   private getPixelStyle(style: Style): PixelStyle {
-    let pixelStyle = this.pixelStyles.get(style);
-    if (!pixelStyle) {
-      pixelStyle = this.createPixelStyle(style);
-      this.pixelStyles.set(style, pixelStyle);
+    if (this.lastPixelStyle?.style !== style) {
+      this.lastPixelStyle = this.pixelStyles.get(style) ?? this.createPixelStyle(style);
+      this.pixelStyles.set(style, this.lastPixelStyle);
     }
-    return pixelStyle;
+    return this.lastPixelStyle;
   }
 
-  private createPixelStyle({fill, outline, line, symbol}: Style): PixelStyle {
+  private createPixelStyle(style: Style): PixelStyle {
+    const {fill, outline, line} = style;
     const outlinePens = this.listStrokePens(outline);
     if (outlinePens.length === 0 && fill.color && fill.opacity === 1) {
       // The fill itself is not antialiased.
       outlinePens.push(this.createPen(fill.color, 1 / this.pixelRatio));
     }
-    const {size, color, outlineColor} = symbol;
     return {
+      style,
       areaBits: fill.color ? this.surface.getPaint(fill.color, fill.opacity) << AREA_SHIFT : null,
       outlinePens,
       linePens: this.listStrokePens(line),
-      discPens: outlineColor
-        ? [
-            this.createPen(outlineColor, size * (1 + MARKER_OUTLINE_FRACTION)),
-            this.createPen(color, size * (1 - MARKER_OUTLINE_FRACTION)),
-          ]
-        : [this.createPen(color, size)],
+      discs: null,
     };
+  }
+
+  private createDiscs({size, color, outlineColor}: SymbolStyle): Disc[] {
+    const pens = outlineColor
+      ? [
+          this.createPen(outlineColor, size * (1 + MARKER_OUTLINE_FRACTION)),
+          this.createPen(color, size * (1 - MARKER_OUTLINE_FRACTION)),
+        ]
+      : [this.createPen(color, size)];
+    return pens.map(({inkBits, width}) => ({inkBits, width, stamp: this.getStamp(width)}));
   }
 
   private listStrokePens(stroke: StrokeStyle): Pen[] {

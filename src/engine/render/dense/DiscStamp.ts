@@ -10,10 +10,12 @@ export class DiscStamp {
   private readonly masks: Int32Array[] = [];
 
   constructor(private readonly surface: PixelSurface, diameter: number) {
+    // The one-pixel ramp at the edge adds a twelfth to the squared radius.
+    const radius = Math.sqrt(Math.max(0, (diameter / 2) ** 2 - 1 / 12));
     for (let phaseY = 0; phaseY < PHASE_COUNT; phaseY++) {
       for (let phaseX = 0; phaseX < PHASE_COUNT; phaseX++) {
         const [centerX, centerY] = [(phaseX + 0.5) / PHASE_COUNT, (phaseY + 0.5) / PHASE_COUNT];
-        this.masks.push(createMask(centerX, centerY, diameter / 2, surface.width));
+        this.masks.push(createMask(centerX, centerY, radius, surface.width));
       }
     }
   }

@@ -5,7 +5,7 @@
 export const AREA_SHIFT = 16;
 export const INK_SHIFT = 8;
 export const FULL_COVERAGE = 255;
-const AREA_MASK = 0xff0000;
+export const AREA_MASK = 0xff0000;
 const INK_MASK = 0xff00;
 const MAX_PAINT_COUNT = 256;
 /** An ink that covers this much of a pixel becomes its area when another ink is drawn over it. */

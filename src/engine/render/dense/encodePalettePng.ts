@@ -1,5 +1,4 @@
-import {zlibSync} from 'fflate';
-
+import {deflateRuns} from './deflateRuns';
 import type {PaletteImage} from './toPaletteImage';
 
 /** https://www.w3.org/TR/png-3/ */
@@ -27,7 +26,7 @@ export function encodePalettePng(image: PaletteImage): Uint8Array {
     ['IHDR', header],
     ['PLTE', Uint8Array.from(palette.flatMap(color => color.slice(0, 3)))],
     ['tRNS', Uint8Array.from(palette, color => color[3])],
-    ['IDAT', zlibSync(packRows(image, bitDepth), {level: 1})],
+    ['IDAT', deflateRuns(packRows(image, bitDepth))],
     ['IEND', new Uint8Array(0)],
   ]);
 }

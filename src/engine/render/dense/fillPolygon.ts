@@ -55,9 +55,8 @@ export function fillPolygon(surface: PixelSurface, shape: ScreenShape, pixel: nu
     for (let column = 0; column < stride; column++, flagIndex++) {
       isInside ^= flags[flagIndex];
       flags[flagIndex] = 0;
-      if (isInside) {
-        pixels[rowStart + column] = pixel;
-      }
+      // A mask instead of a branch, which would be mispredicted twice in each short row.
+      pixels[rowStart + column] ^= (pixels[rowStart + column] ^ pixel) & (0 - isInside);
     }
   }
 }
