@@ -1,4 +1,3 @@
-/* eslint-disable no-bitwise -- Cohen-Sutherland outcodes */
 import type {Bounds, Position} from '../../model/geometry';
 import type {Ring} from './parts';
 

@@ -5,11 +5,9 @@ import type {NodedEdges} from './noding';
 import type {VertexTable} from './VertexTable';
 
 /** Edge `n` has the half-edges `2n`, in its own direction, and `2n + 1`. */
-/* eslint-disable no-bitwise -- half-edge numbering */
 const getTwin = (halfEdge: number) => halfEdge ^ 1;
 const getEdge = (halfEdge: number) => halfEdge >> 1;
 const isForward = (halfEdge: number) => (halfEdge & 1) === 0;
-/* eslint-enable no-bitwise */
 
 /** The faces of noded edges, each with its winding number. A half-edge has its face on the left. */
 export class HalfEdgeMesh {

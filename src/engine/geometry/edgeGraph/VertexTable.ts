@@ -1,5 +1,3 @@
-/* eslint-disable no-bitwise -- hashing */
-
 const INITIAL_SLOT_COUNT = 64;
 const EMPTY_SLOT = 0;
 
