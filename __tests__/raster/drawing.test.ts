@@ -122,7 +122,12 @@ test.each([
     35,
   ],
 ])('in hillshade, %s', async (_name, getElevation, expectedGray) => {
-  const style = {ramp: 'gray', hasHillshade: true, range: {min: -1e7, max: 1.55e7}};
+  const style = {
+    ramp: 'gray',
+    hasHillshade: true,
+    exaggeration: 1,
+    range: {min: -1e7, max: 1.55e7},
+  };
 
   const pixels = await drawCells(createGridReader(4, 4, getElevation), style);
 

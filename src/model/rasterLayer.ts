@@ -86,6 +86,19 @@ export function isRasterLayer(layer: Layer): layer is RasterLayer {
   return layer.kind === 'raster' || layer.kind === 'grid';
 }
 
+/** Exaggerates low relief, as if the grid were this many times as wide as it is high. */
+const TARGET_RELIEF_RATIO = 15;
+const MAX_DEFAULT_EXAGGERATION = 10;
+
+function chooseExaggeration(
+  {bounds, valueRange}: RasterDescription,
+  metersPerUnit: number,
+): number {
+  const extentMeters = bounds ? (bounds[3] - bounds[1]) * metersPerUnit : 0;
+  const ratio = extentMeters / (valueRange.max - valueRange.min) / TARGET_RELIEF_RATIO;
+  return Math.min(MAX_DEFAULT_EXAGGERATION, Math.round(ratio) || 1);
+}
+
 export function createRasterLayer(
   base: LayerBase,
   source: FileSource,
@@ -105,7 +118,7 @@ export function createRasterLayer(
       isRampReversed: false,
       range: description.stretch[0],
       hasHillshade: isGrid && description.colorModel === 'scalar',
-      exaggeration: 1,
+      exaggeration: chooseExaggeration(description, base.crs.metersPerUnit),
     },
     pyramidPath: null,
     pyramid: null,

@@ -20,7 +20,7 @@ export const messages = {
     summary: 'From {{min}} to {{max}}, mean {{mean}}',
   },
   display: {
-    title: 'Display',
+    title: 'Colours',
     ramp: 'Colour ramp',
     reverse: 'Reverse the colours',
     min: 'From',

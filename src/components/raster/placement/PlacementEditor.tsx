@@ -1,5 +1,4 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import Plus from 'lucide-react-native/icons/plus';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -112,7 +111,6 @@ export function PlacementEditor({layer}: {layer: RasterLayer}) {
           <Button
             grow
             variant="secondary"
-            icon={Plus}
             label={t('placement.addPoint')}
             onPress={hasReferenceLayers ? addAimedPoint : startTypedPoint}
           />

@@ -1,6 +1,6 @@
 /**
  * A zlib encoder (RFC 1950, RFC 1951) that matches only runs of one byte. On differenced pixels it
- * compresses about as well as the web engine's encoder, whose level is fixed, at ten times its speed.
+ * compresses about as well as the web engine's encoder, whose level is fixed, and is much faster.
  */
 
 const ZLIB_HEADER = [0x78, 0x01];
@@ -11,6 +11,8 @@ const MAX_CODE_BIT_COUNT = 15;
 /** Shorter runs cost more than their literals. */
 const MIN_RUN_LENGTH = 8;
 const MAX_RUN_LENGTH = 257;
+const TOKEN_COUNT = END_OF_BLOCK + MAX_RUN_LENGTH + 1;
+const BIT_COUNT_WIDTH = 5;
 const CODE_LENGTH_ORDER = [16, 17, 18, 0, 8, 7, 9, 6, 10, 5, 11, 4, 12, 3, 13, 2, 14, 1, 15];
 /** Bounds the zlib header, the code table and the checksum. */
 const MAX_OVERHEAD_BYTES = 256;
@@ -29,9 +31,23 @@ class BitWriter {
   writeBits(value: number, bitCount: number): void {
     this.buffer |= value << this.bitCount;
     this.bitCount += bitCount;
-    if (this.bitCount >= 15) {
-      this.flushBytes();
+    this.flushBytes();
+  }
+
+  /** Stores a whole word for each token and keeps its complete bytes, which needs no branch. */
+  writeTokens(tokens: Uint16Array, tokenCodes: Int32Array): void {
+    const view = new DataView(this.bytes.buffer);
+    let {buffer, bitCount, length} = this;
+    for (let index = 0; index < tokens.length; index++) {
+      const code = tokenCodes[tokens[index]];
+      buffer |= (code >> BIT_COUNT_WIDTH) << bitCount;
+      bitCount += code & ((1 << BIT_COUNT_WIDTH) - 1);
+      view.setInt32(length, buffer, true);
+      length += bitCount >> 3;
+      buffer >>= bitCount & ~7;
+      bitCount &= 7;
     }
+    Object.assign(this, {buffer, bitCount, length});
   }
 
   alignToByte(): void {
@@ -55,7 +71,12 @@ function tokenize(bytes: Uint8Array): Uint16Array {
     const byte = bytes[offset++];
     tokens[count++] = byte;
     const lastOfShortestRun = offset + MIN_RUN_LENGTH - 1;
-    if (lastOfShortestRun < bytes.length && bytes[lastOfShortestRun] === byte) {
+    // Several bytes are compared at once, since a single one matches too often to be predicted.
+    if (
+      lastOfShortestRun < bytes.length &&
+      ((bytes[offset] ^ byte) | (bytes[offset + 1] ^ byte) | (bytes[lastOfShortestRun] ^ byte)) ===
+        0
+    ) {
       const limit = Math.min(bytes.length, offset + MAX_RUN_LENGTH);
       let end = offset;
       while (end < limit && bytes[end] === byte) {
@@ -79,6 +100,33 @@ function getRunCode(token: number): {symbol: number; extraBitCount: number; extr
     extraBitCount,
     extraBits: excess & ((1 << extraBitCount) - 1),
   };
+}
+
+function countSymbols(tokens: Uint16Array): Uint32Array {
+  const tokenCounts = new Uint32Array(TOKEN_COUNT);
+  for (let index = 0; index < tokens.length; index++) {
+    tokenCounts[tokens[index]]++;
+  }
+  const counts = new Uint32Array(SYMBOL_COUNT);
+  counts.set(tokenCounts.subarray(0, END_OF_BLOCK));
+  counts[END_OF_BLOCK] = 1;
+  for (let token = END_OF_BLOCK + MIN_RUN_LENGTH; token < TOKEN_COUNT; token++) {
+    counts[getRunCode(token).symbol] += tokenCounts[token];
+  }
+  return counts;
+}
+
+/** Returns the bits of each token, shifted left by `BIT_COUNT_WIDTH`, plus their count. */
+function createTokenCodes(codes: Uint16Array, lengths: Uint8Array): Int32Array {
+  return Int32Array.from({length: TOKEN_COUNT}, (_, token) => {
+    if (token < END_OF_BLOCK + MIN_RUN_LENGTH) {
+      return (codes[token] << BIT_COUNT_WIDTH) | lengths[token];
+    }
+    const {symbol, extraBits, extraBitCount} = getRunCode(token);
+    const bits = codes[symbol] | (extraBits << lengths[symbol]);
+    // The further bit, a zero, is the code of distance 1.
+    return (bits << BIT_COUNT_WIDTH) | (lengths[symbol] + extraBitCount + 1);
+  });
 }
 
 /** Builds a Huffman tree, and flattens the counts until it is shallow enough. */
@@ -158,27 +206,12 @@ function computeAdlerChecksum(bytes: Uint8Array): number[] {
 /** @param bytes At least one byte. */
 export function compressZlib(bytes: Uint8Array): Uint8Array {
   const tokens = tokenize(bytes);
-  const counts = new Uint32Array(SYMBOL_COUNT);
-  counts[END_OF_BLOCK] = 1;
-  for (let index = 0; index < tokens.length; index++) {
-    counts[tokens[index] < END_OF_BLOCK ? tokens[index] : getRunCode(tokens[index]).symbol]++;
-  }
-  const lengths = computeCodeLengths(counts);
+  const lengths = computeCodeLengths(countSymbols(tokens));
   const codes = assignCanonicalCodes(lengths);
   const writer = new BitWriter(new Uint8Array(2 * bytes.length + MAX_OVERHEAD_BYTES));
   ZLIB_HEADER.forEach(byte => writer.writeBits(byte, 8));
   writeBlockHeader(writer, lengths);
-  for (let index = 0; index < tokens.length; index++) {
-    const token = tokens[index];
-    if (token < END_OF_BLOCK) {
-      writer.writeBits(codes[token], lengths[token]);
-    } else {
-      const {symbol, extraBits, extraBitCount} = getRunCode(token);
-      writer.writeBits(codes[symbol], lengths[symbol]);
-      // The further bit, a zero, is the code of distance 1.
-      writer.writeBits(extraBits, extraBitCount + 1);
-    }
-  }
+  writer.writeTokens(tokens, createTokenCodes(codes, lengths));
   writer.writeBits(codes[END_OF_BLOCK], lengths[END_OF_BLOCK]);
   writer.alignToByte();
   computeAdlerChecksum(bytes).forEach(byte => writer.writeBits(byte, 8));

@@ -1,7 +1,6 @@
-import {fromByteArray} from 'base64-js';
-
 import {EMPTY_DISPLAY_LIST, type DisplayList} from '../../../model/displayList';
 import {createDataView} from '../../formats/common/binary';
+import {encodeBase64} from '../../io/encodeBase64';
 import {createCanvasContext, type RgbaImage} from '../codecs/platformImage';
 import type {PixelWindow} from '../readWindow';
 import {concatenateBytes} from '../samples';
@@ -105,7 +104,7 @@ export async function encodeFrame(
       {
         type: 'image',
         mimeType,
-        base64: fromByteArray(concatenateBytes(parts)),
+        base64: encodeBase64(concatenateBytes(parts)),
         x: (window.left + visible.left) / pixelRatio,
         y: (window.top + visible.top) / pixelRatio,
         width: visible.width / pixelRatio,
