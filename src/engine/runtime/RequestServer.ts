@@ -1,6 +1,6 @@
-import {fromByteArray} from 'base64-js';
 import {deserializeError, serializeError, type SerializedError} from '../../model/errors/AppError';
 import type {MessageFromWorker, MessageToWorker} from '../../model/protocol/messages';
+import {encodeBase64} from '../io/encodeBase64';
 import type {EngineContext, FileAccess, Handler} from './EngineContext';
 import {EngineWorkspace} from './EngineWorkspace';
 import type {WorkerMessage} from './workerMessages';
@@ -85,7 +85,7 @@ export class RequestServer {
     };
     for await (const chunk of chunks) {
       for (let offset = 0; offset < chunk.length; offset += MAX_CHUNK_BYTES) {
-        const base64 = fromByteArray(chunk.subarray(offset, offset + MAX_CHUNK_BYTES));
+        const base64 = encodeBase64(chunk.subarray(offset, offset + MAX_CHUNK_BYTES));
         await waitForPreviousWrite();
         previousWrite = this.sendChunk(id, path, base64);
       }
