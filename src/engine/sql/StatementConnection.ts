@@ -1,7 +1,12 @@
 import type {Database, Sqlite3Static} from '@sqlite.org/sqlite-wasm';
 import {AppError} from '../../model/errors/AppError';
 import type {AttributeValue} from '../../model/feature';
-import {getCreateTableSql, SNAPSHOT_TABLE} from '../../model/featureTable';
+import {
+  getAttributeTable,
+  getCreateBaseTablesSql,
+  getGeometryTable,
+  SNAPSHOT_TABLE,
+} from '../../model/featureTable';
 import type {MeasureMethod} from '../../model/measure/measurer';
 import {Statement as PreparedStatement} from '../database/Statement';
 import type {SqlEnvironment} from './environment';
@@ -130,9 +135,11 @@ export class StatementConnection {
     database.exec(`PRAGMA ${schema}.cache_size = -${SCAN_CACHE_KILOBYTES}`);
     if (table.index >= MAX_ATTACHED_LAYER_COUNT) {
       const copy = getFeatureTableName(table);
-      const columns = ['fid', 'geom', ...table.layer.fields.map(field => field.column)].join();
-      database.exec(`${getCreateTableSql(copy, table.layer)};
-        INSERT INTO ${copy} (${columns}) SELECT ${columns} FROM ${schema}.${SNAPSHOT_TABLE};
+      const source = `${schema}.${SNAPSHOT_TABLE}`;
+      const columns = ['fid', ...table.layer.fields.map(field => field.column)].join();
+      database.exec(`${getCreateBaseTablesSql(`copy${table.index}`, table.layer, 'temp').join(';')};
+        INSERT INTO ${getAttributeTable(copy)} (${columns}) SELECT ${columns} FROM ${source};
+        INSERT INTO ${getGeometryTable(copy)} SELECT * FROM ${getGeometryTable(source)};
         DETACH ${schema}`);
     }
     if (table.featureIds) {

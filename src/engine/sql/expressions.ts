@@ -9,6 +9,7 @@ import type {GeometryStore} from '../store/GeometryStore';
 import {loadEnvironment, type SqlContext, type SqlEnvironment} from './environment';
 import {formatResultValue} from './resultValues';
 import {runSelect, runStatement} from './runStatement';
+import type {SqlParameters} from './StatementConnection';
 import {checkExpression} from './syntax/statement';
 
 export type ExpressionValue = string | number | null;
@@ -22,8 +23,9 @@ const SAMPLE_COUNT = 3;
 function embedExpression<Result>(
   [prefix, expression, suffix]: [string, string, string],
   run: (sql: string) => Result,
+  {allowsParameters = false} = {},
 ): Result {
-  checkExpression(expression);
+  checkExpression(expression, allowsParameters);
   try {
     // The line break ends a comment at the end of the expression.
     return run(`${prefix}(${expression}\n)${suffix}`);
@@ -49,16 +51,24 @@ function getIdColumn(layer: VectorLayer): string {
   return quoteName(getSqlColumns(layer.fields).find(({role}) => role === 'id')?.name ?? '');
 }
 
-/** Returns the ascending ids of the features for which `expression` is true. */
+/**
+ * Returns the ascending ids of the features for which `expression` is true.
+ *
+ * @param parameters Given by scripts, whose expressions may also name other layers.
+ */
 export function findMatchingIds(
   environment: SqlEnvironment,
   layerId: string,
   expression: string,
+  parameters?: SqlParameters,
 ): number[] {
   const layer = environment.workspace.getVectorLayer(layerId);
   const prefix = `SELECT ${getIdColumn(layer)} FROM ${quoteName(layer.name)} WHERE `;
-  return embedExpression([prefix, expression, ' ORDER BY 1'], sql =>
-    runSelect(restrictToLayer(environment, layer), sql).rows.map(([id]) => Number(id)),
+  const scope = parameters ? environment : restrictToLayer(environment, layer);
+  return embedExpression(
+    [prefix, expression, ' ORDER BY 1'],
+    sql => runSelect(scope, sql, parameters).rows.map(([id]) => Number(id)),
+    {allowsParameters: parameters !== undefined},
   );
 }
 

@@ -1,1 +1,10 @@
-export type ScriptsErrorCode = never;
+export type ScriptsErrorCode =
+  | 'scriptTimeout'
+  | 'scriptOutOfMemory'
+  | 'pythonStopped'
+  | 'scriptChangesRefused'
+  | 'scriptChangesTooLarge'
+  | 'scriptFileTooLarge'
+  | 'scriptFileNotText'
+  | 'scriptFeatureNotFound'
+  | 'scriptInvalidGeometry';

@@ -1,6 +1,7 @@
 import {isCancellation, serializeError, type SerializedError} from '../../model/errors/AppError';
 import {WGS84} from '../../model/projections/crs';
 import {defineWorkspaceStore} from '../context';
+import {mapViewStore} from '../map/mapViewStore';
 import {selectionStore} from '../workspace/selectionStore';
 import {workspaceStore} from '../workspace/workspaceStore';
 import {listConnectionTargets} from './connectionTargets';
@@ -32,8 +33,8 @@ interface SqlState {
   /** Never rejects: the outcome is in `run`. Does nothing while a statement is running. */
   runQuery(): Promise<void>;
   cancel(): void;
-  /** Selects the features behind `rows` and resolves to the id of their layer. */
-  selectFeatures(rows: QueryRows): Promise<string | null>;
+  /** Selects the features behind `rows` and zooms to them. */
+  selectFeatures(rows: QueryRows): Promise<void>;
   saveAsLayer(rows: QueryRows, name: string): Promise<void>;
 }
 
@@ -116,12 +117,11 @@ export const sqlStore = defineWorkspaceStore<SqlState>((context, set, get) => {
     cancel: () => controller?.abort(),
 
     async selectFeatures({findFeatures}) {
-      if (!findFeatures) {
-        return null;
+      if (findFeatures) {
+        const {layerId, featureIds} = await findFeatures();
+        context.getState(selectionStore).setSelection({[layerId]: featureIds});
+        await context.getState(mapViewStore).zoomToFeatures(layerId, featureIds);
       }
-      const {layerId, featureIds} = await findFeatures();
-      context.getState(selectionStore).setSelection({[layerId]: featureIds});
-      return layerId;
     },
 
     async saveAsLayer(rows, name) {

@@ -60,7 +60,7 @@ function getStatementKind(nodes: SyntaxNode[]): Statement['kind'] {
 }
 
 /** Checks that `expression` stays one operand when it is put between parentheses. */
-export function checkExpression(expression: string): void {
+export function checkExpression(expression: string, allowsParameters: boolean): void {
   const nodes = buildTree(tokenize(expression));
   if (nodes.length === 0) {
     throw new AppError('sqlEmpty', 'The expression is empty');
@@ -68,7 +68,9 @@ export function checkExpression(expression: string): void {
   const unexpected = nodes.find(
     node => isOperator(node, ',', ';') || isKeyword(node, 'SELECT', 'WITH', 'VALUES'),
   );
-  const parameter = listTokens(nodes).find(token => token.kind === 'parameter');
+  const parameter = listTokens(nodes).find(
+    token => token.kind === 'parameter' && !allowsParameters,
+  );
   const [token] = unexpected ? listTokens([unexpected]) : [parameter];
   if (token) {
     throw createSyntaxError(token);

@@ -1,5 +1,5 @@
 /** The SQL through which a layer's feature table appears under the user's column names. */
-import {SNAPSHOT_TABLE} from '../../../model/featureTable';
+import {getAttributeTable, getGeometryTable, SNAPSHOT_TABLE} from '../../../model/featureTable';
 import type {SqlColumn} from '../../../model/sql/columns';
 import {formatGeometryExpression} from '../geometryValue';
 import type {SqlTable} from '../tables';
@@ -25,13 +25,24 @@ export function getIdTableName(table: SqlTable): string {
   return `temp.selection${table.index}`;
 }
 
+/** NOT INDEXED has no effect on the view of a feature table, so its base tables are read. */
+function formatAttributeSource(table: SqlTable): string {
+  return `${getAttributeTable(getFeatureTableName(table))} AS f`;
+}
+
+function formatWkbLookup(table: SqlTable): string {
+  return `(SELECT geom FROM ${getGeometryTable(
+    getFeatureTableName(table),
+  )} AS g WHERE g.fid = f.fid)`;
+}
+
 function formatColumn(table: SqlTable, column: SqlColumn): string {
   const source =
     column.role === 'field'
       ? `f.${column.field.column}`
       : column.role === 'id'
       ? 'f.fid'
-      : formatGeometryExpression('f.geom', table.layer.crs);
+      : formatGeometryExpression(formatWkbLookup(table), table.layer.crs);
   return `${source} AS ${formatIdentifier(column.name)}`;
 }
 
@@ -51,7 +62,7 @@ export function formatTableSelect(table: SqlTable, options: TableSelectOptions):
   if (options.hasIdColumn) {
     columns.push(`f.fid AS ${ID_COLUMN}`);
   }
-  const source = `${getFeatureTableName(table)} AS f${options.isNotIndexed ? ' NOT INDEXED' : ''}`;
+  const source = `${formatAttributeSource(table)}${options.isNotIndexed ? ' NOT INDEXED' : ''}`;
   return `SELECT ${columns.join(', ')} FROM ${source} WHERE ${formatRowFilter(table, 'f.fid')}`;
 }
 
@@ -74,7 +85,7 @@ export function formatSearchSelect(
     `s.${DISTANCE_COLUMN} AS ${DISTANCE_COLUMN}`,
   ];
   const join = readsFeatures
-    ? `JOIN ${getFeatureTableName(table)} AS f NOT INDEXED ON f.fid = ${id}`
+    ? `JOIN ${formatAttributeSource(table)} NOT INDEXED ON f.fid = ${id}`
     : '';
   return `SELECT ${columns.join(', ')} FROM ${SEARCH_TABLE} AS s ${join}
     WHERE s.${SEARCH_COLUMN} = ${searchIndex}`;

@@ -1,0 +1,38 @@
+"""Calls into the app's engine, whose functions are in hostCalls.ts."""
+
+import datetime
+import json
+
+MAX_SAFE_INTEGER = 2**53 - 1
+
+# Set by the runner for each script.
+call_engine = None
+
+_encoder = json.JSONEncoder(allow_nan=False, check_circular=False)
+
+
+class MensulaError(Exception):
+    """The app refused a call. `code` names the reason, such as `sqlUnknownField`."""
+
+    def __init__(self, error):
+        super().__init__(error["message"])
+        self.code = error["code"]
+        self._error = error
+
+
+def call_host(function_name, *arguments):
+    reply = json.loads(call_engine(function_name, _encoder.encode(arguments)))
+    if "error" in reply:
+        raise MensulaError(reply["error"])
+    return reply["result"]
+
+
+def encode_value(value):
+    """Returns the JSON form of an attribute value."""
+    if isinstance(value, int):
+        return value if abs(value) <= MAX_SAFE_INTEGER else str(value)
+    if value is None or isinstance(value, (str, float)):
+        return value
+    if isinstance(value, (datetime.date, datetime.time)):
+        return value.isoformat()
+    raise TypeError(f"A field cannot hold a value of type {type(value).__name__}")
