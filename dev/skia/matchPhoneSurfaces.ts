@@ -1,21 +1,45 @@
-import type {CanvasKit} from 'canvaskit-wasm';
+import type {CanvasKit, ImageInfo} from 'canvaskit-wasm';
 
 const BYTES_PER_PIXEL = 4;
 
 /**
- * Makes `Skia.Surface.Make` return premultiplied surfaces, as it does on a phone. CanvasKit's are
- * unpremultiplied, which takes Skia off its fast paths: lines draw 7 times slower.
+ * CanvasKit is built without SIMD, so it draws unpremultiplied pixels 7 to 30 times slower than
+ * premultiplied ones, where a phone hardly notices. This keeps all of its pixels premultiplied.
  */
 export function matchPhoneSurfaces(canvasKit: CanvasKit): void {
+  premultiplySurfaces(canvasKit);
+  premultiplyDecodedImages(canvasKit);
+}
+
+function createImageInfo(canvasKit: CanvasKit, width: number, height: number): ImageInfo {
+  return {
+    width,
+    height,
+    colorType: canvasKit.ColorType.RGBA_8888,
+    alphaType: canvasKit.AlphaType.Premul,
+    colorSpace: canvasKit.ColorSpace.SRGB,
+  };
+}
+
+function premultiplyDecodedImages(canvasKit: CanvasKit): void {
+  const decodeImage = canvasKit.MakeImageFromEncoded.bind(canvasKit);
+  canvasKit.MakeImageFromEncoded = bytes => {
+    const image = decodeImage(bytes);
+    if (image?.getImageInfo().alphaType !== canvasKit.AlphaType.Unpremul) {
+      return image;
+    }
+    const imageInfo = createImageInfo(canvasKit, image.width(), image.height());
+    const pixels = image.readPixels(0, 0, imageInfo) as Uint8Array | null;
+    image.delete();
+    return pixels && canvasKit.MakeImage(imageInfo, pixels, imageInfo.width * BYTES_PER_PIXEL);
+  };
+}
+
+/** `Skia.Surface.Make` returns a premultiplied surface on a phone. */
+function premultiplySurfaces(canvasKit: CanvasKit): void {
   canvasKit.MakeSurface = (width, height) => {
     const pixels = canvasKit.Malloc(Uint8Array, width * height * BYTES_PER_PIXEL);
-    const imageInfo = {
-      width,
-      height,
-      colorType: canvasKit.ColorType.RGBA_8888,
-      alphaType: canvasKit.AlphaType.Premul,
-      colorSpace: canvasKit.ColorSpace.SRGB,
-    };
+    const imageInfo = createImageInfo(canvasKit, width, height);
     const surface = canvasKit.MakeRasterDirectSurface(imageInfo, pixels, width * BYTES_PER_PIXEL);
     if (surface) {
       surface.getCanvas().clear(canvasKit.TRANSPARENT);

@@ -16,13 +16,27 @@ export const TRANSPARENT_PAINT = 0;
 /** Channels from 0 to 255, not premultiplied. */
 export type Rgba = [red: number, green: number, blue: number, alpha: number];
 
+/** Surfaces up to a phone screen's size share one buffer: new memory is slow to touch. */
+const MAX_SHARED_PIXEL_COUNT = 8_000_000;
+let sharedPixels = new Int32Array(0);
+
+function getClearPixels(count: number): Int32Array {
+  if (count <= sharedPixels.length) {
+    return sharedPixels.subarray(0, count).fill(0);
+  }
+  const pixels = new Int32Array(count);
+  sharedPixels = count <= MAX_SHARED_PIXEL_COUNT ? pixels : sharedPixels;
+  return pixels;
+}
+
+/** It is valid until the next one is created. */
 export class PixelSurface {
   readonly pixels: Int32Array;
   readonly paints: Rgba[] = [[0, 0, 0, 0]];
   private readonly paintsByKey = new Map<string, number>();
 
   constructor(readonly width: number, readonly height: number) {
-    this.pixels = new Int32Array(width * height);
+    this.pixels = getClearPixels(width * height);
   }
 
   /** Returns the index of a paint. Past `MAX_PAINT_COUNT` paints, that of the nearest one. */
