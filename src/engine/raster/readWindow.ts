@@ -102,7 +102,11 @@ export async function readWindow(
         step === 1
           ? block
           : subsampleBlock(block, level.blockWidth, layout, columns.positions, rows.positions);
-      blockCache.set(key, samples);
+      // A view of a larger buffer would keep all of that buffer in memory.
+      blockCache.set(
+        key,
+        samples.byteLength < samples.buffer.byteLength ? samples.slice() : samples,
+      );
     }
     return samples;
   }
