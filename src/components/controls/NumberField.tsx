@@ -21,12 +21,16 @@ export interface NumberFieldProps
 /** Accepts a decimal point or a decimal comma. */
 export function NumberField({value, onChange, signed, error, ...field}: NumberFieldProps) {
   const {t} = useTranslation();
-  const [draft, setDraft] = useState<{text: string; previousValue: number | null} | null>(null);
+  const [draft, setDraft] = useState<string | null>(null);
+  const [lastValue, setLastValue] = useState(value);
   // The typed text stays until `value` is changed by something other than typing.
-  const isDraftCurrent =
-    draft !== null && (value === parseDecimal(draft.text) || value === draft.previousValue);
-  const formattedValue = value === null ? '' : formatEditableNumber(value);
-  const text = isDraftCurrent ? draft.text : formattedValue;
+  if (!Object.is(value, lastValue)) {
+    setLastValue(value);
+    if (draft !== null && parseDecimal(draft) !== value) {
+      setDraft(null);
+    }
+  }
+  const text = draft ?? (value === null ? '' : formatEditableNumber(value));
   const isMalformed = !['', '-'].includes(text.trim()) && parseDecimal(text) === null;
 
   return (
@@ -36,7 +40,7 @@ export function NumberField({value, onChange, signed, error, ...field}: NumberFi
       value={text}
       error={isMalformed ? t('numberRequired') : error}
       onChangeText={typedText => {
-        setDraft({text: typedText, previousValue: value});
+        setDraft(typedText);
         onChange(parseDecimal(typedText));
       }}
       onBlur={event => {

@@ -11,7 +11,7 @@ import {mapViewStore} from '../../stores/map/mapViewStore';
 import {layoutStore} from '../../stores/shell/layoutStore';
 import {workspaceStore} from '../../stores/workspace/workspaceStore';
 import {theme} from '../../theme';
-import {Button, Card, EmptyState, IconButton, ScreenBody, ScreenHeader} from '../controls';
+import {Button, Card, EmptyState, IconButton, ScreenBody, ScreenHeader, Text} from '../controls';
 import {NewLayerSheet} from '../editing/NewLayerSheet';
 import {ShareWorkspaceButton} from '../layout/ShareWorkspaceButton';
 import {useOpenWorkspace} from '../layout/useOpenWorkspace';
@@ -65,13 +65,6 @@ function AddLayerButtons() {
   );
 }
 
-function NoLayers() {
-  const {t} = useTranslation('shell');
-  return (
-    <EmptyState icon={Layers} title={t('layers.emptyTitle')} message={t('layers.emptyMessage')} />
-  );
-}
-
 /** The phone's Layers section. */
 export function LayersSection({onBack}: {onBack(): void}) {
   const {t} = useTranslation('shell');
@@ -89,7 +82,11 @@ export function LayersSection({onBack}: {onBack(): void}) {
             <LayerList />
           </Card>
         ) : (
-          <NoLayers />
+          <EmptyState
+            icon={Layers}
+            title={t('layers.emptyTitle')}
+            message={t('layers.emptyMessage')}
+          />
         )}
         <BaseMapSection />
       </ScreenBody>
@@ -99,6 +96,7 @@ export function LayersSection({onBack}: {onBack(): void}) {
 
 /** The tablet's side panel. */
 export function LayersPanel() {
+  const {t} = useTranslation('shell');
   return (
     <>
       <ScreenHeader
@@ -113,8 +111,14 @@ export function LayersPanel() {
       />
       <ScreenBody scroll={false} footer={<AddLayerButtons />}>
         <ScrollView contentContainerStyle={styles.panelContent}>
-          {useHasLayers() ? <LayerList /> : <NoLayers />}
-          <View style={styles.baseMap}>
+          {useHasLayers() ? (
+            <LayerList />
+          ) : (
+            <Text variant="secondary" color="textTertiary" style={styles.padded}>
+              {t('layers.panelHint')}
+            </Text>
+          )}
+          <View style={styles.padded}>
             <BaseMapSection />
           </View>
         </ScrollView>
@@ -125,5 +129,5 @@ export function LayersPanel() {
 
 const styles = StyleSheet.create({
   panelContent: {flexGrow: 1},
-  baseMap: {padding: theme.spacing.lg},
+  padded: {padding: theme.spacing.lg},
 });

@@ -11,11 +11,13 @@ import {mapViewStore} from '../../stores/map/mapViewStore';
 import {tableEditStore} from '../../stores/table/tableEditStore';
 import {selectionStore} from '../../stores/workspace/selectionStore';
 import {theme} from '../../theme';
-import {Button, IconButton, Text, useIsWide, useToast} from '../controls';
+import {Button, IconButton, Text, useToast} from '../controls';
 import {MoveSelectionButton} from '../editing/MoveSelectionButton';
 import {EditSelectionSheet} from './EditSelectionSheet';
 import {useSelectedIds} from './useTableLayer';
 import {useUndoToast} from './useUndoToast';
+
+const MIN_WIDE_BAR_WIDTH = 560;
 
 /** What can be done to the selected rows. It shows nothing without a selection. */
 export function SelectionBar({layer}: {layer: VectorLayer}) {
@@ -23,7 +25,7 @@ export function SelectionBar({layer}: {layer: VectorLayer}) {
   const context = useWorkspaceContext();
   const toast = useToast();
   const showUndoToast = useUndoToast();
-  const isWide = useIsWide();
+  const [isWide, setWide] = useState(false);
   const selectedIds = useSelectedIds(layer.id);
   const [isEditing, setEditing] = useState(false);
   const count = selectedIds.length;
@@ -39,7 +41,12 @@ export function SelectionBar({layer}: {layer: VectorLayer}) {
       .then(() => showUndoToast(t('selection.deleted', {count})), toast.showError);
 
   return (
-    <View role="toolbar" aria-label={t('selectedCount', {count})} style={styles.bar}>
+    <View
+      role="toolbar"
+      aria-label={t('selectedCount', {count})}
+      onLayout={event => setWide(event.nativeEvent.layout.width >= MIN_WIDE_BAR_WIDTH)}
+      style={styles.bar}
+    >
       <IconButton
         icon={X}
         label={t('selection.clear')}

@@ -45,6 +45,7 @@ export const messages = {
     zoomToAll: 'Zoom to all layers',
     emptyTitle: 'No layers yet',
     emptyMessage: 'Open a file, a database table or a map service, or draw a new layer.',
+    panelHint: 'The layers that you add are listed here, the topmost first.',
     show: 'Show {{name}}',
     hide: 'Hide {{name}}',
     reorder: 'Reorder {{name}}',

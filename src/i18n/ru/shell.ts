@@ -49,6 +49,7 @@ export const messages: Translation<typeof english.messages> = {
     emptyTitle: 'Слоёв пока нет',
     emptyMessage:
       'Откройте файл, таблицу базы данных или картографический сервис либо нарисуйте новый слой.',
+    panelHint: 'Здесь появятся добавленные слои, начиная с верхнего.',
     show: 'Показать {{name}}',
     hide: 'Скрыть {{name}}',
     reorder: 'Переместить {{name}}',
