@@ -4,14 +4,14 @@ import type {Bounds, Geometry} from '../../model/geometry';
 import {forEachPart, GEOMETRY_KIND_BY_PART, type GeometryExtent} from '../../model/geometryParts';
 import {appendWkbParts} from './appendWkbParts';
 import {assembleGeometry} from './assembleGeometry';
-import {PackedGeometries} from './PackedGeometries';
+import {PackedGeometries, type PackedPart} from './PackedGeometries';
 
 /** The index is rebuilt once a linear scan of this many edited features would be needed. */
 const MAX_UNINDEXED_COUNT = 2000;
 
 /** What the map needs of one feature. The geometry may be little-endian ISO WKB. */
 export interface StoreEntry {
-  geometry: Geometry | Uint8Array | null;
+  geometry: Geometry | Uint8Array | PackedPart | null;
   styleId?: string | null;
   labelOverride?: LabelOverride | null;
   textObject?: TextObject | null;
@@ -127,6 +127,8 @@ export class GeometryStore extends PackedGeometries {
     this.beginFeature(index);
     if (geometry instanceof Uint8Array) {
       appendWkbParts(this, geometry);
+    } else if (geometry && 'bytes' in geometry) {
+      this.appendPackedPart(geometry);
     } else if (geometry) {
       forEachPart(geometry, (positions, kind) => this.appendPositions(positions, kind));
     }

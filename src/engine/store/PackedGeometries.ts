@@ -3,6 +3,15 @@ import type {PartKind} from '../../model/geometryParts';
 
 const INITIAL_CAPACITY = 256;
 
+/** A geometry of one part, for readers that can spare the array of each position. */
+export interface PackedPart {
+  kind: PartKind;
+  /** X, Y pairs of little-endian doubles, at any byte offset. A ring must be closed. */
+  bytes: Uint8Array;
+}
+
+const BYTES_PER_VERTEX = 2 * Float64Array.BYTES_PER_ELEMENT;
+
 type NumberArray = Float64Array | Uint32Array | Uint8Array;
 
 function ensureCapacity<Values extends NumberArray>(values: Values, length: number): Values {
@@ -71,6 +80,17 @@ export class PackedGeometries {
       this.vertexStarts[this.partCount] = this.vertexCount;
     }
     return offset;
+  }
+
+  /** Makes room for this many more vertices, which spares copying them as the array grows. */
+  reserveVertices(vertexCount: number): void {
+    this.coordinates = ensureCapacity(this.coordinates, (this.vertexCount + vertexCount) * 2);
+  }
+
+  protected appendPackedPart({kind, bytes}: PackedPart): void {
+    const offset = this.appendPart(kind, bytes.length / BYTES_PER_VERTEX);
+    // Every platform that has a WebView is little-endian.
+    new Uint8Array(this.coordinates.buffer).set(bytes, offset * Float64Array.BYTES_PER_ELEMENT);
   }
 
   protected appendPositions(positions: Position[], kind: PartKind): void {
