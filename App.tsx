@@ -12,6 +12,7 @@ import {
 } from './src/components/controls';
 import {EngineHost} from './src/components/engine/EngineHost';
 import {BackgroundErrorToast} from './src/components/layout/BackgroundErrorToast';
+import {PythonHost} from './src/components/scripts/PythonHost';
 import {i18n} from './src/i18n';
 import {AppNavigator} from './src/navigation/AppNavigator';
 import type {AppServices} from './src/services/AppServices';
@@ -54,6 +55,7 @@ export default function App({services, onContextCreated}: AppProps) {
       <SafeAreaProvider>
         <AppContextProvider value={context}>
           <EngineHost />
+          <PythonHost />
           <I18nextProvider i18n={i18n}>
             <BackButtonContext value={subscribeToBack}>
               <KeyboardAvoidingView behavior="padding" style={styles.root}>

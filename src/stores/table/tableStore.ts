@@ -30,6 +30,8 @@ interface TableState extends RowOptions {
   isSearchOpen: boolean;
   isRefreshing: boolean;
   error: SerializedError | null;
+  /** Starts the table's worker ahead of time, since that takes longer than opening any table. */
+  startWorker(): void;
   showLayer(layerId: string): void;
   setRowOptions(options: Partial<RowOptions>): void;
   toggleSearch(): void;
@@ -91,6 +93,8 @@ export const tableStore = defineWorkspaceStore<TableState>((context, set, get) =
     isSearchOpen: false,
     isRefreshing: false,
     error: null,
+
+    startWorker: () => context.engineClient.startLane('table'),
 
     showLayer(layerId) {
       if (layerId !== get().layerId) {
