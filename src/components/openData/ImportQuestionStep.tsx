@@ -1,9 +1,9 @@
 import {useStore} from '../../stores/context/useStore';
 import type {ImportQuestion} from '../../stores/workspace/importQuestions';
 import {importStore} from '../../stores/workspace/importStore';
+import {AxisMappingStep} from '../formats/AxisMappingStep';
 import {ChooseCrsStep} from './ChooseCrsStep';
 import {ChooseLayersStep} from './ChooseLayersStep';
-import {MapAxesStep} from './MapAxesStep';
 
 export function ImportQuestionStep({question}: {question: ImportQuestion}) {
   const onAnswer = useStore(importStore, state => state.answerQuestion);
@@ -15,7 +15,7 @@ export function ImportQuestionStep({question}: {question: ImportQuestion}) {
     case 'chooseLayers':
       return <ChooseLayersStep key={key} candidates={question.candidates} onAnswer={onAnswer} />;
     case 'mapAxes':
-      return <MapAxesStep key={key} candidate={question.candidate} onAnswer={onAnswer} />;
+      return <AxisMappingStep key={key} candidate={question.candidate} onAnswer={onAnswer} />;
     case 'chooseCrs':
       return <ChooseCrsStep key={key} question={question} onAnswer={onAnswer} />;
   }

@@ -1,3 +1,7 @@
-import type {Handler} from '../runtime/EngineContext';
+import {previewSource} from '../../model/protocol/formats';
+import {handle} from '../runtime/EngineContext';
+import {createSourcePreview} from './previewSource';
 
-export const formatsHandlers: Handler[] = [];
+export const formatsHandlers = [
+  handle(previewSource, ({source}, context) => createSourcePreview(context, source)),
+];

@@ -1,11 +1,37 @@
 import type {FormatsErrorCode} from '../../model/errors/formats';
 import type {ErrorTexts} from '../types';
 
-export const messages = {};
+export const messages = {
+  axes: {
+    summary_one: '{{count, number}} feature. Check where it lands.',
+    summary_other: '{{count, number}} features. Check where they land.',
+    chooseColumns: 'Choose the two columns that hold the coordinates.',
+    reading: 'Reading the coordinates',
+    geometry: 'Geometry',
+    coordinates: 'Coordinates',
+    wkt: 'WKT',
+    wktColumn: 'Geometry column',
+    easting: 'Easting or longitude',
+    northing: 'Northing or latitude',
+    swap: 'Swap axes',
+    swapShort: 'Swap',
+    northingFirst: 'X is the northing',
+    northingFirstHint: 'As surveyors write coordinates',
+    doubts: {
+      outsideArea: 'The data lands far outside the area of {{crsName}}. Check the projection.',
+      insideAreaIfSwapped:
+        'The data lands far outside the area of {{crsName}}, but fits with the axes swapped.',
+      onLayersIfSwapped:
+        'The data misses the other layers, but lands on them with the axes swapped.',
+    },
+    confirmTitle: 'Add {{name}} as it is?',
+    addAnyway: 'Add anyway',
+  },
+};
 
 export const errors: ErrorTexts<FormatsErrorCode> = {
   missingSibling: {
-    title: '{{fileName}} is missing {{missingExtensions}}',
+    title: '{{missingFileNames}} not found',
     body: '{{format}} data is a set of files with one name. Pick all of them together, or a ZIP of the set.',
   },
   siblingMismatch: {

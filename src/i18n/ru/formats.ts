@@ -2,11 +2,39 @@ import type {FormatsErrorCode} from '../../model/errors/formats';
 import type * as english from '../en/formats';
 import type {ErrorTexts, Translation} from '../types';
 
-export const messages: Translation<typeof english.messages> = {};
+export const messages: Translation<typeof english.messages> = {
+  axes: {
+    summary_one: '{{count, number}} объект. Проверьте положение на карте.',
+    summary_few: '{{count, number}} объекта. Проверьте положение на карте.',
+    summary_many: '{{count, number}} объектов. Проверьте положение на карте.',
+    summary_other: '{{count, number}} объекта. Проверьте положение на карте.',
+    chooseColumns: 'Выберите две колонки с координатами.',
+    reading: 'Чтение координат',
+    geometry: 'Геометрия',
+    coordinates: 'Координаты',
+    wkt: 'WKT',
+    wktColumn: 'Колонка с геометрией',
+    easting: 'Восток или долгота',
+    northing: 'Север или широта',
+    swap: 'Поменять оси местами',
+    swapShort: 'Поменять',
+    northingFirst: 'Ось X направлена на север',
+    northingFirstHint: 'Как принято в геодезии',
+    doubts: {
+      outsideArea: 'Данные лежат далеко за пределами зоны {{crsName}}. Проверьте проекцию.',
+      insideAreaIfSwapped:
+        'Данные лежат далеко за пределами зоны {{crsName}}, но попадут в неё, если поменять оси.',
+      onLayersIfSwapped:
+        'Данные лежат в стороне от других слоёв, но совпадут с ними, если поменять оси.',
+    },
+    confirmTitle: 'Добавить {{name}} как есть?',
+    addAnyway: 'Добавить',
+  },
+};
 
 export const errors: ErrorTexts<FormatsErrorCode> = {
   missingSibling: {
-    title: 'Для {{fileName}} не хватает {{missingExtensions}}',
+    title: 'Не хватает {{missingFileNames}}',
     body: 'Данные {{format}} — это набор файлов с одним именем. Выберите их все сразу или ZIP-архив с ними.',
   },
   siblingMismatch: {

@@ -42,6 +42,7 @@ export function openSiblings(
   if (missingExtensions.length > 0) {
     throw new AppError('missingSibling', `${name} lacks ${missingExtensions.join(', ')}`, {
       fileName: getFileName(name),
+      missingFileNames: missingExtensions.map(extension => getBaseName(name) + extension),
       format,
       presentExtensions: extensions.filter((_, index) => sources[index]),
       missingExtensions,

@@ -24,6 +24,7 @@ export interface CsvLayout {
 const DELIMITERS = ['\t', ';', '|', ','];
 const SEPARATOR_LINE_PATTERN = /^"?sep=(.)"?\n/i;
 const SAMPLE_ROW_COUNT = 50;
+const UNIT_PATTERN = /^(?:[-–—%°]?|[([].*[)\]]|k?m[2²]?|к?м[2²]?|ha|га|deg|град\.?|шт\.?)$/i;
 const TOTAL_ROW_PATTERN = /^(?:(?:grand )?totals?|итого|всего|общий итог):?$/i;
 
 function countMostFrequent(values: number[]): number {
@@ -74,6 +75,10 @@ function isDataRow({cells}: DelimitedRow): boolean {
   return cells.some(isWkt) || cells.filter(cell => parseSpelledNumber(cell)).length >= 2;
 }
 
+function isUnitsRow({cells}: DelimitedRow): boolean {
+  return cells.every(cell => UNIT_PATTERN.test(cell));
+}
+
 /** Returns the index of the row of column names among title rows, or -1 when there is none. */
 function findHeaderIndex(rows: DelimitedRow[]): number {
   const namedIndex = rows.findIndex(row => findCoordinateColumns(row.cells));
@@ -99,6 +104,9 @@ export function detectCsvLayout(source: ByteSource, encoding: string): CsvLayout
   }
   const headerIndex = findHeaderIndex(rows);
   const dataRows = rows.slice(headerIndex < 0 ? rows.findIndex(isDataRow) : headerIndex + 1);
+  if (dataRows.length > 1 && isUnitsRow(dataRows[0]) && isDataRow(dataRows[1])) {
+    dataRows.shift();
+  }
   if (dataRows.length === 0) {
     throw createNoFeaturesError(source.name);
   }

@@ -56,3 +56,7 @@ export function findGeometryColumns(
   );
   return wkt ? {wkt} : findCoordinateColumns(names);
 }
+
+export function isGeographicName(name: string): boolean {
+  return AXIS_NAMES[0].some(pattern => pattern.test(normalizeName(name)));
+}

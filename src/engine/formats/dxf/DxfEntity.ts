@@ -26,7 +26,7 @@ const AXIS_CODE_STEP = 10;
 
 export interface Group {
   code: number;
-  value: string | number | boolean;
+  value: string | number;
 }
 
 /** The groups of one entity, or of a part of it, in file order. */

@@ -1,11 +1,8 @@
-import DxfParser, {type IEntity} from 'dxf-parser';
-
 import type {Position} from '../../../model/geometry';
 import {BYTES_PER_MEGABYTE} from '../../../model/limits';
-import {readAllBytes, type ByteSource} from '../../io/ByteSource';
+import type {ByteSource} from '../../io/ByteSource';
 import {
   decodeAscii,
-  decodeText,
   detectFileEncoding,
   findBomEncoding,
   findEncoding,
@@ -13,14 +10,17 @@ import {
 } from '../common/encoding';
 import {
   assertDocumentSize,
-  createDamagedError,
+  createLineError,
   createTruncatedError,
   createUnsupportedError,
-  toFileError,
 } from '../common/errors';
-import {DxfEntity, type Group} from './DxfEntity';
+import {readLines} from '../common/textLines';
+import {DxfEntity, GROUP} from './DxfEntity';
 
-/** The parser holds every line in memory. */
+// The dxf-parser package is not used: it never returns from a damaged table, omits hatches and
+// attributes, and drops the extrusion direction without which mirrored entities land elsewhere.
+
+/** All entities are held in memory. */
 export const MAX_DXF_BYTES = 60 * BYTES_PER_MEGABYTE;
 
 const HEAD_BYTES = 8192;
@@ -29,32 +29,16 @@ const BINARY_SIGNATURE = 'AutoCAD Binary DXF';
 const FIRST_UTF_8_VERSION = 1021;
 /** What exporters write without regard to the text, so it declares nothing. */
 const DEFAULT_CODE_PAGE = 'windows-1252';
-
-const ENTITY_TYPES = [
-  '3DFACE',
-  'ARC',
-  'ATTDEF',
-  'ATTRIB',
-  'CIRCLE',
-  'DIMENSION',
-  'ELLIPSE',
-  'HATCH',
-  'HELIX',
-  'INSERT',
-  'LEADER',
-  'LINE',
-  'LWPOLYLINE',
-  'MLINE',
-  'MTEXT',
-  'POINT',
-  'POLYLINE',
-  'SOLID',
-  'SPLINE',
-  'TEXT',
-  'TRACE',
-  'VERTEX',
+const PARENT_TYPES = new Map([
+  ['VERTEX', 'POLYLINE'],
+  ['ATTRIB', 'INSERT'],
+]);
+/** The codes of coordinates, sizes, counts and flags. */
+const NUMERIC_CODE_RANGES = [
+  [10, 99],
+  [210, 239],
+  [420, 429],
 ];
-const PARENT_TYPES: Record<string, string> = {VERTEX: 'POLYLINE', ATTRIB: 'INSERT'};
 
 export interface DxfBlock {
   basePoint: Position;
@@ -69,10 +53,6 @@ export interface DxfDrawing {
   layerColors: Map<string, number>;
 }
 
-type HandlerClass = Parameters<DxfParser['registerEntityHandler']>[0];
-type Handler = InstanceType<HandlerClass>;
-type Scanner = Parameters<Handler['parseEntity']>[0];
-
 export function getDxfEncoding(source: ByteSource): string {
   const bytes = source.readRange(0, HEAD_BYTES);
   const head = decodeAscii(bytes);
@@ -86,39 +66,47 @@ export function getDxfEncoding(source: ByteSource): string {
   return declared && declared !== DEFAULT_CODE_PAGE ? declared : detectFileEncoding(source);
 }
 
-/**
- * Keeps all groups of an entity. The parser's own handlers omit hatches and attributes, and drop
- * the extrusion direction of most types, without which mirrored entities land elsewhere.
- */
-function createHandlerClass(type: string): HandlerClass {
-  return class {
-    ForEntityName = type as Handler['ForEntityName'];
-
-    parseEntity(scanner: Scanner): IEntity {
-      const groups: Group[] = [];
-      for (let group = scanner.next(); group.code !== 0; group = scanner.next()) {
-        if (Number.isNaN(group.code) || Number.isNaN(group.value)) {
-          throw new RangeError(`a ${type} has a group that is not a number`);
-        }
-        groups.push(group);
+/** Yields each run of groups that starts with code 0, up to the `EOF` record. */
+function* readRecords(source: ByteSource, encoding: string): Generator<DxfEntity> {
+  let record = new DxfEntity('', []);
+  let code: number | null = null;
+  let lineNumber = 0;
+  for (const line of readLines(source, encoding)) {
+    lineNumber++;
+    if (code === null) {
+      code = line.trim() === '' ? null : Number(line);
+      if (code !== null && !Number.isInteger(code)) {
+        throw createLineError(source.name, lineNumber, 'expected a group code');
       }
-      return new DxfEntity(type, groups) as unknown as IEntity;
+      continue;
     }
-  };
+    if (code === 0) {
+      yield record;
+      record = new DxfEntity(line.trim().toUpperCase(), []);
+      if (record.type === 'EOF') {
+        return;
+      }
+    } else {
+      const value = isNumericCode(code) ? Number(line.replace(',', '.')) : line;
+      if (typeof value === 'number' && !Number.isFinite(value)) {
+        throw createLineError(source.name, lineNumber, `expected a number for group ${code}`);
+      }
+      record.groups.push({code, value});
+    }
+    code = null;
+  }
+  throw createTruncatedError(source.name);
 }
 
-/** Moves vertices and attributes into the entity that they follow. */
-function nestEntities(parsed: IEntity[] = []): DxfEntity[] {
-  const entities: DxfEntity[] = [];
-  for (const entity of parsed) {
-    if (entity instanceof DxfEntity) {
-      const previous = entities.at(-1);
-      (previous && previous.type === PARENT_TYPES[entity.type] ? previous.children : entities).push(
-        entity,
-      );
-    }
-  }
-  return entities;
+function isNumericCode(code: number): boolean {
+  return NUMERIC_CODE_RANGES.some(([first, last]) => code >= first && code <= last);
+}
+
+/** A vertex or attribute goes into the entity that it follows. */
+function addEntity(entities: DxfEntity[], entity: DxfEntity): void {
+  const previous = entities.at(-1);
+  const isChild = previous && previous.type === PARENT_TYPES.get(entity.type);
+  (isChild ? previous.children : entities).push(entity);
 }
 
 export function readDxfDrawing(source: ByteSource, encoding: string): DxfDrawing {
@@ -126,33 +114,22 @@ export function readDxfDrawing(source: ByteSource, encoding: string): DxfDrawing
     throw createUnsupportedError(source.name, 'binary DXF');
   }
   assertDocumentSize(source, MAX_DXF_BYTES);
-  const text = decodeText(readAllBytes(source), encoding).trimStart();
-  if (!/^\d+\s*[\r\n]/.test(text.slice(0, HEAD_BYTES))) {
-    throw createDamagedError(source.name, 'the first line is not a group code');
+  const drawing: DxfDrawing = {entities: [], blocks: new Map(), layerColors: new Map()};
+  let target: DxfEntity[] | null = null;
+  for (const record of readRecords(source, encoding)) {
+    const name = record.getText(GROUP.name);
+    if (record.type === 'SECTION') {
+      target = name.trim() === 'ENTITIES' ? drawing.entities : null;
+    } else if (record.type === 'BLOCK') {
+      target = [];
+      drawing.blocks.set(name.toUpperCase(), {basePoint: record.getPoint(), entities: target});
+    } else if (record.type === 'ENDSEC' || record.type === 'ENDBLK') {
+      target = null;
+    } else if (record.type === 'LAYER') {
+      drawing.layerColors.set(name, Math.abs(record.getNumber(GROUP.color)));
+    } else if (target && record.type !== 'SEQEND') {
+      addEntity(target, record);
+    }
   }
-  if (!/^\s*EOF\s*$/m.test(text.slice(-HEAD_BYTES))) {
-    throw createTruncatedError(source.name);
-  }
-  const parser = new DxfParser();
-  ENTITY_TYPES.forEach(type => parser.registerEntityHandler(createHandlerClass(type)));
-  try {
-    const parsed = parser.parse(text);
-    const blocks = Object.entries(parsed?.blocks ?? {}).map(
-      ([name, {position, entities}]): [string, DxfBlock] => [
-        name.toUpperCase(),
-        {
-          basePoint: [position?.x ?? 0, position?.y ?? 0, position?.z ?? 0],
-          entities: nestEntities(entities),
-        },
-      ],
-    );
-    const layers = Object.entries(parsed?.tables?.layer?.layers ?? {});
-    return {
-      entities: nestEntities(parsed?.entities),
-      blocks: new Map(blocks),
-      layerColors: new Map(layers.map(([name, layer]) => [name, layer.colorIndex])),
-    };
-  } catch (error) {
-    throw toFileError(error, source.name);
-  }
+  return drawing;
 }

@@ -1,5 +1,6 @@
 import type {AttributeValue, FieldDefinition} from '../../../model/feature';
 import type {Geometry} from '../../../model/geometry';
+import {forEachPart} from '../../../model/geometryParts';
 import {decodeWkb} from '../../../model/wkb/decodeWkb';
 import {encodeHex} from '../../../model/wkb/hex';
 import type {ColumnValue} from '../../database/Statement';
@@ -29,6 +30,11 @@ export function decodeGeometryBlob(blob: Uint8Array | null): Geometry | null {
   }
   const wkb = blob.subarray(BLOB_HEADER.size + envelopeBytes);
   const geometry = mayHoldCurves(wkb) ? decodeCurveWkb(wkb) : decodeWkb(wkb);
+  forEachPart(geometry, positions => {
+    if (!positions.every(([x, y]) => Number.isFinite(x) && Number.isFinite(y))) {
+      throw new RangeError('a coordinate is not a finite number');
+    }
+  });
   const parts = geometry.type === 'GeometryCollection' ? geometry.geometries : geometry.coordinates;
   return parts.length === 0 ? null : geometry;
 }

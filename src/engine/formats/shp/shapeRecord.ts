@@ -86,6 +86,9 @@ export function measureRecord(
   if (record.pointsOffset + record.pointCount * XY_BYTES > end) {
     throw new RangeError(`${record.pointCount} points do not fit in ${end - start} bytes`);
   }
+  if (type.baseType !== SHAPE_TYPE.point) {
+    assertFiniteCoordinates(view, record);
+  }
   let previousStart = 0;
   for (let part = 1; part < record.partCount; part++) {
     const partStart = view.getInt32(start + SHP_PARTS.parts + part * 4, true);
@@ -95,6 +98,14 @@ export function measureRecord(
     previousStart = partStart;
   }
   return record;
+}
+
+function assertFiniteCoordinates(view: DataView, {pointsOffset, pointCount}: ShapeRecord): void {
+  for (let index = 0; index < 2 * pointCount; index++) {
+    if (!Number.isFinite(view.getFloat64(pointsOffset + index * 8, true))) {
+      throw new RangeError('a coordinate is not a finite number');
+    }
+  }
 }
 
 function getPaths(parsed: GeoJson.Geometry): Position[][] {
@@ -119,7 +130,7 @@ export function completeGeometry(
   type: ShapeType,
 ): Geometry | null {
   const paths = getPaths(parsed);
-  if (record.pointCount === 0 || isEmptyPoint(view, record, type)) {
+  if (record.pointCount === 0 || isEmptyPoint(parsed)) {
     return null;
   }
   const hasM = type.code > Z_TYPE_OFFSET && appendZAndM(paths, view, record, type);
@@ -137,10 +148,10 @@ export function completeGeometry(
 }
 
 /** ArcGIS writes an empty point as NaN or as the lowest double. */
-function isEmptyPoint(view: DataView, record: ShapeRecord, type: ShapeType): boolean {
+function isEmptyPoint(parsed: GeoJson.Geometry): boolean {
   return (
-    type.baseType === SHAPE_TYPE.point &&
-    !(view.getFloat64(record.pointsOffset, true) > MIN_MEASURE)
+    parsed.type === 'Point' &&
+    !parsed.coordinates.every(ordinate => Math.abs(ordinate) < -MIN_MEASURE)
   );
 }
 
