@@ -14,7 +14,7 @@ import {IMPORT_PREVIEW_STYLE} from '../../theme/formatsStyles';
 import {Text} from '../controls';
 import {MapCanvas} from '../map/MapCanvas';
 
-const HEIGHT = 184;
+const HEIGHT = 200;
 const NO_LAYERS: Layer[] = [];
 /** Shows the shape of the data while it has no projection, or lies outside of its own. */
 const PLAIN_GRID: Crs = {
@@ -55,8 +55,8 @@ export function AxisPreviewMap({preview, bounds, crs, isPlaced}: AxisPreviewMapP
         projection={projection}
         initialBounds={bounds}
       />
-      <View style={styles.plate}>
-        <Text variant="smallMono" color="mapText" numberOfLines={1}>
+      <View style={styles.status}>
+        <Text variant="smallMono" color="textSecondary" numberOfLines={1}>
           {formatCoordinates(center, shownCrs, coordinateFormat)}
         </Text>
       </View>
@@ -66,15 +66,9 @@ export function AxisPreviewMap({preview, bounds, crs, isPlaced}: AxisPreviewMapP
 
 const styles = StyleSheet.create({
   frame: {height: HEIGHT, overflow: 'hidden', borderRadius: theme.radii.lg},
-  plate: {
-    position: 'absolute',
-    left: theme.spacing.sm,
-    bottom: theme.spacing.sm,
-    maxWidth: '95%',
-    paddingHorizontal: theme.spacing.sm,
+  status: {
+    alignItems: 'center',
     paddingVertical: theme.spacing.xs,
-    borderRadius: theme.radii.sm,
-    backgroundColor: theme.colors.mapPlate,
-    pointerEvents: 'none',
+    backgroundColor: theme.colors.background,
   },
 });

@@ -87,7 +87,7 @@ function* readRecords(source: ByteSource, encoding: string): Generator<DxfEntity
         return;
       }
     } else {
-      const value = isNumericCode(code) ? Number(line.replace(',', '.')) : line;
+      const value = isNumericCode(code) ? Number.parseFloat(line.replace(',', '.') || '0') : line;
       if (typeof value === 'number' && !Number.isFinite(value)) {
         throw createLineError(source.name, lineNumber, `expected a number for group ${code}`);
       }
