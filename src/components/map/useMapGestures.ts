@@ -28,6 +28,8 @@ const DOUBLE_TAP_ZOOM = 2;
 const ZOOM_DURATION_MS = 240;
 const MIN_FLING_DP_PER_SECOND = 250;
 const MAX_FLING_DP_PER_SECOND = 2500;
+/** A finger that has rested this long does not fling, whatever velocity it last had. */
+const MAX_FLING_REST_MS = 100;
 const FLING_DURATION_MS = 650;
 /** A cubic ease-out starts at three times its mean speed, which must be the finger's. */
 const FLING_SECONDS_AT_FINGER_SPEED = FLING_DURATION_MS / 1000 / 3;
@@ -99,6 +101,7 @@ export function useMapGestures(
   const hasDragTool = handlers.dragTool !== undefined;
   const {shouldStart, position: dragPosition} = handlers.dragTool ?? {};
   const touchOrigin = useSharedValue<Point>([0, 0]);
+  const lastMoveTime = useSharedValue(0);
   const panMode = useSharedValue<'idle' | 'map' | 'tool'>('idle');
   /** These describe the current touch. The gestures run together, and rule each other out so. */
   const hasDragged = useSharedValue(false);
@@ -149,12 +152,14 @@ export function useMapGestures(
       } else if (panMode.get() === 'tool') {
         emit('dragMove', [event.x, event.y]);
       } else {
+        lastMoveTime.set(event.changeX || event.changeY ? Date.now() : lastMoveTime.get());
         move(panView(getGeometry(), event.changeX, event.changeY));
       }
     },
     onDeactivate: event => {
       'worklet';
-      const speed = Math.hypot(event.velocityX, event.velocityY);
+      const hasRested = Date.now() - lastMoveTime.get() > MAX_FLING_REST_MS;
+      const speed = hasRested ? 0 : Math.hypot(event.velocityX, event.velocityY);
       if (panMode.get() === 'tool') {
         emit(event.canceled ? 'dragCancel' : 'dragEnd', [event.x, event.y]);
       } else if (speed >= MIN_FLING_DP_PER_SECOND && !hasPinched.get() && !event.canceled) {

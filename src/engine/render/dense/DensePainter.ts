@@ -20,6 +20,8 @@ const TOLERANCE_PIXELS = 1.5;
 const MAX_REACH_DP = 32;
 /** An outline is thinned to this fraction of a small polygon, so that the fill still shows. */
 const MAX_OUTLINE_FRACTION = 1 / 12;
+/** A fill is not antialiased: a thin edge softens it, and keeps slivers from vanishing. */
+const FILL_EDGE_PIXELS = 0.6;
 /** Wider lines get round joins. */
 const MAX_UNJOINED_WIDTH_PIXELS = 3;
 const MARKER_OUTLINE_FRACTION = 0.1;
@@ -230,8 +232,7 @@ export class DensePainter implements Painter {
     const {fill, outline, line} = style;
     const outlinePens = this.listStrokePens(outline);
     if (outlinePens.length === 0 && fill.color && fill.opacity === 1) {
-      // The fill itself is not antialiased.
-      outlinePens.push(this.createPen(fill.color, 1 / this.pixelRatio));
+      outlinePens.push(this.createPen(fill.color, FILL_EDGE_PIXELS / this.pixelRatio));
     }
     return {
       style,

@@ -1,0 +1,126 @@
+import {inflateSync} from 'node:zlib';
+import {deflateRuns} from '../../src/engine/render/dense/deflateRuns';
+import {DensePainter} from '../../src/engine/render/dense/DensePainter';
+import {FeatureView} from '../../src/engine/render/FeatureView';
+import {getStyleReach} from '../../src/engine/render/Painter';
+import {paintVectorLayer} from '../../src/engine/render/paintVectorLayer';
+import {PathPainter} from '../../src/engine/render/paths/PathPainter';
+import {
+  BLACK,
+  createBox,
+  createBoxRing,
+  createFeatures,
+  createLine,
+  createPoint,
+  createPolygon,
+  createStyle,
+  drawItems,
+  RED,
+  TARGET,
+  VIEWPORT,
+  WHITE,
+} from './renderFixture';
+
+function drawWith(Painter, geometries, style) {
+  const reach = getStyleReach(style);
+  const painter = new Painter(VIEWPORT, reach);
+  const view = new FeatureView(createFeatures(geometries), VIEWPORT, reach);
+  view.indexes.forEach(index => view.emitFeature(index, painter, style, painter.tolerance));
+  return drawItems(painter.finish());
+}
+
+/** Returns the fraction of channel values that differ by more than antialiasing explains. */
+function compareImages(first, second) {
+  return (
+    first.rgba.filter((value, index) => Math.abs(value - second.rgba[index]) > 110).length /
+    first.rgba.length
+  );
+}
+
+const TRIANGLE = createPolygon([
+  [10.3, 15.1],
+  [88.2, 31.7],
+  [40.6, 90.4],
+]);
+const ZIGZAG = createLine([-20, 10], [30.2, 80.3], [55.5, 20.1], [130, 60]);
+
+describe('the dense painter agrees with Skia on', () => {
+  test.each([
+    ['a fill', [TRIANGLE], {}],
+    ['a translucent fill', [TRIANGLE], {fill: {opacity: 0.5}}],
+    ['a hole', [createPolygon(createBoxRing(10, 10, 90, 90), createBoxRing(40, 40, 60, 60))], {}],
+    ['a one-pixel outline', [TRIANGLE], {outline: {width: 0.5}}],
+    ['a wide outline', [TRIANGLE], {outline: {width: 2}}],
+    ['a polygon that leaves the view', [createBox(-500, 30, 70, 900)], {outline: {width: 1}}],
+    ['a thin line', [ZIGZAG], {line: {width: 1}}],
+    ['a line with a casing', [ZIGZAG], {line: {casing: {color: BLACK, width: 2}}}],
+    ['discs, also at the edge', [createPoint(30.3, 40.6), createPoint(102, 50)], {}],
+    ['outlined discs', [createPoint(50, 50)], {symbol: {outlineColor: BLACK}}],
+  ])('%s', async (_name, geometries, parts) => {
+    const style = createStyle(parts);
+
+    const dense = await drawWith(DensePainter, geometries, style);
+
+    expect(compareImages(dense, await drawWith(PathPainter, geometries, style))).toBeLessThan(
+      0.002,
+    );
+  });
+});
+
+test('a polygon smaller than a pixel stays visible', async () => {
+  const image = await drawWith(DensePainter, [createBox(50.05, 50.05, 50.1, 50.1)], createStyle());
+
+  expect(image.getColor(50, 50)).not.toBe(WHITE);
+});
+
+describe('a layer of 10,000 squares', () => {
+  const squares = Array.from({length: 10_000}, (_, index) => {
+    const [x, y] = [index % 100, Math.floor(index / 100)];
+    return {geometry: createBox(x, y, x + 1, y + 1), styleId: String(index % 1000)};
+  });
+  const features = createFeatures(squares);
+  const layer = {defaultStyle: createStyle(), styles: {}};
+
+  test('is one image on the screen, without gaps between the squares', async () => {
+    const items = paintVectorLayer(TARGET, features, layer);
+
+    expect(items.map(item => item.type)).toEqual(['image']);
+    expect((await drawItems(items)).findColor(RED)).toHaveLength(200 * 200);
+  });
+
+  test('stays paths in print', () => {
+    const items = paintVectorLayer({...TARGET, medium: 'print'}, features, layer);
+
+    expect(items.map(item => item.type)).toEqual(['path']);
+  });
+
+  test('is drawn with more colors than a palette holds', async () => {
+    const getFill = index => ({
+      ...layer.defaultStyle.fill,
+      color: `#${(0x100000 + index * 0x3b17).toString(16)}`,
+    });
+    const styles = Object.fromEntries(
+      Array.from({length: 1000}, (_, index) => [index, {fill: getFill(index)}]),
+    );
+
+    const image = await drawItems(paintVectorLayer(TARGET, features, {...layer, styles}));
+
+    expect(image.findColor(WHITE)).toEqual([]);
+  });
+});
+
+describe('zlib inflates what deflateRuns makes of', () => {
+  const createBytes = (length, getByte) => Uint8Array.from({length}, (_, index) => getByte(index));
+
+  test.each([
+    ['no bytes', new Uint8Array(0)],
+    ['one byte', Uint8Array.of(7)],
+    ['one long run', new Uint8Array(100_000).fill(255)],
+    ['runs of every length', createBytes(200_000, index => Math.floor(Math.sqrt(2 * index)))],
+    ['noise', createBytes(50_000, index => Math.imul(index * index + 1, 0x9e3779b1) >>> 24)],
+    // Byte n is half as frequent as byte n - 1, which would need codes of over 15 bits.
+    ['a steep distribution', createBytes(2 ** 19, index => Math.clz32((index + 1) & -(index + 1)))],
+  ])('%s', (_name, bytes) => {
+    expect(inflateSync(deflateRuns(bytes)).equals(bytes)).toBe(true);
+  });
+});
