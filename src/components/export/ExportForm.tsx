@@ -175,5 +175,5 @@ export function ExportForm({
 }
 
 const styles = StyleSheet.create({
-  formats: {flexWrap: 'wrap'},
+  formats: {flexWrap: 'wrap', rowGap: 0},
 });

@@ -1,11 +1,11 @@
-import {FlashList} from '@shopify/flash-list';
 import FileInput from 'lucide-react-native/icons/file-input';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {describeError} from '../../i18n';
 import type {ProjectionImport} from '../../model/protocol/projections';
 import {theme} from '../../theme';
-import {Banner, Button, Card, Divider, ListRow, Sheet} from '../controls';
+import {Banner, Button, ListRow, Sheet} from '../controls';
+import {CardList} from './CardList';
 
 interface ImportReportSheetProps {
   report: ProjectionImport;
@@ -36,25 +36,26 @@ export function ImportReportSheet({
       footer={<Button label={common('done')} grow onPress={onClose} />}
       onClose={onClose}
     >
-      <Card padded={false} style={styles.card}>
-        <FlashList
-          data={skippedLines}
-          keyExtractor={({line}) => String(line)}
-          renderItem={({item: {line, name, error}}) => (
-            <>
-              <ListRow
-                title={name || t('import.line', {line})}
-                subtitle={describeError(error).title}
-              />
-              <Divider />
-            </>
+      <View style={styles.list}>
+        <CardList
+          items={skippedLines}
+          getKey={({line}) => String(line)}
+          renderRow={({line, name, error}) => (
+            <ListRow
+              title={name || t('import.line', {line})}
+              subtitle={
+                error.code === 'projectionNameTaken'
+                  ? t('import.nameTaken', {line})
+                  : describeError(error).title
+              }
+            />
           )}
         />
-      </Card>
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {flex: 1, marginHorizontal: theme.spacing.lg, marginBottom: theme.spacing.sm},
+  list: {flex: 1, marginHorizontal: theme.spacing.lg, marginBottom: theme.spacing.sm},
 });

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Layer} from '../../model/layer';
 import {isFarOutsideAreaOfUse} from '../../model/projections/areaOfUse';
-import type {Crs} from '../../model/projections/crs';
+import {WGS84, type Crs} from '../../model/projections/crs';
 import {getCrsName, getShortCrsName} from '../../model/projections/displayName';
 import {isSameDatum} from '../../model/projections/transform';
 import {useStore} from '../../stores/context/useStore';
@@ -65,7 +65,7 @@ export function LayerProjectionSection({layer}: {layer: Layer}) {
           title={getCrsName(crs, i18n.language)}
           subtitle={crs.epsg ? `EPSG:${crs.epsg}` : undefined}
         />
-        {crs.kind !== 'nonEarth' && <DatumRows crs={crs} />}
+        {crs.kind !== 'nonEarth' && crs.datum?.code !== WGS84.epsg && <DatumRows crs={crs} />}
         {canAssign && (
           <ListRow
             title={t('layer.assign')}

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import Globe from 'lucide-react-native/icons/globe';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useCallback, useState} from 'react';
@@ -10,7 +9,8 @@ import type {ProjectionQuery} from '../../model/protocol/projections';
 import {useStore} from '../../stores/context/useStore';
 import {projectionsStore} from '../../stores/projections/projectionsStore';
 import {theme} from '../../theme';
-import {Card, Divider, EmptyState, ErrorCard, ListRow, LoadingView, Text} from '../controls';
+import {EmptyState, ErrorCard, ListRow, LoadingView, Text} from '../controls';
+import {CardList} from './CardList';
 import {useLatestResult} from './useLatestResult';
 
 const PAGE_SIZE = 100;
@@ -60,28 +60,21 @@ export function ProjectionResults({text, category, onSelect}: ProjectionResultsP
       <Text variant="overline" color="textTertiary">
         {t('count', {count: value.totalCount})}
       </Text>
-      <Card padded={false} style={styles.card}>
-        <FlashList
-          key={value.text}
-          data={value.entries}
-          keyExtractor={entry => `${entry.epsg} ${entry.name}`}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          onEndReached={() => hasMore && setPage({text, limit: limit + PAGE_SIZE})}
-          renderItem={({item}) => (
-            <>
-              <ListRow
-                title={getCrsName(item, i18n.language)}
-                subtitle={[item.isUserDefined && t('userDefined'), item.epsg && `EPSG:${item.epsg}`]
-                  .filter(Boolean)
-                  .join(' · ')}
-                onPress={() => onSelect(item)}
-              />
-              <Divider />
-            </>
-          )}
-        />
-      </Card>
+      <CardList
+        key={value.text}
+        items={value.entries}
+        getKey={entry => `${entry.epsg} ${entry.name}`}
+        onEndReached={() => hasMore && setPage({text, limit: limit + PAGE_SIZE})}
+        renderRow={entry => (
+          <ListRow
+            title={getCrsName(entry, i18n.language)}
+            subtitle={[entry.isUserDefined && t('userDefined'), entry.epsg && `EPSG:${entry.epsg}`]
+              .filter(Boolean)
+              .join(' · ')}
+            onPress={() => onSelect(entry)}
+          />
+        )}
+      />
     </View>
   );
 }
@@ -93,5 +86,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: theme.spacing.lg,
     paddingBottom: theme.spacing.sm,
   },
-  card: {flex: 1},
 });

@@ -41,7 +41,7 @@ export function assertRecordFits(columns: DbfColumnWriter[]): void {
   }
 }
 
-/** SHP and MapInfo tables need a field, so a layer without any gets its feature ids. */
+/** SHP and TAB need a field, so a layer without any gets its feature ids. */
 export function ensureField(job: ExportJob): ExportJob {
   if (job.fields.length > 0) {
     return job;

@@ -63,6 +63,7 @@ export const messages = {
     skipped_one: '{{count, number}} line skipped',
     skipped_other: '{{count, number}} lines skipped',
     line: 'Line {{line}}',
+    nameTaken: 'Line {{line}}: this name is already taken',
   },
   layer: {
     assign: 'Assign a projection',

@@ -71,6 +71,7 @@ export const messages: Translation<typeof english.messages> = {
     skipped_many: 'Пропущено {{count, number}} строк',
     skipped_other: 'Пропущено {{count, number}} строки',
     line: 'Строка {{line}}',
+    nameTaken: 'Строка {{line}}: такое название уже есть',
   },
   layer: {
     assign: 'Назначить проекцию',

@@ -24,27 +24,17 @@ export function getSearchText({name, nameRu = '', epsg}: Searchable): string {
   return ` ${splitWords([name, nameRu, ...aliases].join(' ')).join(' ')} `;
 }
 
-/**
- * Returns a function that ranks a search text: 2 when it has every word of `query`, 1 when it has
- * words that start with them, and 0 otherwise.
- */
-function createQueryRanker(query: string): (searchText: string) => number {
-  const words = splitWords(query);
-  return searchText => {
-    if (!words.every(word => searchText.includes(` ${word}`))) {
-      return 0;
-    }
-    return words.every(word => !/\d/.test(word) || searchText.includes(` ${word} `)) ? 2 : 1;
-  };
-}
-
-/** Returns the items that match `query`, those with its exact numbers first. */
+/** Returns the items that have every word of `query`. A number may be partial only if none has it whole. */
 export function filterByQuery<Item>(
   items: Item[],
   query: string,
   getText: (item: Item) => string,
 ): Item[] {
-  const rank = createQueryRanker(query);
-  const ranks = items.map(item => rank(getText(item)));
-  return [2, 1].flatMap(expected => items.filter((_, index) => ranks[index] === expected));
+  const words = splitWords(query);
+  const numbers = words.filter(word => /\d/.test(word));
+  const matches = items.filter(item => words.every(word => getText(item).includes(` ${word}`)));
+  const exactMatches = matches.filter(item =>
+    numbers.every(number => getText(item).includes(` ${number} `)),
+  );
+  return exactMatches.length > 0 ? exactMatches : matches;
 }

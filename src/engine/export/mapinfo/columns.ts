@@ -12,7 +12,7 @@ const DATE_TYPES = {date: 'Date', time: 'Time', dateTime: 'DateTime'} as const;
 export interface MapInfoColumn {
   name: string;
   type: MapInfoFieldType;
-  /** Of `Char` and `Decimal`. */
+  /** Zero for a type that is declared without one. */
   width: number;
   precision: number;
 }
@@ -29,7 +29,9 @@ export function createColumn(
   summary: FieldSummary,
   encoding: string,
 ): MapInfoColumn {
-  const column = {name, width: 0, precision: 0};
+  // Some tools declare a display width for MapInfo's integers.
+  const integerWidth = field.type === 'int' && field.sourceType ? field.width : null;
+  const column = {name, width: integerWidth ?? 0, precision: 0};
   switch (field.type) {
     case 'char': {
       const width = Math.max(
@@ -73,7 +75,7 @@ export function formatColumnType({type, width, precision}: MapInfoColumn): strin
   if (type === 'Decimal') {
     return `Decimal (${width}, ${precision})`;
   }
-  return type === 'Char' ? `Char (${width})` : type;
+  return width > 0 ? `${type} (${width})` : type;
 }
 
 /** Returns the oldest file version that has the column's type. */

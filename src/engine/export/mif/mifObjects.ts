@@ -1,5 +1,6 @@
 import type {TextObject} from '../../../model/feature';
 import type {Position} from '../../../model/geometry';
+import {getTextAnchor} from '../../formats/mapinfo/shapes';
 import type {GeometryParts} from '../../geometry/parts';
 import type {ExportFeature} from '../ExportJob';
 import {classifyFeature, getTextWidth} from '../mapinfo/objects';
@@ -45,15 +46,19 @@ function formatCollection(parts: GeometryParts, clauses: PartClauses): string {
   return `Collection ${members.length}\n${members.join('')}`;
 }
 
-/** The box is that of the text before it is rotated about its lower left corner. */
-function formatText([x, y]: Position, textObject: TextObject, clauses: PartClauses): string {
+/** The box has the size of the unrotated text, and lies where readers derive `anchor` from it. */
+function formatText(anchor: Position, textObject: TextObject, clauses: PartClauses): string {
   const {text, height, angle, mapInfoClauses = ''} = textObject;
+  const width = getTextWidth(textObject);
+  const [x, y] = getTextAnchor([0, 0, width, height], height, angle).map(
+    (offset, axis) => anchor[axis] - offset,
+  );
   const escaped = text.replaceAll('\\', '\\\\').replaceAll('"', '\\"').replace(/\r?\n/g, '\\n');
   const layoutClauses = mapInfoClauses.split('\n').filter(Boolean);
   const labelLine = layoutClauses.filter(clause => /^Label Line/i.test(clause));
   return `Text\n${formatClauses(
     `"${escaped}"`,
-    `${x} ${y} ${x + getTextWidth(textObject)} ${y + height}`,
+    `${x} ${y} ${x + width} ${y + height}`,
     clauses.text,
     ...layoutClauses.filter(clause => !labelLine.includes(clause)),
     ...(angle === 0 ? [] : [`Angle ${angle}`]),

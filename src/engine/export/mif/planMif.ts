@@ -1,7 +1,6 @@
 import type {AttributeValue} from '../../../model/feature';
 import {formatCoordSys} from '../../projections/mapInfo/coordSys';
 import {encodeTextChunks, zipChunks} from '../chunks';
-import {ensureField} from '../dbfFile';
 import {createTextEncoder, cutToBytes, type TextEncoderFunction} from '../encodings';
 import type {ExportJob, ExportPlan} from '../ExportJob';
 import {formatColumnType, type MapInfoColumn} from '../mapinfo/columns';
@@ -13,8 +12,7 @@ const MULTIPOINT_VERSION = 650;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 const DATE_DIGIT_COUNTS = {Date: 8, Time: 9, DateTime: 17};
 
-export function planMif(sourceJob: ExportJob): ExportPlan {
-  const job = ensureField(sourceJob);
+export function planMif(job: ExportJob): ExportPlan {
   const table = planTable(job);
   return {
     warnings: table.warnings,
@@ -67,7 +65,7 @@ function formatValue(
     case 'Char': {
       const mayExceedWidth = text.length * MAX_UTF8_BYTES_PER_CODE_UNIT > column.width;
       const fitted = mayExceedWidth ? cutToBytes(text, column.width, encode) : text;
-      return `"${fitted.replaceAll('"', '""').replace(/\r\n?|\n/g, '\\n')}"`;
+      return `"${fitted.replaceAll('"', '""')}"`;
     }
     case 'Logical':
       return value ? 'T' : 'F';

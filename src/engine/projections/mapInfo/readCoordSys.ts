@@ -13,6 +13,7 @@ import {BELGIAN_LAMBERT_TYPE, ELLIPSOIDS, PROJECTIONS, type MapInfoProjection} f
 export const WEB_MERCATOR_DATUM_ID = 157;
 const UNSPECIFIED_DATUM_ID = 0;
 const KRASSOVSKY_ELLIPSOID_ID = 3;
+const WGS84_ELLIPSOID_IDS = [28, 29, 54];
 
 /**
  * MapInfo's shifts for Pulkovo 1942 and 1995 are up to 7 m from the ones in the projections file.
@@ -26,14 +27,14 @@ const KROVAK_SCALE_FACTOR = 0.9999;
 
 /** Converts a MapInfo coordinate system to the common form. */
 export function readCoordSys(coordSys: CoordSys): ParsedCrs {
-  const clause = formatCoordSys({...coordSys, bounds: null});
+  const datum = findNumberedDatum(coordSys.datum);
+  const clause = formatCoordSys({...coordSys, datum, bounds: null});
   const projection = PROJECTIONS.find(({type}) => type === coordSys.projectionType);
   if (!projection) {
     return {coordSys: clause, definition: createNonEarthDefinition(coordSys.unit.meters)};
   }
   const {method, flags = []} = projection;
   const parameters = readParameters(coordSys, projection);
-  const datum = findNumberedDatum(coordSys.datum);
   const units = {
     metersPerUnit: (coordSys.affine ?? coordSys).unit.meters,
     affine: coordSys.affine?.coefficients,
@@ -67,7 +68,10 @@ function readParameters(coordSys: CoordSys, projection: MapInfoProjection): Proj
 
 /** Old `.map` headers store a numbered datum by its values alone. */
 function findNumberedDatum(datum: MapInfoDatum): MapInfoDatum {
-  if (DATUMS.includes(datum) || datum.values.every(value => value === 0)) {
+  // Many datums have no shift, so only an ellipsoid of WGS 84 identifies one of them.
+  const isAmbiguous =
+    datum.values.every(value => value === 0) && !WGS84_ELLIPSOID_IDS.includes(datum.ellipsoidId);
+  if (DATUMS.includes(datum) || isAmbiguous) {
     return datum;
   }
   // The oldest headers have no rotations or scale.
