@@ -1,4 +1,11 @@
-import {createWorkspace, pickFiles, showLayers} from '../../e2e/shell/steps';
+import {
+  createWorkspace,
+  NON_EARTH_MIF,
+  pickFiles,
+  showLayers,
+  TWO_LAYER_GPX,
+  withTemporaryFile,
+} from '../../e2e/shell/steps';
 import {getSampleFiles} from '../../e2e/support/sampleData';
 import {DEMO_WORKSPACE_NAMES} from '../preview/demoWorkspace';
 import {createEmptyWorkspaces} from '../preview/actions/shell';
@@ -29,6 +36,18 @@ export const scenarios: ScreenshotScenarios = {
     await pickFiles(app, getFilesWithout('wells', '.prj'));
     await app.waitFor(t('openData.chooseProjection'));
     await capture('open-data-no-projection');
+    await app.tap(common('close'));
+    await withTemporaryFile('plan.mif', NON_EARTH_MIF, async filePath => {
+      await pickFiles(app, [filePath]);
+      await app.waitFor(t('openData.keepNonEarth'));
+      await capture('open-data-non-earth');
+      await app.tap(common('close'));
+    });
+    await withTemporaryFile('walk.gpx', TWO_LAYER_GPX, async filePath => {
+      await pickFiles(app, [filePath]);
+      await app.waitFor(t('openData.selectAll'));
+      await capture('open-data-choose-layers');
+    });
   },
 
   async workspace(app, capture) {

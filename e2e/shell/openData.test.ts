@@ -1,7 +1,7 @@
 import {truncateSync} from 'node:fs';
 import {MAX_FILE_SIZE_BYTES} from '../../src/model/limits';
 import {getSampleFiles, openApp, type AppDriver} from '../support';
-import {createWorkspace, pickFiles, withTemporaryFile} from './steps';
+import {createWorkspace, NON_EARTH_MIF, TWO_LAYER_GPX, pickFiles, withTemporaryFile} from './steps';
 
 const WELLS_WITHOUT_PRJ = getSampleFiles('wells').filter(filePath => !filePath.endsWith('.prj'));
 
@@ -41,6 +41,28 @@ test('a dataset without a projection is added with the one picked by hand', asyn
   await app.tap(/UTM zone 37N/);
 
   await app.waitFor('SHP · UTM 37N · 24 points');
+});
+
+test('a NonEarth table takes the projection of the map on request', async () => {
+  await withTemporaryFile('plan.mif', NON_EARTH_MIF, async filePath => {
+    await pickFiles(app, [filePath]);
+
+    await app.tap('Same as the map: UTM 37N');
+
+    await app.waitFor(/^MIF.* · UTM 37N · 1\spoint$/);
+  });
+});
+
+test('only the chosen layers of a file are added', async () => {
+  await withTemporaryFile('walk.gpx', TWO_LAYER_GPX, async filePath => {
+    await pickFiles(app, [filePath]);
+    await app.tap(app.page.getByRole('checkbox', {name: /waypoints/}));
+
+    await app.tap('Add 1 layer');
+
+    await app.waitFor('GPX · WGS 84 · 1 line');
+    expect(await app.findAll(/^GPX ·/).count()).toBe(1);
+  });
 });
 
 test('one pick adds its good dataset and names its incomplete one', async () => {

@@ -3,6 +3,18 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import type {AppDriver} from '../support/AppDriver';
 
+export const NON_EARTH_MIF = `Version 300
+CoordSys NonEarth Units "m" Bounds (0, 0) (1000, 1000)
+Columns 0
+Data
+Point 10 10
+`;
+
+export const TWO_LAYER_GPX = `<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">
+<wpt lat="55.1" lon="38.75"/>
+<trk><trkseg><trkpt lat="55.1" lon="38.75"/><trkpt lat="55.11" lon="38.76"/></trkseg></trk>
+</gpx>`;
+
 /** Creates a workspace from the list and shows its layers. */
 export async function createWorkspace(app: AppDriver, name: string): Promise<void> {
   const t = app.getTranslator('shell');

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import {createContext, useContext, useEffect, useMemo, useState, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, Platform, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {describeError} from '../../i18n';
@@ -82,6 +82,10 @@ export function ToastProvider({children}: {children: ReactNode}) {
   useEffect(() => {
     if (!toast) {
       return undefined;
+    }
+    // Android announces the live region; iOS has no live regions.
+    if (Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(toast.message);
     }
     const durationMs = toast.action || toast.detail ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timer = setTimeout(() => setToast(null), durationMs);

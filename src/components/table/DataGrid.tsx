@@ -22,7 +22,7 @@ import {
   type LoadRows,
 } from './grid/gridModel';
 import {GridRowView, type GridRowHandlers} from './grid/GridRowView';
-import {layoutColumns} from './grid/layoutColumns';
+import {layoutColumns, measureColumns, type ColumnContent} from './grid/layoutColumns';
 import {usePagedRows} from './grid/usePagedRows';
 import {useRowWindow} from './grid/useRowWindow';
 
@@ -31,7 +31,6 @@ export type {GridColumn, GridRow, GridSort, LoadRows};
 const MIN_FAST_SCROLL_ROW_COUNT = 100;
 /** Columns are rendered for whole bands of this width around the visible ones. */
 const COLUMN_BAND_WIDTH = 400;
-const NO_ROWS: GridRow[] = [];
 
 export interface DataGridHandle {
   scrollToRow(rowIndex: number): void;
@@ -72,22 +71,24 @@ export function DataGrid({
   const list = useRef<FlashListRef<number>>(null);
   const firstVisibleRow = useSharedValue(0);
   const rowWindow = useRowWindow(rowCount);
-  const {getRow, setFirstVisibleRow, firstPage, error, retry} = usePagedRows(
+  const {getRow, setFirstVisibleRow, latestRows, error, retry} = usePagedRows(
     loadRows,
     rowCount,
     columns.length,
   );
 
-  // Widths come from the first rows ever seen, so that they stay put while scrolling.
-  const [sampleRows, setSampleRows] = useState(NO_ROWS);
-  if (sampleRows === NO_ROWS && firstPage) {
-    setSampleRows(firstPage);
+  const [measured, setMeasured] = useState<{rows: GridRow[]; contents: ColumnContent[]} | null>(
+    null,
+  );
+  const contents = measured?.contents ?? null;
+  if (latestRows && latestRows !== measured?.rows) {
+    setMeasured({rows: latestRows, contents: measureColumns(columns, latestRows, contents)});
   }
   const checkboxWidth = rowHandlers.onToggleRow ? CHECKBOX_COLUMN_WIDTH : 0;
   const layouts = useMemo(
     () =>
-      layoutColumns({columns, sampleRows, minTotalWidth: viewportWidth - checkboxWidth, fontScale}),
-    [columns, sampleRows, viewportWidth, checkboxWidth, fontScale],
+      layoutColumns({columns, contents, minTotalWidth: viewportWidth - checkboxWidth, fontScale}),
+    [columns, contents, viewportWidth, checkboxWidth, fontScale],
   );
   const renderedColumns = useMemo(() => {
     const minX = (bandIndex - 1) * COLUMN_BAND_WIDTH;

@@ -147,14 +147,14 @@ export const messages = {
     addLayers_one: 'Add {{count}} layer',
     addLayers_other: 'Add {{count}} layers',
     chooseProjection: 'Choose projection',
-    useMapProjection: 'Use the map’s: {{name}}',
+    useMapProjection: 'Same as the map: {{name}}',
     keepNonEarth: 'Keep as a plan',
-    nonEarthTitle: '{{name}} is in local coordinates',
+    nonEarthTitle: '“{{name}}” is in local coordinates',
     nonEarthMessage:
       'It is a NonEarth table. If you know its projection, choose it: the coordinates stay as they are. As a plan it shares a map only with other NonEarth layers, without a base map or your location.',
     nonEarthOnEarthMessage:
       'It is a NonEarth table, and this map is on the Earth. Choose its projection, which keeps the coordinates as they are, or open it in a new workspace.',
-    unplacedTitle: '{{name}} has no georeferencing',
+    unplacedTitle: '“{{name}}” has no georeferencing',
     unplacedMessage:
       'Choose the projection of its coordinates. Then place the image by control points.',
   },
@@ -196,10 +196,10 @@ export const messages = {
 export const errors: ErrorTexts<ShellErrorCode> = {
   crsFileMissing: {
     title: '{{fileName}} is missing',
-    body: 'It tells the projection of {{layerName}}. Pick it together with the other files, or choose the projection yourself.',
+    body: 'It tells the projection of “{{layerName}}”. Pick it together with the other files, or choose the projection yourself.',
   },
   crsNotRecognized: {
-    title: 'The projection of {{layerName}} is unknown',
+    title: 'The projection of “{{layerName}}” is unknown',
     body: 'The file declares none that Mensula knows. Choose the projection to add the layer.',
   },
 };

@@ -167,12 +167,12 @@ export const messages: Translation<typeof english.messages> = {
     chooseProjection: 'Выбрать проекцию',
     useMapProjection: 'Как у карты: {{name}}',
     keepNonEarth: 'Оставить план-схемой',
-    nonEarthTitle: '{{name}} — в условных координатах',
+    nonEarthTitle: 'Слой «{{name}}» в условных координатах',
     nonEarthMessage:
       'Это план-схема (NonEarth). Если проекция известна, выберите её: координаты не изменятся. План-схему можно показать только с другими план-схемами, без подложки и вашего местоположения.',
     nonEarthOnEarthMessage:
       'Это план-схема (NonEarth), а карта привязана к Земле. Выберите проекцию — координаты не изменятся — или откройте таблицу в новом рабочем наборе.',
-    unplacedTitle: 'У {{name}} нет привязки',
+    unplacedTitle: 'У растра «{{name}}» нет привязки',
     unplacedMessage: 'Выберите проекцию его координат, а затем привяжите растр по опорным точкам.',
   },
   tools: {
@@ -214,10 +214,10 @@ export const messages: Translation<typeof english.messages> = {
 export const errors: ErrorTexts<ShellErrorCode> = {
   crsFileMissing: {
     title: 'Не хватает файла {{fileName}}',
-    body: 'В нём записана проекция слоя {{layerName}}. Выберите его вместе с остальными файлами или укажите проекцию сами.',
+    body: 'В нём записана проекция слоя «{{layerName}}». Выберите его вместе с остальными файлами или укажите проекцию сами.',
   },
   crsNotRecognized: {
-    title: 'Проекция слоя {{layerName}} неизвестна',
+    title: 'Проекция слоя «{{layerName}}» неизвестна',
     body: 'В файле нет проекции, которую знает Мензула. Выберите проекцию, чтобы добавить слой.',
   },
 };

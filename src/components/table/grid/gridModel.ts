@@ -5,7 +5,7 @@ export const CHECKBOX_COLUMN_WIDTH = 44;
 
 export interface GridColumn {
   title: string;
-  /** Without it, alignment follows the values of the first page. */
+  /** Without it, alignment follows the values. */
   type?: FieldType;
 }
 

@@ -70,7 +70,7 @@ export function usePagedRows(loadRows: LoadRows, rowCount: number, columnCount: 
   return {
     getRow,
     setFirstVisibleRow,
-    firstPage: pages.get(0)?.rows,
+    latestRows: [...pages.values()].pop()?.rows,
     error,
     retry: () => setFailure(null),
   };
