@@ -10,6 +10,9 @@ export const fonts = {
   mono: 'JetBrainsMono-Regular',
 } as const;
 
+/** The code font would otherwise draw `<=` and `!=` as single signs. */
+const NO_LIGATURES: TextStyle['fontVariant'] = ['no-contextual'];
+
 export const typography = {
   title: {fontFamily: fonts.bold, fontSize: 20, lineHeight: 26},
   heading: {fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22},
@@ -28,8 +31,8 @@ export const typography = {
     letterSpacing: 0.9,
     textTransform: 'uppercase',
   },
-  mono: {fontFamily: fonts.mono, fontSize: 13, lineHeight: 19},
-  smallMono: {fontFamily: fonts.mono, fontSize: 11, lineHeight: 16},
+  mono: {fontFamily: fonts.mono, fontSize: 13, lineHeight: 19, fontVariant: NO_LIGATURES},
+  smallMono: {fontFamily: fonts.mono, fontSize: 11, lineHeight: 16, fontVariant: NO_LIGATURES},
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;

@@ -31,11 +31,16 @@ pinchOnWheel();
 cancelClickAfterLongPress();
 matchPhoneSurfaces(CanvasKit);
 // Escape stands in for Back. An open Modal takes the key itself, as it takes Back on Android.
-document.addEventListener('keydown', event => {
-  if (event.key === 'Escape' && !document.querySelector('dialog, [aria-modal="true"]')) {
-    backButton.press();
-  }
-});
+// The listener captures, because a focused TextInput stops key events from bubbling.
+document.addEventListener(
+  'keydown',
+  event => {
+    if (event.key === 'Escape' && !document.querySelector('dialog, [aria-modal="true"]')) {
+      backButton.press();
+    }
+  },
+  {capture: true},
+);
 
 async function startApp(): Promise<AppContext> {
   const session = await createProxy('session', ['start']).start();

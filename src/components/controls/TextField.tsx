@@ -61,6 +61,10 @@ export function TextField({
 
 const styles = StyleSheet.create({
   withTrailing: {paddingRight: 1},
-  mono: {fontFamily: theme.fonts.mono, fontSize: theme.typography.cell.fontSize},
+  mono: {
+    fontFamily: theme.fonts.mono,
+    fontVariant: theme.typography.mono.fontVariant,
+    fontSize: theme.typography.cell.fontSize,
+  },
   multiline: {minHeight: 96, paddingVertical: theme.spacing.md, textAlignVertical: 'top'},
 });
