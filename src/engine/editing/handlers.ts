@@ -1,3 +1,36 @@
-import type {Handler} from '../runtime/EngineContext';
+import {
+  buildReshapeChanges,
+  findFeaturesInPolygon,
+  findNearestVertex,
+  findShapeProblem,
+  findSnapPoint,
+  findUnselectedFeatures,
+  getFeatureDetails,
+  getFeatureTitles,
+  getOutlines,
+  identifyFeatures,
+} from '../../model/protocol/editing';
+import {handle} from '../runtime/EngineContext';
+import {identify, readFeatureDetails, readHits} from './identify';
+import {readOutlines} from './outlines';
+import {reshapeFeatures} from './reshapeFeatures';
+import {selectInPolygon, selectUnselected} from './selectFeatures';
+import {findProblem} from './shapeProblem';
+import {findNearestFeatureVertex, findSnap} from './snap';
 
-export const editingHandlers: Handler[] = [];
+export const editingHandlers = [
+  handle(identifyFeatures, ({layerId, ...probe}, context) => identify(context, probe, layerId)),
+  handle(getFeatureTitles, ({layerId, featureIds}, context) =>
+    readHits(context, layerId, featureIds),
+  ),
+  handle(getFeatureDetails, (feature, context) => readFeatureDetails(context, feature)),
+  handle(findFeaturesInPolygon, (params, context) => selectInPolygon(context, params)),
+  handle(findUnselectedFeatures, ({layerIds}, context) => selectUnselected(context, layerIds)),
+  handle(findSnapPoint, (params, context) => findSnap(context, params)),
+  handle(findNearestVertex, (params, context) => findNearestFeatureVertex(context, params)),
+  handle(getOutlines, ({features}, context) => readOutlines(context, features)),
+  handle(findShapeProblem, ({geometry}) => findProblem(geometry)),
+  handle(buildReshapeChanges, ({layerId, reshape}, context) =>
+    reshapeFeatures(context, layerId, reshape),
+  ),
+];

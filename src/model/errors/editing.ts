@@ -1,1 +1,12 @@
-export type EditingErrorCode = never;
+export type EditingErrorCode =
+  | 'featureChanged'
+  | 'invalidShape'
+  | 'invalidNeighbor'
+  | 'invalidAttribute'
+  | 'holeOutsideFeature'
+  | 'holeCoversFeature'
+  | 'nothingToSplit'
+  | 'mixedGeometryKinds'
+  | 'tooManyVertices'
+  | 'positionOutsideProjection'
+  | 'locationUnavailable';
