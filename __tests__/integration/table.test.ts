@@ -2,6 +2,7 @@ import {importGeoJson, openHeadlessApp, type HeadlessApp} from '../../dev/headle
 import type {VectorLayer} from '../../src/model/layer';
 import type {TableQuery} from '../../src/model/protocol/table';
 import type {WorkspaceContext} from '../../src/stores/context';
+import {layoutStore} from '../../src/stores/shell/layoutStore';
 import {tableEditStore} from '../../src/stores/table/tableEditStore';
 import {tableStore} from '../../src/stores/table/tableStore';
 import {selectionStore} from '../../src/stores/workspace/selectionStore';
@@ -93,6 +94,18 @@ describe('reading', () => {
     expect(context.getState(selectionStore).selection[layer.id]).toEqual([4]);
   });
 
+  test('cancelling a search brings back the whole table', async () => {
+    const {showLayer, setRowOptions, refresh, cancelRefresh} = context.getState(tableStore);
+    showLayer(layer.id);
+    setRowOptions({searchText: 'москва'});
+    const refreshing = refresh();
+
+    cancelRefresh();
+    await refreshing;
+
+    expect(context.getState(tableStore)).toMatchObject({result: {rowCount: 6}, error: null});
+  });
+
   test('statistics of a numeric field ignore empty values', async () => {
     const statistics = await context
       .getState(tableStore)
@@ -128,6 +141,18 @@ describe('after a change', () => {
       .updateLayer<VectorLayer>(layer.id, {filter: 'pop > 100'});
 
     expect(await loadIds()).toEqual([2, 6]);
+  });
+
+  test('the Table section opens on the layer that has the selection', async () => {
+    const otherLayer = await importGeoJson(context, 'other', [
+      {geometry: {type: 'Point', coordinates: [38, 55]}, properties: {}},
+    ]);
+    context.getState(layoutStore).showTable(otherLayer.id);
+    context.getState(selectionStore).select(layer.id, [1]);
+
+    context.getState(layoutStore).showSection('table');
+
+    expect(context.getState(tableStore).layerId).toBe(layer.id);
   });
 
   test('pages skip deleted rows', async () => {

@@ -8,9 +8,9 @@ const FORMAT_GROUPS = [
   {
     key: 'vector',
     icon: Pentagon,
-    names: 'TAB, MIF/MID, SHP, GeoPackage, GeoJSON, KML, GPX, GML, DXF, CSV',
+    names: 'TAB, MIF/MID, SHP, GeoPackage, GeoJSON, KML/KMZ, GPX, GML, DXF, CSV',
   },
-  {key: 'raster', icon: Image, names: 'GeoTIFF, JPEG, JPEG 2000, PNG, BMP, IMG'},
+  {key: 'raster', icon: Image, names: 'GeoTIFF, JPEG, JPEG 2000, PNG, BMP, IMG, MBTiles'},
   {key: 'grid', icon: Mountain, names: 'DEM, ASC, ADF, FLT, BIL, GRD, GRC'},
 ] as const;
 

@@ -6,6 +6,9 @@ import {IconTile, ScreenBody, ScreenHeader, Text} from '../controls';
 import {useOpenWorkspace} from '../layout/useOpenWorkspace';
 import {TOOLS} from './toolList';
 
+/** The longest Russian word still fits a card on a 360 dp screen. */
+const MAX_TITLE_FONT_SCALE = 1.15;
+
 export function ToolsSection({onBack}: {onBack(): void}) {
   const {t} = useTranslation('shell');
   const navigation = useNavigation();
@@ -30,7 +33,9 @@ export function ToolsSection({onBack}: {onBack(): void}) {
             >
               <IconTile icon={icon} />
               <View style={styles.texts}>
-                <Text variant="button">{t(`tools.${key}.title`)}</Text>
+                <Text variant="button" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+                  {t(`tools.${key}.title`)}
+                </Text>
                 <Text variant="caption" color="textTertiary">
                   {t(`tools.${key}.description`)}
                 </Text>

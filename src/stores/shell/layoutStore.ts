@@ -36,6 +36,9 @@ export const layoutStore = defineWorkspaceStore<LayoutState>((context, set, get)
   openDataTab: null,
 
   showSection(section) {
+    if (section === 'table') {
+      context.getState(tableStore).showSelectedLayer();
+    }
     if (section === 'table' || section === 'sql') {
       set({section, dockedTab: section, isDockOpen: true});
     } else {
@@ -45,7 +48,7 @@ export const layoutStore = defineWorkspaceStore<LayoutState>((context, set, get)
 
   showTable(layerId) {
     context.getState(tableStore).showLayer(layerId);
-    get().showSection('table');
+    set({section: 'table', dockedTab: 'table', isDockOpen: true});
   },
 
   showConsole: () => set({dockedTab: 'console', isDockOpen: true}),

@@ -1,5 +1,5 @@
 import type {CallOptions} from '../../bridge/EngineClient';
-import {isCancellation, serializeError, type SerializedError} from '../../model/errors/AppError';
+import {serializeError, type SerializedError} from '../../model/errors/AppError';
 import {isVectorLayer, type Layer, type VectorLayer} from '../../model/layer';
 import {
   countTableRows,
@@ -33,6 +33,8 @@ interface TableState extends RowOptions {
   /** Starts the table's worker ahead of time, since that takes longer than opening any table. */
   startWorker(): void;
   showLayer(layerId: string): void;
+  /** Switches to a layer with selected features, unless the shown one has some. */
+  showSelectedLayer(): void;
   setRowOptions(options: Partial<RowOptions>): void;
   toggleSearch(): void;
   goToRow(rowIndex: number): void;
@@ -79,7 +81,7 @@ export const tableStore = defineWorkspaceStore<TableState>((context, set, get) =
         set({result: {query, rowCount}, error: null});
       }
     } catch (error) {
-      if (!isCancellation(error) && get().layerId === layerId) {
+      if (!isStale && get().layerId === layerId) {
         set({error: serializeError(error)});
       }
     }
@@ -99,6 +101,13 @@ export const tableStore = defineWorkspaceStore<TableState>((context, set, get) =
     showLayer(layerId) {
       if (layerId !== get().layerId) {
         set({...DEFAULT_ROW_OPTIONS, layerId, result: null, error: null});
+      }
+    },
+
+    showSelectedLayer() {
+      const selectedLayerIds = Object.keys(context.getState(selectionStore).selection);
+      if (selectedLayerIds.length > 0 && !selectedLayerIds.includes(get().layerId ?? '')) {
+        get().showLayer(selectedLayerIds[0]);
       }
     },
 
@@ -122,7 +131,8 @@ export const tableStore = defineWorkspaceStore<TableState>((context, set, get) =
     },
 
     cancelRefresh() {
-      isStale = true;
+      // With neither to drop, the same query would only start again.
+      isStale = get().sort !== null || get().searchText !== '';
       set({sort: null, searchText: ''});
       controller.abort();
     },
