@@ -50,10 +50,21 @@ test('a layer is shown while another still hangs', async () => {
   scheduler.update([wms, parcels], VIEWPORT);
 
   await parcels.answer(0);
-  await jest.advanceTimersByTimeAsync(PUBLISH_DELAY_MS);
 
   expect(getShownItems()).toEqual(['parcels']);
   expect(frameSets.at(-1).isComplete).toBe(false);
+});
+
+test('after a pan, a slow layer keeps its earlier frame beside the new frames of the others', async () => {
+  const [wms, parcels] = [createSource('wms', null), createSource('parcels')];
+  scheduler.update([wms, parcels], panTo(1));
+  await Promise.all([wms.answer(0), parcels.answer(0)]);
+  scheduler.update([wms, parcels], panTo(2));
+
+  await parcels.answer(1);
+  await jest.advanceTimersByTimeAsync(PUBLISH_DELAY_MS);
+
+  expect(frameSets.at(-1).frames.map(frame => frame.viewport.centerX)).toEqual([1, 2]);
 });
 
 test('an error belongs to its layer alone', async () => {

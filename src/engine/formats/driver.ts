@@ -5,6 +5,7 @@ import type {ReadOptions} from '../../model/source';
 import type {FeatureStyle} from '../../model/style';
 import type {ByteSource} from '../io/ByteSource';
 import type {RasterReader} from '../raster/RasterReader';
+import type {PackedPart} from '../store/PackedGeometries';
 
 /** The files of one pick, with archives expanded to `<archive name>/<member path>`. */
 export interface FileSet {
@@ -13,8 +14,8 @@ export interface FileSet {
   find(name: string): ByteSource | null;
 }
 
-export interface SourceFeature {
-  geometry: Geometry | null;
+export interface SourceFeature<Shape = Geometry | null> {
+  geometry: Shape;
   /** In the order of `VectorReader.fields`. Empty when attributes were not requested. */
   values: AttributeValue[];
   /** Features with equal styles must share one object. */
@@ -41,6 +42,11 @@ export interface VectorReader extends ReaderBase {
   estimatedCount: number;
   /** Yields the same features in the same order on every call. Throws for a damaged file. */
   readFeatures(options: {withAttributes: boolean}): Iterable<SourceFeature>;
+  /** A faster way to the same XY geometry, without attributes, for the first frame. */
+  packed?: {
+    maxVertexCount: number;
+    readFeatures(): Iterable<SourceFeature<Geometry | PackedPart | null>>;
+  };
 }
 
 export type LayerReader = VectorReader | (ReaderBase & RasterReader);

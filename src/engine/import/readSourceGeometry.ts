@@ -18,7 +18,9 @@ export async function readSourceGeometry(
   const store = new GeometryStore();
   const registry = new StyleRegistry();
   await readDataset(source.entry, () => {
-    for (const {geometry, style, textObject} of reader.readFeatures({withAttributes: false})) {
+    store.reserveVertices(reader.packed?.maxVertexCount ?? 0);
+    const features = reader.packed?.readFeatures() ?? reader.readFeatures({withAttributes: false});
+    for (const {geometry, style, textObject} of features) {
       store.setFeature(store.count + 1, {
         geometry,
         styleId: registry.getStyleId(style),

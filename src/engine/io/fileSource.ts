@@ -8,6 +8,7 @@ import {createMemorySource, type ByteSource} from './ByteSource';
 declare const FileReaderSync: new () => {readAsArrayBuffer(blob: Blob): ArrayBuffer};
 
 const READ_AHEAD_BYTES = BYTES_PER_MEGABYTE;
+const MAX_READ_AHEAD_BYTES = 8 * BYTES_PER_MEGABYTE;
 const CACHED_BYTES = 32 * BYTES_PER_MEGABYTE;
 
 function createUnreadableError(fileName: string, detail: string): AppError {
@@ -60,6 +61,7 @@ function openSegmentedFile(file: StoredFile, segmentSize: number, dataUrl: URL):
 
 function openWholeFile(file: StoredFile, dataUrl: URL): ByteSource {
   let blob: Blob | undefined;
+  let latestRead = {start: 0, bytes: new Uint8Array(0)};
   return createBlockSource({
     name: file.name,
     size: file.size,
@@ -68,8 +70,17 @@ function openWholeFile(file: StoredFile, dataUrl: URL): ByteSource {
     readBlock(index) {
       blob ??= loadUrl(resolvePath(file.path, dataUrl), 'blob', file.name) as Blob;
       assertSize(file.name, blob.size, file.size);
-      const block = blob.slice(index * READ_AHEAD_BYTES, (index + 1) * READ_AHEAD_BYTES);
-      return new Uint8Array(new FileReaderSync().readAsArrayBuffer(block));
+      const start = index * READ_AHEAD_BYTES;
+      const latestEnd = latestRead.start + latestRead.bytes.length;
+      if (start < latestRead.start || start >= latestEnd) {
+        // Each read is a round trip to another process, so a sequential scan reads ever more.
+        const scanLength = start === latestEnd ? 2 * latestRead.bytes.length : 0;
+        const length = Math.min(MAX_READ_AHEAD_BYTES, Math.max(READ_AHEAD_BYTES, scanLength));
+        const buffer = new FileReaderSync().readAsArrayBuffer(blob.slice(start, start + length));
+        latestRead = {start, bytes: new Uint8Array(buffer)};
+      }
+      const offset = start - latestRead.start;
+      return latestRead.bytes.subarray(offset, offset + READ_AHEAD_BYTES);
     },
   });
 }

@@ -141,11 +141,17 @@ export class FrameScheduler {
   }
 
   isComplete(): boolean {
-    return this.states.every(state => !state.isStale && !state.runningRequest);
+    return !this.states.some(isPending);
   }
 
+  /** True while a frame is awaited from the engine. Frames from the network may never come. */
+  isWaitingForEngine(): boolean {
+    return this.states.some(state => state.source.queue !== null && isPending(state));
+  }
+
+  /** Waiting is of use only where an outdated frame would be painted again in the meantime. */
   private schedulePublishing(): void {
-    if (this.isComplete()) {
+    if (!this.states.some(state => isPending(state) && state.result)) {
       this.publish();
     } else {
       this.publishTimer ??= setTimeout(() => this.publish(), PUBLISH_DELAY_MS);
@@ -173,6 +179,10 @@ export class FrameScheduler {
     }
     this.onFrames({frames, isComplete: this.isComplete(), errorsBySourceId});
   }
+}
+
+function isPending(state: SourceState): boolean {
+  return state.isStale || state.runningRequest !== null;
 }
 
 function areSameValues(first: unknown[], second: unknown[]): boolean {

@@ -68,6 +68,10 @@ function connectEngine(context: WorkspaceContext): void {
     selection: context.getState(selectionStore).selection,
   }));
   engineClient.startLane('view');
+  if (repository.state.layers.length === 0) {
+    // The user's next step is to open a file.
+    engineClient.startLane('open');
+  }
 }
 
 export async function openWorkspaceContext(

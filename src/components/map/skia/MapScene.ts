@@ -134,7 +134,6 @@ export class MapScene {
 
   private handleDetail({isComplete, errorsBySourceId}: FrameSet): void {
     this.status = {isComplete, errorsBySourceId};
-    // An online layer may never answer, so the surroundings do not wait for completeness.
     this.scheduleSurroundings();
     this.publish();
   }
@@ -146,7 +145,7 @@ export class MapScene {
 
   private updateSurroundings(): void {
     const {viewport, surroundingsViewport: previous} = this;
-    if (!viewport) {
+    if (!viewport || this.detail.scheduler.isWaitingForEngine()) {
       return;
     }
     const widened = {

@@ -31,8 +31,8 @@ export class SheetPainter {
     for (const run of runs.length > MAX_GROUPED_SHEET_COUNT
       ? splitFrames(visibleFrames, false)
       : runs) {
-      const unchanged = this.sheets.find(sheet => areSameFrames(sheet.frames, run));
-      sheets.push(unchanged ?? (await this.paintSheet(run)));
+      const base = this.sheets.find(sheet => startsWithFrames(run, sheet.frames));
+      sheets.push(base?.frames.length === run.length ? base : await this.paintSheet(run, base));
     }
     this.replaceSheets(sheets);
   }
@@ -46,7 +46,8 @@ export class SheetPainter {
     this.sheets = sheets;
   }
 
-  private async paintSheet(frames: Frame[]): Promise<Sheet> {
+  /** `base` already holds the first of `frames`. */
+  private async paintSheet(frames: Frame[], base: Sheet | undefined): Promise<Sheet> {
     const {viewport} = frames[0];
     const {pixelRatio} = viewport;
     const [width, height] = [viewport.width, viewport.height].map(side =>
@@ -58,8 +59,11 @@ export class SheetPainter {
     }
     const context = new PaintContext(this.graphics, surface.getCanvas(), pixelRatio);
     try {
+      if (base) {
+        context.canvas.drawImage(base.image, 0, 0);
+      }
       context.canvas.scale(pixelRatio, pixelRatio);
-      for (const {displayList, opacity} of frames) {
+      for (const {displayList, opacity} of frames.slice(base?.frames.length)) {
         await paintDisplayList(context, displayList, opacity);
       }
       return {viewport, frames, image: surface.makeImageSnapshot()};
@@ -86,13 +90,11 @@ function splitFrames(frames: Frame[], isSplitByGroup: boolean): Frame[][] {
   return runs;
 }
 
-function areSameFrames(first: Frame[], second: Frame[]): boolean {
-  return (
-    first.length === second.length &&
-    first[0].viewport === second[0].viewport &&
-    first.every(
-      (frame, index) =>
-        frame.displayList === second[index].displayList && frame.opacity === second[index].opacity,
-    )
+function startsWithFrames(frames: Frame[], firstFrames: Frame[]): boolean {
+  return firstFrames.every(
+    ({viewport, displayList, opacity}, index) =>
+      viewport === frames[index]?.viewport &&
+      displayList === frames[index].displayList &&
+      opacity === frames[index].opacity,
   );
 }

@@ -3,8 +3,10 @@ import {parseShp} from 'shpjs';
 import {getErrorMessage} from '../../../model/errors/AppError';
 import type {Geometry} from '../../../model/geometry';
 import type {ByteSource} from '../../io/ByteSource';
+import type {PackedPart} from '../../store/PackedGeometries';
 import {createDataView, readExactly} from '../common/binary';
 import {createDamagedError, createRecordError, createTruncatedError} from '../common/errors';
+import {packRecords} from './packRecords';
 import {
   completeGeometry,
   findShapeType,
@@ -23,6 +25,13 @@ import {
 
 /** Small slices let parsed positions die young, which keeps garbage collection cheap. */
 const SLICE_BYTES = 32 * 1024;
+
+/** Records that follow each other in the file, after room for a file header. */
+interface RecordSlice {
+  bytes: Uint8Array;
+  records: (ShapeRecord | null)[];
+  firstIndex: number;
+}
 
 /** The geometries of a `.shp`, in the order of its `.shx`. */
 export class ShpFile {
@@ -51,21 +60,34 @@ export class ShpFile {
 
   /** Yields the geometries of all records, a slice at a time. */
   *readSlices(): Generator<(Geometry | null)[]> {
+    for (const slice of this.splitRecords()) {
+      yield this.parseRecords(slice);
+    }
+  }
+
+  /** Like `readSlices`, but leaves the coordinates of simple records as bytes. */
+  *readPackedSlices(): Generator<(Geometry | PackedPart | null)[]> {
+    for (const slice of this.splitRecords()) {
+      yield packRecords(slice.bytes, slice.records, this.shapeType) ?? this.parseRecords(slice);
+    }
+  }
+
+  private *splitRecords(): Generator<RecordSlice> {
     const indexLength = this.recordCount * SHP_RECORD_HEADER.size;
     const index = createDataView(readExactly(this.shx, SHP_HEADER.size, indexLength));
     for (let firstIndex = 0; firstIndex < this.recordCount; ) {
-      const geometries = this.readSlice(index, firstIndex);
-      firstIndex += geometries.length;
-      yield geometries;
+      const slice = this.readSlice(index, firstIndex);
+      firstIndex += slice.records.length;
+      yield slice;
     }
   }
 
   /** Reads the records from `firstIndex` on, as long as they follow each other in the file. */
-  private readSlice(index: DataView, firstIndex: number): (Geometry | null)[] {
+  private readSlice(index: DataView, firstIndex: number): RecordSlice {
     const getOffset = (at: number) => index.getUint32(at * SHP_RECORD_HEADER.size) * BYTES_PER_WORD;
     const offset = getOffset(firstIndex);
     if (offset === 0) {
-      return [null];
+      return {bytes: new Uint8Array(0), records: [null], firstIndex};
     }
     const slice = this.copySlice(offset);
     const view = createDataView(slice);
@@ -88,7 +110,7 @@ export class ShpFile {
       }
       cursor = end;
     }
-    return this.parseRecords(slice.subarray(0, cursor), records, firstIndex);
+    return {bytes: slice.subarray(0, cursor), records, firstIndex};
   }
 
   /** Returns a file header for shpjs, followed by at least the whole record at `offset`. */
@@ -103,11 +125,7 @@ export class ShpFile {
     return slice;
   }
 
-  private parseRecords(
-    slice: Uint8Array,
-    records: (ShapeRecord | null)[],
-    firstIndex: number,
-  ): (Geometry | null)[] {
+  private parseRecords({bytes: slice, records, firstIndex}: RecordSlice): (Geometry | null)[] {
     if (records.every(record => !record)) {
       return records.map(() => null);
     }

@@ -13,6 +13,7 @@ import {DbfFile} from '../dbf/DbfFile';
 import {detectDbfEncoding, openDbfTable, type AttributeTable} from '../dbf/dbfTable';
 import type {FileSet, FormatDriver, SourceFeature} from '../driver';
 import {ShpFile} from './ShpFile';
+import {XY_BYTES} from './shpLayout';
 
 const FORMAT = 'SHP';
 const REQUIRED_EXTENSIONS = ['.shp', '.shx', '.dbf'];
@@ -49,7 +50,12 @@ export const shpDriver: FormatDriver = {
         fields: table.fields,
         encoding,
         estimatedCount: shapes.recordCount,
-        readFeatures: ({withAttributes}) => readFeatures(shapes, table, withAttributes),
+        readFeatures: ({withAttributes}) =>
+          readFeatures(shapes.readSlices(), table, withAttributes),
+        packed: {
+          maxVertexCount: Math.floor(shp.size / XY_BYTES),
+          readFeatures: () => readFeatures(shapes.readPackedSlices(), table, false),
+        },
       },
     ];
   },
@@ -63,14 +69,14 @@ function getEncoding(name: string, files: FileSet, dbfFile: DbfFile): string {
   return cpgEncoding ?? dbfFile.declaredEncoding ?? detectDbfEncoding(dbfFile, textColumns, names);
 }
 
-function* readFeatures(
-  shapes: ShpFile,
+function* readFeatures<Shape>(
+  slices: Iterable<Shape[]>,
   table: AttributeTable,
   withAttributes: boolean,
-): Generator<SourceFeature> {
+): Generator<SourceFeature<Shape>> {
   const readRow = table.createRowReader(withAttributes);
   let index = 0;
-  for (const geometries of shapes.readSlices()) {
+  for (const geometries of slices) {
     for (const geometry of geometries) {
       const values = readRow(index++);
       if (values) {
