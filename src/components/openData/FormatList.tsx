@@ -8,7 +8,7 @@ const FORMAT_GROUPS = [
   {
     key: 'vector',
     icon: Pentagon,
-    names: 'TAB, MIF/MID, SHP, GeoPackage, GeoJSON, KML/KMZ, GPX, GML, DXF, CSV',
+    names: 'TAB, MIF/MID, SHP, GeoPackage, GeoJSON, KML/KMZ, GPX, DXF, CSV',
   },
   {key: 'raster', icon: Image, names: 'GeoTIFF, JPEG, JPEG 2000, PNG, BMP, IMG, MBTiles'},
   {key: 'grid', icon: Mountain, names: 'DEM, ASC, ADF, FLT, BIL, GRD, GRC'},
