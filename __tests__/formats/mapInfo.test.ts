@@ -151,9 +151,9 @@ describe('styles', () => {
     [{brush: 'Brush (1,0,0)'}, {fill: {color: null, pattern: null}}],
     [
       {brush: 'Brush (5,32768)'},
-      {fill: {color: null, pattern: 'mapinfo-brush-5', patternColor: '#008000'}},
+      {fill: {color: null, pattern: 'basic/hatch-rising', patternColor: '#008000'}},
     ],
-    [{symbol: 'Symbol (34,255,9)'}, {symbol: {code: 'mapinfo-symbol-34', size: 9}}],
+    [{symbol: 'Symbol (34,255,9)'}, {symbol: {code: 'basic/circle', size: 9}}],
     [{font: 'Font ("Arial",257,0,0,16777215)'}, {text: {font: 'sans-bold', haloColor: '#ffffff'}}],
   ])('%j is mapped', (clauses, expected) => {
     expect(createFeatureStyle(clauses)).toMatchObject(expected);

@@ -9,6 +9,7 @@ import {projectionsHandlers} from './projections/handlers';
 import {rasterHandlers} from './raster/handlers';
 import {renderHandlers} from './render/handlers';
 import {reportsHandlers} from './reports/handlers';
+import {signsHandlers} from './signs/handlers';
 import {sqlHandlers} from './sql/handlers';
 import {tableHandlers} from './table/handlers';
 import {thematicHandlers} from './thematic/handlers';
@@ -26,6 +27,7 @@ export const handlers: Handler[] = [
   ...rasterHandlers,
   ...renderHandlers,
   ...reportsHandlers,
+  ...signsHandlers,
   ...sqlHandlers,
   ...tableHandlers,
   ...thematicHandlers,

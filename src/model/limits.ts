@@ -3,6 +3,7 @@
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_FILE_SIZE_BYTES = 500 * BYTES_PER_MEGABYTE;
 export const MAX_TILE_CACHE_BYTES = 200 * BYTES_PER_MEGABYTE;
+export const MAX_SIGN_FILE_BYTES = BYTES_PER_MEGABYTE;
 
 /** Counts deleted fields too. The undo log passes a row to one SQL function of 1,000 arguments. */
 export const MAX_FIELD_COUNT = 990;

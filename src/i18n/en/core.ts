@@ -76,6 +76,14 @@ export const errors: ErrorTexts<CoreErrorCode> = {
     title: 'Too many fields',
     body: 'A layer holds at most {{limit}} fields, deleted ones included.',
   },
+  signUnsupported: {
+    title: '{{fileName}} can’t be used as a sign',
+    body: 'Signs are made of plain shapes and solid colours. Convert text, clones and gradients to paths and save it again. Cause: {{detail}}',
+  },
+  signFilesMissing: {
+    title: 'No SVG files in {{fileName}}',
+    body: 'Pick SVG files, or a ZIP that holds them.',
+  },
   incompatibleCrs: {
     title: '{{layerName}} can’t share this map',
     body: 'Plan coordinates (NonEarth) can’t be matched with places on Earth. Assign a projection, or use a separate workspace.',

@@ -17,4 +17,6 @@ export type CoreErrorCode =
   | 'layerChanged'
   | 'layerAlreadyEdited'
   | 'tooManyFields'
+  | 'signUnsupported'
+  | 'signFilesMissing'
   | 'incompatibleCrs';

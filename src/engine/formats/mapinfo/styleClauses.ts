@@ -16,6 +16,40 @@ export type StyleClauses = NonNullable<FeatureStyle['mapInfo']>;
 export const SYMBOL_CODE_PREFIX = 'mapinfo-symbol-';
 export const BRUSH_CODE_PREFIX = 'mapinfo-brush-';
 
+/** MapInfo 3.0 symbols by number. 38 to 43 are hollow, and 44 to 46 have a shadow. */
+export const SYMBOL_SIGN_CODES: Record<number, string> = {
+  32: 'basic/square',
+  33: 'basic/diamond',
+  34: 'basic/circle',
+  35: 'basic/star',
+  36: 'basic/triangle',
+  37: 'basic/triangle-down',
+  38: 'basic/square',
+  39: 'basic/diamond',
+  40: 'basic/circle',
+  41: 'basic/star',
+  42: 'basic/triangle',
+  43: 'basic/triangle-down',
+  44: 'basic/square',
+  45: 'basic/triangle',
+  46: 'basic/circle',
+  49: 'basic/cross',
+  50: 'basic/diagonal-cross',
+  51: 'basic/asterisk',
+};
+const HOLLOW_SHAPES = {first: 38, last: 43};
+
+export const BRUSH_SIGN_CODES: Record<number, string> = {
+  3: 'basic/hatch-horizontal',
+  4: 'basic/hatch-vertical',
+  5: 'basic/hatch-rising',
+  6: 'basic/hatch-falling',
+  7: 'basic/hatch-grid',
+  8: 'basic/hatch-cross',
+};
+/** Stands for MapInfo's bitmap patterns, from number 12 on. */
+const OTHER_BRUSH_SIGN_CODE = 'basic/hatch-dots';
+
 export const PEN_PATTERN = {none: 1, solid: 2, cased: 63};
 export const BRUSH_PATTERN = {none: 1, solid: 2};
 export const SYMBOL_SHAPE = {blank: 31, last: 67};
@@ -59,6 +93,7 @@ const MONOSPACE_FONT = /courier|mono|consol/i;
 const DEFAULT_SYMBOL_SIZE = 12;
 const DEFAULT_FONT_SIZE = 12;
 const BLACK = '#000000';
+const WHITE = '#ffffff';
 
 /** Returns the arguments of a clause such as `Font ("Arial",1,0,255)`, numbers as numbers. */
 export function parseClauseArguments(clause: string): (number | string)[] {
@@ -99,7 +134,7 @@ function parseBrush(clause: string): FillStyle {
     return {...fill, color: formatColor(foreground)};
   }
   const color = background === undefined ? null : formatColor(background);
-  return {...fill, color, pattern: BRUSH_CODE_PREFIX + pattern};
+  return {...fill, color, pattern: BRUSH_SIGN_CODES[pattern] ?? OTHER_BRUSH_SIGN_CODE};
 }
 
 function parseSymbol(clause: string): SymbolStyle {
@@ -110,12 +145,12 @@ function parseSymbol(clause: string): SymbolStyle {
   } else if (typeof shape === 'number' && STANDARD_SYMBOL_FONT.test(String(font))) {
     standardShape = shape - 1;
   }
-  const isDrawable = standardShape > SYMBOL_SHAPE.blank && standardShape <= SYMBOL_SHAPE.last;
+  const isHollow = standardShape >= HOLLOW_SHAPES.first && standardShape <= HOLLOW_SHAPES.last;
   return {
-    code: isDrawable ? SYMBOL_CODE_PREFIX + standardShape : null,
+    code: SYMBOL_SIGN_CODES[standardShape] ?? null,
     size: standardShape === SYMBOL_SHAPE.blank ? 0 : Number(size) || DEFAULT_SYMBOL_SIZE,
-    color: formatColor(rgb),
-    outlineColor: BLACK,
+    color: isHollow ? WHITE : formatColor(rgb),
+    outlineColor: isHollow ? formatColor(rgb) : BLACK,
     rotation: angle ? -Number(angle) : 0,
   };
 }
