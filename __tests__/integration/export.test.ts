@@ -13,6 +13,7 @@ import {insertFeatures} from '../../src/model/changes/buildChanges';
 import {WEB_MERCATOR, WGS84} from '../../src/model/projections/crs';
 import {getFeatures} from '../../src/model/protocol/features';
 import {exportStore} from '../../src/stores/export/exportStore';
+import {sqlStore} from '../../src/stores/sql/sqlStore';
 import {selectionStore} from '../../src/stores/workspace/selectionStore';
 import {workspaceStore} from '../../src/stores/workspace/workspaceStore';
 
@@ -226,6 +227,22 @@ test('a selection exports only its features', async () => {
   );
 
   expect(text).toBe('\ufeffname\r\na\r\nc\r\n');
+});
+
+test('a query result exports its rows', async () => {
+  const layer = await addLayer(
+    [createField('name')],
+    ['a', 'b'].map(name => ({attributes: {name}})),
+  );
+  context.getState(sqlStore).setText('SELECT upper(name) AS code FROM sites ORDER BY name DESC');
+  await context.getState(sqlStore).runQuery();
+  const control = {signal: new AbortController().signal, onProgress() {}};
+
+  const {buildLayer} = context.getState(sqlStore).run.outcome;
+  const content = await context.getState(exportStore).stageContent(buildLayer, control);
+  const source = {type: 'content', name: 'Query', crs: WGS84, content};
+
+  expect(await exportText(createRequest(layer, 'CSV', {source}))).toBe('\ufeffcode\r\nB\r\nA\r\n');
 });
 
 test('a feature outside the target projection fails the export by its id', async () => {

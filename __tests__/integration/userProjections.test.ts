@@ -1,9 +1,10 @@
 import {writeFileSync} from 'node:fs';
 import path from 'node:path';
 import iconv from 'iconv-lite';
-import {createLayer} from '../../dev/export/exportSteps';
+import {createLayer, resolveCrsText} from '../../dev/export/exportSteps';
 import {openHeadlessApp} from '../../dev/headless';
 import {USER_PROJECTIONS_PATH} from '../../src/storage/userProjectionsFile';
+import {layerCrsStore} from '../../src/stores/projections/layerCrsStore';
 import {projectionsStore} from '../../src/stores/projections/projectionsStore';
 
 const LOCAL_GRID = '8, 1001, 7, 38.48333333333, 0, 1, 2250000, -5712900.566';
@@ -99,4 +100,22 @@ test('an import adds the good lines of a CP1251 file and reports the others', as
 
 test('a file of another kind is refused', async () => {
   await expect(importText('id;name\n1;a')).rejects.toMatchObject({code: 'projectionFileEmpty'});
+});
+
+test('a projection assigned to one NonEarth layer places the whole map', async () => {
+  const context = await app.createWorkspace();
+  const plan = {
+    crs: await resolveCrsText(app, 'CoordSys NonEarth Units "m"'),
+    fields: [],
+    features: [],
+  };
+  const layer = await createLayer(app, {...plan, name: 'fences'});
+  await createLayer(app, {...plan, name: 'pipes'});
+
+  await context
+    .getState(layerCrsStore)
+    .assignCrs(layer.id, await resolveCrsText(app, 'EPSG:28407'));
+
+  const {layers, mapProjection} = context.repository.state;
+  expect([...layers, mapProjection].map(({crs}) => crs.epsg)).toEqual([28407, 28407, 28407]);
 });

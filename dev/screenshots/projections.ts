@@ -27,6 +27,10 @@ export const scenarios: ScreenshotScenarios = {
     await app.waitFor(t('noUserProjections'));
     await capture('projections-empty');
     await app.tap(t('allCategories'));
+    await app.tap('UTM (WGS 84)');
+    await app.waitFor('EPSG:32601');
+    await capture('projections-list');
+    await app.tap(t('allCategories'));
     await app.type(t('searchPlaceholder'), 'pulkovo 1942 zone 7');
     await app.waitFor('EPSG:28407');
     await capture('projections-search');
@@ -43,12 +47,23 @@ export const scenarios: ScreenshotScenarios = {
     await app.tap(common('add'));
     await app.waitFor(t('userDefined'));
     await capture('projections-added');
+    await app.waitForAbsence(t('create.added', {name: t('create.namePlaceholder')}));
     await withTemporaryFile('MAPINFOW.PRJ', PROJECTIONS_FILE, async filePath => {
       app.queueFiles([filePath]);
       await app.tap(t('import.action'));
       await app.waitFor(t('import.title'));
     });
     await capture('projections-import-report');
+  },
+
+  async archive(app, capture) {
+    const t = app.getTranslator('export');
+    await withTemporaryFile('notes.txt', 'notes', async filePath => {
+      app.queueFiles([filePath]);
+      await app.tap(t('archive.import'));
+      await app.waitFor(/notes\.txt/);
+    });
+    await capture('workspaces-import-error');
   },
 
   async layer(app, capture) {

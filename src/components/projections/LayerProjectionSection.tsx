@@ -7,6 +7,7 @@ import {WGS84, type Crs} from '../../model/projections/crs';
 import {getCrsName, getShortCrsName} from '../../model/projections/displayName';
 import {isSameDatum} from '../../model/projections/transform';
 import {useStore} from '../../stores/context/useStore';
+import {layerCrsStore} from '../../stores/projections/layerCrsStore';
 import {workspaceStore} from '../../stores/workspace/workspaceStore';
 import {
   Banner,
@@ -34,7 +35,7 @@ export function LayerProjectionSection({layer}: {layer: Layer}) {
   const dialogs = useDialogs();
   const toast = useToast();
   const mapCrs = useStore(workspaceStore, state => state.mapProjection?.crs) ?? layer.crs;
-  const updateLayer = useStore(workspaceStore, state => state.updateLayer);
+  const {affectsAllLayers, assignCrs} = useStore(layerCrsStore, state => state);
   const [isPicking, setIsPicking] = useState(false);
   const {crs, bounds} = layer;
   // A service or a base layer decides the projection of the other kinds.
@@ -44,11 +45,13 @@ export function LayerProjectionSection({layer}: {layer: Layer}) {
     setIsPicking(false);
     const confirmation = {
       title: t('layer.assignTitle', {name: getCrsName(selected, i18n.language)}),
-      message: t('layer.assignMessage', {layer: layer.name}),
+      message: affectsAllLayers(selected)
+        ? t('layer.assignAllMessage')
+        : t('layer.assignMessage', {layer: layer.name}),
       confirmLabel: t('layer.assignConfirm'),
     };
     if (selected.id !== crs.id && (await dialogs.confirm(confirmation))) {
-      await updateLayer(layer.id, {crs: selected});
+      await assignCrs(layer.id, selected);
       toast.show({message: t('layer.assigned')});
     }
   });

@@ -70,6 +70,8 @@ export const messages = {
     assignTitle: 'Assign {{name}}?',
     assignMessage:
       'The coordinates of “{{layer}}” stay as they are and are read in this projection, so the layer may move. To convert them, use Export.',
+    assignAllMessage:
+      'Every layer of this workspace gets this projection, because Non-Earth layers cannot share a map with placed ones. Their coordinates stay as they are.',
     assignConfirm: 'Assign',
     assigned: 'Projection assigned',
     sameProjection: 'Drawn in its own projection',
