@@ -16,14 +16,6 @@ interface RasterLegendProps {
   maxClassCount?: number;
 }
 
-/** True for a grid, or an image with a colour ramp or named classes: a picture needs no legend. */
-export function hasRasterLegend({kind, description, style}: RasterLayer): boolean {
-  if (description.colorModel === 'scalar') {
-    return kind === 'grid' || style.ramp !== 'gray';
-  }
-  return description.classes.some(({label}) => kind === 'grid' || label !== null);
-}
-
 function RampLegend({style}: {style: RasterStyle}) {
   const {t} = useTranslation('raster');
   const {min, max} = style.range;

@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
+import {hasRasterLegend} from '../../model/legend/legend';
 import type {RasterLayer} from '../../model/rasterLayer';
 import {Card, Section} from '../controls';
 import {PlacementSection} from './PlacementSection';
 import {PyramidSection} from './PyramidSection';
 import {RasterDetails} from './RasterDetails';
 import {RasterDisplay} from './RasterDisplay';
-import {hasRasterLegend, RasterLegend} from './RasterLegend';
+import {RasterLegend} from './RasterLegend';
 
 interface RasterPropertiesProps {
   layer: RasterLayer;

@@ -1,1 +1,1 @@
-export type CartographyErrorCode = never;
+export type CartographyErrorCode = 'themeFieldNotNumeric' | 'fieldHasNoValues' | 'dotValueTooSmall';
