@@ -1,14 +1,14 @@
+import {setMapView} from '../preview/actions/map';
 import {loadDemoWorkspace, openSampleWorkspace} from '../preview/actions/workspace';
 import type {ScreenshotScenarios} from '../screenshotScenario';
 
 export const scenarios: ScreenshotScenarios = {
   async town(app, capture) {
-    const canvas = app.getTranslator('map')('canvas');
     await app.run(loadDemoWorkspace);
     await capture('map-town');
-    await app.touch.doubleTap(await app.getCenter(canvas));
-    await app.touch.pinch(await app.getCenter(canvas), 60, 300);
-    await capture('map-zoomed');
+    await app.run(setMapView, {centerX: 484_150, centerY: 6_106_100, scale: 1.1});
+    await app.waitFor(/^1:6.930$/);
+    await capture('map-streets');
   },
 
   async defaults(app, capture) {

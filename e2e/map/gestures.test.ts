@@ -1,33 +1,70 @@
-import {getMapView} from '../../dev/preview/actions/map';
+import {getMapView, setMapView} from '../../dev/preview/actions/map';
 import {openSampleWorkspace} from '../../dev/preview/actions/workspace';
 import {openApp, waitUntil} from '../support';
 
 const CANVAS = 'Map canvas';
+/** `touch.drag` sends this many moves between two points. */
+const MOVES_PER_DRAG = 12;
+const QUIET_MS = 2000;
 
-async function openMap() {
-  const app = await openApp({device: 'phone', language: 'en'});
+/** Counts the commits of React DOM in `window.commitCount`, through the hook of React DevTools. */
+const COUNT_COMMITS_SCRIPT = `
+  window.commitCount = 0;
+  window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+    supportsFiber: true,
+    inject: renderer => renderer.rendererPackageName,
+    onCommitFiberRoot: rendererName => (window.commitCount += rendererName === 'react-dom'),
+  };`;
+
+let app;
+let center;
+let initialView;
+
+beforeAll(async () => {
+  app = await openApp({device: 'phone', language: 'en'});
+  await app.page.addInitScript(COUNT_COMMITS_SCRIPT);
+  await app.restart();
   await app.run(openSampleWorkspace, {datasets: ['districts']});
-  await app.waitFor(CANVAS);
+  await app.waitFor(/^1:/);
   await app.waitForIdle();
-  return {app, center: await app.getCenter(CANVAS), initialView: await app.run(getMapView)};
+  center = await app.getCenter(CANVAS);
+  initialView = await app.run(getMapView);
+});
+
+beforeEach(async () => {
+  // A view that is far away is shown at once, without an animation.
+  await app.run(setMapView, {scale: initialView.scale * 100});
+  await app.waitFor(/^1:\d,\d{3},\d{3}$/);
+  const {centerX, centerY, scale} = initialView;
+  await app.run(setMapView, {centerX, centerY, scale});
+  await app.waitFor(/^1:\d+,\d{3}$/);
+  await app.waitForIdle();
+});
+
+const getBelowCenter = distance => ({x: center.x, y: center.y + distance});
+
+async function getPannedDistance() {
+  return ((await app.run(getMapView)).centerY - initialView.centerY) / initialView.scale;
+}
+
+/** Resolves once the page has had no long task for longer than the map's delayed work waits. */
+function waitForQuietPage() {
+  return app.page.evaluate(`new Promise(resolve => {
+    let timer = setTimeout(resolve, ${QUIET_MS});
+    new PerformanceObserver(() => {
+      clearTimeout(timer);
+      timer = setTimeout(resolve, ${QUIET_MS});
+    }).observe({type: 'longtask'});
+  })`);
 }
 
 test('a drag pans the map with the finger', async () => {
-  const {app, center, initialView} = await openMap();
+  await app.touch.drag([center, getBelowCenter(120)]);
 
-  await app.touch.drag([center, {x: center.x, y: center.y + 120}]);
-
-  await waitUntil(async () => {
-    const view = await app.run(getMapView);
-    const distanceDp = (view.centerY - initialView.centerY) / view.scale;
-    expect(distanceDp).toBeGreaterThanOrEqual(99);
-    expect(distanceDp).toBeLessThanOrEqual(121);
-  });
+  await waitUntil(async () => expect(Math.abs((await getPannedDistance()) - 115)).toBeLessThan(6));
 });
 
 test('spreading two fingers zooms in', async () => {
-  const {app, center, initialView} = await openMap();
-
   await app.touch.pinch(center, 60, 300);
 
   await waitUntil(async () => {
@@ -36,13 +73,24 @@ test('spreading two fingers zooms in', async () => {
 });
 
 test('a double tap zooms in twofold around the finger', async () => {
-  const {app, center, initialView} = await openMap();
+  // A late paint between the two taps would make them single ones.
+  await waitForQuietPage();
 
-  await app.touch.doubleTap({x: center.x, y: center.y - 100});
+  await app.touch.doubleTap(getBelowCenter(-100));
 
   await waitUntil(async () => {
-    const view = await app.run(getMapView);
-    expect(initialView.scale / view.scale).toBeCloseTo(2);
-    expect((view.centerY - initialView.centerY) / initialView.scale).toBeCloseTo(50, -0.5);
+    expect(initialView.scale / (await app.run(getMapView)).scale).toBeCloseTo(2);
+    expect(Math.abs((await getPannedDistance()) - 50)).toBeLessThan(1);
   });
+});
+
+test('a drag runs no React render per frame', async () => {
+  const points = [0, 100, 0, 100, 0].map(getBelowCenter);
+  const countBefore = await app.page.evaluate('window.commitCount');
+
+  await app.touch.drag(points);
+
+  const commitCount = (await app.page.evaluate('window.commitCount')) - countBefore;
+  expect(countBefore).toBeGreaterThan(0);
+  expect(commitCount).toBeLessThan(((points.length - 1) * MOVES_PER_DRAG) / 2);
 });

@@ -23,7 +23,7 @@ import type {MapCamera} from './useMapCamera';
 const MIN_DRAG_DISTANCE_DP = 8;
 const MAX_DOUBLE_TAP_DISTANCE_DP = 30;
 const LONG_PRESS_MS = 500;
-const MAX_DOUBLE_TAP_DELAY_MS = 220;
+const MAX_DOUBLE_TAP_DELAY_MS = 300;
 const DOUBLE_TAP_ZOOM = 2;
 const ZOOM_DURATION_MS = 240;
 const MIN_FLING_DP_PER_SECOND = 250;

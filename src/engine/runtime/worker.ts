@@ -4,6 +4,7 @@ import {handlers} from '../handlers';
 import {readAllBytes} from '../io/ByteSource';
 import {loadFile, openStoredFile} from '../io/fileSource';
 import {provideRasterAssets} from '../raster/rasterAssets';
+import {getCatalog} from '../projections/catalog';
 import {GeometryStore} from '../store/GeometryStore';
 import type {FileAccess} from './EngineContext';
 import {RequestServer} from './RequestServer';
@@ -21,6 +22,10 @@ function createServer(pageUrl: string): RequestServer {
   };
   provideSqliteBinary(() => readAllBytes(files.openAsset('sqlite3.wasm')));
   provideRasterAssets(files);
+  if (self.name === 'open') {
+    // This worker starts while the user is picking a file, whose CRS it will have to identify.
+    getCatalog(files);
+  }
   return new RequestServer(handlers, files, (message, transfer) =>
     self.postMessage(message, {transfer}),
   );

@@ -56,6 +56,10 @@ export const layoutStore = defineWorkspaceStore<LayoutState>((context, set, get)
   toggleDock: () => set({isDockOpen: !get().isDockOpen}),
   setMapToolActive: isMapToolActive =>
     set(isMapToolActive ? {isMapToolActive, section: 'map'} : {isMapToolActive}),
-  openDataSheet: (tab = 'file') => set({openDataTab: tab}),
+  openDataSheet(tab = 'file') {
+    // The worker starts while the user is picking files.
+    context.engineClient.startLane('open');
+    set({openDataTab: tab});
+  },
   closeDataSheet: () => set({openDataTab: null}),
 }));
