@@ -52,3 +52,12 @@ test('swapped axes are far outside the area of use, and right ones are not', () 
 
   expect([checkPoint(y, x), checkPoint(x, y)]).toEqual([true, false]);
 });
+
+test('Equidistant Cylindrical uses the spherical formulas on an ellipsoid', () => {
+  const toPlateCarree = createTransformer(WGS84, resolveText('+proj=eqc +datum=WGS84'));
+
+  expect(toPlateCarree.transformPoint(90, 45)).toEqual([
+    expect.closeTo(HALF_EQUATOR_METERS / 2),
+    expect.closeTo(HALF_EQUATOR_METERS / 4),
+  ]);
+});

@@ -4,6 +4,7 @@ import {AppError} from '../errors/AppError';
 import type {Bounds, Geometry, Position} from '../geometry';
 import type {AffineCoefficients, Crs} from './crs';
 import {getDatumParameters} from './geographicBase';
+import {registerSphericalEqc} from './sphericalEqc';
 
 export {WEB_MERCATOR, WGS84} from './crs';
 
@@ -36,6 +37,8 @@ const IDENTITY: Transformer = {
 };
 
 const transformerCache = new Map<string, Transformer>();
+
+registerSphericalEqc();
 
 /**
  * Returns the transformer from `from` to `to`; repeated calls share one instance.

@@ -7,7 +7,7 @@ import type {
   TextStyle,
 } from '../../../model/style';
 import {
-  BRUSH_CODE_PREFIX,
+  BRUSH_SIGN_CODES,
   BRUSH_PATTERN,
   createFeatureStyle,
   DP_PER_POINT,
@@ -16,7 +16,7 @@ import {
   PEN_DASHES,
   PEN_PATTERN,
   PEN_POINT_WIDTH_BASE,
-  SYMBOL_CODE_PREFIX,
+  SYMBOL_SIGN_CODES,
 } from '../../formats/mapinfo/styleClauses';
 import {MAX_PEN_PIXEL_WIDTH} from '../../formats/tab/mapLayout';
 
@@ -28,30 +28,18 @@ const CIRCLE_SHAPE = 34;
 const MAX_SYMBOL_SIZE = 48;
 const WHITE = 0xffffff;
 
-/** The MapInfo numbers that are closest to our basic signs. */
-const BASIC_SIGNS: Record<string, number> = {
-  'basic/square': 32,
-  'basic/diamond': 33,
-  'basic/star': 35,
-  'basic/triangle': 36,
-  'basic/triangle-down': 37,
-  'basic/cross': 49,
-  'basic/diagonal-cross': 50,
-  'basic/asterisk': 51,
-  'basic/hatch-horizontal': 3,
-  'basic/hatch-vertical': 4,
-  'basic/hatch-rising': 5,
-  'basic/hatch-falling': 6,
-  'basic/hatch-grid': 7,
-  'basic/hatch-cross': 8,
-};
-
 function parseColor(color: string): number {
   return Number.parseInt(color.slice(1), 16);
 }
 
-function findSignNumber(code: string | null, prefix: string): number | undefined {
-  return code?.startsWith(prefix) ? Number(code.slice(prefix.length)) : BASIC_SIGNS[code ?? ''];
+/** Returns the lowest MapInfo number that is read as the sign `code`. */
+function findSignNumber(
+  code: string | null,
+  signCodes: Record<number, string>,
+): number | undefined {
+  return Object.keys(signCodes)
+    .map(Number)
+    .find(number => signCodes[number] === code);
 }
 
 function formatPen({color, width, dash}: StrokeStyle): string {
@@ -75,7 +63,7 @@ function formatPen({color, width, dash}: StrokeStyle): string {
 
 function formatBrush({color, opacity, pattern, patternColor}: FillStyle): string {
   const background = color === null || opacity === 0 ? [] : [parseColor(color)];
-  const hatch = findSignNumber(pattern, BRUSH_CODE_PREFIX);
+  const hatch = findSignNumber(pattern, BRUSH_SIGN_CODES);
   if (hatch) {
     return formatClause('Brush', [hatch, parseColor(patternColor), ...background]);
   }
@@ -90,7 +78,7 @@ function formatBrush({color, opacity, pattern, patternColor}: FillStyle): string
 function formatSymbol({code, color, size}: SymbolStyle): string {
   const points = Math.min(MAX_SYMBOL_SIZE, Math.max(1, Math.round(size)));
   return formatClause('Symbol', [
-    findSignNumber(code, SYMBOL_CODE_PREFIX) ?? CIRCLE_SHAPE,
+    findSignNumber(code, SYMBOL_SIGN_CODES) ?? CIRCLE_SHAPE,
     parseColor(color),
     points,
   ]);
