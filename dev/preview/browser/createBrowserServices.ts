@@ -7,6 +7,7 @@ import type {PreviewSession} from '../protocol';
 import {createProxy} from './createProxy';
 import {FrameWebView} from './FrameWebView';
 import {createInteractivePicker, createInteractiveShareSheet} from './interactiveDialogs';
+import {StandInBaseMap} from './StandInBaseMap';
 
 function createDatabase(): DatabaseService {
   const remote = createProxy('database', ['open', 'execute', 'close']);
@@ -81,6 +82,6 @@ export function createBrowserServices(
       ? createInteractiveShareSheet(files)
       : createProxy('share', ['shareFile']),
     WebView: FrameWebView,
-    BaseMap: null,
+    BaseMap: StandInBaseMap,
   };
 }

@@ -2,6 +2,7 @@ import type {CanvasKit as CanvasKitApi} from 'canvaskit-wasm';
 import {createRoot} from 'react-dom/client';
 import App from '../../../App';
 import type {AppContext} from '../../../src/stores/context';
+import {baseMapStore} from '../../../src/stores/online/baseMapStore';
 import {
   createSimulatedBackButton,
   createSimulatedLocation,
@@ -45,11 +46,16 @@ document.addEventListener(
 async function startApp(): Promise<AppContext> {
   const session = await createProxy('session', ['start']).start();
   const services = createBrowserServices(session, {network, location, backButton});
-  return new Promise(resolve => {
+  const context = await new Promise<AppContext>(resolve => {
     createRoot(document.getElementById('root')!).render(
       <App services={services} onContextCreated={resolve} />,
     );
   });
+  if (!session.isInteractive) {
+    // Tests read the map's pixels, so they start on the plain background.
+    await context.getState(baseMapStore).update({isEnabled: false});
+  }
+  return context;
 }
 
 const pendingContext = startApp();

@@ -18,6 +18,7 @@ import {useWorkspaceContext} from '../../stores/context/useStore';
 import {mapViewStore} from '../../stores/map/mapViewStore';
 import {layoutStore} from '../../stores/shell/layoutStore';
 import {ActionMenu, ErrorCard} from '../controls';
+import {OnlineLayerProblem} from '../online/OnlineLayerStatus';
 import {ActionTiles, type TileAction} from './ActionTiles';
 import {describeLayer} from './describeLayer';
 import type {LayerSheetName} from './LayerSheet';
@@ -117,6 +118,7 @@ export function LayerMenu({layer, onOpenSheet, onClose}: LayerMenuProps) {
       ]}
     >
       <ErrorCard error={layer.error} />
+      <OnlineLayerProblem layer={layer} />
       {tiles.length > 0 && <ActionTiles actions={tiles} />}
       <OpacitySlider layer={layer} />
     </ActionMenu>

@@ -6,12 +6,14 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {formatPercent} from '../../i18n';
 import type {Layer} from '../../model/layer';
+import {isOnlineLayer} from '../../model/onlineLayer';
 import {isRasterLayer} from '../../model/rasterLayer';
 import {useStore} from '../../stores/context/useStore';
 import {layerImportStore} from '../../stores/workspace/layerImportStore';
 import {theme} from '../../theme';
 import {LayerSwatch} from '../cartography/LayerSwatch';
 import {IconButton, ProgressBar, Row, Tag, Text} from '../controls';
+import {OnlineLayerTag} from '../online/OnlineLayerStatus';
 import {describeLayer} from './describeLayer';
 import {useLayerActions} from './useLayerActions';
 
@@ -20,8 +22,8 @@ function LayerTag({layer}: {layer: Layer}) {
   if (layer.state === 'error') {
     return <Tag tone="error" label={t('layers.error')} />;
   }
-  if (layer.state === 'offline') {
-    return <Tag tone="warning" label={t('layers.offline')} />;
+  if (isOnlineLayer(layer)) {
+    return <OnlineLayerTag layer={layer} />;
   }
   if (isRasterLayer(layer) && !layer.geoTransform) {
     return <Tag tone="warning" label={t('layers.notPlaced')} />;

@@ -55,6 +55,8 @@ export interface MapCanvasProps extends MapGestureHandlers {
   camera?: MapCamera;
   /** Views under the layers, such as a base map. */
   underlay?: ReactNode;
+  /** A bottom left corner of this size is left unpainted, for the logo of the underlay. */
+  uncoveredCorner?: Size | null;
   /** Skia elements over the layers, in screen dp. They cannot read the app's React contexts. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -123,6 +125,9 @@ export function MapCanvas(props: MapCanvasProps) {
     return [{translateX}, {translateY}, {scale}];
   });
 
+  const corner = props.uncoveredCorner;
+  const cornerRect = corner && size ? {x: 0, y: size.height - corner.height, ...corner} : undefined;
+
   function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
     const {width, height} = layout;
     // A hidden section has no size; its map keeps the last one.
@@ -145,10 +150,12 @@ export function MapCanvas(props: MapCanvasProps) {
           style={styles.fill}
         >
           <Canvas style={styles.fill} colorSpace="srgb">
-            <Group transform={transform}>
-              <Picture picture={picture} />
+            <Group clip={cornerRect} invertClip>
+              <Group transform={transform}>
+                <Picture picture={picture} />
+              </Group>
+              {props.children}
             </Group>
-            {props.children}
           </Canvas>
         </View>
       </GestureDetector>

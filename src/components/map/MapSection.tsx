@@ -11,7 +11,9 @@ import {MapLegend} from '../cartography/MapLegend';
 import {EmptyState} from '../controls';
 import {useMapTools} from '../editing/useMapTools';
 import {useMapToolMode} from '../layout/useMapToolMode';
+import {useBaseMapLogoCorner} from '../online/baseMapLogo';
 import {BaseMapUnderlay} from '../online/BaseMapUnderlay';
+import {MapAttribution} from '../online/MapAttribution';
 import {CenterMark} from './CenterMark';
 import {MapCanvas} from './MapCanvas';
 import {ScaleBar} from './ScaleBar';
@@ -48,6 +50,7 @@ function WorkspaceMap({compact}: MapSectionProps) {
   const setSize = useStore(mapViewStore, state => state.setSize);
   const writeThumbnail = useThumbnailWriter();
   const camera = useMapCamera();
+  const logoCorner = useBaseMapLogoCorner();
   const tools = useMapTools(camera);
   const mode = compact ? null : tools.mode;
   useMapToolMode(mode !== null);
@@ -65,6 +68,7 @@ function WorkspaceMap({compact}: MapSectionProps) {
           onSizeChange={setSize}
           onPicture={writeThumbnail}
           underlay={<BaseMapUnderlay camera={camera} />}
+          uncoveredCorner={logoCorner}
         >
           {tools.canvasOverlay}
         </MapCanvas>
@@ -75,8 +79,11 @@ function WorkspaceMap({compact}: MapSectionProps) {
             {!compact && !mode && tools.searchField}
             {!compact && !mode && <MapLegend />}
           </View>
-          <View style={styles.scaleBar}>
+          <View
+            style={[styles.scaleBar, logoCorner && {bottom: logoCorner.height - theme.spacing.sm}]}
+          >
             <ScaleBar />
+            <MapAttribution />
           </View>
           {!compact && <View style={styles.toolBar}>{tools.toolBar}</View>}
         </View>
@@ -90,7 +97,13 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   controls: {position: 'absolute', inset: theme.spacing.md, pointerEvents: 'box-none'},
   top: {flexShrink: 1, maxWidth: 440, gap: theme.spacing.sm, zIndex: 1, pointerEvents: 'box-none'},
-  scaleBar: {position: 'absolute', left: 0, bottom: 0, pointerEvents: 'none'},
+  scaleBar: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    alignItems: 'flex-start',
+    pointerEvents: 'none',
+  },
   toolBar: {
     position: 'absolute',
     right: 0,

@@ -10,6 +10,7 @@ import {
   type MapContent,
 } from '../../stores/map/createFrameSources';
 import {signStore} from '../../stores/map/signStore';
+import {onlineStatusStore} from '../../stores/online/onlineStatusStore';
 import {graphics} from './graphics';
 import {recordScene} from './skia/drawSheets';
 import {MapScene, type ScenePicture} from './skia/MapScene';
@@ -47,6 +48,7 @@ export function useMapScene(
 ): SceneState {
   const context = useWorkspaceContext();
   const catalogs = useStore(signStore, state => state.catalogs);
+  const onlineAttempts = useStore(onlineStatusStore, state => state.attemptsByLayerId);
   const emptyPicture = useMemo(createEmptyPicture, []);
   const shown = useSharedValue(emptyPicture);
   const [labelMemory] = useState(createLabelMemory);
@@ -103,7 +105,18 @@ export function useMapScene(
       );
       setComplete(scene.isComplete());
     }
-  }, [scene, context, layers, selection, overlays, catalogs, labelMemory, viewport, isMoving]);
+  }, [
+    scene,
+    context,
+    layers,
+    selection,
+    overlays,
+    catalogs,
+    onlineAttempts,
+    labelMemory,
+    viewport,
+    isMoving,
+  ]);
 
   return {
     shown,

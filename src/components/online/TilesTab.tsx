@@ -1,6 +1,73 @@
-import type {OpenDataTabProps} from '../openData/OpenDataTab';
+import {useTranslation} from 'react-i18next';
+import type {TileDefinition} from '../../model/online/sourceDefinition';
+import {findTemplateProblem} from '../../model/online/tileTemplate';
+import {useStore, useWorkspaceContext} from '../../stores/context/useStore';
+import {addTileLayer} from '../../stores/online/addOnlineLayers';
+import {EMPTY_TILE_DEFINITION, sourceStore} from '../../stores/online/sourceStore';
+import {Button, ErrorCard, TextField, useAsyncAction} from '../controls';
+import {OpenDataTabBody, type OpenDataTabProps} from '../openData/OpenDataTab';
+import {RecentSources} from './RecentSources';
+import {TileOptions} from './TileOptions';
+import {UrlField} from './UrlField';
 
-/** A tab of the Open Data sheet. Its root is `OpenDataTabBody`. */
-export function TilesTab(_props: OpenDataTabProps) {
-  return null;
+export function TilesTab({onDone}: OpenDataTabProps) {
+  const {t} = useTranslation(['online', 'common']);
+  const context = useWorkspaceContext();
+  const draft = useStore(sourceStore, state => state.drafts.tiles);
+  const setDraft = useStore(sourceStore, state => state.setDraft);
+  const update = (patch: Partial<TileDefinition>) => setDraft({tiles: {...draft, ...patch}});
+  const template = draft.template.trim();
+  const problem = findTemplateProblem(template);
+
+  const adding = useAsyncAction(async () => {
+    await addTileLayer(context, {...draft, template, attribution: draft.attribution.trim()});
+    setDraft({tiles: EMPTY_TILE_DEFINITION});
+    onDone();
+  });
+
+  return (
+    <OpenDataTabBody
+      footer={
+        <Button
+          grow
+          label={t('addLayer')}
+          disabled={problem !== null}
+          working={adding.working}
+          onPress={adding.run}
+        />
+      }
+    >
+      <UrlField
+        label={t('tiles.template')}
+        placeholder="https://…/{z}/{x}/{y}.png"
+        hint={t('tiles.templateHint')}
+        value={draft.template}
+        problem={problem}
+        onChangeText={text => update({template: text})}
+      />
+      <ErrorCard error={adding.error} />
+      {problem === null ? (
+        <>
+          <TextField
+            label={t('common:name')}
+            placeholder={t('optional')}
+            value={draft.name}
+            onChangeText={name => update({name})}
+          />
+          <TextField
+            label={t('tiles.attribution')}
+            placeholder={t('optional')}
+            value={draft.attribution}
+            onChangeText={attribution => update({attribution})}
+          />
+          <TileOptions source={draft} onChange={update} />
+        </>
+      ) : (
+        <RecentSources
+          type="tiles"
+          onSelect={definition => definition.type === 'tiles' && update(definition)}
+        />
+      )}
+    </OpenDataTabBody>
+  );
 }

@@ -1,6 +1,6 @@
 import type {OpenDataTabProps} from '../openData/OpenDataTab';
+import {ServiceTab} from './ServiceTab';
 
-/** A tab of the Open Data sheet. Its root is `OpenDataTabBody`. */
-export function WfsTab(_props: OpenDataTabProps) {
-  return null;
+export function WfsTab({onDone}: OpenDataTabProps) {
+  return <ServiceTab type="wfs" onDone={onDone} />;
 }

@@ -1,6 +1,229 @@
 import type {OnlineErrorCode} from '../../model/errors/online';
 import type {ErrorTexts} from '../types';
 
-export const messages = {};
+export const messages = {
+  addLayer: 'Add layer',
+  optional: 'Optional',
+  states: {offline: 'Offline', partial: 'Partial', error: 'Error', refused: 'Refused'},
+  banner: {
+    offline: 'Offline. Online layers show what is cached.',
+    layer: '{{name}}: {{reason}}',
+    baseMap: 'The base map is unavailable',
+  },
+  validation: {
+    urlInvalid: 'Enter an address that starts with http:// or https://',
+    urlHasCredentials: 'Remove the user name and password from the address',
+    templateIncomplete: 'The template needs {z}, {x} and {y}',
+    templateUnknownPlaceholder: 'Only {z}, {x}, {y} and {-y} can be in braces',
+  },
+  sources: {
+    recent: 'Recent',
+    openFile: 'Open a definition file',
+    saveFile: 'Save as a definition file',
+    saveFileHint: 'Passwords and keys are left out',
+    forget: 'Remove from the list',
+  },
+  service: {
+    url: 'Server address',
+    hints: {wms: 'WMS 1.1.1 or 1.3.0', wfs: 'WFS 1.0, 1.1 or 2.0'},
+    connect: 'Connect',
+    connecting: 'Reading the list of layers…',
+    layerCount_one: '{{count, number}} layer',
+    layerCount_other: '{{count, number}} layers',
+    search: 'Search layers',
+    expand: 'Expand {{name}}',
+    collapse: 'Collapse {{name}}',
+    crs: 'Projection',
+    reprojected: 'The layer will be reprojected to the map’s projection',
+    format: 'Format',
+    style: 'Style',
+    styleOf: 'Style: {{name}}',
+    defaultStyle: 'Server default',
+    addLayers_one: 'Add {{count}} layer',
+    addLayers_other: 'Add {{count}} layers',
+  },
+  tiles: {
+    template: 'URL template',
+    templateHint: 'Web Mercator tiles, with {z}, {x} and {y} in the address',
+    attribution: 'Attribution',
+    minZoom: 'First zoom level',
+    maxZoom: 'Last zoom level',
+    tms: 'TMS row order',
+    tmsHint: 'Rows count from the bottom. Turn on if the strips of the map are mixed up.',
+  },
+  database: {
+    listing: 'Reading the list of tables…',
+    opening: 'Opening the table…',
+    tableCount_one: '{{count, number}} table',
+    tableCount_other: '{{count, number}} tables',
+    search: 'Search tables',
+    chooseCrs: 'Choose a projection',
+    note: 'A PostGIS table is read for the visible area. Other tables are read up to {{limit, number}} rows. A table without geometry is copied to the device.',
+  },
+  connections: {
+    title: 'Connections',
+    subtitle: 'Databases behind a REST SQL endpoint',
+    one: 'Connection',
+    new: 'New connection',
+    emptyTitle: 'No connections yet',
+    emptyMessage: 'Add one to open the tables of a database and to query it with SQL.',
+    works: 'Works',
+    deleteTitle: 'Delete “{{name}}”?',
+    deleteMessage: 'Its password is erased, and layers that use it stop updating.',
+    kind: 'Kind',
+    restSql: 'REST SQL endpoint',
+    url: 'URL',
+    urlHint: 'Queries go to this address followed by /query',
+    user: 'User',
+    secret: 'Password',
+    secretHint: 'Kept in the device’s secure store',
+    secretKept: 'A password is saved. Leave this empty to keep it.',
+    secretDropped: 'The server has changed, so enter the password again',
+    unencrypted:
+      'Over http:// the password travels unencrypted. Use it only on a network you trust.',
+    test: 'Test',
+    testing: 'Testing the connection…',
+    testPassed: 'The connection works',
+  },
+  properties: {
+    server: 'Server',
+    version: 'Version',
+    serverLayer: 'Layer',
+    table: 'Table',
+    geometryColumn: 'Geometry column',
+    viewLimit: 'Up to {{limit, number}} features are loaded for the visible area.',
+    tableLimit: 'Up to {{limit, number}} rows of the table are loaded.',
+    swapAxes: 'Swap axes',
+    swapAxesHint: 'Turn on if the features are missing or in the wrong place',
+    reload: 'Reload from the server',
+    reloading: 'The layer will be reloaded',
+    copy: 'Save as a local layer',
+    copyHint:
+      'A local layer works offline and can be styled, labelled, queried and analysed. Up to {{limit, number}} features.',
+    copying: 'Downloading features…',
+    copied: 'The local layer has been added',
+    colors: 'Colours',
+    fillColor: 'Fill',
+    strokeColor: 'Lines and points',
+  },
+  featureInfo: {
+    title: 'Feature info',
+    asking: 'Asking the server…',
+    nothing: 'The online layers have nothing at this point.',
+  },
+  cache: {
+    title: 'Map cache',
+    note: 'Online layers that you have viewed stay available offline. The oldest tiles are removed first.',
+    used: 'Used',
+    size: '{{size, fileSize}} of {{limit, fileSize}}',
+    clear: 'Clear cache',
+    confirmTitle: 'Clear the map cache?',
+    confirmMessage: 'Online layers will be empty offline until you view them again.',
+    cleared: 'The cache has been cleared',
+  },
+  baseMap: {
+    title: 'Base map',
+    provider: 'Google Maps',
+    type: 'Base map type',
+    types: {standard: 'Map', terrain: 'Terrain', satellite: 'Satellite', hybrid: 'Hybrid'},
+    states: {
+      shown: 'Under all layers. It is not printed.',
+      off: 'Off',
+      noKey: 'Unavailable: this build has no Google Maps key',
+      nonEarth: 'Hidden: the map is on a local grid that is not tied to the Earth',
+      projection: 'Hidden: at this scale it does not line up with the map’s projection. Zoom in.',
+      zoom: 'Hidden: Google has no map at this scale',
+      offline: 'Hidden: there is no network connection',
+      slow: 'Hidden: it has not loaded yet',
+    },
+  },
+};
 
-export const errors: ErrorTexts<OnlineErrorCode> = {};
+export const errors: ErrorTexts<OnlineErrorCode> = {
+  deviceOffline: {
+    title: 'No network connection',
+    body: 'Only what is cached is shown. The layer updates when the connection is back.',
+  },
+  serverUnreachable: {
+    title: '{{host}} cannot be reached',
+    body: 'Check the address and the network connection.',
+  },
+  serverTimeout: {
+    title: '{{host}} did not answer in {{seconds}} s',
+    body: 'The server or the network is too slow. Try again later.',
+  },
+  accessRefused: {
+    title: 'Refused',
+    body: '{{host}} denied access (HTTP {{status}}). Check the user name, password or key.',
+  },
+  serverBusy: {
+    title: '{{host}} gets too many requests',
+    body: 'The server asked to wait (HTTP 429). Try again in a minute.',
+  },
+  serverError: {
+    title: '{{host}} failed with HTTP {{status}}',
+    body: 'The server could not handle the request. Try again later, or tell its administrator.',
+  },
+  addressNotFound: {
+    title: '{{host}} has nothing at this address',
+    body: 'The server answered HTTP 404. Check the address.',
+  },
+  serviceException: {title: '{{host}} reported an error', body: '{{detail}}'},
+  webPageReply: {
+    title: '{{host}} sent a web page instead of data',
+    body: 'It may be a sign-in page of the server or of the Wi-Fi network. Check the address in a browser.',
+  },
+  replyCutOff: {
+    title: 'The reply of {{host}} is cut off',
+    body: 'It arrived incomplete or damaged and was not used. Try again.',
+  },
+  replyTooLarge: {
+    title: 'The reply of {{host}} is too large',
+    body: 'It is over {{limit, fileSize}}. Zoom in, or request fewer rows.',
+  },
+  replyUnexpected: {
+    title: '{{host}} sent something else',
+    body: 'The reply is not what this kind of source gives. Check the address and the tab.',
+  },
+  connectionRedirected: {
+    title: '{{host}} redirects to another server',
+    body: 'The password is not sent to {{target}}. If you trust that server, enter its address in the connection.',
+  },
+  connectionMissing: {
+    title: 'The connection is missing',
+    body: 'It was deleted or belongs to another device. Add a connection and open the table again.',
+  },
+  queryRejected: {title: '{{host}} rejected the query', body: '{{detail}}'},
+  geometryUnreadable: {
+    title: 'Column {{column}} holds a value that is not a geometry',
+    body: 'Geometry must be WKT, hex WKB, EWKB or GeoJSON, without curves.',
+  },
+  tilesNotFound: {
+    title: 'The server has no tiles here',
+    body: 'Move the map, or check the template, the zoom levels and the TMS switch.',
+  },
+  featuresTruncated: {
+    title: 'Only {{featureCount, number}} of the features are shown',
+    body: 'The server may have more in this area. Zoom in to see them all.',
+  },
+  rowsTruncated: {
+    title: 'Only the first {{featureCount, number}} rows are shown',
+    body: 'Select the rows you need in the SQL window, or save the table as a local layer.',
+  },
+  copyIncomplete: {
+    title: '“{{layerName}}” cannot be saved whole',
+    body: 'The download stopped at {{featureCount, number}} features: the server has a cap, or the layer has more than {{limit, number}}. Nothing was saved.',
+  },
+  serviceCrsUnknown: {
+    title: '“{{layerName}}” has no known projection',
+    body: 'Ask the server’s administrator to offer it in EPSG:4326 or EPSG:3857.',
+  },
+  tableCrsUnknown: {
+    title: 'The projection of “{{tableName}}” is unknown',
+    body: 'Choose the one that its coordinates are in.',
+  },
+  sourceFileInvalid: {
+    title: '{{fileName}} is not a definition for this tab',
+    body: 'Pick a file that was saved from the same tab.',
+  },
+};

@@ -2,6 +2,236 @@ import type {OnlineErrorCode} from '../../model/errors/online';
 import type * as english from '../en/online';
 import type {ErrorTexts, Translation} from '../types';
 
-export const messages: Translation<typeof english.messages> = {};
+export const messages: Translation<typeof english.messages> = {
+  addLayer: 'Добавить слой',
+  optional: 'Необязательно',
+  states: {offline: 'Нет связи', partial: 'Не весь', error: 'Ошибка', refused: 'Отказано'},
+  banner: {
+    offline: 'Нет сети. Онлайн-слои показаны из кэша.',
+    layer: '{{name}}: {{reason}}',
+    baseMap: 'Подложка недоступна',
+  },
+  validation: {
+    urlInvalid: 'Адрес должен начинаться с http:// или https://',
+    urlHasCredentials: 'Уберите из адреса имя пользователя и пароль',
+    templateIncomplete: 'В шаблоне должны быть {z}, {x} и {y}',
+    templateUnknownPlaceholder: 'В скобках допустимы только {z}, {x}, {y} и {-y}',
+  },
+  sources: {
+    recent: 'Недавние',
+    openFile: 'Открыть файл описания',
+    saveFile: 'Сохранить в файл описания',
+    saveFileHint: 'Без паролей и ключей',
+    forget: 'Убрать из списка',
+  },
+  service: {
+    url: 'Адрес сервера',
+    hints: {wms: 'WMS 1.1.1 или 1.3.0', wfs: 'WFS 1.0, 1.1 или 2.0'},
+    connect: 'Подключиться',
+    connecting: 'Чтение списка слоёв…',
+    layerCount_one: '{{count, number}} слой',
+    layerCount_few: '{{count, number}} слоя',
+    layerCount_many: '{{count, number}} слоёв',
+    layerCount_other: '{{count, number}} слоя',
+    search: 'Поиск слоёв',
+    expand: 'Развернуть: {{name}}',
+    collapse: 'Свернуть: {{name}}',
+    crs: 'Проекция',
+    reprojected: 'Слой будет пересчитан в проекцию карты',
+    format: 'Формат',
+    style: 'Стиль',
+    styleOf: 'Стиль: {{name}}',
+    defaultStyle: 'По умолчанию',
+    addLayers_one: 'Добавить {{count}} слой',
+    addLayers_few: 'Добавить {{count}} слоя',
+    addLayers_many: 'Добавить {{count}} слоёв',
+    addLayers_other: 'Добавить {{count}} слоя',
+  },
+  tiles: {
+    template: 'Шаблон адреса',
+    templateHint: 'Тайлы Web Mercator, в адресе нужны {z}, {x} и {y}',
+    attribution: 'Правообладатель',
+    minZoom: 'Первый уровень',
+    maxZoom: 'Последний уровень',
+    tms: 'Порядок строк TMS',
+    tmsHint: 'Строки считаются снизу. Включите, если полосы карты перепутаны.',
+  },
+  database: {
+    listing: 'Чтение списка таблиц…',
+    opening: 'Открытие таблицы…',
+    tableCount_one: '{{count, number}} таблица',
+    tableCount_few: '{{count, number}} таблицы',
+    tableCount_many: '{{count, number}} таблиц',
+    tableCount_other: '{{count, number}} таблицы',
+    search: 'Поиск таблиц',
+    chooseCrs: 'Выбрать проекцию',
+    note: 'Таблица PostGIS читается по видимой области, из остальных читается до {{limit, number}} строк. Таблица без геометрии копируется на устройство.',
+  },
+  connections: {
+    title: 'Подключения',
+    subtitle: 'Базы данных с доступом через REST SQL',
+    one: 'Подключение',
+    new: 'Новое подключение',
+    emptyTitle: 'Подключений пока нет',
+    emptyMessage:
+      'Добавьте подключение, чтобы открывать таблицы базы данных и выполнять SQL-запросы.',
+    works: 'Работает',
+    deleteTitle: 'Удалить «{{name}}»?',
+    deleteMessage: 'Пароль будет стёрт, а слои этого подключения перестанут обновляться.',
+    kind: 'Тип',
+    restSql: 'Сервис REST SQL',
+    url: 'Адрес',
+    urlHint: 'Запросы отправляются на этот адрес с окончанием /query',
+    user: 'Пользователь',
+    secret: 'Пароль',
+    secretHint: 'Хранится в защищённом хранилище устройства',
+    secretKept: 'Пароль сохранён. Оставьте поле пустым, чтобы не менять его.',
+    secretDropped: 'Сервер изменился, введите пароль заново',
+    unencrypted:
+      'По http:// пароль передаётся без шифрования. Работайте так только в доверенной сети.',
+    test: 'Проверить',
+    testing: 'Проверка подключения…',
+    testPassed: 'Подключение работает',
+  },
+  properties: {
+    server: 'Сервер',
+    version: 'Версия',
+    serverLayer: 'Слой',
+    table: 'Таблица',
+    geometryColumn: 'Колонка геометрии',
+    viewLimit: 'Для видимой области загружается до {{limit, number}} объектов.',
+    tableLimit: 'Из таблицы загружается до {{limit, number}} строк.',
+    swapAxes: 'Поменять оси местами',
+    swapAxesHint: 'Включите, если объектов нет или они не на своём месте',
+    reload: 'Обновить с сервера',
+    reloading: 'Слой будет загружен заново',
+    copy: 'Сохранить как локальный слой',
+    copyHint:
+      'Локальный слой работает без сети, для него доступны стили, подписи, запросы и анализ. До {{limit, number}} объектов.',
+    copying: 'Загрузка объектов…',
+    copied: 'Локальный слой добавлен',
+    colors: 'Цвета',
+    fillColor: 'Заливка',
+    strokeColor: 'Линии и точки',
+  },
+  featureInfo: {
+    title: 'Информация',
+    asking: 'Запрос к серверу…',
+    nothing: 'В этой точке на онлайн-слоях ничего нет.',
+  },
+  cache: {
+    title: 'Кэш карт',
+    note: 'Просмотренные участки онлайн-слоёв доступны без сети. Самые старые тайлы удаляются первыми.',
+    used: 'Занято',
+    size: '{{size, fileSize}} из {{limit, fileSize}}',
+    clear: 'Очистить кэш',
+    confirmTitle: 'Очистить кэш карт?',
+    confirmMessage: 'Без сети онлайн-слои будут пустыми, пока вы не просмотрите их снова.',
+    cleared: 'Кэш очищен',
+  },
+  baseMap: {
+    title: 'Подложка',
+    provider: 'Карты Google',
+    type: 'Вид подложки',
+    types: {standard: 'Схема', terrain: 'Рельеф', satellite: 'Спутник', hybrid: 'Гибрид'},
+    states: {
+      shown: 'Под всеми слоями. В отчёты не попадает.',
+      off: 'Выключена',
+      noKey: 'Недоступна: в этой сборке нет ключа Google Maps',
+      nonEarth: 'Скрыта: карта в план-схеме, без привязки к Земле',
+      projection: 'Скрыта: в этом масштабе не совпадает с проекцией карты. Приблизьте карту.',
+      zoom: 'Скрыта: у Google нет карты такого масштаба',
+      offline: 'Скрыта: нет сети',
+      slow: 'Скрыта: ещё не загрузилась',
+    },
+  },
+};
 
-export const errors: ErrorTexts<OnlineErrorCode> = {};
+export const errors: ErrorTexts<OnlineErrorCode> = {
+  deviceOffline: {
+    title: 'Нет сети',
+    body: 'Показано только то, что есть в кэше. Слой обновится, когда сеть появится.',
+  },
+  serverUnreachable: {
+    title: 'Сервер {{host}} недоступен',
+    body: 'Проверьте адрес и подключение к сети.',
+  },
+  serverTimeout: {
+    title: 'Сервер {{host}} не ответил за {{seconds}} с',
+    body: 'Сервер или сеть работают слишком медленно. Повторите позже.',
+  },
+  accessRefused: {
+    title: 'Отказано',
+    body: 'Сервер {{host}} не дал доступа (HTTP {{status}}). Проверьте имя пользователя, пароль или ключ.',
+  },
+  serverBusy: {
+    title: 'Слишком много запросов к {{host}}',
+    body: 'Сервер просит подождать (HTTP 429). Повторите через минуту.',
+  },
+  serverError: {
+    title: 'Сбой сервера {{host}}: HTTP {{status}}',
+    body: 'Сервер не смог выполнить запрос. Повторите позже или сообщите его администратору.',
+  },
+  addressNotFound: {
+    title: 'На сервере {{host}} нет такого адреса',
+    body: 'Сервер ответил HTTP 404. Проверьте адрес.',
+  },
+  serviceException: {title: 'Сервер {{host}} сообщил об ошибке', body: '{{detail}}'},
+  webPageReply: {
+    title: 'Сервер {{host}} прислал веб-страницу вместо данных',
+    body: 'Возможно, это страница входа на сервер или в сеть Wi-Fi. Откройте адрес в браузере.',
+  },
+  replyCutOff: {
+    title: 'Ответ сервера {{host}} оборван',
+    body: 'Он пришёл неполным или повреждённым и не использован. Повторите попытку.',
+  },
+  replyTooLarge: {
+    title: 'Ответ сервера {{host}} слишком велик',
+    body: 'Он больше {{limit, fileSize}}. Приблизьте карту или запросите меньше строк.',
+  },
+  replyUnexpected: {
+    title: 'Сервер {{host}} прислал не то',
+    body: 'Ответ не похож на данные такого источника. Проверьте адрес и вкладку.',
+  },
+  connectionRedirected: {
+    title: 'Сервер {{host}} перенаправляет на другой',
+    body: 'Пароль не передаётся на {{target}}. Если вы доверяете этому серверу, укажите его адрес в подключении.',
+  },
+  connectionMissing: {
+    title: 'Подключение не найдено',
+    body: 'Оно удалено или осталось на другом устройстве. Добавьте подключение и откройте таблицу заново.',
+  },
+  queryRejected: {title: 'Сервер {{host}} отклонил запрос', body: '{{detail}}'},
+  geometryUnreadable: {
+    title: 'В колонке {{column}} есть значение, которое не является геометрией',
+    body: 'Геометрия должна быть в формате WKT, шестнадцатеричном WKB, EWKB или GeoJSON, без кривых.',
+  },
+  tilesNotFound: {
+    title: 'На сервере нет тайлов для этого места',
+    body: 'Сдвиньте карту или проверьте шаблон, уровни и переключатель TMS.',
+  },
+  featuresTruncated: {
+    title: 'Показана часть объектов: {{featureCount, number}}',
+    body: 'В этой области на сервере их может быть больше. Приблизьте карту, чтобы увидеть все.',
+  },
+  rowsTruncated: {
+    title: 'Показаны только первые строки: {{featureCount, number}}',
+    body: 'Выберите нужные строки в окне SQL или сохраните таблицу как локальный слой.',
+  },
+  copyIncomplete: {
+    title: 'Слой «{{layerName}}» нельзя сохранить целиком',
+    body: 'Получено объектов: {{featureCount, number}}. Сервер ограничивает выдачу, или в слое больше {{limit, number}} объектов. Ничего не сохранено.',
+  },
+  serviceCrsUnknown: {
+    title: 'У слоя «{{layerName}}» нет известной проекции',
+    body: 'Попросите администратора сервера добавить EPSG:4326 или EPSG:3857.',
+  },
+  tableCrsUnknown: {
+    title: 'Проекция таблицы «{{tableName}}» неизвестна',
+    body: 'Выберите проекцию, в которой записаны её координаты.',
+  },
+  sourceFileInvalid: {
+    title: '{{fileName}} не подходит для этой вкладки',
+    body: 'Выберите файл описания, сохранённый на той же вкладке.',
+  },
+};

@@ -85,7 +85,11 @@ function createLayerSource(context: WorkspaceContext, layer: Layer, layers: Laye
     : [];
   return {
     id: layer.id,
-    dependencies: [layer.scaleRange, ...renderer.listDependencies(layer, layers), ...userSigns],
+    dependencies: [
+      layer.scaleRange,
+      ...renderer.listDependencies(layer, layers, context),
+      ...userSigns,
+    ],
     opacity: layer.opacity,
     queue: renderer.queue,
     group: isVector ? 'vectors' : 'images',

@@ -16,6 +16,6 @@ export interface LayerRequest extends FrameRequest {
 export interface LayerRenderer<Kind extends Layer> {
   queue: FrameSource['queue'];
   /** The layer is drawn again when any of these changes its identity. */
-  listDependencies(layer: Kind, layers: Layer[]): unknown[];
+  listDependencies(layer: Kind, layers: Layer[], context: WorkspaceContext): unknown[];
   render(layer: Kind, request: LayerRequest): Promise<DisplayList>;
 }

@@ -1,0 +1,173 @@
+import {AppError, getErrorMessage} from '../../model/errors/AppError';
+import type {Geometry} from '../../model/geometry';
+import {BYTES_PER_MEGABYTE} from '../../model/limits';
+import {hasRegistryAxisOrder} from '../../model/online/capabilities';
+import {ROW_COUNT_COLUMN} from '../../model/online/connection';
+import {createServerError} from '../../model/online/problems';
+import {WGS84, type Crs} from '../../model/projections/crs';
+import {createTransformer} from '../../model/projections/transform';
+import type {
+  FeatureDecoding,
+  FeaturePages,
+  PageSummary,
+  ReplyFile,
+} from '../../model/protocol/online';
+import type {FeatureRecord} from '../formats/common/recordLayer';
+import {swapAxes} from '../formats/common/swapAxes';
+import {getParts, getPaths} from '../geometry/parts';
+import {resolveCrs} from '../projections/resolveCrs';
+import {ByteLimitedCache} from '../raster/ByteLimitedCache';
+import type {FileAccess} from '../runtime/EngineContext';
+import {GeometryStore} from '../store/GeometryStore';
+import {parseFeatureCollection, type FeatureCollection} from './featureCollection';
+import {decodeReply, type Reply} from './replies';
+import {parseGeometryValue, parseRowSet} from './rows';
+
+/** Counts the text of the replies; their records take a few times as much. */
+const MAX_CACHED_BYTES = 48 * BYTES_PER_MEGABYTE;
+
+export interface FeaturePage {
+  /** In the layer CRS. */
+  records: FeatureRecord[];
+  /** What identifies each record; empty where the server is trusted to page. */
+  keys: string[];
+  matchedCount: number | null;
+  /** True when every value arrived as text, as in GML. */
+  isUntyped: boolean;
+  byteLength: number;
+}
+
+const pageCache = new ByteLimitedCache<FeaturePage>(MAX_CACHED_BYTES);
+const storeCache = new ByteLimitedCache<{store: GeometryStore; byteLength: number}>(
+  MAX_CACHED_BYTES,
+);
+
+export function loadReply(files: FileAccess, {path, host}: ReplyFile): Reply {
+  return decodeReply(files.loadFile(path), host);
+}
+
+function isInDegrees(geometry: Geometry): boolean {
+  const parts = getParts(geometry);
+  return [parts.points, ...getPaths(parts)].every(path =>
+    path.every(([x, y]) => Math.abs(x) <= 180 && Math.abs(y) <= 90),
+  );
+}
+
+/** Some servers answer GeoJSON in WGS 84 whatever was requested, and do not say so. */
+function getUnlabelledCrs({format, features}: FeatureCollection, layerCrs: Crs): Crs {
+  const isWgs84 =
+    format === 'geojson' &&
+    layerCrs.kind === 'projected' &&
+    features.every(({geometry}) => !geometry || isInDegrees(geometry));
+  return isWgs84 ? WGS84 : layerCrs;
+}
+
+function decodeServicePage(
+  files: FileAccess,
+  reply: Reply,
+  decoding: Extract<FeatureDecoding, {type: 'wfs'}>,
+): Omit<FeaturePage, 'byteLength'> {
+  const collection = parseFeatureCollection(reply);
+  const {format, features, matchedCount} = collection;
+  const crsByCode = new Map<string | null, Crs>([
+    [null, getUnlabelledCrs(collection, decoding.crs)],
+  ]);
+  const records = features.map(({geometry, crsCode, properties}) => {
+    const crs =
+      crsByCode.get(crsCode) ??
+      resolveCrs({type: 'text', text: crsCode ?? ''}, files) ??
+      decoding.crs;
+    crsByCode.set(crsCode, crs);
+    const isNorthingFirst =
+      format === 'gml' && hasRegistryAxisOrder(crsCode ?? '') && crs.isNorthingFirst === true;
+    const ordered = isNorthingFirst === decoding.swapAxes ? geometry : swapAxes(geometry);
+    return {
+      geometry: ordered && createTransformer(crs, decoding.crs).transformGeometry(ordered),
+      properties,
+    };
+  });
+  const keys = features.map(feature => feature.id ?? JSON.stringify(feature));
+  return {records, keys, matchedCount, isUntyped: format === 'gml'};
+}
+
+function decodeRowPage(
+  reply: Reply,
+  geometryColumn: string | null,
+): Omit<FeaturePage, 'byteLength'> {
+  const {columnNames, rows} = parseRowSet(reply);
+  const geometryIndex = columnNames.indexOf(geometryColumn ?? '');
+  const countIndex = columnNames.indexOf(ROW_COUNT_COLUMN);
+  const records = rows.map(row => ({
+    geometry: parseGeometryValue(row[geometryIndex]).geometry,
+    properties: Object.fromEntries(
+      columnNames
+        .map((name, index) => [name, row[index] ?? null])
+        .filter((_, index) => index !== geometryIndex && index !== countIndex),
+    ),
+  }));
+  const matchedCount = countIndex < 0 ? null : Number(rows[0]?.[countIndex] ?? 0);
+  return {records, keys: [], matchedCount, isUntyped: false};
+}
+
+function decodePage(files: FileAccess, file: ReplyFile, decoding: FeatureDecoding): FeaturePage {
+  const reply = loadReply(files, file);
+  const byteLength = reply.text.length;
+  if (decoding.type === 'wfs') {
+    return {...decodeServicePage(files, reply, decoding), byteLength};
+  }
+  try {
+    return {...decodeRowPage(reply, decoding.geometryColumn), byteLength};
+  } catch (error) {
+    const isReplyError = error instanceof AppError && 'host' in error.parameters;
+    throw isReplyError
+      ? error
+      : createServerError('geometryUnreadable', file.host, {
+          column: decoding.geometryColumn ?? '',
+          detail: getErrorMessage(error),
+        });
+  }
+}
+
+/** Returns new records, which the caller may modify. */
+export function decodePages(files: FileAccess, {pages, decoding}: FeaturePages): FeaturePage[] {
+  return pages.map(file => decodePage(files, file, decoding));
+}
+
+export function getCachedPages(files: FileAccess, {pages, decoding}: FeaturePages): FeaturePage[] {
+  return pages.map(file => {
+    const key = JSON.stringify([file.path, decoding]);
+    const page = pageCache.get(key) ?? decodePage(files, file, decoding);
+    pageCache.set(key, page);
+    return page;
+  });
+}
+
+/** Returns the geometry of all pages. Feature indexes follow the order of the records. */
+export function getPagesStore(files: FileAccess, {pages, decoding}: FeaturePages): GeometryStore {
+  const key = JSON.stringify([pages, decoding]);
+  const cachedStore = storeCache.get(key)?.store;
+  if (cachedStore) {
+    return cachedStore;
+  }
+  const store = new GeometryStore();
+  getCachedPages(files, {pages, decoding})
+    .flatMap(page => page.records)
+    .forEach((record, index) => store.setFeature(index + 1, record));
+  storeCache.set(key, {
+    store,
+    byteLength: store.coordinates.byteLength + store.featureBounds.byteLength,
+  });
+  return store;
+}
+
+/** Repeats are sought in the first and the previous page, where a server that cannot page has them. */
+export function summarizeLastPage(files: FileAccess, {pages, decoding}: FeaturePages): PageSummary {
+  const comparedPages = pages.filter((_, index) => index === 0 || index >= pages.length - 2);
+  const [page, ...earlierPages] = getCachedPages(files, {pages: comparedPages, decoding}).reverse();
+  const earlierKeys = new Set(earlierPages.flatMap(({keys}) => keys));
+  return {
+    featureCount: page.records.length,
+    matchedCount: page.matchedCount,
+    hasRepeats: page.keys.some(key => earlierKeys.has(key)),
+  };
+}

@@ -1,0 +1,43 @@
+import {createCancellation} from '../model/errors/AppError';
+
+/** Runs at most `maxRunningCount` requests at once. A cancelled one leaves the queue unsent. */
+export class RequestQueue {
+  private runningCount = 0;
+  private readonly waitingStarts = new Set<() => void>();
+
+  constructor(private readonly maxRunningCount: number) {}
+
+  async run<Result>(send: () => Promise<Result>, signal?: AbortSignal): Promise<Result> {
+    await this.acquireSlot(signal);
+    try {
+      return await send();
+    } finally {
+      this.runningCount--;
+      const [startNext] = this.waitingStarts;
+      startNext?.();
+    }
+  }
+
+  private acquireSlot(signal?: AbortSignal): Promise<void> {
+    return new Promise((resolve, reject) => {
+      const cancel = () => {
+        this.waitingStarts.delete(start);
+        reject(createCancellation());
+      };
+      const start = () => {
+        this.waitingStarts.delete(start);
+        signal?.removeEventListener('abort', cancel);
+        this.runningCount++;
+        resolve();
+      };
+      if (signal?.aborted) {
+        cancel();
+      } else if (this.runningCount < this.maxRunningCount) {
+        start();
+      } else {
+        this.waitingStarts.add(start);
+        signal?.addEventListener('abort', cancel);
+      }
+    });
+  }
+}
