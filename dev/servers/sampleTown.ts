@@ -1,3 +1,5 @@
+// shpjs, which the format drivers import, reads the worker global as it loads.
+import '../jest/workerGlobals';
 import proj4 from 'proj4';
 import type {VectorReader} from '../../src/engine/formats/driver';
 import {vectorDrivers} from '../../src/engine/formats/vectorDrivers';

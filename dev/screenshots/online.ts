@@ -1,0 +1,94 @@
+import {showLayers} from '../../e2e/shell/steps';
+import type {AppDriver} from '../../e2e/support/AppDriver';
+import {addOnlineLayer, saveConnection} from '../preview/actions/online';
+import {openSampleWorkspace} from '../preview/actions/workspace';
+import type {ScreenshotScenarios} from '../screenshotScenario';
+import {startLoopbackServer, type LoopbackServer} from '../servers/loopbackServer';
+import {serveTown} from '../servers/townServer';
+import {startSqlServer, TEST_LOGIN} from '../sqlserver';
+
+async function withServer(
+  pendingServer: Promise<LoopbackServer>,
+  run: (server: LoopbackServer) => Promise<void>,
+) {
+  const server = await pendingServer;
+  await run(server).finally(server.close);
+}
+
+async function openDataTab(app: AppDriver, tab: 'wms' | 'tiles' | 'database'): Promise<void> {
+  const shell = app.getTranslator('shell');
+  await app.run(openSampleWorkspace, {datasets: ['wells']});
+  await showLayers(app);
+  await app.tap(shell('layers.addData'));
+  await app.tap(shell(`openData.tabs.${tab}`));
+}
+
+async function showMap(app: AppDriver): Promise<void> {
+  if (app.options.device !== 'tablet') {
+    await app.tap(app.getTranslator('shell')('sections.map'));
+  }
+}
+
+export const scenarios: ScreenshotScenarios = {
+  wms: (app, capture) =>
+    withServer(startLoopbackServer(serveTown), async server => {
+      const t = app.getTranslator('online');
+      await openDataTab(app, 'wms');
+      await capture('open-wms-empty');
+      await app.type(t('service.url'), `${server.url}/wms`);
+      await app.tap(t('service.connect'));
+      await app.tap('Parcels');
+      await capture('open-wms-layers');
+      await app.tap(app.getTranslator('common')('next'));
+      await capture('open-wms-options');
+      await app.tap(t('addLayer'));
+      await app.run(addOnlineLayer, {type: 'wfs', url: `${server.url}/wfs`, name: 'town:streets'});
+      await app.tap(t('baseMap.provider'));
+      await showMap(app);
+      await capture('map-online');
+      await app.touch.tap(await app.getCenter(app.getTranslator('map')('canvas')));
+      await capture('map-feature-info');
+      await app.pressBack();
+      await app.setOnline(false);
+      await showLayers(app);
+      await capture('layers-offline');
+      await app.tap(app.getTranslator('common')('actionsFor', {name: 'Streets'}));
+      await app.tap(app.getTranslator('shell')('layers.properties'));
+      await capture('properties-wfs');
+    }),
+
+  tiles: (app, capture) =>
+    withServer(startLoopbackServer(serveTown), async server => {
+      const t = app.getTranslator('online');
+      await openDataTab(app, 'tiles');
+      await app.type(t('tiles.template'), `${server.url}/tiles/{z}/{x}.png`);
+      await capture('open-tiles-invalid');
+      await app.type(t('tiles.template'), `${server.url}/tiles/{z}/{x}/{y}.png`);
+      await app.type(t('tiles.attribution'), '© Sample town');
+      await capture('open-tiles');
+      await app.tap(t('addLayer'));
+      await showMap(app);
+      await capture('map-tiles');
+    }),
+
+  database: (app, capture) =>
+    withServer(startSqlServer(), async ({url}) => {
+      const t = app.getTranslator('online');
+      await openDataTab(app, 'database');
+      await capture('open-database-empty');
+      await app.run(saveConnection, {name: 'Cadastre', url, ...TEST_LOGIN});
+      await app.tap('Cadastre');
+      await app.tap('parcels');
+      await capture('open-database-tables');
+      await app.pressBack();
+      await capture('open-database-connections');
+      await app.tap(t('connections.new'));
+      await app.type(app.getTranslator('common')('name'), 'Utilities');
+      await app.type(t('connections.url'), url);
+      await app.type(t('connections.user'), TEST_LOGIN.user);
+      await app.type(t('connections.secret'), TEST_LOGIN.secret);
+      await app.tap(t('connections.test'));
+      await app.waitFor(t('connections.testPassed'));
+      await capture('connection-tested');
+    }),
+};
