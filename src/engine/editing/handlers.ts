@@ -9,6 +9,7 @@ import {
   getFeatureTitles,
   getOutlines,
   identifyFeatures,
+  listVertices,
 } from '../../model/protocol/editing';
 import {handle} from '../runtime/EngineContext';
 import {identify, readFeatureDetails, readHits} from './identify';
@@ -17,6 +18,7 @@ import {reshapeFeatures} from './reshapeFeatures';
 import {selectInPolygon, selectUnselected} from './selectFeatures';
 import {findProblem} from './shapeProblem';
 import {findNearestFeatureVertex, findSnap} from './snap';
+import {listVertexRows} from './vertexRows';
 
 export const editingHandlers = [
   handle(identifyFeatures, ({layerId, ...probe}, context) => identify(context, probe, layerId)),
@@ -29,6 +31,12 @@ export const editingHandlers = [
   handle(findSnapPoint, (params, context) => findSnap(context, params)),
   handle(findNearestVertex, (params, context) => findNearestFeatureVertex(context, params)),
   handle(getOutlines, ({features}, context) => readOutlines(context, features)),
+  handle(listVertices, async ({layerId, featureId, limit}, {workspace}) => {
+    const store = await workspace.getGeometryStore(layerId);
+    const index = store.indexOf(featureId);
+    const geometry = index < 0 ? null : store.getGeometry(index);
+    return geometry ? listVertexRows(geometry, workspace.getVectorLayer(layerId).crs, limit) : [];
+  }),
   handle(findShapeProblem, ({geometry}) => findProblem(geometry)),
   handle(buildReshapeChanges, ({layerId, reshape}, context) =>
     reshapeFeatures(context, layerId, reshape),

@@ -68,7 +68,6 @@ export const messages = {
   vertexList: {
     share: 'Export as CSV',
     number: 'No.',
-    part: 'Part {{number}}',
     side: 'Bearing, length',
     truncated: 'The first {{shown, number}} of {{total, number}}. The CSV file has them all.',
   },
@@ -85,10 +84,10 @@ export const messages = {
     remove: 'Remove',
     invert: 'Invert selection',
     clear: 'Clear selection',
-    actions: 'Selection actions',
     apply: 'Select inside',
     count: '{{count, number}} selected',
-    oneLayerOnly: 'To edit, select features of one layer.',
+    oneLayerOnly: 'To edit, keep the features of one layer.',
+    zoom: 'Zoom to the selection',
     hints: {tap: 'Tap features', rectangle: 'Drag a rectangle', polygon: 'Tap its corners'},
   },
   draw: {
@@ -107,6 +106,7 @@ export const messages = {
     crosshair: 'Crosshair',
     snappedTo: {vertex: 'Crosshair on a vertex', edge: 'Crosshair on an edge'},
     addPoint: 'Add point',
+    addPointLabel: 'Add point',
     undoPoint: 'Undo last point',
     undoEdit: 'Undo last change',
     moveHere: 'Move here',
@@ -157,7 +157,6 @@ export const messages = {
   draft: {
     unfinished: 'Unsaved edit in “{{name}}”',
     resume: 'Resume',
-    discard: 'Discard the unsaved edit',
   },
   merge: {
     title: 'Whose attributes stay?',
@@ -206,6 +205,10 @@ export const errors: ErrorTexts<EditingErrorCode> = {
   featureChanged: {
     title: 'The feature has changed',
     body: 'It was edited or deleted in “{{layerName}}” meanwhile. Discard this edit and start again.',
+  },
+  featureWithoutGeometry: {
+    title: 'There is no shape to edit',
+    body: 'These rows have attributes but no geometry.',
   },
   invalidShape: {
     title: 'The shape is not valid',

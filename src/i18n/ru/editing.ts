@@ -71,7 +71,6 @@ export const messages: Translation<typeof english.messages> = {
   vertexList: {
     share: 'Экспорт в CSV',
     number: '№',
-    part: 'Контур {{number}}',
     side: 'Направление, длина',
     truncated: 'Первые {{shown, number}} из {{total, number}}. В файле CSV будут все.',
   },
@@ -88,10 +87,10 @@ export const messages: Translation<typeof english.messages> = {
     remove: 'Убрать',
     invert: 'Обратить выборку',
     clear: 'Отменить выбор',
-    actions: 'Действия с выборкой',
     apply: 'Выбрать внутри',
     count: 'Выбрано: {{count, number}}',
-    oneLayerOnly: 'Для правки выберите объекты одного слоя.',
+    oneLayerOnly: 'Для правки оставьте объекты одного слоя.',
+    zoom: 'Приблизить к выборке',
     hints: {tap: 'Коснитесь объектов', rectangle: 'Растяните рамку', polygon: 'Отметьте углы'},
   },
   draw: {
@@ -110,6 +109,7 @@ export const messages: Translation<typeof english.messages> = {
     crosshair: 'Перекрестие',
     snappedTo: {vertex: 'Перекрестие на узле', edge: 'Перекрестие на ребре'},
     addPoint: 'Точка',
+    addPointLabel: 'Добавить точку',
     undoPoint: 'Убрать последнюю точку',
     undoEdit: 'Отменить последнюю правку',
     moveHere: 'Сюда',
@@ -163,7 +163,6 @@ export const messages: Translation<typeof english.messages> = {
   draft: {
     unfinished: 'Не сохранена правка в «{{name}}»',
     resume: 'Продолжить',
-    discard: 'Удалить несохранённую правку',
   },
   merge: {
     title: 'Чьи атрибуты оставить?',
@@ -216,6 +215,10 @@ export const errors: ErrorTexts<EditingErrorCode> = {
   featureChanged: {
     title: 'Объект изменился',
     body: 'За это время его изменили или удалили в слое «{{layerName}}». Откажитесь от правки и начните заново.',
+  },
+  featureWithoutGeometry: {
+    title: 'Нет контура для правки',
+    body: 'У этих строк есть атрибуты, но нет геометрии.',
   },
   invalidShape: {
     title: 'Контур некорректен',

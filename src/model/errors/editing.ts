@@ -1,5 +1,6 @@
 export type EditingErrorCode =
   | 'featureChanged'
+  | 'featureWithoutGeometry'
   | 'invalidShape'
   | 'invalidNeighbor'
   | 'invalidAttribute'

@@ -124,3 +124,18 @@ export const buildReshapeChanges = defineMethod<{layerId: string; reshape: Resha
   'buildReshapeChanges',
   'table',
 );
+
+export interface VertexRow {
+  /** Each point, line and ring is a part. Both numbers start at 1. */
+  partNumber: number;
+  vertexNumber: number;
+  /** In the layer CRS. */
+  position: Position;
+  /** To the next vertex, in degrees and meters; null at the end of a line. */
+  side: {azimuth: number; length: number} | null;
+}
+
+export const listVertices = defineMethod<FeatureReference & {limit: number}, VertexRow[]>(
+  'listVertices',
+  'view',
+);

@@ -1,0 +1,69 @@
+import Combine from 'lucide-react-native/icons/combine';
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getFeatureTitles} from '../../../model/protocol/editing';
+import {useStore, useWorkspaceContext} from '../../../stores/context/useStore';
+import {featureEditStore} from '../../../stores/editing/featureEditStore';
+import {Button, ErrorCard, ListGroup, LoadingView, Sheet, useAsyncAction} from '../../controls';
+import {useLatestResult} from '../../projections/useLatestResult';
+import {useUndoToast} from '../../table/useUndoToast';
+import {HitRow} from './HitRow';
+
+const MAX_OFFERED_FEATURES = 100;
+
+interface MergeSheetProps {
+  layerId: string;
+  featureIds: number[];
+  onClose(): void;
+}
+
+/** Asks whose attributes the merged feature keeps. */
+export function MergeSheet({layerId, featureIds, onClose}: MergeSheetProps) {
+  const {t} = useTranslation('editing');
+  const {engine} = useWorkspaceContext();
+  const mergeFeatures = useStore(featureEditStore, state => state.merge);
+  const showUndoToast = useUndoToast();
+  const [keptId, setKeptId] = useState(featureIds[0]);
+  const hits = useLatestResult(
+    useCallback(
+      () =>
+        engine.call(getFeatureTitles, {
+          layerId,
+          featureIds: featureIds.slice(0, MAX_OFFERED_FEATURES),
+        }),
+      [engine, layerId, featureIds],
+    ),
+  );
+  const merge = useAsyncAction(async () => {
+    await mergeFeatures(layerId, featureIds, keptId);
+    onClose();
+    showUndoToast(t('saved.merge'));
+  });
+
+  return (
+    <Sheet
+      title={t('merge.title')}
+      subtitle={t('merge.subtitle', {count: featureIds.length})}
+      icon={Combine}
+      onClose={onClose}
+      footer={
+        <Button grow label={t('actions.merge')} working={merge.working} onPress={merge.run} />
+      }
+    >
+      <ErrorCard error={merge.error ?? hits.error} />
+      {!hits.isCurrent && <LoadingView />}
+      <ListGroup>
+        {hits.value?.map(hit => (
+          <HitRow
+            key={hit.featureId}
+            hit={hit}
+            role="radio"
+            checked={hit.featureId === keptId}
+            selected={hit.featureId === keptId}
+            onPress={() => setKeptId(hit.featureId)}
+          />
+        ))}
+      </ListGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import {useWindowDimensions} from 'react-native';
+import type {PickTool} from '../../../model/editing/tool';
+import {identifyFeatures} from '../../../model/protocol/editing';
+import {panView} from '../../../model/viewport';
+import {useWorkspaceContext} from '../../../stores/context/useStore';
+import {identifyStore} from '../../../stores/editing/identifyStore';
+import {mapPickStore} from '../../../stores/editing/mapPickStore';
+import {mapSelectionStore} from '../../../stores/editing/mapSelectionStore';
+import {sketchStore} from '../../../stores/editing/sketchStore';
+import {mapViewStore} from '../../../stores/map/mapViewStore';
+import {useToast} from '../../controls';
+import type {MapTouch} from '../../map/useMapGestures';
+import type {ToolBehavior, ToolEnvironment} from './ToolBehavior';
+
+/** With less of the map above a sheet, moving the map would show nothing more. */
+const MIN_UNCOVERED_HEIGHT_DP = 160;
+const UNCOVERED_TARGET_FRACTION = 0.75;
+
+/** The map without a tool, where a tap identifies, and the pick of a feature or a position. */
+export function useTapBehavior(
+  {tool, camera}: ToolEnvironment,
+  isMapInFront: boolean,
+): ToolBehavior {
+  const context = useWorkspaceContext();
+  const toast = useToast();
+  const sheetHeight = useWindowDimensions().height / 2;
+
+  function keepAboveSheet({screenPoint}: MapTouch): void {
+    const geometry = camera.geometry.get();
+    const uncoveredHeight = geometry.height - sheetHeight;
+    if (uncoveredHeight >= MIN_UNCOVERED_HEIGHT_DP && screenPoint[1] > uncoveredHeight) {
+      const deltaY = uncoveredHeight * UNCOVERED_TARGET_FRACTION - screenPoint[1];
+      context.getState(mapViewStore).setView(panView(geometry, 0, deltaY));
+    }
+  }
+
+  async function pick({target, layerId}: PickTool, touch: MapTouch): Promise<void> {
+    const {finish} = context.getState(mapPickStore);
+    if (target === 'position') {
+      finish({position: await context.getState(sketchStore).resolvePosition(touch)});
+      return;
+    }
+    const {position, scale} = touch;
+    const [feature] = await context.engine.call(identifyFeatures, {position, scale, layerId});
+    if (feature) {
+      finish({feature});
+    }
+  }
+
+  async function handleTap(touch: MapTouch): Promise<void> {
+    const probe = {position: touch.position, scale: touch.scale};
+    if (tool?.type === 'pick') {
+      await pick(tool, touch);
+    } else if (isMapInFront) {
+      await context.getState(identifyStore).identify(probe);
+      if (context.getState(identifyStore).result?.hits.length) {
+        keepAboveSheet(touch);
+      }
+    } else {
+      await context.getState(mapSelectionStore).selectAt(probe, {mode: 'replace', layerId: null});
+    }
+  }
+
+  return {
+    scene: {},
+    gestures: {onTap: touch => handleTap(touch).catch(toast.showError)},
+    hasCrosshair: tool?.type === 'pick' && tool.target === 'position',
+  };
+}
