@@ -92,7 +92,6 @@ export function useCameraMotion(camera: MapCamera, options: MotionOptions): Came
         }
       }
     },
-    [cameraView, report],
   );
 
   const settle = () => {

@@ -31,7 +31,7 @@ class SheetPipeline {
   readonly scheduler = new FrameScheduler(frameSet => this.enqueue(frameSet));
   readonly painter: SheetPainter;
   private waitingFrameSet: FrameSet | null = null;
-  private isPainting = false;
+  isPainting = false;
   private isDisposed = false;
 
   constructor(
@@ -145,7 +145,7 @@ export class MapScene {
 
   private updateSurroundings(): void {
     const {viewport, surroundingsViewport: previous} = this;
-    if (!viewport || this.detail.scheduler.isWaitingForEngine()) {
+    if (!viewport || this.detail.isPainting || this.detail.scheduler.isWaitingForEngine()) {
       return;
     }
     const widened = {
