@@ -13,9 +13,6 @@ import {hasFlag} from '../common/binary';
 
 export type StyleClauses = NonNullable<FeatureStyle['mapInfo']>;
 
-export const SYMBOL_CODE_PREFIX = 'mapinfo-symbol-';
-export const BRUSH_CODE_PREFIX = 'mapinfo-brush-';
-
 /** MapInfo 3.0 symbols by number. 38 to 43 are hollow, and 44 to 46 have a shadow. */
 export const SYMBOL_SIGN_CODES: Record<number, string> = {
   32: 'basic/square',
