@@ -70,8 +70,10 @@ export function blendInk(
 ): void {
   const pixel = pixels[index];
   const previousCoverage = pixel & FULL_COVERAGE;
-  if ((pixel & INK_MASK) === inkBits) {
-    pixels[index] = pixel + ((coverage * (256 - previousCoverage)) >> 8);
+  // The pixel has this ink or none. As one test it is nearly always true, and so predicted.
+  if (Math.imul((pixel ^ inkBits) & INK_MASK, previousCoverage) === 0) {
+    const addedCoverage = (coverage * (256 - previousCoverage)) >> 8;
+    pixels[index] = (pixel & AREA_MASK) | inkBits | (previousCoverage + addedCoverage);
   } else if (previousCoverage >= DOMINANT_COVERAGE) {
     pixels[index] = ((pixel & INK_MASK) << (AREA_SHIFT - INK_SHIFT)) | inkBits | coverage;
   } else if (coverage >= previousCoverage) {

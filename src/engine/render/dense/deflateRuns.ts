@@ -29,16 +29,25 @@ class BitWriter {
     this.bytes = new Uint8Array(capacity);
   }
 
-  /** Takes up to 16 bits, least significant first. */
   write(bits: number, count: number): void {
-    const pendingBits = this.pendingBits | (bits << this.pendingCount);
-    const pendingCount = this.pendingCount + count;
-    // Both bytes are stored whether complete or not, which avoids a branch.
-    this.bytes[this.length] = pendingBits;
-    this.bytes[this.length + 1] = pendingBits >> 8;
-    this.length += pendingCount >> 3;
-    this.pendingBits = pendingBits >> (pendingCount & ~7);
-    this.pendingCount = pendingCount & 7;
+    this.writeSymbols(Uint16Array.of(0), Uint16Array.of(bits), Uint8Array.of(count));
+  }
+
+  /** Writes the code of each symbol: up to 16 bits, least significant first. */
+  writeSymbols(symbols: Uint16Array, codes: Uint16Array, bitCounts: Uint8Array): void {
+    const {bytes} = this;
+    let {length, pendingBits, pendingCount} = this;
+    for (let index = 0; index < symbols.length; index++) {
+      pendingBits |= codes[symbols[index]] << pendingCount;
+      pendingCount += bitCounts[symbols[index]];
+      // Both bytes are stored whether complete or not, which avoids a branch.
+      bytes[length] = pendingBits;
+      bytes[length + 1] = pendingBits >> 8;
+      length += pendingCount >> 3;
+      pendingBits >>= pendingCount & ~7;
+      pendingCount &= 7;
+    }
+    Object.assign(this, {length, pendingBits, pendingCount});
   }
 
   padToByte(): void {
@@ -48,20 +57,14 @@ class BitWriter {
 
 export function deflateRuns(data: Uint8Array): Uint8Array {
   const symbols = toSymbols(data);
-  const frequencies = new Uint32Array(SYMBOL_COUNT);
-  for (let index = 0; index < symbols.length; index++) {
-    frequencies[symbols[index]]++;
-  }
-  const lengths = computeCodeLengths(frequencies);
+  const lengths = computeCodeLengths(countSymbols(symbols));
   const codes = assignCodes(lengths);
   const writer = new BitWriter(symbols.length * 2 + MAX_OVERHEAD_BYTES);
   ZLIB_HEADER.forEach(byte => writer.write(byte, 8));
   writeBlockHeader(writer, lengths);
   // The one distance code, for a distance of 1, is a zero bit after each run.
   const bitCounts = lengths.map((length, symbol) => length + (symbol > END_OF_BLOCK ? 1 : 0));
-  for (let index = 0; index < symbols.length; index++) {
-    writer.write(codes[symbols[index]], bitCounts[symbols[index]]);
-  }
+  writer.writeSymbols(symbols, codes, bitCounts);
   writer.padToByte();
   const checksum = computeAdler32(data);
   [24, 16, 8, 0].forEach(shift => writer.write((checksum >>> shift) & 0xff, 8));
@@ -94,6 +97,14 @@ function toSymbols(data: Uint8Array): Uint16Array {
   }
   symbols[count++] = END_OF_BLOCK;
   return symbols.subarray(0, count);
+}
+
+function countSymbols(symbols: Uint16Array): Uint32Array {
+  const frequencies = new Uint32Array(SYMBOL_COUNT);
+  for (let index = 0; index < symbols.length; index++) {
+    frequencies[symbols[index]]++;
+  }
+  return frequencies;
 }
 
 /** Huffman's algorithm. Rare symbols count as more frequent until no code is too long. */

@@ -43,27 +43,47 @@ function quantize(
   const indexesByColor = new Map<string, number>();
   const indexesByKey = new Int16Array((paints.length << AREA_SHIFT) >> droppedBitCount).fill(-1);
 
-  function addToPalette(pixel: number): number {
+  function addToPalette(pixel: number): void {
     const coverage = ((pixel & FULL_COVERAGE) >> droppedBitCount) / maxLevel;
     const color = blend(paints[pixel >> AREA_SHIFT], paints[(pixel >> INK_SHIFT) & 0xff], coverage);
     const index = indexesByColor.get(String(color)) ?? palette.push(color) - 1;
     indexesByColor.set(String(color), index);
     indexesByKey[pixel >> droppedBitCount] = index;
-    return index;
   }
 
   const indexes = new Uint8Array(width * height);
-  for (let row = 0, target = 0; row < height; row++) {
-    const rowStart = (top + row) * surface.width + left;
-    for (let source = rowStart; source < rowStart + width; source++) {
-      const index = indexesByKey[pixels[source] >> droppedBitCount];
-      indexes[target++] = index >= 0 ? index : addToPalette(pixels[source]);
+  for (let row = 0; row < height; row++) {
+    const rowPixels = pixels.subarray((top + row) * surface.width + left);
+    const rowIndexes = indexes.subarray(row * width, (row + 1) * width);
+    let column = lookUpRow(rowPixels, rowIndexes, 0, indexesByKey, droppedBitCount);
+    while (column < width) {
+      addToPalette(rowPixels[column]);
+      column = lookUpRow(rowPixels, rowIndexes, column, indexesByKey, droppedBitCount);
     }
     if (palette.length > MAX_PALETTE_SIZE) {
       return null;
     }
   }
   return {width, height, palette, indexes};
+}
+
+/** Fills `indexes` from `firstColumn` on. Returns the column of the first color not yet known. */
+function lookUpRow(
+  pixels: Int32Array,
+  indexes: Uint8Array,
+  firstColumn: number,
+  indexesByKey: Int16Array,
+  droppedBitCount: number,
+): number {
+  const width = indexes.length;
+  for (let column = firstColumn; column < width; column++) {
+    const index = indexesByKey[pixels[column] >> droppedBitCount];
+    if (index < 0) {
+      return column;
+    }
+    indexes[column] = index;
+  }
+  return width;
 }
 
 /** Returns the mean color of a pixel of which `ink` takes the fraction `coverage`. */
