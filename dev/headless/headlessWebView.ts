@@ -1,22 +1,29 @@
 import type {Browser, Page} from 'playwright-core';
-import type {WebViewHandle} from '../../src/services/views';
 import {launchChromium} from '../node/launchChromium';
+import type {HeadlessWebView, WebViewListeners} from './WebViewBrowser';
 
-export interface HeadlessWebView extends WebViewHandle {
+interface ChromiumWebView extends HeadlessWebView {
   page: Page;
 }
 
-/** Launches Chromium with the file access that the phone's WebViews are given. */
-export function launchWebViewBrowser(): Promise<Browser> {
-  return launchChromium({args: ['--allow-file-access-from-files']});
+export interface ChromiumBrowser extends Browser {
+  openWebView(url: string, listeners: WebViewListeners): Promise<ChromiumWebView>;
 }
 
-/** Loads a page with the string bridge of react-native-webview. `onOpen` runs before it loads. */
-export async function openHeadlessWebView(
+/** Launches Chromium with the file access that the phone's WebViews are given. */
+export async function launchWebViewBrowser(): Promise<ChromiumBrowser> {
+  const browser = await launchChromium({args: ['--allow-file-access-from-files']});
+  return Object.assign(browser, {
+    openWebView: (url: string, listeners: WebViewListeners) => openWebView(browser, url, listeners),
+  });
+}
+
+/** Loads a page with the string bridge of react-native-webview. */
+async function openWebView(
   browser: Browser,
   url: string,
-  {onOpen, onMessage}: {onOpen(webView: HeadlessWebView): void; onMessage(message: string): void},
-): Promise<HeadlessWebView> {
+  {onOpen, onMessage}: WebViewListeners,
+): Promise<ChromiumWebView> {
   const page = await browser.newPage();
   const session = await page.context().newCDPSession(page);
   page.on('pageerror', error => console.error(error));
@@ -33,7 +40,7 @@ export async function openHeadlessWebView(
     Promise.allSettled([session.send('Runtime.evaluate', {expression})]);
   }
 
-  const webView = {page, postMessage};
+  const webView = {page, postMessage, close: () => page.close()};
   onOpen(webView);
   await page.goto(url);
   return webView;

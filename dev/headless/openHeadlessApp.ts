@@ -1,14 +1,16 @@
 import {existsSync, mkdtempSync, rmSync} from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import type {Browser} from 'playwright-core';
 import {ENGINE_BUILD_DIRECTORY} from '../../scripts/engineBuildDirectory';
 import type {AppServices} from '../../src/services/AppServices';
 import type {AppContext, WorkspaceContext} from '../../src/stores/context';
 import {createAppContext} from '../../src/stores/context/createAppContext';
 import {workspaceListStore} from '../../src/stores/workspace/workspaceListStore';
 import {createNodeServices, type NodeServices} from '../node/createNodeServices';
-import {launchWebViewBrowser, openHeadlessWebView, type HeadlessWebView} from './headlessWebView';
+import {launchWebViewBrowser, type ChromiumBrowser} from './headlessWebView';
+import type {WebViewBrowser} from './WebViewBrowser';
+
+type WebViewOf<Browser extends WebViewBrowser> = Awaited<ReturnType<Browser['openWebView']>>;
 
 interface HeadlessOptions {
   /** Kept when the app closes. The default is a temporary directory. */
@@ -17,11 +19,11 @@ interface HeadlessOptions {
   prepareServices?(services: NodeServices): void;
 }
 
-/** The app's real stores, on Node stand-ins, with the built engine page in Chromium. */
-export class HeadlessApp {
+/** The app's real stores, on Node stand-ins, with the built engine page in a browser. */
+export class HeadlessApp<Browser extends WebViewBrowser = ChromiumBrowser> {
   context!: AppContext;
   services!: NodeServices;
-  enginePage!: HeadlessWebView;
+  enginePage!: WebViewOf<Browser>;
   readonly dataDirectory: string;
   private readonly temporaryDirectory = mkdtempSync(path.join(os.tmpdir(), 'mensula-'));
 
@@ -54,7 +56,7 @@ export class HeadlessApp {
 
   /** Ends the engine page as the system may, and loads it again as the app would. */
   async killEngine(): Promise<void> {
-    await this.enginePage.page.close();
+    await this.enginePage.close();
     this.context.engineClient.handlePageFailure();
     await this.loadEnginePage();
   }
@@ -69,19 +71,18 @@ export class HeadlessApp {
     await this.context.getState(workspaceListStore).close();
     this.context.engineClient.setWorkspace(null);
     await this.context.catalog.close();
-    await this.enginePage.page.close();
+    await this.enginePage.close();
   }
 
   private async loadEnginePage(): Promise<void> {
     const {engineClient} = this.context;
-    this.enginePage = await openHeadlessWebView(
-      this.browser,
+    this.enginePage = (await this.browser.openWebView(
       await engineClient.getAssetUrl('index.html'),
       {
         onOpen: webView => engineClient.setPage(webView),
         onMessage: message => engineClient.receive(message),
       },
-    );
+    )) as WebViewOf<Browser>;
   }
 }
 

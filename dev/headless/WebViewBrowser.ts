@@ -1,0 +1,17 @@
+import type {WebViewHandle} from '../../src/services/views';
+
+export interface HeadlessWebView extends WebViewHandle {
+  close(): Promise<void>;
+}
+
+export interface WebViewListeners {
+  /** Runs before the page loads. */
+  onOpen(webView: HeadlessWebView): void;
+  onMessage(message: string): void;
+}
+
+/** A web engine that loads file URLs with the file access and the string bridge of the phone. */
+export interface WebViewBrowser {
+  openWebView(url: string, listeners: WebViewListeners): Promise<HeadlessWebView>;
+  close(): Promise<void>;
+}
