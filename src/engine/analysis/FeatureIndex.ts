@@ -62,9 +62,7 @@ export class FeatureIndex {
   }
 
   getVertexCount(key: number): number {
-    const {partStarts, partEnds, vertexStarts} = this.store;
-    const index = this.getStoreIndex(key);
-    return vertexStarts[partEnds[index]] - vertexStarts[partStarts[index]];
+    return this.store.countVertices(this.getStoreIndex(key));
   }
 
   getGeometry(key: number): Geometry {

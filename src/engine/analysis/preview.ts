@@ -130,7 +130,7 @@ function sampleFeatures(
     );
   }
 
-  const {featureBounds, vertexStarts, partStarts, partEnds} = store;
+  const {featureBounds} = store;
   const getDistance = (index: number) =>
     Math.max(
       Math.abs(featureBounds[index * 4] + featureBounds[index * 4 + 2] - 2 * x),
@@ -143,7 +143,7 @@ function sampleFeatures(
     }
     sample.featureIds.push(store.featureIds[index]);
     sample.bounds = mergeBounds(sample.bounds, store.getBounds(index));
-    vertexCount += vertexStarts[partEnds[index]] - vertexStarts[partStarts[index]];
+    vertexCount += store.countVertices(index);
   }
   return sample;
 }

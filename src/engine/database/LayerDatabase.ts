@@ -28,6 +28,7 @@ const FIRST_FIELD_COLUMN = 1 + SYSTEM_COLUMNS.length;
 /** A private copy of one layer's feature table: its snapshot plus the later changes. */
 export class LayerDatabase extends OverlayDatabase {
   private columnCount: number;
+  private geometryStatement: Statement | null = null;
 
   /** A null `snapshot` gives an empty table of `shape`. */
   constructor(sqlite: Sqlite3Static, snapshot: ByteSource | null, shape: TableShape) {
@@ -58,6 +59,27 @@ export class LayerDatabase extends OverlayDatabase {
         statement.finalize();
       }
     }
+  }
+
+  /** Returns the WKB of a feature that has a geometry. */
+  readGeometry(featureId: number): Uint8Array {
+    this.geometryStatement ??= this.prepare(`SELECT geom FROM ${SNAPSHOT_TABLE} WHERE fid = ?`);
+    const statement = this.geometryStatement.bindAll([featureId]);
+    try {
+      const wkb = statement.step() ? statement.getBlobView(0) : null;
+      if (!wkb) {
+        throw new Error(`no geometry in the snapshot: featureId=${featureId}`);
+      }
+      return wkb.slice();
+    } finally {
+      statement.reset();
+    }
+  }
+
+  override close(): void {
+    this.geometryStatement?.finalize();
+    this.geometryStatement = null;
+    super.close();
   }
 
   /** Yields features in id order. */

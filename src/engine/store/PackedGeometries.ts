@@ -10,11 +10,11 @@ export interface PackedPart {
   bytes: Uint8Array;
 }
 
-const BYTES_PER_VERTEX = 2 * Float64Array.BYTES_PER_ELEMENT;
+export const BYTES_PER_VERTEX = 2 * Float64Array.BYTES_PER_ELEMENT;
 
-type NumberArray = Float64Array | Uint32Array | Uint8Array;
+type NumberArray = Float64Array | Uint32Array | Uint16Array | Uint8Array;
 
-function ensureCapacity<Values extends NumberArray>(values: Values, length: number): Values {
+export function ensureCapacity<Values extends NumberArray>(values: Values, length: number): Values {
   if (length <= values.length) {
     return values;
   }
@@ -28,7 +28,7 @@ function ensureCapacity<Values extends NumberArray>(values: Values, length: numb
  * Geometries in flat arrays. Feature `i` has the parts `partStarts[i]` to `partEnds[i] - 1`; part
  * `p` has the vertices `vertexStarts[p]` to `vertexStarts[p + 1] - 1`; vertex `v` is at
  * `coordinates[2 * v]` and `coordinates[2 * v + 1]`. The arrays have spare capacity and are
- * replaced when they grow.
+ * replaced when they grow. Call `loadVertices` before reading a feature's vertices.
  */
 export class PackedGeometries {
   count = 0;
@@ -51,6 +51,16 @@ export class PackedGeometries {
       ? (Array.from(this.featureBounds.subarray(index * 4, index * 4 + 4)) as Bounds)
       : null;
   }
+
+  countVertices(index: number): number {
+    return this.vertexStarts[this.partEnds[index]] - this.vertexStarts[this.partStarts[index]];
+  }
+
+  /**
+   * Makes `vertexStarts` and `coordinates` valid for a feature until the next call, to within
+   * `maxError` layer units. Here they always are; see `CompactGeometryStore`.
+   */
+  loadVertices(_index: number, _maxError = 0): void {}
 
   /** The buffers to transfer when the object is posted to another worker. */
   getBuffers(): ArrayBuffer[] {

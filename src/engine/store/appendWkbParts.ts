@@ -8,6 +8,8 @@ import {
 } from '../../model/wkb/wkbTypes';
 import type {PackedGeometries} from './PackedGeometries';
 
+type PartTarget = Pick<PackedGeometries, 'coordinates' | 'appendPart'>;
+
 /** By the thousands of an ISO type code: XY, XYZ, XYM, XYZM. */
 const ORDINATE_COUNTS = [2, 3, 3, 4];
 
@@ -17,7 +19,7 @@ let cachedView: DataView = new DataView(new ArrayBuffer(0));
  * Copies the parts of little-endian ISO WKB into the open feature. This is the fast path of
  * loading a snapshot: unlike `decodeWkb`, it creates no array for a vertex.
  */
-export function appendWkbParts(target: PackedGeometries, wkb: Uint8Array): void {
+export function appendWkbParts(target: PartTarget, wkb: Uint8Array): void {
   if (cachedView.buffer !== wkb.buffer) {
     cachedView = new DataView(wkb.buffer);
   }
@@ -25,7 +27,7 @@ export function appendWkbParts(target: PackedGeometries, wkb: Uint8Array): void 
 }
 
 /** Returns the offset after the geometry. */
-function appendGeometry(target: PackedGeometries, view: DataView, start: number): number {
+function appendGeometry(target: PartTarget, view: DataView, start: number): number {
   const code = view.getUint32(start + 1, true);
   const type = code % ISO_Z_OFFSET;
   const stride = ORDINATE_COUNTS[Math.floor(code / ISO_Z_OFFSET)] * WKB_ORDINATE_SIZE;
@@ -53,7 +55,7 @@ function appendGeometry(target: PackedGeometries, view: DataView, start: number)
 }
 
 function appendVertices(
-  target: PackedGeometries,
+  target: PartTarget,
   view: DataView,
   start: number,
   stride: number,

@@ -13,6 +13,7 @@ export function getPartPositions(packed: PackedGeometries, part: number): Positi
 
 /** Builds the simplest GeoJSON geometry that holds the parts of the feature at `index`. */
 export function assembleGeometry(packed: PackedGeometries, index: number): Geometry | null {
+  packed.loadVertices(index);
   const points: Position[] = [];
   const lines: Position[][] = [];
   const polygons: Position[][][] = [];
