@@ -115,6 +115,21 @@ describe.each([
   });
 });
 
+test.each([
+  [
+    'SELECT count(*) FROM wells w CROSS JOIN parcels p WHERE ST_DWithin(w.geom, MakePoint(500200, 6000100), p.pop / 25)',
+    2 + 1 + 3,
+  ],
+  [
+    'SELECT count(*) FROM wells w LEFT JOIN parcels p ON p.pop = 1500 WHERE ST_Contains(p.geom, w.geom)',
+    2,
+  ],
+  ['SELECT count(*) FROM wells w RIGHT JOIN parcels p ON ST_Contains(p.geom, w.geom)', 5],
+  ['SELECT count(*) FROM wells w FULL JOIN parcels p ON ST_Contains(p.geom, w.geom)', 7],
+])('a fixed join order keeps the result of %s', (statement, expectedCount) => {
+  expect(sql.getRows(statement)).toEqual([[expectedCount]]);
+});
+
 test('a predicate under OR is not a search', () => {
   const statement =
     'SELECT count(*) FROM parcels p, wells w WHERE ST_Contains(p.geom, w.geom) OR depth = 50';

@@ -47,7 +47,7 @@ export async function openSqlFixture(tables: Record<string, TableFixture>) {
           type,
           width: null,
         })),
-        geometryKinds: ['point', 'line', 'polygon'],
+        geometryKinds: [],
       },
       [],
     );
@@ -57,8 +57,15 @@ export async function openSqlFixture(tables: Record<string, TableFixture>) {
         Object.keys(fields).map((field, index) => [field, values[index]]),
       ),
     }));
-    changes.push(...insertFeatures(layer, features).map(change => ({revision: 1, change})));
-    layers.push({...layer, revision: 1, featureCount: rows.length, lastFeatureId: rows.length});
+    const [change] = insertFeatures(layer, features);
+    changes.push({revision: 1, change});
+    layers.push({
+      ...layer,
+      ...change.extent,
+      revision: 1,
+      featureCount: rows.length,
+      lastFeatureId: rows.length,
+    });
   }
   workspace.applyUpdate({
     layerIds: Object.keys(tables),

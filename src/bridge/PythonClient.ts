@@ -1,16 +1,12 @@
-import {
-  AppError,
-  createCancellation,
-  getErrorMessage,
-  serializeError,
-} from '../model/errors/AppError';
+import {AppError, createCancellation, getErrorMessage} from '../model/errors/AppError';
 import {PAGE_READY} from '../model/protocol/messages';
-import type {
-  OutputChunk,
-  PythonEvent,
-  ScriptCommit,
-  ScriptError,
-  ScriptRequest,
+import {
+  toScriptError,
+  type OutputChunk,
+  type PythonEvent,
+  type ScriptCommit,
+  type ScriptError,
+  type ScriptRequest,
 } from '../model/scripts/protocol';
 import {createScriptTimeoutError} from '../model/scripts/timeout';
 import type {WebViewHandle} from '../services/views';
@@ -43,6 +39,7 @@ interface ActiveRun extends RunListener {
 export class PythonClient {
   private page: WebViewHandle | null = null;
   private isPageReady = false;
+  private hasPageFailed = false;
   private activeRun: ActiveRun | null = null;
 
   /** @param replacePage Unmounts the page, which ends any script, and mounts a new one. */
@@ -50,6 +47,9 @@ export class PythonClient {
 
   /** Never rejects. */
   run(request: ScriptRequest, listener: RunListener): Promise<RunResult> {
+    if (this.hasPageFailed) {
+      this.restart();
+    }
     return new Promise(resolve => {
       this.activeRun = {...listener, request, commits: [], hasStarted: false, resolve};
       this.setTimer(START_TIMEOUT_MS, createStoppedError(`no start within ${START_TIMEOUT_MS} ms`));
@@ -69,8 +69,11 @@ export class PythonClient {
     this.isPageReady &&= page !== null;
   }
 
+  /** The next run replaces the page. Doing it now would loop on a page that cannot load. */
   handlePageFailure(): void {
-    this.abort(createStoppedError('the page ended'));
+    this.isPageReady = false;
+    this.hasPageFailed = true;
+    this.finish(toScriptError(createStoppedError('the page ended')), false);
   }
 
   receive(message: string): void {
@@ -124,11 +127,12 @@ export class PythonClient {
 
   private abort(cause: AppError): void {
     this.restart();
-    this.finish({line: null, message: cause.message, cause: serializeError(cause)}, false);
+    this.finish(toScriptError(cause), false);
   }
 
   private restart(): void {
     this.isPageReady = false;
+    this.hasPageFailed = false;
     this.replacePage();
   }
 

@@ -19,6 +19,8 @@ import {EditorKeyRow} from './EditorKeyRow';
 import {useAssetUrl} from './useAssetUrl';
 import {useEditingKeys} from './useEditingKeys';
 
+const RESTART_DELAY_MS = 500;
+
 export interface CodeEditorHandle {
   send(command: EditorCommand): void;
   /** Replaces the selection. */
@@ -113,7 +115,7 @@ export function CodeEditor({
 
   function restartPage(): void {
     setLoadCount(0);
-    setRestartCount(count => count + 1);
+    setTimeout(() => setRestartCount(count => count + 1), RESTART_DELAY_MS);
   }
 
   return (

@@ -7,7 +7,7 @@ import {
   type ReferenceEntry,
   type ReferenceOwner,
 } from '../../model/scripts/reference';
-import {ListGroup, Sheet} from '../controls';
+import {Banner, ListGroup, Sheet} from '../controls';
 import {CodeRow} from '../sql/CodeRow';
 
 const OWNERS: ReferenceOwner[] = ['mensula', 'layer', 'feature'];
@@ -28,13 +28,8 @@ export function ReferenceSheet({onPick, onClose}: ReferenceSheetProps) {
   }
 
   return (
-    <Sheet
-      fullHeight
-      icon={BookOpen}
-      title={t('reference.title')}
-      subtitle={t('reference.hint')}
-      onClose={onClose}
-    >
+    <Sheet fullHeight icon={BookOpen} title={t('reference.title')} onClose={onClose}>
+      <Banner rounded tone="info" message={t('reference.hint')} />
       {OWNERS.map(owner => (
         <ListGroup
           key={owner}

@@ -1,12 +1,12 @@
 import SquareFunction from 'lucide-react-native/icons/square-function';
-import {useMemo, useState, type RefObject} from 'react';
+import {useEffect, useMemo, useState, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 import type {Snippet} from '../../model/editor/completion';
-import {completeSql, findMentionedTables} from '../../model/sql/completion';
+import {completeSql, findTablesInScope} from '../../model/sql/completion';
 import {getErrorRange} from '../../model/sql/errorRange';
 import {formatName} from '../../model/sql/names';
-import {useStore} from '../../stores/context/useStore';
+import {useAppContext, useStore} from '../../stores/context/useStore';
 import {getActiveTarget, sqlStore} from '../../stores/sql/sqlStore';
 import {CodeEditor, type CodeEditorHandle} from '../editor/CodeEditor';
 import {createSymbolKeys} from '../editor/completionKeys';
@@ -22,12 +22,16 @@ interface SqlEditorProps {
 
 export function SqlEditor({editorRef, style}: SqlEditorProps) {
   const {t} = useTranslation('sql');
-  const {text, textVersion, setText, run} = useStore(sqlStore, state => state);
+  const {text, textVersion, setText, run, prepareEngine} = useStore(sqlStore, state => state);
   const {tables} = useStore(sqlStore, getActiveTarget);
   const [sheet, setSheet] = useState<'tables' | 'fields' | 'functions' | null>(null);
   const error = run.status === 'failed' && run.sql === text ? run.error : null;
   const errorRange = useMemo(() => error && getErrorRange(error), [error]);
   const insert = (snippet: Snippet) => editorRef.current?.insert(snippet);
+  const {reportError} = useAppContext();
+  useEffect(() => {
+    prepareEngine().catch(reportError);
+  }, [text, prepareEngine, reportError]);
   const closeSheet = () => setSheet(null);
 
   return (
@@ -57,7 +61,7 @@ export function SqlEditor({editorRef, style}: SqlEditorProps) {
       {sheet === 'fields' && (
         <NameSheet
           kind={sheet}
-          tables={findMentionedTables(text, tables)}
+          tables={findTablesInScope(text, tables)}
           onPick={insert}
           onClose={closeSheet}
         />

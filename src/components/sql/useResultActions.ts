@@ -20,9 +20,7 @@ export function useResultActions(rows: QueryRows) {
   async function promptForLayer(): Promise<void> {
     const name = await dialogs.prompt({
       title: t('saveAsLayer'),
-      message: rows.columns.some(column => column.type === 'geometry')
-        ? undefined
-        : t('withoutGeometry'),
+      message: rows.crs ? undefined : t('withoutGeometry'),
       label: t('layerName'),
       confirmLabel: tCommon('save'),
       initialValue: getUniqueName(t('defaultLayerName'), layerNames),

@@ -153,6 +153,13 @@ view.onDidChangeCursorSelection(({source}) => {
   reportedVersion = model.getVersionId();
   sendEvent({type: 'selection', range: getSelectedRange(), isTyping: isTyping && !isSettingText});
 });
+// An on-screen keyboard pastes by typing, after which Monaco would indent every line again.
+document.addEventListener('beforeinput', event => {
+  if (event.inputType === 'insertText' && event.data && /.\n|\n./.test(event.data)) {
+    event.preventDefault();
+    runCommand({type: 'insert', text: event.data});
+  }
+});
 addAppMessageListener(message => runCommand(JSON.parse(message)));
 
 void document.fonts.load(`1em ${FONT_FAMILY}`).finally(() => {

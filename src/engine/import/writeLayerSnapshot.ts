@@ -33,15 +33,23 @@ interface SnapshotInput {
   estimatedCount?: number;
 }
 
+/**
+ * Attribute rows wait in a second database and are copied in at the end. Inserted in turn with the
+ * geometries, their pages would be spread over the file, and every scan would read all of it.
+ */
 class PartBuilder {
+  private readonly attributeDatabase: LayerDatabase;
   private readonly insertAttributes: Statement;
   private readonly insertGeometry: Statement;
   private readonly encoder = new WkbEncoder();
 
   constructor(readonly database: LayerDatabase, private readonly shape: TableShape) {
     const columns = ['fid', 'style_id', 'text_object', ...getAttributeColumns(shape.columnCount)];
-    database.connection.exec('PRAGMA journal_mode = OFF; PRAGMA cache_size = -2048; BEGIN');
-    this.insertAttributes = database.prepare(
+    this.attributeDatabase = new LayerDatabase(database.sqlite, null, shape);
+    for (const {connection} of [database, this.attributeDatabase]) {
+      connection.exec('PRAGMA journal_mode = OFF; PRAGMA cache_size = -2048; BEGIN');
+    }
+    this.insertAttributes = this.attributeDatabase.prepare(
       `INSERT INTO ${getAttributeTable(SNAPSHOT_TABLE)} (${columns.join()})
        VALUES (${columns.map(() => '?').join()})`,
     );
@@ -69,7 +77,21 @@ class PartBuilder {
   commit(): void {
     this.insertAttributes.finalize();
     this.insertGeometry.finalize();
-    this.database.connection.exec('COMMIT');
+    const table = getAttributeTable(SNAPSHOT_TABLE);
+    const {connection} = this.database;
+    this.attributeDatabase.connection.exec('COMMIT');
+    connection.exec('COMMIT');
+    connection.exec('ATTACH ? AS staged', {bind: [this.attributeDatabase.uri]});
+    connection.exec(`INSERT INTO main.${table} SELECT * FROM staged.${table}; DETACH staged`);
+  }
+
+  getByteCount(): number {
+    return this.database.file.size + this.attributeDatabase.file.size;
+  }
+
+  close(): void {
+    this.database.close();
+    this.attributeDatabase.close();
   }
 }
 
@@ -119,9 +141,9 @@ export async function writeLayerSnapshot(
 
   try {
     for (const feature of features) {
-      if (builder.database.file.size > MAX_PART_BYTES) {
+      if (builder.getByteCount() > MAX_PART_BYTES) {
         await sendPart();
-        builder.database.close();
+        builder.close();
         builder = createBuilder();
       }
       builder.insert(++featureCount, feature, registry.getStyleId(feature.style));
@@ -134,7 +156,7 @@ export async function writeLayerSnapshot(
     }
     await sendPart();
   } finally {
-    builder.database.close();
+    builder.close();
   }
   return {...extent, fields, featureCount, styles: registry.styles, parts};
 }

@@ -176,8 +176,10 @@ function createHostFunctions(script: ScriptWorkspace, onCommit: (commit: ScriptC
     },
 
     createQueryLayer(name: string, sql: string, parameters: ScriptParameters) {
+      const environment = script.createSqlEnvironment();
       const result = convertResultToLayer(
-        runSelect(script.createSqlEnvironment(), sql, convertParameters(parameters)),
+        environment,
+        runSelect(environment, sql, convertParameters(parameters)),
       );
       return createFilledLayer(name, {...result, crs: result.crs ?? getMapCrs()});
     },

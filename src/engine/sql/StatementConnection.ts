@@ -163,7 +163,7 @@ export class StatementConnection {
         environment.workspace.getGeometryStoreSync(layer.id, sqlite),
       );
     });
-    registerSearchTable(sqlite, database, ([searchIndex, probe, distance = 0]: SqlValue[]) => {
+    registerSearchTable(sqlite, database, ([searchIndex, probe, distance]: SqlValue[]) => {
       if (probe === null || distance === null) {
         return new Uint32Array(0);
       }

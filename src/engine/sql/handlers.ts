@@ -5,7 +5,7 @@ import {writeLayerSnapshot} from '../import/writeLayerSnapshot';
 import {handle} from '../runtime/EngineContext';
 import {loadEnvironment} from './environment';
 import {assignExpression, findMatchingIds, sampleExpression} from './expressions';
-import {convertResultToLayer, findGeometryColumn, findResultCrs} from './resultLayer';
+import {convertResultToLayer, findResultCrs} from './resultLayer';
 import {describeColumns, formatResultRow} from './resultValues';
 import {runSelect, runStatement, type SelectOutcome} from './runStatement';
 
@@ -23,6 +23,20 @@ function getResult(resultId: string) {
 }
 
 export const sqlHandlers = [
+  handle(protocol.prepareSql, async ({layerIds, needsSpatialIndex}, context) => {
+    const openLayer = async (layerId: string) => {
+      await context.workspace.getLayerDatabase(layerId);
+      if (needsSpatialIndex) {
+        // A store builds its index for its first search.
+        (await context.workspace.getGeometryStore(layerId)).search([0, 0, 0, 0]);
+      }
+    };
+    runSelect(await loadEnvironment(context), 'SELECT 1');
+    // The statement that reads a removed or damaged layer reports it.
+    await Promise.allSettled(layerIds.map(openLayer));
+    return null;
+  }),
+
   handle(protocol.runSql, async ({sql}, context) => {
     lastResult = null;
     const outcome = runStatement(await loadEnvironment(context), sql);
@@ -40,8 +54,8 @@ export const sqlHandlers = [
       firstRows: rows
         .slice(0, FIRST_PAGE_ROW_COUNT)
         .map(row => formatResultRow(row, columns, 'type')),
-      layerId: rowFeatures?.layerId ?? null,
-      crs: findResultCrs(rows, findGeometryColumn(columns)),
+      layerId: rowFeatures?.layer.id ?? null,
+      crs: findResultCrs(outcome, columns),
       measureMethods,
     };
   }),
@@ -57,9 +71,10 @@ export const sqlHandlers = [
     [...new Set(getResult(resultId).rowFeatures?.featureIds)].filter(id => id !== null),
   ),
 
-  handle(protocol.saveResult, ({resultId, directory}, context) =>
-    writeLayerSnapshot(context, directory, convertResultToLayer(getResult(resultId))),
-  ),
+  handle(protocol.saveResult, async ({resultId, directory}, context) => {
+    const layer = convertResultToLayer(await loadEnvironment(context), getResult(resultId));
+    return writeLayerSnapshot(context, directory, layer);
+  }),
 
   handle(protocol.selectRows, async ({sql, limit}, context) => {
     const outcome = runSelect(await loadEnvironment(context), sql);

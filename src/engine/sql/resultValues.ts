@@ -42,6 +42,10 @@ export function formatResultRow(
   );
 }
 
+export function isGeometryColumnName(name: string): boolean {
+  return isSameName(name, GEOMETRY_COLUMN) || isSameName(name, MAPINFO_GEOMETRY_COLUMN);
+}
+
 function isValueOfField(value: NonNullable<ColumnValue>, field: FieldDefinition): boolean {
   switch (field.type) {
     case 'char':
@@ -75,9 +79,7 @@ export function inferField(
     });
   const namesakes = sourceFields.filter(field => isSameName(field.name, name));
   const hasValue = rows.some(row => row[index] !== null);
-  const isNamedLikeGeometry =
-    namesakes.length === 0 &&
-    [GEOMETRY_COLUMN, MAPINFO_GEOMETRY_COLUMN].some(column => isSameName(column, name));
+  const isNamedLikeGeometry = namesakes.length === 0 && isGeometryColumnName(name);
   if (hasValue ? isEveryValue(isGeometryValue) : isNamedLikeGeometry) {
     return null;
   }

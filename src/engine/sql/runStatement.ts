@@ -1,5 +1,6 @@
 import {AppError} from '../../model/errors/AppError';
 import type {Field} from '../../model/feature';
+import type {VectorLayer} from '../../model/layer';
 import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import type {MeasureMethod} from '../../model/measure/measurer';
 import type {UpdateOutcome} from '../../model/protocol/sql';
@@ -18,7 +19,7 @@ export interface SelectOutcome {
   /** The fields of the tables that the statement names. */
   sourceFields: Field[];
   /** The feature that each row stands for, or null when rows merge several. */
-  rowFeatures: {layerId: string; featureIds: (number | null)[]} | null;
+  rowFeatures: {layer: VectorLayer; featureIds: (number | null)[]} | null;
   measureMethods: MeasureMethod[];
 }
 
@@ -106,7 +107,7 @@ function readRows(
       });
     }
   });
-  return {columnNames, rows, rowFeatures: rowTable && {layerId: rowTable.layer.id, featureIds}};
+  return {columnNames, rows, rowFeatures: rowTable && {layer: rowTable.layer, featureIds}};
 }
 
 function estimateSize(value: ColumnValue): number {

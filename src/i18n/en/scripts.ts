@@ -69,7 +69,7 @@ export const messages = {
     goToLine: 'Line {{line}}',
     failedAt: 'Error in line {{line}}',
     changesSaved: 'The changes are saved as one undo step.',
-    changesDropped: 'Changes that no mensula.commit() followed were discarded.',
+    changesDropped: 'Uncommitted changes were discarded. Call mensula.commit() to keep them.',
     emptyTitle: 'No script has run yet',
     openScripts: 'Open scripts',
     runAgain: 'Run again',

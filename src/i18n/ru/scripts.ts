@@ -30,7 +30,7 @@ export const messages: Translation<typeof english.messages> = {
   deleteMessage: 'Восстановить скрипт будет нельзя.',
   editor: 'Код Python',
   placeholder: 'import mensula',
-  saved: 'Сохраняется при вводе',
+  saved: 'Автосохранение',
   notSaved: 'Последние изменения не сохранены.',
   stop: 'Стоп',
   blank: {
@@ -74,7 +74,8 @@ export const messages: Translation<typeof english.messages> = {
     goToLine: 'Строка {{line}}',
     failedAt: 'Ошибка в строке {{line}}',
     changesSaved: 'Изменения сохранены как одно действие, которое можно отменить.',
-    changesDropped: 'Изменения, за которыми не последовал mensula.commit(), отброшены.',
+    changesDropped:
+      'Изменения без commit() отброшены. Чтобы сохранить их, вызовите mensula.commit().',
     emptyTitle: 'Скрипты ещё не запускались',
     openScripts: 'Открыть скрипты',
     runAgain: 'Запустить снова',

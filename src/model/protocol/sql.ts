@@ -34,6 +34,12 @@ export interface UpdateOutcome {
   updatedCount: number;
 }
 
+/** Starts SQLite and opens the layers, so that a statement does not wait for that. */
+export const prepareSql = defineMethod<{layerIds: string[]; needsSpatialIndex: boolean}, null>(
+  'prepareSql',
+  'query',
+);
+
 /** Runs a SELECT or an UPDATE on the layers of the workspace. */
 export const runSql = defineMethod<{sql: string}, QueryResult | UpdateOutcome>('runSql', 'query');
 

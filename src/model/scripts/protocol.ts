@@ -1,6 +1,6 @@
 /** Messages between the app and the Python page. Each travels as one JSON string. */
 import type {FeatureChange} from '../changes/change';
-import type {SerializedError} from '../errors/AppError';
+import {serializeError, type SerializedError} from '../errors/AppError';
 import type {FieldDefinition, Selection} from '../feature';
 import type {WorkspaceUpdate} from '../protocol/messages';
 
@@ -53,6 +53,12 @@ export interface ScriptError {
   message: string;
   /** Set where the app has its own words for the error. */
   cause: SerializedError | null;
+}
+
+/** Describes a failure that happened outside the script's code. */
+export function toScriptError(error: unknown): ScriptError {
+  const cause = serializeError(error);
+  return {line: null, message: cause.message, cause};
 }
 
 export interface OutputChunk {

@@ -6,23 +6,24 @@ for layer in mensula.get_layers():
     print(layer.name, len(layer))
 `,
 
-  fieldStatistics: `import statistics
-import mensula
+  fieldStatistics: `import mensula
 
 layer = mensula.get_layers()[0]
 print(layer.name)
 
 for name, kind in layer.fields.items():
-    if kind in ("int", "float"):
-        values = [
-            f[name] for f in layer
-            if f[name] is not None
-        ]
-        if values:
-            mean = statistics.fmean(values)
-            print(f"{name}: {min(values)}"
-                  f" … {max(values)},"
-                  f" x̄ = {mean:.2f}")
+    if kind not in ("int", "float"):
+        continue
+    values = [
+        f[name] for f in layer
+        if f[name] is not None
+    ]
+    if values:
+        mean = sum(values) / len(values)
+        print(name)
+        print("  min", min(values))
+        print("  max", max(values))
+        print("  avg", round(mean, 2))
 `,
 
   calculateArea: `import mensula

@@ -29,10 +29,17 @@ const KEYWORD_COMPLETIONS = KEYWORDS.map(
   (keyword): Completion => ({kind: 'keyword', label: keyword, text: `${keyword} `}),
 );
 
-/** Returns the tables that `sql` names, or all of them while it names none. */
-export function findMentionedTables(sql: string, tables: TableSchema[]): TableSchema[] {
+export function findMentionedTables<Table extends {name: string}>(
+  sql: string,
+  tables: Table[],
+): Table[] {
   const names = new Set(tokenize(sql).map(getFoldedName));
-  const mentionedTables = tables.filter(table => names.has(foldName(table.name)));
+  return tables.filter(table => names.has(foldName(table.name)));
+}
+
+/** Returns the tables that `sql` names, or all of them while it names none. */
+export function findTablesInScope(sql: string, tables: TableSchema[]): TableSchema[] {
+  const mentionedTables = findMentionedTables(sql, tables);
   return mentionedTables.length > 0 ? mentionedTables : tables;
 }
 
@@ -50,7 +57,7 @@ export function completeSql(sql: string, offset: number, tables: TableSchema[]):
   } else if (WORDS_BEFORE_TABLE.includes(previous?.text.toUpperCase()) && previous.end < offset) {
     candidates = listTables(tables);
   } else if (isInName) {
-    const fields = listFields(findMentionedTables(sql, tables));
+    const fields = listFields(findTablesInScope(sql, tables));
     const names = [
       ...fields,
       ...KEYWORD_COMPLETIONS,

@@ -17,22 +17,24 @@ export type SqlExampleName =
 /** The names that an example uses, quoted where needed. */
 interface ExampleTable {
   name: string;
+  /** The first text field tends to name a feature, and the last to classify it. */
   textField?: string;
+  categoryField?: string;
   numberField?: string;
 }
 
 function describeTable(layer: VectorLayer | undefined): ExampleTable | undefined {
-  const findField = (...types: FieldType[]) => {
-    const field = layer?.fields.find(({type}) => types.includes(type));
-    return field && formatName(field.name);
+  if (!layer) {
+    return undefined;
+  }
+  const listFields = (...types: FieldType[]) =>
+    layer.fields.filter(({type}) => types.includes(type)).map(field => formatName(field.name));
+  return {
+    name: formatName(layer.name),
+    textField: listFields('char')[0],
+    categoryField: listFields('char').pop(),
+    numberField: listFields('int', 'float')[0],
   };
-  return (
-    layer && {
-      name: formatName(layer.name),
-      textField: findField('char'),
-      numberField: findField('int', 'float'),
-    }
-  );
 }
 
 /** Returns the examples that `layers` can run, written with their names. */
@@ -51,7 +53,7 @@ export function createExamples(layers: VectorLayer[]): {name: SqlExampleName; sq
     [
       'groups',
       table?.textField &&
-        `SELECT ${table.textField}, count(*) AS total\nFROM ${table.name}\nGROUP BY 1\nORDER BY 2 DESC`,
+        `SELECT ${table.categoryField}, count(*) AS total\nFROM ${table.name}\nGROUP BY 1\nORDER BY 2 DESC`,
     ],
     [
       'areas',
@@ -71,7 +73,7 @@ export function createExamples(layers: VectorLayer[]): {name: SqlExampleName; sq
     [
       'dissolve',
       polygons?.textField &&
-        `SELECT ${polygons.textField}, ST_Union(geom) AS geom\nFROM ${polygons.name}\nGROUP BY 1`,
+        `SELECT ${polygons.categoryField}, ST_Union(geom) AS geom\nFROM ${polygons.name}\nGROUP BY 1`,
     ],
     [
       'updateSelection',

@@ -74,3 +74,9 @@ export type SqlFunctionCategory = keyof typeof SQL_FUNCTIONS;
 export type SqlFunctionName = {
   [Category in SqlFunctionCategory]: keyof (typeof SQL_FUNCTIONS)[Category];
 }[SqlFunctionCategory];
+
+/** True when `sql` names a relation, which the spatial index may answer. */
+export function hasSpatialRelation(sql: string): boolean {
+  const foldedSql = sql.toLowerCase();
+  return Object.keys(SQL_FUNCTIONS.relations).some(name => foldedSql.includes(name.toLowerCase()));
+}

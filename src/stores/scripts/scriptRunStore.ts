@@ -1,9 +1,8 @@
 import type {RunResult} from '../../bridge/PythonClient';
 import {WorkerSync} from '../../bridge/WorkerSync';
-import {serializeError} from '../../model/errors/AppError';
 import {SCRIPT_TIMEOUT_MS} from '../../model/limits';
 import {appendOutput, EMPTY_OUTPUT, type ConsoleOutput} from '../../model/scripts/consoleLines';
-import type {ScriptError, ScriptRequest} from '../../model/scripts/protocol';
+import {toScriptError, type ScriptError, type ScriptRequest} from '../../model/scripts/protocol';
 import type {Script} from '../../model/scripts/script';
 import {getScaleDenominator} from '../../model/viewport';
 import {defineWorkspaceStore, type WorkspaceContext} from '../context';
@@ -81,12 +80,7 @@ export const scriptRunStore = defineWorkspaceStore<ScriptRunState>((context, set
       await applyCommits(context, result.commits, request.workspace.changedLayers);
       return result;
     } catch (error) {
-      const cause = serializeError(error);
-      return {
-        commits: [],
-        error: {line: null, message: cause.message, cause},
-        hasUncommittedChanges: false,
-      };
+      return {commits: [], error: toScriptError(error), hasUncommittedChanges: false};
     }
   }
 

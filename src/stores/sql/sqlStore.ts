@@ -1,5 +1,8 @@
 import {isCancellation, serializeError, type SerializedError} from '../../model/errors/AppError';
 import {WGS84} from '../../model/projections/crs';
+import {prepareSql} from '../../model/protocol/sql';
+import {findMentionedTables} from '../../model/sql/completion';
+import {hasSpatialRelation} from '../../model/sql/functions';
 import {defineWorkspaceStore} from '../context';
 import {mapViewStore} from '../map/mapViewStore';
 import {selectionStore} from '../workspace/selectionStore';
@@ -28,6 +31,8 @@ interface SqlState {
   run: QueryRun;
   setText(text: string): void;
   loadText(text: string): void;
+  /** Has the engine open the layers that `text` names, while the user is still typing. */
+  prepareEngine(): Promise<void>;
   refreshTargets(): Promise<void>;
   setTarget(targetId: string): void;
   /** Never rejects: the outcome is in `run`. Does nothing while a statement is running. */
@@ -50,6 +55,7 @@ export const sqlStore = defineWorkspaceStore<SqlState>((context, set, get) => {
   );
   let controller: AbortController | null = null;
   let runCount = 0;
+  let preparedRequestJson = '';
 
   documents.get<string>(DRAFT_DOCUMENT_KIND, '').then(draft => {
     if (draft && get().text === '') {
@@ -77,6 +83,20 @@ export const sqlStore = defineWorkspaceStore<SqlState>((context, set, get) => {
     loadText(text) {
       get().setText(text);
       set({textVersion: get().textVersion + 1});
+    },
+
+    async prepareEngine() {
+      const {text, targetId} = get();
+      const layers =
+        targetId === LOCAL_TARGET_ID ? findMentionedTables(text, workspace.getState().layers) : [];
+      const request = {
+        layerIds: layers.map(layer => layer.id),
+        needsSpatialIndex: hasSpatialRelation(text),
+      };
+      if (JSON.stringify(request) !== preparedRequestJson) {
+        preparedRequestJson = JSON.stringify(request);
+        await context.engine.call(prepareSql, request);
+      }
     },
 
     async refreshTargets() {

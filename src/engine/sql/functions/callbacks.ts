@@ -77,7 +77,7 @@ export function readValues({capi, wasm}: Sqlite3Static, count: number, array: nu
   return values;
 }
 
-function writeResult({capi, wasm}: Sqlite3Static, context: number, result: SqlResult): void {
+export function writeResult({capi, wasm}: Sqlite3Static, context: number, result: SqlResult): void {
   const api: CallbackExports = wasm.exports;
   if (result === null) {
     api.sqlite3_result_null(context);
@@ -135,7 +135,7 @@ function installDispatchers(sqlite: Sqlite3Static) {
   };
 }
 
-function copyBlob(value: SqlValue): SqlValue {
+export function copyBlob(value: SqlValue): SqlValue {
   return value instanceof Uint8Array ? value.slice() : value;
 }
 

@@ -1,5 +1,5 @@
 import type {Bounds} from '../../../model/geometry';
-import {getGeometryBounds, PartKind} from '../../../model/geometryParts';
+import {getGeometryBounds} from '../../../model/geometryParts';
 import {createTransformer} from '../../../model/projections/transform';
 import {expandBoundsByMeters, type SpatialPredicate} from '../../geometry';
 import type {GeometryStore} from '../../store/GeometryStore';
@@ -34,14 +34,15 @@ export class LayerSearcher {
     const bounds = this.getSearchBounds(probe, meters);
     const isMatch =
       this.createPointTest(probe) ?? (index => this.testFeature(index, probe, meters));
-    const featureIds: number[] = [];
-    for (const index of bounds ? store.search(bounds) : []) {
-      const featureId = store.featureIds[index];
-      if ((!allowedIds || allowedIds.has(featureId)) && isMatch(index)) {
-        featureIds.push(featureId);
+    const indexes = bounds ? store.search(bounds) : [];
+    const featureIds = new Uint32Array(indexes.length);
+    let matchCount = 0;
+    for (const index of indexes) {
+      if ((!allowedIds || allowedIds.has(store.featureIds[index])) && isMatch(index)) {
+        featureIds[matchCount++] = store.featureIds[index];
       }
     }
-    return Uint32Array.from(featureIds).sort();
+    return featureIds.subarray(0, matchCount).sort();
   }
 
   private testFeature(index: number, probe: Shape, meters: number): boolean {
@@ -64,27 +65,21 @@ export class LayerSearcher {
     }
     const locations =
       POINT_LOCATIONS[isProbeFirstArgument ? predicate : getConversePredicate(predicate)];
-    if (!locations || !table.layer.geometryKinds.includes('point')) {
+    const {geometryKinds, crs} = table.layer;
+    const isSameCrs = probe.crs === UNKNOWN_CRS || createTransformer(crs, probe.crs).isIdentity;
+    if (!locations || !isSameCrs || geometryKinds.some(kind => kind !== 'point')) {
       return null;
     }
-    const {partStarts, partEnds, partKinds, featureBounds} = this.store;
+    const {featureBounds} = this.store;
     const {prepared} = probe;
-    const transformer = createTransformer(
-      table.layer.crs,
-      probe.crs === UNKNOWN_CRS ? table.layer.crs : probe.crs,
-    );
     return index => {
-      const part = partStarts[index];
-      if (
-        !transformer.isIdentity ||
-        partKinds[part] !== PartKind.point ||
-        partEnds[index] > part + 1
-      ) {
-        return this.testFeature(index, probe, 0);
-      }
-      return locations.includes(
-        prepared.locatePoint(featureBounds[index * 4], featureBounds[index * 4 + 1]),
-      );
+      const x = featureBounds[index * 4];
+      const y = featureBounds[index * 4 + 1];
+      const isSinglePoint =
+        x === featureBounds[index * 4 + 2] && y === featureBounds[index * 4 + 3];
+      return isSinglePoint
+        ? locations.includes(prepared.locatePoint(x, y))
+        : this.testFeature(index, probe, 0);
     };
   }
 

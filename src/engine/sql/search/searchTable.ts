@@ -1,9 +1,15 @@
 /**
  * The virtual table through which SQLite runs spatial searches: https://www.sqlite.org/vtab.html.
- * Given a search, a probe and perhaps a distance, its rows are the ids of the matching features.
+ * Given a search, a probe and a distance, its rows are the ids of the matching features.
  */
 import type {Database, Sqlite3Static} from '@sqlite.org/sqlite-wasm';
-import {readValues, setCallbackError, type SqlValue} from '../functions/callbacks';
+import {
+  copyBlob,
+  readValues,
+  setCallbackError,
+  writeResult,
+  type SqlValue,
+} from '../functions/callbacks';
 import {
   DISTANCE_COLUMN,
   ID_COLUMN,
@@ -12,10 +18,11 @@ import {
   SEARCH_TABLE,
 } from '../translate/tableSql';
 
-/** Takes the index of the search, the probe and the distance where the search has one. */
+/** Takes the index of the search, the probe and the distance. */
 export type SearchFunction = (values: SqlValue[]) => Uint32Array;
 
 interface Cursor {
+  argumentValues: SqlValue[];
   featureIds: Uint32Array;
   position: number;
 }
@@ -38,7 +45,6 @@ interface VirtualTableApi {
 
 /** A column's index is also its position among the arguments of `xFilter`. */
 const ARGUMENT_COLUMNS = [SEARCH_COLUMN, PROBE_COLUMN, DISTANCE_COLUMN];
-const REQUIRED_ARGUMENT_COUNT = 2;
 const TABLE_DEFINITION = `CREATE TABLE x(${ID_COLUMN} INTEGER, ${ARGUMENT_COLUMNS.join(', ')})`;
 
 let modulePointer: number | undefined;
@@ -65,22 +71,18 @@ function createModule(sqlite: Sqlite3Static): number {
     xBestIndex(_table: number, infoPointer: number) {
       const info = api.xIndexInfo(infoPointer);
       const boundColumns = new Set<number>();
-      const constrainedColumns = new Set<number>();
       for (let index = 0; index < info.$nConstraint; index++) {
         const {$iColumn: column, $op: operator, $usable: isUsable} = info.nthConstraint(index);
-        if (column > 0 && operator === capi.SQLITE_INDEX_CONSTRAINT_EQ) {
-          constrainedColumns.add(column);
-          if (isUsable && !boundColumns.has(column)) {
-            boundColumns.add(column);
-            Object.assign(info.nthConstraintUsage(index), {$argvIndex: column, $omit: 1});
-          }
+        const isArgument = column > 0 && operator === capi.SQLITE_INDEX_CONSTRAINT_EQ;
+        if (isArgument && isUsable && !boundColumns.has(column)) {
+          boundColumns.add(column);
+          Object.assign(info.nthConstraintUsage(index), {$argvIndex: column, $omit: 1});
         }
       }
       // The lowest cost makes SQLite search right after it has the probe, and then look rows up.
       info.$estimatedCost = 1;
       info.$estimatedRows = 1;
-      const requiredCount = Math.max(REQUIRED_ARGUMENT_COUNT, constrainedColumns.size);
-      return boundColumns.size < requiredCount ? capi.SQLITE_CONSTRAINT : capi.SQLITE_OK;
+      return boundColumns.size < ARGUMENT_COLUMNS.length ? capi.SQLITE_CONSTRAINT : capi.SQLITE_OK;
     },
     xOpen(_table: number, output: number) {
       api.xCursor.create(output);
@@ -93,10 +95,8 @@ function createModule(sqlite: Sqlite3Static): number {
     },
     xFilter(cursor: number, _planIndex: number, _planName: number, count: number, values: number) {
       try {
-        cursors.set(cursor, {
-          featureIds: runSearch(readValues(sqlite, count, values)),
-          position: 0,
-        });
+        const argumentValues = readValues(sqlite, count, values).map(copyBlob);
+        cursors.set(cursor, {argumentValues, featureIds: runSearch(argumentValues), position: 0});
         return capi.SQLITE_OK;
       } catch (error) {
         setCallbackError(error);
@@ -112,9 +112,11 @@ function createModule(sqlite: Sqlite3Static): number {
       return Number(position >= featureIds.length);
     },
     xColumn(cursor: number, context: number, column: number) {
-      const {featureIds, position} = getCursor(cursor);
+      const {argumentValues, featureIds, position} = getCursor(cursor);
       if (column === 0) {
         setIntegerResult(context, featureIds[position]);
+      } else {
+        writeResult(sqlite, context, argumentValues[column - 1]);
       }
       return capi.SQLITE_OK;
     },

@@ -106,7 +106,11 @@ function parseQueryBlock(nodes: SyntaxNode[]): QueryBlock {
 export function parseFromClause(nodes: SyntaxNode[]): TableReference[] {
   const items = [{joinWords: [] as string[], itemNodes: [] as SyntaxNode[]}];
   nodes.forEach((node, index) => {
-    const isJoinWord = isKeyword(node, ...JOIN_KEYWORDS) && !isOperator(nodes[index - 1], '.');
+    const isJoinWord =
+      isKeyword(node, 'JOIN') ||
+      (isKeyword(node, ...JOIN_KEYWORDS) &&
+        isKeyword(nodes[index + 1], ...JOIN_KEYWORDS) &&
+        !isOperator(nodes[index - 1], '.'));
     const isSeparator = isJoinWord || isOperator(node, ',');
     if (isSeparator && items[items.length - 1].itemNodes.length > 0) {
       items.push({joinWords: [], itemNodes: []});

@@ -17,6 +17,9 @@ export interface Group extends TextRange {
 
 export type SyntaxNode = Token | Group;
 
+/** Keywords that SQLite also accepts as names, and that real fields have. */
+const NAME_KEYWORDS = ['LEFT', 'RIGHT', 'FULL', 'INNER', 'OUTER', 'CROSS', 'NATURAL', 'END'];
+
 /** SQLite's own limit on expression depth is 1,000. */
 const MAX_NESTING_DEPTH = 500;
 
@@ -92,10 +95,9 @@ export function isOperator(node: SyntaxNode | undefined, ...operators: string[])
 
 /** Returns the case-folded name that `node` spells, or null when it is not an identifier. */
 export function getName(node: SyntaxNode | undefined): string | null {
-  if (node?.kind === 'quotedName' || (node?.kind === 'word' && !isReservedWord(node.text))) {
-    return foldName(unquoteToken(node));
-  }
-  return null;
+  const isBareName =
+    node?.kind === 'word' && (!isReservedWord(node.text) || isKeyword(node, ...NAME_KEYWORDS));
+  return node?.kind === 'quotedName' || isBareName ? foldName(unquoteToken(node)) : null;
 }
 
 export function isSubquery(node: SyntaxNode | undefined): boolean {

@@ -182,6 +182,8 @@ export function rewriteSearchCondition(plan: SearchPlan, searchIndex: number, re
   compare('', PROBE_COLUMN, probe);
   if (distance) {
     compare('AND', DISTANCE_COLUMN, distance);
+  } else {
+    rewriter.insertAfter(probe[probe.length - 1], ` AND ${searchQualifier}.${DISTANCE_COLUMN} = 0`);
   }
   if (plan.isOuterJoin) {
     rewriter.insertBefore(

@@ -70,6 +70,9 @@ class Feature:
     def __setitem__(self, field_name, value):
         self._page.layer.update(self, {field_name: value})
 
+    def __iter__(self):
+        return iter(self._properties)
+
     def __contains__(self, field_name):
         return any(name.lower() == str(field_name).lower() for name in self._properties)
 
