@@ -43,8 +43,13 @@ export async function measureMapFonts(): Promise<FontMetrics> {
   return Object.fromEntries(await Promise.all(entries));
 }
 
-export const buildFontsAssets: BuildStep = async outputDirectory =>
-  writeFile(
+export const buildFontsAssets: BuildStep = async outputDirectory => {
+  await writeFile(
     path.join(outputDirectory, FONT_METRICS_ASSET_NAME),
     JSON.stringify(await measureMapFonts()),
   );
+  // A report embeds the fonts in its page.
+  for (const fileName of Object.values(MAP_FONT_FILE_NAMES)) {
+    await writeFile(path.join(outputDirectory, `${fileName}.ttf`), await readMapFont(fileName));
+  }
+};

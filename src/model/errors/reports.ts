@@ -1,1 +1,1 @@
-export type ReportsErrorCode = never;
+export type ReportsErrorCode = 'reportPrintFailed';

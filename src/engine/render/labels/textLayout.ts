@@ -1,6 +1,6 @@
 import type {TextRun} from '../../../model/displayList';
 import type {Bounds} from '../../../model/geometry';
-import {FONT_UNITS_PER_EM} from '../../../model/mapFonts';
+import {measureText} from '../../../model/mapFonts';
 import type {FontMetrics} from '../../../model/mapFonts';
 import type {TextStyle} from '../../../model/style';
 import type {Point} from '../../../model/viewport';
@@ -11,7 +11,6 @@ export const LINE_HEIGHT = 1.2;
 /** From the middle of a line down to its baseline: half the height of a capital. */
 export const BASELINE_OFFSET = 0.36;
 const SIDE_PADDING = 0.15;
-const MISSING_CHARACTER_ADVANCE = 0.6;
 
 /** One way to draw a label, and the screen boxes that it then occupies. */
 export interface TextLayout {
@@ -25,18 +24,8 @@ export interface TextMeasurer {
   measure(text: string): number;
 }
 
-export function createTextMeasurer(metrics: FontMetrics, {font, size}: TextStyle): TextMeasurer {
-  const advances = metrics[font];
-  return {
-    size,
-    measure(text) {
-      let width = 0;
-      for (const character of text) {
-        width += advances[character] ?? MISSING_CHARACTER_ADVANCE * FONT_UNITS_PER_EM;
-      }
-      return (width * size) / FONT_UNITS_PER_EM;
-    },
-  };
+export function createTextMeasurer(metrics: FontMetrics, style: TextStyle): TextMeasurer {
+  return {size: style.size, measure: text => measureText(metrics, style, text)};
 }
 
 /** Centers the lines of `text` on the point or, given `rise`, ends them that far above it. */
