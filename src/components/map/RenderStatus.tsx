@@ -1,11 +1,16 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {describeError} from '../../i18n';
+import type {ErrorCode} from '../../model/errors/codes';
 import type {Layer} from '../../model/layer';
 import {theme} from '../../theme';
 import {Banner, ProgressBar, useDelayedFlag} from '../controls';
 import type {SceneState} from './useMapScene';
+
+/** The other causes stay until the user changes the layer. */
+const RETRYABLE_CODES: ErrorCode[] = ['engineStopped', 'fileUnreadable', 'unexpected'];
 
 interface RenderStatusProps {
   layers: Layer[];
@@ -17,11 +22,15 @@ export function RenderStatus({layers, scene}: RenderStatusProps) {
   const {t} = useTranslation('map');
   const {t: translateCommon} = useTranslation();
   const isSlow = useDelayedFlag(!scene.isComplete);
-  const [failure] = Object.entries(scene.errors);
+  const [dismissedKeys, setDismissedKeys] = useState<string[]>([]);
+  const failure = Object.entries(scene.errors).find(
+    entry => !dismissedKeys.includes(JSON.stringify(entry)),
+  );
+  const isRetryable = failure && RETRYABLE_CODES.includes(failure[1].code);
 
-  function describeFailure([sourceId, error]: typeof failure): string {
+  function describeFailure([sourceId, error]: NonNullable<typeof failure>): string {
     const {title, body} = describeError(error);
-    const reason = `${title}. ${body}`;
+    const reason = isRetryable ? `${title}.` : `${title}. ${body}`;
     const name = layers.find(layer => layer.id === sourceId)?.name;
     return name ? t('layerNotDrawn', {name, reason}) : t('mapNotDrawn', {reason});
   }
@@ -40,7 +49,10 @@ export function RenderStatus({layers, scene}: RenderStatusProps) {
             tone="error"
             icon={TriangleAlert}
             message={describeFailure(failure)}
-            action={{label: translateCommon('retry'), onPress: scene.retry}}
+            action={
+              isRetryable ? {label: translateCommon('retry'), onPress: scene.retry} : undefined
+            }
+            onDismiss={() => setDismissedKeys([...dismissedKeys, JSON.stringify(failure)])}
           />
         </View>
       )}

@@ -2,6 +2,7 @@ import {useCallback, useEffect, useLayoutEffect, useRef} from 'react';
 import {
   cancelAnimation,
   Easing,
+  ReduceMotion,
   useAnimatedReaction,
   useSharedValue,
   withTiming,
@@ -14,6 +15,8 @@ import type {MapCamera} from './useMapCamera';
 /** A moving view is reported to React no more often than both of these allow. */
 const MIN_REPORT_INTERVAL_MS = 200;
 const MIN_FRAMES_PER_REPORT = 8;
+/** A finger that rests this long has its view reported, since the user is reading coordinates. */
+const REST_MS = 300;
 const TRANSITION_MS = 280;
 /** A new view within this many screens and this zoom factor is animated to. */
 const MAX_ANIMATED_SCREENS = 1.5;
@@ -44,6 +47,7 @@ export function useCameraMotion(camera: MapCamera, options: MotionOptions): Came
   const {view: cameraView, layout} = camera;
   const isMoving = useSharedValue(false);
   const lastReport = useSharedValue({time: 0, frameCount: 0});
+  const restTimer = useSharedValue(0);
   const reportedViews = useRef(new WeakSet<MapView>());
   const shownProjection = useRef<MapProjection | null>(null);
   const onViewChange = useRef(options.onViewChange);
@@ -114,6 +118,15 @@ export function useCameraMotion(camera: MapCamera, options: MotionOptions): Came
       'worklet';
       isMoving.set(true);
       cameraView.set(nextView);
+      // Setting a value cancels its animation, so this ends only after the last move.
+      restTimer.set(0);
+      restTimer.set(
+        withTiming(1, {duration: REST_MS, reduceMotion: ReduceMotion.Never}, isFinished => {
+          if (isFinished && isMoving.get()) {
+            scheduleOnRN(report, cameraView.get(), true);
+          }
+        }),
+      );
     },
     glide: (nextView, durationMs) => {
       'worklet';

@@ -7,6 +7,9 @@ import type {ShapeSink} from './Painter';
 import {ScreenProjector} from './projection/ScreenProjector';
 import {ScreenShape} from './shapes/ScreenShape';
 
+/** How far a vertex may be from its true position. The margin covers the map's distortion. */
+const MAX_VERTEX_ERROR_DP = 0.02;
+
 /** The features of a layer that may be drawn. */
 export interface FeatureSet {
   store: GeometryStore;
@@ -22,10 +25,14 @@ export class FeatureView {
   readonly indexes: Uint32Array;
   readonly projector: ScreenProjector;
   private readonly shape = new ScreenShape();
+  /** In layer units. */
+  private readonly maxVertexError: number;
 
   /** Features within `marginDp` of the viewport are included. */
   constructor({store, crs, mask}: FeatureSet, readonly viewport: Viewport, marginDp: number) {
     this.store = store;
+    const metersPerDp = viewport.scale * viewport.projection.crs.metersPerUnit;
+    this.maxVertexError = (MAX_VERTEX_ERROR_DP * metersPerDp) / crs.metersPerUnit;
     this.projector = new ScreenProjector(crs, viewport, marginDp);
     this.indexes = findFeatures(store, this.projector.searchBoxes, mask);
   }
@@ -38,6 +45,7 @@ export class FeatureView {
     tolerance: number,
   ): void {
     const {projector, shape} = this;
+    this.store.loadVertices(index, this.maxVertexError);
     const {coordinates, vertexStarts, partKinds, featureBounds} = this.store;
     const endPart = this.store.partEnds[index];
     projector.beginFeature(featureBounds[index * 4], featureBounds[index * 4 + 2]);

@@ -23,7 +23,11 @@ function scanVertices({store, mask}: FeatureSet, westernShift: number): Bounds |
   const {coordinates, vertexStarts, partStarts, partEnds} = store;
   const bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
   for (let index = 0; index < store.count; index++) {
-    const end = mask && !mask[index] ? 0 : vertexStarts[partEnds[index]] * 2;
+    if (mask && !mask[index]) {
+      continue;
+    }
+    store.loadVertices(index, Infinity);
+    const end = vertexStarts[partEnds[index]] * 2;
     for (let offset = vertexStarts[partStarts[index]] * 2; offset < end; offset += 2) {
       const x = coordinates[offset] + (coordinates[offset] < 0 ? westernShift : 0);
       bounds[0] = Math.min(bounds[0], x);

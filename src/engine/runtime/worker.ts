@@ -5,7 +5,7 @@ import {readAllBytes} from '../io/ByteSource';
 import {loadFile, openStoredFile} from '../io/fileSource';
 import {provideRasterAssets} from '../raster/rasterAssets';
 import {getCatalog} from '../projections/catalog';
-import {GeometryStore} from '../store/GeometryStore';
+import {reviveGeometryStore} from '../store/createStore';
 import type {FileAccess} from './EngineContext';
 import {RequestServer} from './RequestServer';
 import type {WorkerMessage} from './workerMessages';
@@ -39,6 +39,6 @@ self.onmessage = ({data}: MessageEvent<WorkerMessage>) => {
   } else if (data.type === 'setup') {
     server = createServer(data.pageUrl);
   } else {
-    server.workspace.setPreloadedStore(data.layerId, GeometryStore.revive(data.store));
+    server.workspace.setPreloadedStore(data.layerId, reviveGeometryStore(data.store));
   }
 };

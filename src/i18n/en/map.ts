@@ -4,7 +4,7 @@ import type {ErrorTexts} from '../types';
 export const messages = {
   canvas: 'Map canvas',
   drawing: 'Drawing the map',
-  layerNotDrawn: '“{{name}}” cannot be drawn. {{reason}}',
+  layerNotDrawn: '“{{name}}” cannot be drawn in full. {{reason}}',
   mapNotDrawn: 'Part of the map cannot be drawn. {{reason}}',
   scaleBar: 'Scale bar: {{length}}',
   meters: '{{value, number}} m',

@@ -5,7 +5,7 @@ import type {ErrorTexts, Translation} from '../types';
 export const messages: Translation<typeof english.messages> = {
   canvas: 'Окно карты',
   drawing: 'Карта отрисовывается',
-  layerNotDrawn: 'Не удалось показать слой «{{name}}». {{reason}}',
+  layerNotDrawn: 'Слой «{{name}}» показан не полностью. {{reason}}',
   mapNotDrawn: 'Не удалось показать часть карты. {{reason}}',
   scaleBar: 'Масштабная линейка: {{length}}',
   meters: '{{value, number}} м',

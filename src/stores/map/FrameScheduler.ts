@@ -95,12 +95,14 @@ export class FrameScheduler {
     const waitingStates = this.states
       .filter(state => state.isStale && !state.runningRequest)
       .sort((first, second) => first.lastDurationMs - second.lastDurationMs);
+    const busyQueues = this.states
+      .filter(state => state.runningRequest)
+      .map(state => state.source.queue);
     for (const state of waitingStates) {
       const {queue} = state.source;
-      const runningCount = this.states.filter(
-        other => other.runningRequest && other.source.queue === queue,
-      ).length;
+      const runningCount = busyQueues.filter(busyQueue => busyQueue === queue).length;
       if (this.viewport && (queue === null || runningCount < MAX_REQUESTS_PER_QUEUE)) {
+        busyQueues.push(queue);
         this.requestFrame(state, this.viewport);
       }
     }

@@ -16,6 +16,7 @@ export function scatterDots(
   index: number,
   dotCount: number,
 ): Float64Array {
+  store.loadVertices(index, Infinity);
   const minY = store.featureBounds[index * 4 + 1];
   const height = store.featureBounds[index * 4 + 3] - minY;
   const getCrossings = createScanner(store, index, minY, height);
