@@ -82,8 +82,8 @@ function listDataLicenses(): License[] {
     },
     {
       name: 'GeoNames',
-      terms: 'CC-BY-4.0',
-      text: 'Place names and positions are from GeoNames. Mensula holds a selection of them, indexed for search.\n\nhttps://www.geonames.org\nhttps://creativecommons.org/licenses/by/4.0/',
+      terms: 'CC-BY-3.0',
+      text: 'Place names and positions are from GeoNames. Mensula holds a selection of them, indexed for search.\n\nhttps://www.geonames.org\nhttps://creativecommons.org/licenses/by/3.0/',
     },
     readFontLicense('Inter', 'Inter-LICENSE.txt'),
     readFontLicense('JetBrains Mono', 'JetBrainsMono-LICENSE.txt'),

@@ -1,6 +1,7 @@
 import type {AppServices} from '../../../src/services/AppServices';
 import type {DatabaseService} from '../../../src/services/database';
 import type {FileSystem} from '../../../src/services/fileSystem';
+import {createGazetteer} from '../../../src/storage/gazetteer/createGazetteer';
 import {createFakeGeocoder} from '../../geocoder.fake';
 import {createSimulatedClipboard} from '../../simulatedDevice';
 import type {PreviewSession} from '../protocol';
@@ -60,6 +61,7 @@ export function createBrowserServices(
   device: Pick<AppServices, 'network' | 'location' | 'backButton'>,
 ): AppServices {
   const files = createFileSystem(session.dataDirectory);
+  const database = createDatabase();
   const queuedPicker = {
     ...createProxy('documentPicker', ['pickFiles', 'pickDirectory', 'saveFile']),
     releaseFiles: async () => {},
@@ -67,7 +69,7 @@ export function createBrowserServices(
 
   return {
     ...device,
-    database: createDatabase(),
+    database,
     files,
     documentPicker: session.isInteractive ? createInteractivePicker(files) : queuedPicker,
     secrets: createProxy('secrets', ['get', 'set', 'remove']),
@@ -76,7 +78,7 @@ export function createBrowserServices(
       getSystemLocale: () => (session.isInteractive ? navigator.language : session.locale),
     },
     clipboard: createSimulatedClipboard(),
-    geocoder: createFakeGeocoder(),
+    geocoder: session.isInteractive ? createGazetteer({database, files}) : createFakeGeocoder(),
     pdf: createProxy('pdf', ['printToFile']),
     share: session.isInteractive
       ? createInteractiveShareSheet(files)

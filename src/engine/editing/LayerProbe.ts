@@ -5,7 +5,6 @@ import {createTransformer} from '../../model/projections/transform';
 import type {MapProbe} from '../../model/protocol/editing';
 import type {Point} from '../../model/viewport';
 import type {MapProjection} from '../../model/workspace';
-import type {FeatureSet} from '../render/FeatureView';
 import {FULL_TURN_DEGREES, wrapLongitude} from '../render/projection/searchBoxes';
 import type {GeometryStore} from '../store/GeometryStore';
 
@@ -57,16 +56,16 @@ export class LayerProbe {
       : [];
   }
 
-  /** Returns the store indexes of the features whose bounds are within `radiusDp`. */
-  search({store, mask}: FeatureSet, radiusDp: number): number[] {
+  /** Returns the bounds, in the layer CRS, of the circle of `radiusDp` around the probe. */
+  getBox(radiusDp: number): Bounds {
     const [[x, y], [right, up]] = [this.origin, this.axes];
     const reachX = radiusDp * Math.hypot(right[0], up[0]);
     const reachY = radiusDp * Math.hypot(right[1], up[1]);
-    const box: Bounds = [x - reachX, y - reachY, x + reachX, y + reachY];
-    return store.search(box).filter(index => !mask || mask[index]);
+    return [x - reachX, y - reachY, x + reachX, y + reachY];
   }
 
   measureProximity(store: GeometryStore, index: number): Proximity {
+    store.loadVertices(index);
     const proximity: Proximity = {isInside: false, vertex: NOWHERE, edge: NOWHERE};
     for (let part = store.partStarts[index]; part < store.partEnds[index]; part++) {
       this.visitPart(store, part, proximity);

@@ -10,9 +10,10 @@ import {
   getOutlines,
   identifyFeatures,
   listVertices,
+  prepareIdentify,
 } from '../../model/protocol/editing';
 import {handle} from '../runtime/EngineContext';
-import {identify, readFeatureDetails, readHits} from './identify';
+import {identify, prepareLayers, readFeatureDetails, readHits} from './identify';
 import {readOutlines} from './outlines';
 import {reshapeFeatures} from './reshapeFeatures';
 import {selectInPolygon, selectUnselected} from './selectFeatures';
@@ -22,6 +23,7 @@ import {listVertexRows} from './vertexRows';
 
 export const editingHandlers = [
   handle(identifyFeatures, ({layerId, ...probe}, context) => identify(context, probe, layerId)),
+  handle(prepareIdentify, ({scale}, context) => prepareLayers(context, scale)),
   handle(getFeatureTitles, ({layerId, featureIds}, context) =>
     readHits(context, layerId, featureIds),
   ),

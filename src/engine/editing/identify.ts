@@ -9,12 +9,16 @@ import type {
   FeatureReference,
   MapProbe,
 } from '../../model/protocol/editing';
+
 import type {EngineContext} from '../runtime/EngineContext';
 import {LayerProbe} from './LayerProbe';
 import {loadShownFeatures, type ShownFeatures} from './shownFeatures';
 
 const TAP_RADIUS_DP = 14;
 const MAX_HITS_PER_LAYER = 20;
+const MAX_PREPARED_LAYER_COUNT = 5;
+/** Indexing a larger layer would hold up the map for a tap that may never come. */
+const MAX_PREPARED_FEATURE_COUNT = 300_000;
 const NAME_FIELD_PATTERN = /name|title|назв|наимен|имя/i;
 
 /** Returns the text of a text object, a field named like a name, or the first text value. */
@@ -42,14 +46,17 @@ export async function readHits(
 
 /** A tap inside a polygon does not also find the neighbors whose edges are near it. */
 function findTappedIds(features: ShownFeatures, mapProbe: MapProbe): number[] {
-  const {store, crs, projection} = features;
+  const {store, mask, crs, projection} = features;
   const candidates = LayerProbe.create(mapProbe, projection, crs).flatMap(probe =>
-    probe.search(features, TAP_RADIUS_DP).map(index => {
-      const {isInside, vertex, edge} = probe.measureProximity(store, index);
-      const distanceDp = isInside ? 0 : Math.min(vertex.distanceDp, edge.distanceDp);
-      const isPolygon = store.partKinds[store.partStarts[index]] === PartKind.shell;
-      return {index, isInside, distanceDp, isPolygon};
-    }),
+    store
+      .search(probe.getBox(TAP_RADIUS_DP))
+      .filter(index => !mask || mask[index])
+      .map(index => {
+        const {isInside, vertex, edge} = probe.measureProximity(store, index);
+        const distanceDp = isInside ? 0 : Math.min(vertex.distanceDp, edge.distanceDp);
+        const isPolygon = store.partKinds[store.partStarts[index]] === PartKind.shell;
+        return {index, isInside, distanceDp, isPolygon};
+      }),
   );
   const isInsideAny = candidates.some(candidate => candidate.isInside);
   return candidates
@@ -75,6 +82,17 @@ export async function identify(
     hits.push(...(await readHits(context, features.layer.id, findTappedIds(features, probe))));
   }
   return hits;
+}
+
+export async function prepareLayers(context: EngineContext, scale: number): Promise<void> {
+  const shownFeatures = await loadShownFeatures(context, scale);
+  for (const {layer, store} of shownFeatures.slice(0, MAX_PREPARED_LAYER_COUNT)) {
+    await context.workspace.getLayerDatabase(layer.id);
+    if (store.count <= MAX_PREPARED_FEATURE_COUNT) {
+      // The first search builds the index.
+      store.search([0, 0, 0, 0]);
+    }
+  }
 }
 
 export async function readFeatureDetails(

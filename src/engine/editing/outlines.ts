@@ -9,12 +9,8 @@ import type {GeometryStore} from '../store/GeometryStore';
 const MAX_OUTLINE_VERTEX_COUNT = 4000;
 
 function listOutlines(store: GeometryStore, featureIds: number[]): VertexPath[][] {
-  const {vertexStarts, partStarts, partEnds} = store;
   const indexes = featureIds.map(id => store.indexOf(id)).filter(index => index >= 0);
-  const vertexCount = indexes.reduce(
-    (sum, index) => sum + vertexStarts[partEnds[index]] - vertexStarts[partStarts[index]],
-    0,
-  );
+  const vertexCount = indexes.reduce((sum, index) => sum + store.countVertices(index), 0);
   const bounds = mergeAllBounds(indexes.map(index => store.getBounds(index)));
   if (!bounds || vertexCount <= MAX_OUTLINE_VERTEX_COUNT) {
     return indexes.flatMap(index => store.getGeometry(index) ?? []).map(listPaths);

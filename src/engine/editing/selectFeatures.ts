@@ -41,6 +41,7 @@ function convertPolygon(vertices: Position[], {projection, crs}: ShownFeatures):
 
 /** One vertex decides for every feature but those whose bounds meet the boundary. */
 function isIntersecting(polygon: PreparedGeometry, store: GeometryStore, index: number): boolean {
+  store.loadVertices(index);
   const offset = store.vertexStarts[store.partStarts[index]] * 2;
   if (
     polygon.locatePoint(store.coordinates[offset], store.coordinates[offset + 1]) !== 'exterior'
@@ -53,27 +54,27 @@ function isIntersecting(polygon: PreparedGeometry, store: GeometryStore, index: 
   return geometry !== null && polygon.intersects(geometry);
 }
 
-function listIds(store: GeometryStore, isIncluded: (index: number) => boolean): number[] {
-  const featureIds: number[] = [];
-  for (let index = 0; index < store.count; index++) {
-    if (isIncluded(index)) {
-      featureIds.push(store.featureIds[index]);
-    }
-  }
-  return featureIds;
-}
-
+/** Scans the bounds of all features, which is faster than building an index for one search. */
 function findIntersectingIds({store, mask, crs}: ShownFeatures, polygon: Geometry): number[] {
-  const isFound = new Uint8Array(store.count);
+  const {count, featureBounds, featureIds} = store;
+  const foundIds = new Set<number>();
   for (const shift of listLongitudeShifts(crs)) {
     const prepared = new PreparedGeometry(mapPositions(polygon, ([x, y]) => [x + shift, y]));
-    for (const index of prepared.bounds ? store.search(prepared.bounds) : []) {
-      if ((!mask || mask[index]) && isIntersecting(prepared, store, index)) {
-        isFound[index] = 1;
+    const [minX, minY, maxX, maxY] = prepared.bounds ?? [NaN, NaN, NaN, NaN];
+    for (let index = 0; index < count; index++) {
+      if (
+        featureBounds[index * 4] <= maxX &&
+        featureBounds[index * 4 + 1] <= maxY &&
+        featureBounds[index * 4 + 2] >= minX &&
+        featureBounds[index * 4 + 3] >= minY &&
+        (!mask || mask[index]) &&
+        isIntersecting(prepared, store, index)
+      ) {
+        foundIds.add(featureIds[index]);
       }
     }
   }
-  return listIds(store, index => isFound[index] === 1);
+  return [...foundIds];
 }
 
 export async function selectInPolygon(
@@ -97,10 +98,12 @@ export async function selectUnselected(
   for (const layerId of layerIds) {
     const {store, mask} = await getVisibleFeatures(context, workspace.getVectorLayer(layerId));
     const isSelected = createFeatureMask(store, workspace.getSelection(layerId));
-    selection[layerId] = listIds(
-      store,
-      index => !isSelected[index] && !store.isDeleted(index) && (!mask || mask[index] !== 0),
-    );
+    const unselectedIds = store.featureIds
+      .subarray(0, store.count)
+      .filter(
+        (_, index) => !isSelected[index] && !store.isDeleted(index) && (!mask || mask[index]),
+      );
+    selection[layerId] = Array.from(unselectedIds);
   }
   return selection;
 }

@@ -17,11 +17,11 @@ function listCandidates(
   mapProbe: MapProbe,
   excludedIds: Set<number>,
 ): Candidate[] {
-  const {store, projection, crs} = features;
+  const {store, mask, projection, crs} = features;
   return LayerProbe.create(mapProbe, projection, crs).flatMap(probe => {
-    const indexes = probe.search(features, SNAP_RADIUS_DP);
+    const indexes = store.search(probe.getBox(SNAP_RADIUS_DP));
     return (indexes.length > MAX_CANDIDATE_COUNT ? [] : indexes)
-      .filter(index => !excludedIds.has(store.featureIds[index]))
+      .filter(index => (!mask || mask[index]) && !excludedIds.has(store.featureIds[index]))
       .flatMap((index): Candidate[] => {
         const {vertex, edge} = probe.measureProximity(store, index);
         return [
@@ -62,6 +62,7 @@ export async function findNearestFeatureVertex(
   let nearest: Position | null = null;
   let nearestDistance = Infinity;
   for (const index of featureIds.map(id => store.indexOf(id)).filter(found => found >= 0)) {
+    store.loadVertices(index);
     const end = vertexStarts[store.partEnds[index]] * 2;
     for (let offset = vertexStarts[store.partStarts[index]] * 2; offset < end; offset += 2) {
       const x = coordinates[offset];

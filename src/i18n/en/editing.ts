@@ -210,6 +210,10 @@ export const errors: ErrorTexts<EditingErrorCode> = {
     title: 'There is no shape to edit',
     body: 'These rows have attributes but no geometry.',
   },
+  gazetteerNotInstalled: {
+    title: 'Place search is not ready',
+    body: 'The app is still unpacking its place names. Try again in a moment.',
+  },
   invalidShape: {
     title: 'The shape is not valid',
     body: 'It crosses itself or has too few vertices. Correct it and save again.',

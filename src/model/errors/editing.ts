@@ -1,5 +1,6 @@
 export type EditingErrorCode =
   | 'featureChanged'
+  | 'gazetteerNotInstalled'
   | 'featureWithoutGeometry'
   | 'invalidShape'
   | 'invalidNeighbor'

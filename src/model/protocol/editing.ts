@@ -30,6 +30,9 @@ export const identifyFeatures = defineMethod<MapProbe & {layerId: string | null}
   'view',
 );
 
+/** Indexes the topmost visible layers and opens their tables, so that the first tap is fast too. */
+export const prepareIdentify = defineMethod<{scale: number}, void>('prepareIdentify', 'view');
+
 export const getFeatureTitles = defineMethod<{layerId: string; featureIds: number[]}, FeatureHit[]>(
   'getFeatureTitles',
   'view',

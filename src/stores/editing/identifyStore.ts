@@ -1,11 +1,13 @@
 import {
   identifyFeatures,
+  prepareIdentify,
   type FeatureHit,
   type FeatureReference,
   type MapProbe,
 } from '../../model/protocol/editing';
 import type {RasterCell} from '../../model/protocol/raster';
 import {defineWorkspaceStore} from '../context';
+import {mapViewStore} from '../map/mapViewStore';
 import {rasterStore} from '../raster/rasterStore';
 import {selectionStore} from '../workspace/selectionStore';
 
@@ -22,6 +24,8 @@ interface IdentifyState {
   feature: FeatureReference | null;
   /** Selects the topmost feature under the tap, or clears the selection without one. */
   identify(probe: MapProbe): Promise<void>;
+  /** Spares the first tap its start-up cost. */
+  prepare(): Promise<void>;
   showFeature(feature: FeatureReference): void;
   showList(): void;
   close(): void;
@@ -52,6 +56,13 @@ export const identifyStore = defineWorkspaceStore<IdentifyState>((context, set, 
       const cells = await context.getState(rasterStore).readCells(probe.position);
       if (cells.length > 0 && get().result === result) {
         set({result: {...result, cells}});
+      }
+    },
+
+    async prepare() {
+      const {view} = context.getState(mapViewStore);
+      if (view) {
+        await context.engine.call(prepareIdentify, {scale: view.scale});
       }
     },
 

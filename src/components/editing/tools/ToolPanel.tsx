@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {theme} from '../../../theme';
 import {Button, IconButton, Text, useIsWide, type ButtonProps} from '../../controls';
 import type {IconButtonProps} from '../../controls/IconButton';
@@ -15,9 +14,8 @@ interface ToolPanelProps {
 /** The panel that replaces the bottom bar while a tool is active. */
 export function ToolPanel({summary, children}: ToolPanelProps) {
   const isWide = useIsWide();
-  const paddingBottom = useSafeAreaInsets().bottom + theme.spacing.md;
   return (
-    <View style={[styles.panel, isWide && styles.widePanel, {paddingBottom}]}>
+    <View style={[styles.panel, isWide && styles.widePanel]}>
       <View style={[styles.summary, isWide && styles.wideSummary]}>{summary}</View>
       <View style={[styles.buttons, isWide && styles.wideButtons]}>{children}</View>
     </View>

@@ -1,13 +1,16 @@
+import {useEffect} from 'react';
 import {useWindowDimensions} from 'react-native';
+import {listEditableLayers} from '../../../model/editing/shownLayers';
 import type {PickTool} from '../../../model/editing/tool';
 import {identifyFeatures} from '../../../model/protocol/editing';
 import {panView} from '../../../model/viewport';
-import {useWorkspaceContext} from '../../../stores/context/useStore';
+import {useStore, useWorkspaceContext} from '../../../stores/context/useStore';
 import {identifyStore} from '../../../stores/editing/identifyStore';
 import {mapPickStore} from '../../../stores/editing/mapPickStore';
 import {mapSelectionStore} from '../../../stores/editing/mapSelectionStore';
 import {sketchStore} from '../../../stores/editing/sketchStore';
 import {mapViewStore} from '../../../stores/map/mapViewStore';
+import {workspaceStore} from '../../../stores/workspace/workspaceStore';
 import {useToast} from '../../controls';
 import type {MapTouch} from '../../map/useMapGestures';
 import type {ToolBehavior, ToolEnvironment} from './ToolBehavior';
@@ -15,6 +18,20 @@ import type {ToolBehavior, ToolEnvironment} from './ToolBehavior';
 /** With less of the map above a sheet, moving the map would show nothing more. */
 const MIN_UNCOVERED_HEIGHT_DP = 160;
 const UNCOVERED_TARGET_FRACTION = 0.75;
+
+/** Long enough for the map to be drawn first. */
+const PREPARE_DELAY_MS = 1000;
+
+function usePreparedIdentify(): void {
+  const context = useWorkspaceContext();
+  const layerCount = useStore(workspaceStore, state => listEditableLayers(state.layers).length);
+  useEffect(() => {
+    // A layer that cannot be read is reported by the map and by the tap itself.
+    const prepare = () => Promise.allSettled([context.getState(identifyStore).prepare()]);
+    const timer = setTimeout(prepare, PREPARE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [context, layerCount]);
+}
 
 /** The map without a tool, where a tap identifies, and the pick of a feature or a position. */
 export function useTapBehavior(
@@ -24,6 +41,8 @@ export function useTapBehavior(
   const context = useWorkspaceContext();
   const toast = useToast();
   const sheetHeight = useWindowDimensions().height / 2;
+
+  usePreparedIdentify();
 
   function keepAboveSheet({screenPoint}: MapTouch): void {
     const geometry = camera.geometry.get();
