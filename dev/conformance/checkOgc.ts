@@ -59,7 +59,13 @@ export const checkOgcFeatures: DatasetChecker<ExpectedVector> = async (
   const pages = [await saveAsReply(app, path.join(directory, expected.entry))];
   const declarations = [{type: 'text', text: `EPSG:${expected.crs.epsg}`} as const];
   const crs = (await context.engine.call(resolveCrsDeclarations, {declarations}))[0] ?? WGS84;
-  const decoding = {type: 'wfs', crs, swapAxes: false} as const;
+  const decoding = {
+    type: 'wfs',
+    crs,
+    swapAxes: false,
+    expectsRegistryOrder: true,
+    bounds: null,
+  } as const;
   const {layerId} = await context.getState(workspaceStore).addDerivedLayer({
     name: expected.layers[0].name,
     crs,

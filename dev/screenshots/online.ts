@@ -46,7 +46,9 @@ export const scenarios: ScreenshotScenarios = {
       await app.tap(t('baseMap.provider'));
       await showMap(app);
       await capture('map-online');
-      await app.touch.tap(await app.getCenter(app.getTranslator('map')('canvas')));
+      const {x, y} = await app.getCenter(app.getTranslator('map')('canvas'));
+      await app.touch.tap({x: x - 50, y: y - 60});
+      await app.waitFor('cad_num');
       await capture('map-feature-info');
       await app.pressBack();
       await app.setOnline(false);

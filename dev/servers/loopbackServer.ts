@@ -32,6 +32,8 @@ export interface LoopbackServer {
   handler: RequestHandler;
   /** The latest requests, oldest first. */
   requests: ServerRequest[];
+  /** For the target of a redirect, to which a browser sends the origin `null`. */
+  allowsAnyOrigin: boolean;
   close(): Promise<void>;
 }
 
@@ -49,8 +51,9 @@ async function readRequest(message: IncomingMessage): Promise<ServerRequest> {
 function allowPreviewOrigin(
   {headers: {origin = ''}}: IncomingMessage,
   response: ServerResponse,
+  allowsAnyOrigin: boolean,
 ): void {
-  if (LOOPBACK_ORIGIN_PATTERN.test(origin)) {
+  if (allowsAnyOrigin || LOOPBACK_ORIGIN_PATTERN.test(origin)) {
     response.setHeader('Access-Control-Allow-Origin', origin);
     response.setHeader('Access-Control-Allow-Headers', 'Authorization, Content-Type');
   }
@@ -62,7 +65,7 @@ export async function startLoopbackServer(
   preferredPort = 0,
 ): Promise<LoopbackServer> {
   const httpServer = createServer(async (message, response) => {
-    allowPreviewOrigin(message, response);
+    allowPreviewOrigin(message, response, server.allowsAnyOrigin);
     try {
       let reply: ServerReply = {status: 204};
       if (message.method !== 'OPTIONS') {
@@ -84,6 +87,7 @@ export async function startLoopbackServer(
     url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,
     handler,
     requests: [],
+    allowsAnyOrigin: false,
     async close() {
       const closed = once(httpServer.close(), 'close');
       httpServer.closeAllConnections();

@@ -102,7 +102,7 @@ export interface TableDescription {
   source: Omit<DatabaseSource, 'connectionId'>;
   /** Null when neither the catalog nor the values declare one. */
   srid: number | null;
-  /** Of the whole table in PostGIS; otherwise of its first rows. */
+  /** Known only for PostGIS. */
   bounds: Bounds | null;
 }
 
@@ -131,6 +131,6 @@ export async function describeTable(
     srid,
     bounds: geometry?.isPostgis
       ? await findPostgisExtent(endpoint, table, geometry.column, signal)
-      : sample.bounds,
+      : null,
   };
 }

@@ -2,7 +2,7 @@ import type {Bounds} from '../model/geometry';
 import {hasErrorCode} from '../model/online/problems';
 import type {WfsLayer} from '../model/onlineLayer';
 import type {PageSummary} from '../model/protocol/online';
-import {formatFeatureUrl} from './ogcRequests';
+import {formatFeatureUrl, type FeatureQuery} from './ogcRequests';
 import type {PageReader} from './PageReader';
 
 const PAGE_FEATURE_COUNT = 2000;
@@ -14,10 +14,30 @@ function mayBeCap({source}: WfsLayer, featureCount: number): boolean {
   return featureCount === source.featureCap || featureCount % ROUND_CAP_STEP === 0;
 }
 
-/** Resolves to null when the server refuses the request, which WFS 1.x does not require of it. */
-async function readOptional(reader: PageReader, url: string): Promise<PageSummary | null> {
+/** MapServer answers a GeoJSON request without matches with an empty body, so GML confirms it. */
+async function readPage(
+  reader: PageReader,
+  layer: WfsLayer,
+  query: FeatureQuery,
+): Promise<PageSummary> {
   try {
-    return await reader.read({url});
+    return await reader.read({url: formatFeatureUrl(layer, query)});
+  } catch (error) {
+    if (layer.source.outputFormat !== null && hasErrorCode(error, 'replyUnexpected')) {
+      return readPage(reader, {...layer, source: {...layer.source, outputFormat: null}}, query);
+    }
+    throw error;
+  }
+}
+
+/** Resolves to null when the server refuses the request, which WFS 1.x does not require of it. */
+async function readOptionalPage(
+  reader: PageReader,
+  layer: WfsLayer,
+  query: FeatureQuery,
+): Promise<PageSummary | null> {
+  try {
+    return await readPage(reader, layer, query);
   } catch (error) {
     if (hasErrorCode(error, 'serviceException')) {
       return null;
@@ -36,14 +56,15 @@ async function readUnpaged(
 ): Promise<boolean> {
   if (reader.featureCount >= PAGE_FEATURE_COUNT) {
     reader.reset();
-    await reader.read({url: formatFeatureUrl(layer, {box, count: limit, startIndex: 0})});
+    await readPage(reader, layer, {box, count: limit, startIndex: 0});
   }
   const {featureCount} = reader;
   if (knownMatchedCount !== null) {
     return featureCount >= knownMatchedCount;
   }
-  const hitsUrl = formatFeatureUrl(layer, {box, count: null, startIndex: 0});
-  const hits = layer.source.version === '1.0.0' ? null : await readOptional(reader, hitsUrl);
+  const hitsQuery = {box, count: null, startIndex: 0};
+  const hits =
+    layer.source.version === '1.0.0' ? null : await readOptionalPage(reader, layer, hitsQuery);
   return !mayBeCap(layer, featureCount) && featureCount >= (hits?.matchedCount ?? 0);
 }
 
@@ -57,9 +78,8 @@ export async function readWfsFeatures(
   box: Bounds | null,
   limit: number,
 ): Promise<boolean> {
-  const formatPageUrl = () =>
-    formatFeatureUrl(layer, {box, count: PAGE_FEATURE_COUNT, startIndex: reader.featureCount});
-  let page: PageSummary | null = await reader.read({url: formatPageUrl()});
+  const getNextQuery = () => ({box, count: PAGE_FEATURE_COUNT, startIndex: reader.featureCount});
+  let page: PageSummary | null = await readPage(reader, layer, getNextQuery());
   const isCountSuspect =
     page.matchedCount === page.featureCount && mayBeCap(layer, page.featureCount);
   const matchedCount = isCountSuspect ? null : page.matchedCount;
@@ -67,7 +87,7 @@ export async function readWfsFeatures(
     if (reader.featureCount >= limit) {
       return false;
     }
-    page = await readOptional(reader, formatPageUrl());
+    page = await readOptionalPage(reader, layer, getNextQuery());
     if (!page || page.hasRepeats) {
       return readUnpaged(reader, layer, box, limit, matchedCount);
     }

@@ -1,11 +1,7 @@
 import {AppError, getErrorMessage} from '../../model/errors/AppError';
-import type {Geometry} from '../../model/geometry';
 import {BYTES_PER_MEGABYTE} from '../../model/limits';
-import {hasRegistryAxisOrder} from '../../model/online/capabilities';
 import {ROW_COUNT_COLUMN} from '../../model/online/connection';
 import {createServerError} from '../../model/online/problems';
-import {WGS84, type Crs} from '../../model/projections/crs';
-import {createTransformer} from '../../model/projections/transform';
 import type {
   FeatureDecoding,
   FeaturePages,
@@ -13,13 +9,11 @@ import type {
   ReplyFile,
 } from '../../model/protocol/online';
 import type {FeatureRecord} from '../formats/common/recordLayer';
-import {swapAxes} from '../formats/common/swapAxes';
-import {getParts, getPaths} from '../geometry/parts';
-import {resolveCrs} from '../projections/resolveCrs';
 import {ByteLimitedCache} from '../raster/ByteLimitedCache';
 import type {FileAccess} from '../runtime/EngineContext';
 import {GeometryStore} from '../store/GeometryStore';
-import {parseFeatureCollection, type FeatureCollection} from './featureCollection';
+import {parseFeatureCollection} from './featureCollection';
+import {projectFeatures, type WfsDecoding} from './projectFeatures';
 import {decodeReply, type Reply} from './replies';
 import {parseGeometryValue, parseRowSet} from './rows';
 
@@ -46,48 +40,20 @@ export function loadReply(files: FileAccess, {path, host}: ReplyFile): Reply {
   return decodeReply(files.loadFile(path), host);
 }
 
-function isInDegrees(geometry: Geometry): boolean {
-  const parts = getParts(geometry);
-  return [parts.points, ...getPaths(parts)].every(path =>
-    path.every(([x, y]) => Math.abs(x) <= 180 && Math.abs(y) <= 90),
-  );
-}
-
-/** Some servers answer GeoJSON in WGS 84 whatever was requested, and do not say so. */
-function getUnlabelledCrs({format, features}: FeatureCollection, layerCrs: Crs): Crs {
-  const isWgs84 =
-    format === 'geojson' &&
-    layerCrs.kind === 'projected' &&
-    features.every(({geometry}) => !geometry || isInDegrees(geometry));
-  return isWgs84 ? WGS84 : layerCrs;
-}
-
 function decodeServicePage(
   files: FileAccess,
   reply: Reply,
-  decoding: Extract<FeatureDecoding, {type: 'wfs'}>,
+  decoding: WfsDecoding,
 ): Omit<FeaturePage, 'byteLength'> {
   const collection = parseFeatureCollection(reply);
   const {format, features, matchedCount} = collection;
-  const crsByCode = new Map<string | null, Crs>([
-    [null, getUnlabelledCrs(collection, decoding.crs)],
-  ]);
-  const records = features.map(({geometry, crsCode, properties}) => {
-    const crs =
-      crsByCode.get(crsCode) ??
-      resolveCrs({type: 'text', text: crsCode ?? ''}, files) ??
-      decoding.crs;
-    crsByCode.set(crsCode, crs);
-    const isNorthingFirst =
-      format === 'gml' && hasRegistryAxisOrder(crsCode ?? '') && crs.isNorthingFirst === true;
-    const ordered = isNorthingFirst === decoding.swapAxes ? geometry : swapAxes(geometry);
-    return {
-      geometry: ordered && createTransformer(crs, decoding.crs).transformGeometry(ordered),
-      properties,
-    };
-  });
   const keys = features.map(feature => feature.id ?? JSON.stringify(feature));
-  return {records, keys, matchedCount, isUntyped: format === 'gml'};
+  return {
+    records: projectFeatures(collection, decoding, files),
+    keys,
+    matchedCount,
+    isUntyped: format === 'gml',
+  };
 }
 
 function decodeRowPage(

@@ -145,7 +145,10 @@ function isNotEmpty(items: unknown[]): boolean {
  */
 export function readGmlGeometry(element: XmlElement): Geometry | null {
   if (hasName(element, POINT_PATTERN)) {
-    return createPointGeometry(readPositions(element));
+    const points = readPositions(element);
+    return points.length === 1
+      ? {type: 'Point', coordinates: points[0]}
+      : createPointGeometry(points);
   }
   if (hasName(element, CURVE_PATTERN) || hasName(element, MULTI_CURVE_PATTERN)) {
     return createLineGeometry(

@@ -3,6 +3,7 @@ import {serializeError} from '../../model/errors/AppError';
 import {
   describeRows,
   explainReply,
+  getPagesBounds,
   getViewBox,
   identifyInPages,
   listViewTiles,
@@ -63,6 +64,10 @@ export const onlineHandlers: Handler[] = [
   handle(renderTiles, ({tiles, ...view}, context) => drawTiles(context, view, tiles)),
   handle(getViewBox, ({viewport, crs, marginDp}) => findViewBox(viewport, crs, marginDp)),
   handle(summarizePage, (params, context) => summarizeLastPage(context, params)),
+  handle(
+    getPagesBounds,
+    (params, context) => getPagesStore(context, params).computeExtent().bounds,
+  ),
 
   handle(renderPages, (params, context) => {
     const features = {store: getPagesStore(context, params), crs: params.decoding.crs, mask: null};

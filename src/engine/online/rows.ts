@@ -8,7 +8,6 @@ import {FieldCollector, LargeInteger} from '../formats/common/FieldCollector';
 import {makeNamesUnique} from '../formats/common/fields';
 import {isRecord, readGeometry} from '../formats/geojson/geoJsonGeometry';
 import {parseWkt} from '../geometry/wkt';
-import {GeometryStore} from '../store/GeometryStore';
 import {createUnexpectedError, parseJsonReply, type Reply} from './replies';
 
 /** A byte order mark and a type, then at least a count. PostgreSQL writes `\x` before bytes. */
@@ -89,28 +88,19 @@ function findGeometryIndex({columnNames, rows}: RowSet): number {
 export function describeRowSet(rowSet: RowSet, host: string): RowsDescription {
   const {columnNames, rows} = rowSet;
   const geometryIndex = findGeometryIndex(rowSet);
-  const store = new GeometryStore();
-  let srid: number | null = null;
-  for (const [index, row] of rows.entries()) {
-    if (isGeometryValue(row[geometryIndex])) {
-      const parsed = parseGeometryValue(row[geometryIndex]);
-      srid ||= parsed.srid;
-      store.setFeature(index + 1, parsed);
-    }
-  }
+  const firstValue = rows.map(row => row[geometryIndex]).find(value => !isBlank(value));
+  const {srid} = parseGeometryValue(firstValue);
   const columns = columnNames.map((name, index) => {
     const collector = new FieldCollector(host);
     rows.forEach(row => collector.addRecord({value: row[index]}));
     const type = index === geometryIndex ? 'geometry' : collector.getFields()[0]?.type ?? 'char';
     return {name, type} as const;
   });
-  const {bounds} = store.computeExtent();
   return {
     columns,
     rowCount: rows.length,
     geometryColumn: columnNames[geometryIndex] ?? null,
     srid,
-    bounds,
   };
 }
 

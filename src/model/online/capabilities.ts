@@ -66,8 +66,3 @@ export function getEpsgCode(crsCode: string): number | null {
   const match = /epsg.*?(\d+)$/i.exec(crsCode);
   return match ? Number(match[1]) : null;
 }
-
-/** True for the spellings that promise the axis order of the EPSG registry. */
-export function hasRegistryAxisOrder(crsCode: string): boolean {
-  return /^urn:|\/def\/crs\//i.test(crsCode);
-}

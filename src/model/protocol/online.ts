@@ -21,7 +21,14 @@ export interface ReplyFile {
 
 /** How replies become features in `crs`. */
 export type FeatureDecoding = {crs: Crs} & (
-  | {type: 'wfs'; swapAxes: boolean}
+  | {
+      type: 'wfs';
+      swapAxes: boolean;
+      /** True when the CRS was requested as a URN. */
+      expectsRegistryOrder: boolean;
+      /** Where the server says that the layer is. */
+      bounds: Bounds | null;
+    }
   | {type: 'rows'; geometryColumn: string | null}
 );
 
@@ -51,7 +58,6 @@ export interface RowsDescription {
   geometryColumn: string | null;
   /** As the geometry values declare it. */
   srid: number | null;
-  bounds: Bounds | null;
 }
 
 interface GridView {
@@ -84,6 +90,8 @@ export const getViewBox = defineMethod<
 
 /** Decodes the last of the pages. */
 export const summarizePage = defineMethod<FeaturePages, PageSummary>('summarizePage', 'raster');
+
+export const getPagesBounds = defineMethod<FeaturePages, Bounds | null>('getPagesBounds', 'raster');
 
 export const renderPages = defineMethod<FeaturePages & RenderTarget & {style: Style}, DisplayList>(
   'renderPages',

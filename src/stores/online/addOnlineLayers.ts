@@ -10,6 +10,7 @@ import {getHost} from '../../model/online/url';
 import {isOnlineImageLayer, type DatabaseLayer, type OnlineLayer} from '../../model/onlineLayer';
 import {WEB_MERCATOR, WGS84, type Crs} from '../../model/projections/crs';
 import {createTransformer} from '../../model/projections/transform';
+import {getPagesBounds} from '../../model/protocol/online';
 import {resolveCrsDeclarations} from '../../model/protocol/projections';
 import {isRasterLayer} from '../../model/rasterLayer';
 import {describeTable} from '../../online/databaseCatalog';
@@ -17,6 +18,8 @@ import type {WorkspaceContext} from '../context';
 import {workspaceStore} from '../workspace/workspaceStore';
 import {connectionStore} from './connectionStore';
 import {copyOnlineLayer} from './copyOnlineLayer';
+import {coverageStore} from './coverageStore';
+import {getFeatureDecoding, isReadByView} from './readLayerFeatures';
 import {listCrsChoices} from './serviceCrsChoices';
 import {sourceStore} from './sourceStore';
 
@@ -170,7 +173,21 @@ export async function addDatabaseLayer(
     source: {...source, connectionId},
     defaultStyle: createDefaultStyle(layers.length),
   };
-  return hasGeometry ? addLayer(context, layer) : copyOnlineLayer(context, layer, {signal});
+  if (!hasGeometry) {
+    return copyOnlineLayer(context, layer, {signal});
+  }
+  return addLayer(context, isReadByView(layer) ? layer : await loadExtent(context, layer, signal));
+}
+
+/** Reads a table that has no spatial catalog; its first frame then comes from the cache. */
+async function loadExtent(
+  context: WorkspaceContext,
+  layer: DatabaseLayer,
+  signal = context.closeSignal,
+): Promise<DatabaseLayer> {
+  const {pages} = await context.getState(coverageStore).loadCoverage(layer, null, signal);
+  const decoding = getFeatureDecoding(layer);
+  return {...layer, bounds: await context.engine.call(getPagesBounds, {pages, decoding}, {signal})};
 }
 
 export async function resolveSrid(

@@ -53,9 +53,7 @@ export const coverageStore = defineWorkspaceStore<CoverageState>(context => {
     const droppedCoverages = coverages.splice(
       coverage.box === null && coverage.isComplete ? 1 : MAX_COVERAGE_COUNT,
     );
-    if (context.repository.state.layers.some(layer => layer.id === layerId)) {
-      await documents.put(DOCUMENT_KIND, layerId, coverages);
-    }
+    await documents.put(DOCUMENT_KIND, layerId, coverages);
     await cache.remove(droppedCoverages.flatMap(dropped => dropped.cacheKeys));
   }
 

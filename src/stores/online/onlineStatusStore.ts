@@ -32,14 +32,15 @@ export const onlineStatusStore = defineWorkspaceStore<OnlineStatus>((context, se
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
 
+  function listOnlineLayerIds(): string[] {
+    return context.repository.state.layers.filter(isOnlineLayer).map(layer => layer.id);
+  }
+
   function listLayerIds(hasProblem: (problem: SerializedError) => boolean): string[] {
-    return context.repository.state.layers
-      .filter(isOnlineLayer)
-      .map(layer => layer.id)
-      .filter(layerId => {
-        const problem = get().problemsByLayerId[layerId];
-        return problem && hasProblem(problem);
-      });
+    return listOnlineLayerIds().filter(layerId => {
+      const problem = get().problemsByLayerId[layerId];
+      return problem && hasProblem(problem);
+    });
   }
 
   function redraw(layerIds: string[]): void {
@@ -63,7 +64,7 @@ export const onlineStatusStore = defineWorkspaceStore<OnlineStatus>((context, se
   const unsubscribe = network.subscribe(({isOnline}, previous) => {
     if (isOnline !== previous.isOnline) {
       set({isOnline, problemsByLayerId: {}});
-      redraw(context.repository.state.layers.filter(isOnlineLayer).map(layer => layer.id));
+      redraw(listOnlineLayerIds());
     }
   });
   context.closeSignal.addEventListener('abort', () => {
@@ -85,7 +86,14 @@ export const onlineStatusStore = defineWorkspaceStore<OnlineStatus>((context, se
       scheduleRetry();
     },
 
-    retry: () => redraw(listLayerIds(() => true)),
+    retry() {
+      // The system may report no connection where a local server answers, so the servers are asked.
+      if (!get().isOnline) {
+        const problems = listOnlineLayerIds().map(layerId => [layerId, DEVICE_OFFLINE]);
+        set({isOnline: true, problemsByLayerId: Object.fromEntries(problems)});
+      }
+      redraw(listLayerIds(() => true));
+    },
 
     reload(layerId) {
       set({reloadTimesByLayerId: {...get().reloadTimesByLayerId, [layerId]: Date.now()}});

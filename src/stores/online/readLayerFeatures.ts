@@ -8,9 +8,15 @@ import {readWfsFeatures} from '../../online/readWfsFeatures';
 import type {AppContext} from '../context';
 import {connectionStore} from './connectionStore';
 
-export function getFeatureDecoding({source, crs}: OnlineFeatureLayer): FeatureDecoding {
+export function getFeatureDecoding({source, crs, bounds}: OnlineFeatureLayer): FeatureDecoding {
   return source.type === 'wfs'
-    ? {type: 'wfs', crs, swapAxes: source.swapAxes}
+    ? {
+        type: 'wfs',
+        crs,
+        swapAxes: source.swapAxes,
+        expectsRegistryOrder: source.version !== '1.0.0',
+        bounds,
+      }
     : {type: 'rows', crs, geometryColumn: source.geometryColumn};
 }
 

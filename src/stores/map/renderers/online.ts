@@ -1,9 +1,15 @@
-import {EMPTY_DISPLAY_LIST} from '../../../model/displayList';
-import type {OnlineLayer} from '../../../model/onlineLayer';
+import {isOnlineFeatureLayer, type OnlineLayer} from '../../../model/onlineLayer';
+import {loadOnlineFrame} from '../../online/loadOnlineFrame';
+import {onlineStatusStore} from '../../online/onlineStatusStore';
 import type {LayerRenderer} from './LayerRenderer';
 
 export const onlineRenderer: LayerRenderer<OnlineLayer> = {
   queue: null,
-  listDependencies: layer => [layer],
-  render: async () => EMPTY_DISPLAY_LIST,
+  listDependencies: (layer, _layers, context) => [
+    layer.source,
+    isOnlineFeatureLayer(layer) && layer.defaultStyle,
+    context.getState(onlineStatusStore).attemptsByLayerId[layer.id],
+  ],
+  render: async (layer, request) =>
+    (await loadOnlineFrame(request.context, layer, request)).displayList,
 };
