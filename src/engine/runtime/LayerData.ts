@@ -5,6 +5,7 @@ import {assertLayerReady, type VectorLayer} from '../../model/layer';
 import {LayerDatabase} from '../database/LayerDatabase';
 import {loadSqlite} from '../database/sqlite';
 import {readSourceGeometry} from '../import/readSourceGeometry';
+import {CompactGeometryStore} from '../store/CompactGeometryStore';
 import type {GeometryStore} from '../store/GeometryStore';
 import {affectsGeometryStore, loadGeometryStore, refreshGeometryStore} from '../store/loadStore';
 import type {FileAccess} from './EngineContext';
@@ -50,14 +51,15 @@ export class LayerData {
     return this.readStoredData(() => this.updateDatabase(sqlite));
   }
 
-  /** Needs no SQLite for a layer that is being imported or has not been edited since. */
+  /** Needs no SQLite for a layer that is being imported, or is small and unedited since. */
   async loadStore(): Promise<GeometryStore> {
     const {state, source} = this.layer;
     if (!this.store && state === 'loading' && source.type === 'file') {
       const {store} = await readSourceGeometry(this.files, source);
       this.store ??= store;
     }
-    if (this.store && this.getChangesForStore().length === 0) {
+    const needsDatabase = this.store instanceof CompactGeometryStore && state === 'ready';
+    if (this.store && !needsDatabase && this.getChangesForStore().length === 0) {
       return this.store;
     }
     return this.getStore(await loadSqlite());
@@ -102,6 +104,10 @@ export class LayerData {
       }
     }
     this.store ??= loadGeometryStore(database);
+    if (this.store instanceof CompactGeometryStore) {
+      this.store.readExactGeometry = featureId =>
+        this.getDatabase(database.sqlite).readGeometry(featureId);
+    }
     this.storeLogIndex = this.log.length;
     return this.store;
   }
