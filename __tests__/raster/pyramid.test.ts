@@ -4,7 +4,7 @@ import {halveRows} from '../../src/engine/raster/pyramid/halveRows';
 import {openPyramid} from '../../src/engine/raster/pyramid/pyramidFile';
 import {readWindow} from '../../src/engine/raster/readWindow';
 import {listPyramidLevels} from '../../src/model/raster/pyramidLevels';
-import {createGridReader} from './rasterFixtures';
+import {createPattern, PATTERN_SIZE, createGridReader} from './rasterFixtures';
 
 const BYTE_RULES = {
   bandCount: 1,
@@ -23,8 +23,22 @@ async function buildLevels(reader) {
 }
 
 function halveSquare(values, rules) {
-  return [...halveRows(Uint8Array.from(values), {width: 2, height: 2}, {...BYTE_RULES, ...rules})];
+  const output = new Uint8Array(values.length / 4);
+  halveRows(Uint8Array.from(values), {width: 2, height: 2}, {...BYTE_RULES, ...rules}, output);
+  return [...output];
 }
+
+test('the fast path for plain bytes equals the general average, also at odd edges', () => {
+  const samples = Uint8Array.from(createPattern(3));
+  function halvePattern(noData) {
+    const output = new Uint8Array(19 * 15 * 3);
+    halveRows(samples, PATTERN_SIZE, {...BYTE_RULES, bandCount: 3, noData}, output);
+    return output;
+  }
+  const absentValue = 255;
+
+  expect(halvePattern(null)).toEqual(halvePattern(absentValue));
+});
 
 test('levels halve down to 256 pixels', () => {
   expect(listPyramidLevels({width: 8192, height: 100}).map(level => level.width)).toEqual([

@@ -3,6 +3,8 @@ import {drivers, readDataset} from '../../src/engine/import/openSource';
 import type {LayerReader} from '../../src/engine/formats/driver';
 import {createMemorySource} from '../../src/engine/io/ByteSource';
 import {describeRaster} from '../../src/engine/raster/describeRaster';
+import type {RasterReader} from '../../src/engine/raster/RasterReader';
+import {readWindow} from '../../src/engine/raster/readWindow';
 import {serializeError} from '../../src/model/errors/AppError';
 import {getGeometryBounds} from '../../src/model/geometryParts';
 import {mutateFiles} from './mutations';
@@ -20,9 +22,19 @@ export interface DatasetSummary {
 /** Nothing in a CSV tells a cut between two rows from the end of the table. */
 const FORMATS_WITHOUT_END_MARK = ['CSV'];
 
+/** Reads the first and the last block of each level, which `describeRaster` may skip. */
+async function readCorners(reader: RasterReader): Promise<void> {
+  for (const level of reader.levels) {
+    await readWindow(level, reader, {left: 0, top: 0, width: 1, height: 1}, 2);
+    const [left, top] = [level.width - 1, level.height - 1];
+    await readWindow(level, reader, {left, top, width: 1, height: 1});
+  }
+}
+
 async function readLayer(reader: LayerReader, summary: DatasetSummary): Promise<void> {
   if (reader.kind !== 'vector') {
     await describeRaster(reader);
+    await readCorners(reader);
     summary.itemCount++;
     return;
   }

@@ -8,8 +8,14 @@ import {getErrorMessage} from '../../src/model/errors/AppError';
 import {checkMutation, readDatasets, type DatasetSummary} from './checkMutation';
 import {readDirectoryFiles} from './memoryFiles';
 
-export interface MutationRequest {
+/** The files of `directory` whose names start with `prefix`. */
+export interface Dataset {
   directory: string;
+  prefix: string;
+}
+
+export interface MutationRequest {
+  dataset: Dataset;
   /** Null reads the undamaged dataset. */
   seed: number | null;
 }
@@ -31,15 +37,15 @@ provideRasterAssets({
 });
 
 async function runRequest({
-  directory,
+  dataset: {directory, prefix},
   seed,
 }: MutationRequest): Promise<Omit<MutationReply, 'peakMegabytes'>> {
-  let dataset = datasets.get(directory);
+  let dataset = datasets.get(`${directory}/${prefix}`);
   if (!dataset) {
-    const files = readDirectoryFiles(directory);
+    const files = readDirectoryFiles(directory, prefix);
     delete files['expected.json'];
     dataset = {files, summary: await readDatasets(files)};
-    datasets.set(directory, dataset);
+    datasets.set(`${directory}/${prefix}`, dataset);
   }
   const {files, summary} = dataset;
   return {
@@ -56,3 +62,4 @@ process.on('message', async (request: MutationRequest) => {
   const reply: MutationReply = {...outcome, peakMegabytes: process.resourceUsage().maxRSS / 1024};
   process.send?.(reply);
 });
+process.send?.('ready');

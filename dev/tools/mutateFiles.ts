@@ -1,26 +1,22 @@
 /** Usage: npm run test:mutation -- [--count N] [--seed N] [DIRECTORY...] */
 import {fork, type ChildProcess} from 'node:child_process';
-import {existsSync, readdirSync} from 'node:fs';
+import {once} from 'node:events';
+import {readdirSync} from 'node:fs';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 
-import type {MutationReply, MutationRequest} from '../formats/mutationWorker';
+import type {Dataset, MutationReply, MutationRequest} from '../formats/mutationWorker';
 
 const TIMEOUT_MS = 10_000;
 const MAX_MEMORY_MEGABYTES = 700;
-const FIXTURE_DIRECTORIES = ['formats', 'raster'].map(name =>
-  path.resolve(__dirname, '../../__tests__/fixtures', name),
-);
+const TEST_DIRECTORY = path.resolve(__dirname, '../../__tests__');
 
 /** Reads inputs in a child process, which is replaced when one hangs it or exhausts its memory. */
 class IsolatedReader {
   private child: ChildProcess | null = null;
 
   async read(request: MutationRequest): Promise<MutationReply> {
-    this.child ??= fork(path.resolve(__dirname, '../formats/mutationWorker.ts'), {
-      execArgv: [...process.execArgv, `--max-old-space-size=${MAX_MEMORY_MEGABYTES}`],
-      stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
-    });
+    this.child ??= await startChild();
     const reply = await waitForReply(this.child, request);
     if (reply && reply.peakMegabytes <= MAX_MEMORY_MEGABYTES) {
       return reply;
@@ -36,6 +32,19 @@ class IsolatedReader {
     this.child?.kill('SIGKILL');
     this.child = null;
   }
+}
+
+/** The child's start-up does not count toward the timeout of an input. */
+async function startChild(): Promise<ChildProcess> {
+  const child = fork(path.resolve(__dirname, '../formats/mutationWorker.ts'), {
+    execArgv: [...process.execArgv, `--max-old-space-size=${MAX_MEMORY_MEGABYTES}`],
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+  });
+  const [message] = await Promise.race([once(child, 'message'), once(child, 'exit')]);
+  if (message !== 'ready') {
+    throw new Error(`the mutation worker did not start: exitCode=${message}`);
+  }
+  return child;
 }
 
 function waitForReply(
@@ -55,26 +64,41 @@ function waitForReply(
 }
 
 /** Each directory without subdirectories holds one dataset. */
-function findDatasetDirectories(directory: string): string[] {
+function findDatasets(directory: string): Dataset[] {
   const children = readdirSync(directory, {withFileTypes: true}).filter(entry =>
     entry.isDirectory(),
   );
   return children.length === 0
-    ? [directory]
-    : children.flatMap(({name}) => findDatasetDirectories(path.join(directory, name)));
+    ? [{directory, prefix: ''}]
+    : children.flatMap(({name}) => findDatasets(path.join(directory, name)));
+}
+
+/** The raster fixtures share one directory, where the files of a dataset share a base name. */
+function listFixtureDatasets(): Dataset[] {
+  const directory = path.join(TEST_DIRECTORY, 'raster/fixtures');
+  const fileNames = readdirSync(directory).filter(name => !name.endsWith('.py'));
+  const prefixes = new Set(fileNames.map(name => `${path.parse(name).name}.`));
+  return [
+    ...findDatasets(path.join(TEST_DIRECTORY, 'fixtures/formats')),
+    ...[...prefixes].map(prefix => ({directory, prefix})),
+  ];
+}
+
+function getDatasetPath({directory, prefix}: Dataset): string {
+  return path.join(directory, `${prefix}*`);
 }
 
 async function groupByFormat(
   reader: IsolatedReader,
-  directories: string[],
-): Promise<Map<string, string[]>> {
-  const groups = new Map<string, string[]>();
-  for (const directory of directories) {
-    const {format, problem} = await reader.read({directory, seed: null});
+  datasets: Dataset[],
+): Promise<Map<string, Dataset[]>> {
+  const groups = new Map<string, Dataset[]>();
+  for (const dataset of datasets) {
+    const {format, problem} = await reader.read({dataset, seed: null});
     if (format) {
-      groups.set(format, [...(groups.get(format) ?? []), directory]);
+      groups.set(format, [...(groups.get(format) ?? []), dataset]);
     } else {
-      console.log(`not mutated: ${directory}: ${problem ?? 'no dataset'}`);
+      console.log(`not mutated: ${getDatasetPath(dataset)}: ${problem ?? 'no dataset'}`);
     }
   }
   return groups;
@@ -85,19 +109,17 @@ async function runMutations(): Promise<void> {
     allowPositionals: true,
     options: {count: {type: 'string', default: '10000'}, seed: {type: 'string', default: '1'}},
   });
-  const roots = positionals.length > 0 ? positionals : FIXTURE_DIRECTORIES.filter(existsSync);
+  const allDatasets =
+    positionals.length > 0 ? positionals.flatMap(findDatasets) : listFixtureDatasets();
   const reader = new IsolatedReader();
   const inputCount = Number(values.count);
-  for (const [format, directories] of await groupByFormat(
-    reader,
-    roots.flatMap(findDatasetDirectories),
-  )) {
+  for (const [format, datasets] of await groupByFormat(reader, allDatasets)) {
     let failedCount = 0;
     for (let seed = Number(values.seed); seed < Number(values.seed) + inputCount; seed++) {
-      const directory = directories[seed % directories.length];
-      const {problem} = await reader.read({directory, seed});
+      const dataset = datasets[seed % datasets.length];
+      const {problem} = await reader.read({dataset, seed});
       if (problem) {
-        console.log(`FAIL ${directory}: ${problem}`);
+        console.log(`FAIL ${getDatasetPath(dataset)}: ${problem}`);
         failedCount++;
         process.exitCode = 1;
       }

@@ -40,6 +40,7 @@ export class OverlayDatabase {
 
   close(): void {
     this.connection.close();
+    this.file.close();
     overlayFiles.delete(this.fileName);
   }
 }

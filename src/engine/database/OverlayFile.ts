@@ -1,4 +1,5 @@
 import type {ByteSource} from '../io/ByteSource';
+import {releaseBytes} from '../io/releaseBytes';
 
 const BLOCK_SIZE = 16384;
 
@@ -34,6 +35,12 @@ export class OverlayFile {
       block.set(bytes.subarray(start, start + length), blockOffset);
     });
     this.size = Math.max(this.size, offset + bytes.length);
+  }
+
+  /** Frees the written blocks. */
+  close(): void {
+    this.blocks.forEach(releaseBytes);
+    this.blocks.clear();
   }
 
   *readChunks(chunkSize: number): Generator<Uint8Array> {

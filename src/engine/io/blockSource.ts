@@ -1,4 +1,5 @@
 import type {ByteSource} from './ByteSource';
+import {releaseBytes} from './releaseBytes';
 
 interface BlockSourceOptions {
   name: string;
@@ -6,11 +7,13 @@ interface BlockSourceOptions {
   blockSize: number;
   cachedBlockCount: number;
   readBlock(blockIndex: number): Uint8Array;
+  /** With true, a block is freed when it leaves the cache, so every range is a copy. */
+  releasesBlocks?: boolean;
 }
 
 /** Serves ranges from fixed-size blocks, keeping the most recently used ones. */
 export function createBlockSource(options: BlockSourceOptions): ByteSource {
-  const {name, size, blockSize, cachedBlockCount, readBlock} = options;
+  const {name, size, blockSize, cachedBlockCount, readBlock, releasesBlocks} = options;
   const blocks = new Map<number, Uint8Array>();
   let lastIndex = -1;
   let lastBlock: Uint8Array = new Uint8Array(0);
@@ -23,8 +26,11 @@ export function createBlockSource(options: BlockSourceOptions): ByteSource {
       blocks.delete(blockIndex);
       blocks.set(blockIndex, lastBlock);
       if (blocks.size > cachedBlockCount) {
-        const [oldestIndex] = blocks.keys();
+        const [[oldestIndex, oldestBlock]] = blocks;
         blocks.delete(oldestIndex);
+        if (releasesBlocks) {
+          releaseBytes(oldestBlock);
+        }
       }
     }
     return lastBlock;
@@ -43,7 +49,7 @@ export function createBlockSource(options: BlockSourceOptions): ByteSource {
     }
     const head = readWithinBlock(offset, end);
     if (head.length === end - offset) {
-      return head;
+      return releasesBlocks ? head.slice() : head;
     }
     const bytes = new Uint8Array(end - offset);
     for (let start = offset; start < end; start += blockSize - (start % blockSize)) {

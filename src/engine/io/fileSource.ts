@@ -50,6 +50,7 @@ function openSegmentedFile(file: StoredFile, segmentSize: number, dataUrl: URL):
     size: file.size,
     blockSize: segmentSize,
     cachedBlockCount: Math.max(2, CACHED_BYTES / segmentSize),
+    releasesBlocks: true,
     readBlock(index) {
       const url = resolvePath(getSegmentPath(file.path, index), dataUrl);
       const bytes = new Uint8Array(loadUrl(url, 'arraybuffer', file.name) as ArrayBuffer);

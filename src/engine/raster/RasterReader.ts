@@ -18,6 +18,12 @@ export interface LevelAlignment {
   rowOffset: number;
 }
 
+/** Ascending positions within a block. */
+export interface BlockSampling {
+  columns: number[];
+  rows: number[];
+}
+
 /** One resolution of a raster, divided into the blocks that its format can decode separately. */
 export interface RasterLevel extends RasterSize {
   blockWidth: number;
@@ -29,6 +35,12 @@ export interface RasterLevel extends RasterSize {
    * top. Rows below the raster may be absent. The result must not be modified.
    */
   readBlock(blockColumn: number, blockRow: number): Promise<Samples>;
+  /** A fast path for overviews: equals `subsampleBlock` of `readBlock`, but decodes less. */
+  readSubsampledBlock?(
+    blockColumn: number,
+    blockRow: number,
+    sampling: BlockSampling,
+  ): Promise<Samples>;
 }
 
 export interface PaletteEntry {

@@ -3,6 +3,7 @@ import type {RasterSize} from '../../model/raster/geoTransform';
 import {ByteLimitedCache} from './ByteLimitedCache';
 import type {RasterLevel, RasterReader, Samples} from './RasterReader';
 import {createSamples} from './samples';
+import {subsampleBlock} from './subsampleBlock';
 
 const MAX_CACHED_BYTES = 96 * BYTES_PER_MEGABYTE;
 /** Blocks that are decoded at the same time. */
@@ -58,24 +59,18 @@ function listBlockSpans(
   return spans;
 }
 
-function subsampleBlock(
-  block: Samples,
-  blockWidth: number,
-  {bandCount, dataType}: SampleLayout,
-  columns: number[],
-  rows: number[],
-): Samples {
-  const samples = createSamples(dataType, columns.length * rows.length * bandCount);
-  let index = 0;
-  for (const row of rows) {
-    for (let cell = 0; cell < columns.length; cell++) {
-      const start = (row * blockWidth + columns[cell]) * bandCount;
-      for (let band = 0; band < bandCount; band++) {
-        samples[index++] = block[start + band];
-      }
-    }
+async function readCells(
+  level: RasterLevel,
+  layout: SampleLayout,
+  columns: BlockSpan,
+  rows: BlockSpan,
+): Promise<Samples> {
+  const sampling = {columns: columns.positions, rows: rows.positions};
+  if (level.readSubsampledBlock) {
+    return level.readSubsampledBlock(columns.blockIndex, rows.blockIndex, sampling);
   }
-  return samples;
+  const block = await level.readBlock(columns.blockIndex, rows.blockIndex);
+  return subsampleBlock(block, level.blockWidth, layout, sampling);
 }
 
 /**
@@ -89,24 +84,20 @@ export async function readWindow(
   layout: SampleLayout,
   window: PixelWindow,
   step = 1,
+  cache = blockCache,
 ): Promise<Samples> {
   const {bandCount, dataType} = layout;
   const output = createSamples(dataType, window.width * window.height * bandCount);
 
   async function loadBlock(columns: BlockSpan, rows: BlockSpan): Promise<Samples> {
     const key = `${getLevelId(level)}/${step}/${columns.blockIndex}/${rows.blockIndex}`;
-    let samples = blockCache.get(key);
+    let samples = cache.get(key);
     if (!samples) {
-      const block = await level.readBlock(columns.blockIndex, rows.blockIndex);
-      samples =
-        step === 1
-          ? block
-          : subsampleBlock(block, level.blockWidth, layout, columns.positions, rows.positions);
+      samples = await (step === 1
+        ? level.readBlock(columns.blockIndex, rows.blockIndex)
+        : readCells(level, layout, columns, rows));
       // A view of a larger buffer would keep all of that buffer in memory.
-      blockCache.set(
-        key,
-        samples.byteLength < samples.buffer.byteLength ? samples.slice() : samples,
-      );
+      cache.set(key, samples.byteLength < samples.buffer.byteLength ? samples.slice() : samples);
     }
     return samples;
   }

@@ -37,11 +37,6 @@ export class GeometryStore extends PackedGeometries {
   private spatialIndex: Flatbush | null = null;
   private unindexed = new Set<number>();
 
-  /** Rebuilds a store that was posted from another worker, which drops its prototype. */
-  static revive(clone: GeometryStore): GeometryStore {
-    return Object.assign(new GeometryStore(), clone);
-  }
-
   /** Returns the index of the feature, or -1 when it does not exist. */
   indexOf(featureId: number): number {
     const index = this.findIndex(featureId);

@@ -4,7 +4,7 @@ import {decodeCcitt, type CcittScheme} from '../../raster/codecs/ccitt';
 import {decodeImage, extractBands} from '../../raster/codecs/platformImage';
 import {runCodecTask} from '../../raster/pool/codecPool';
 import type {Samples} from '../../raster/RasterReader';
-import {decodeStoredBlock, PREDICTOR} from './blockSamples';
+import {decodeStoredBlock, POOLED_COMPRESSIONS, PREDICTOR} from './blockSamples';
 import {loadNumbers} from './tiffImages';
 import {COMPRESSION, PHOTOMETRIC, type TiffLayout} from './tiffLayout';
 
@@ -107,7 +107,7 @@ export async function createBlockDecoder(
   if (compression === COMPRESSION.none) {
     return async (bytes, rowCount) => decodeStoredBlock(bytes, layout, rowCount);
   }
-  if ([COMPRESSION.lzw, COMPRESSION.deflate, COMPRESSION.oldDeflate].includes(compression)) {
+  if (POOLED_COMPRESSIONS.includes(compression)) {
     return (bytes, rowCount) => runCodecTask('decodeCompressedBlock', bytes, {layout, rowCount});
   }
   const decompress = await createLibraryDecompressor(image, layout);

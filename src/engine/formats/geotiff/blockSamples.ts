@@ -1,3 +1,4 @@
+import {releaseBytes} from '../../io/releaseBytes';
 import {decodeLzw} from '../../raster/codecs/lzw';
 import {
   undoDifferencing,
@@ -5,7 +6,7 @@ import {
   undoWideDifferencing,
 } from '../../raster/codecs/predictor';
 import {decompressZlib} from '../../raster/codecs/zlib';
-import type {Samples} from '../../raster/RasterReader';
+import type {BlockSampling, Samples} from '../../raster/RasterReader';
 import {
   createSamples,
   decodeSamples,
@@ -14,15 +15,13 @@ import {
   getSampleSize,
   unpackBits,
 } from '../../raster/samples';
+import {subsampleBlock} from '../../raster/subsampleBlock';
 import {COMPRESSION, getRowBytes, type TiffLayout} from './tiffLayout';
 
 export const PREDICTOR = {none: 1, differencing: 2, floatingPoint: 3};
-const PREDICTED_COMPRESSIONS = [
-  COMPRESSION.lzw,
-  COMPRESSION.deflate,
-  COMPRESSION.oldDeflate,
-  COMPRESSION.zstd,
-];
+/** What the codec workers decode. */
+export const POOLED_COMPRESSIONS = [COMPRESSION.lzw, COMPRESSION.deflate, COMPRESSION.oldDeflate];
+const PREDICTED_COMPRESSIONS = [...POOLED_COMPRESSIONS, COMPRESSION.zstd];
 
 function unpackRows(bytes: Uint8Array, layout: TiffLayout, rowCount: number): Samples {
   const rowLength = layout.blockWidth * layout.bandsPerBlock;
@@ -65,6 +64,12 @@ function convertToSamples(bytes: Uint8Array, layout: TiffLayout, rowCount: numbe
   return decodeSamples(differences, dataType, true);
 }
 
+function assertBlockLength(bytes: Uint8Array, length: number): void {
+  if (bytes.length < length) {
+    throw new Error(`a block has ${bytes.length} of its ${length} bytes`);
+  }
+}
+
 /** Converts the decompressed bytes of a block, which a predictor overwrites. */
 export function decodeStoredBlock(
   bytes: Uint8Array,
@@ -72,21 +77,51 @@ export function decodeStoredBlock(
   rowCount: number,
 ): Samples {
   const length = getRowBytes(layout) * rowCount;
-  if (bytes.length < length) {
-    throw new Error(`a block has ${bytes.length} of its ${length} bytes`);
-  }
+  assertBlockLength(bytes, length);
   return convertToSamples(bytes.subarray(0, length), layout, rowCount);
 }
 
-/** Decodes LZW or Deflate. geotiff's own decoders are 12 to 20 times slower than GDAL's. */
+interface BlockOptions {
+  layout: TiffLayout;
+  rowCount: number;
+}
+
+/** Takes LZW or Deflate. geotiff's own decoders are 12 to 20 times slower than GDAL's. */
+async function decompressBlock(
+  bytes: Uint8Array,
+  {layout, rowCount}: BlockOptions,
+): Promise<Uint8Array> {
+  const length = getRowBytes(layout) * rowCount;
+  return layout.compression === COMPRESSION.lzw
+    ? decodeLzw(bytes, length)
+    : decompressZlib(bytes, length);
+}
+
 export async function decodeCompressedBlock(
   bytes: Uint8Array,
-  {layout, rowCount}: {layout: TiffLayout; rowCount: number},
+  options: BlockOptions,
 ): Promise<Samples> {
-  const length = getRowBytes(layout) * rowCount;
-  const stored =
-    layout.compression === COMPRESSION.lzw
-      ? decodeLzw(bytes, length)
-      : await decompressZlib(bytes, length);
-  return decodeStoredBlock(stored, layout, rowCount);
+  return decodeStoredBlock(await decompressBlock(bytes, options), options.layout, options.rowCount);
+}
+
+/** Converts only the rows of `sampling`, which is possible since predictors work row by row. */
+export async function subsampleCompressedBlock(
+  bytes: Uint8Array,
+  options: BlockOptions & {sampling: BlockSampling},
+): Promise<Samples> {
+  const {layout, rowCount, sampling} = options;
+  const rowBytes = getRowBytes(layout);
+  const stored = await decompressBlock(bytes, options);
+  assertBlockLength(stored, rowBytes * rowCount);
+  sampling.rows.forEach((row, index) =>
+    stored.copyWithin(index * rowBytes, row * rowBytes, (row + 1) * rowBytes),
+  );
+  const samples = subsampleBlock(
+    decodeStoredBlock(stored, layout, sampling.rows.length),
+    layout.blockWidth,
+    {bandCount: layout.bandsPerBlock, dataType: layout.dataType},
+    {columns: sampling.columns, rows: sampling.rows.map((_row, index) => index)},
+  );
+  releaseBytes(stored);
+  return samples;
 }

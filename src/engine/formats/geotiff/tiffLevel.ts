@@ -1,12 +1,14 @@
 import type {GeoTIFFImage} from 'geotiff';
 
 import type {ByteSource} from '../../io/ByteSource';
-import type {RasterLevel, Samples} from '../../raster/RasterReader';
+import {runCodecTask} from '../../raster/pool/codecPool';
+import type {BlockSampling, RasterLevel, Samples} from '../../raster/RasterReader';
 import {createSamples, interleaveBands} from '../../raster/samples';
 import {readExactly} from '../common/binary';
 import {createDamagedError, createTruncatedError} from '../common/errors';
 import {assertRasterSize} from '../rasterCommon/rasterDriver';
 import {createBlockDecoder} from './blockDecoder';
+import {POOLED_COMPRESSIONS} from './blockSamples';
 import {loadNumbers} from './tiffImages';
 import {COMPRESSION, getRowBytes, PHOTOMETRIC, type TiffLayout} from './tiffLayout';
 
@@ -101,24 +103,41 @@ export async function createTiffLevel(
   }
   const decodeBlock = await createBlockDecoder(image, layout);
 
-  async function readPlane(index: number, rowCount: number): Promise<Samples> {
+  async function readPlane(
+    index: number,
+    rowCount: number,
+    sampling?: BlockSampling,
+  ): Promise<Samples> {
     if (byteCounts[index] === 0) {
-      return createSamples(dataType, blockWidth * rowCount * bandsPerBlock).fill(noData ?? 0);
+      const pixelCount = sampling
+        ? sampling.columns.length * sampling.rows.length
+        : blockWidth * rowCount;
+      return createSamples(dataType, pixelCount * bandsPerBlock).fill(noData ?? 0);
     }
-    const bytes = readExactly(source, offsets[index], byteCounts[index]);
-    return decodeBlock(layout.hasReversedBits ? bytes.map(reverseBits) : bytes, rowCount);
+    const stored = readExactly(source, offsets[index], byteCounts[index]);
+    const bytes = layout.hasReversedBits ? stored.map(reverseBits) : stored;
+    return sampling
+      ? runCodecTask('subsampleCompressedBlock', bytes, {layout, rowCount, sampling})
+      : decodeBlock(bytes, rowCount);
   }
 
-  async function readBlock(column: number, row: number): Promise<Samples> {
+  async function readBlock(
+    column: number,
+    row: number,
+    sampling?: BlockSampling,
+  ): Promise<Samples> {
     const rowCount = image.isTiled
       ? blockHeight
       : Math.min(blockHeight, height - row * blockHeight);
     const planes = Array.from({length: planeCount}, (_, plane) =>
-      readPlane(plane * blocksPerPlane + row * columnCount + column, rowCount),
+      readPlane(plane * blocksPerPlane + row * columnCount + column, rowCount, sampling),
     );
     const samples = interleaveBands(await Promise.all(planes), dataType);
     return layout.photometric === PHOTOMETRIC.cmyk ? convertCmykToRgba(samples) : samples;
   }
 
-  return {width, height, blockWidth, blockHeight, readBlock};
+  const readSubsampledBlock = POOLED_COMPRESSIONS.includes(layout.compression)
+    ? readBlock
+    : undefined;
+  return {width, height, blockWidth, blockHeight, readBlock, readSubsampledBlock};
 }

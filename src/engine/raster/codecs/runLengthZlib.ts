@@ -3,6 +3,8 @@
  * compresses about as well as the web engine's encoder, whose level is fixed, and is much faster.
  */
 
+import {releaseBytes} from '../../io/releaseBytes';
+
 const ZLIB_HEADER = [0x78, 0x01];
 const END_OF_BLOCK = 256;
 const FIRST_LENGTH_SYMBOL = 257;
@@ -216,5 +218,7 @@ export function compressZlib(bytes: Uint8Array): Uint8Array {
   writer.alignToByte();
   computeAdlerChecksum(bytes).forEach(byte => writer.writeBits(byte, 8));
   writer.alignToByte();
-  return writer.bytes.slice(0, writer.length);
+  const compressed = writer.bytes.slice(0, writer.length);
+  [tokens, writer.bytes].forEach(releaseBytes);
+  return compressed;
 }

@@ -1,3 +1,5 @@
+import {releaseBytes} from '../../io/releaseBytes';
+
 /**
  * Returns at most `maxLength` bytes of a zlib stream. The web engine's zlib is several times
  * faster than a JavaScript one.
@@ -17,6 +19,7 @@ export async function decompressZlib(bytes: Uint8Array, maxLength: number): Prom
     }
     output.set(value.subarray(0, maxLength - length), length);
     length += value.length;
+    releaseBytes(value);
   }
   return output.subarray(0, length);
 }

@@ -39,7 +39,9 @@ class CodecWorker {
   }
 
   send(request: CodecRequest): Promise<CodecResponse> {
-    clearTimeout(this.idleTimer);
+    if (this.pendingRequests.size === 0) {
+      clearTimeout(this.idleTimer);
+    }
     return new Promise(resolve => {
       this.pendingRequests.set(request.id, resolve);
       this.worker.postMessage(request, [request.bytes.buffer as ArrayBuffer]);

@@ -1,8 +1,13 @@
-import {decodeCompressedBlock} from '../../formats/geotiff/blockSamples';
+import {decodeCompressedBlock, subsampleCompressedBlock} from '../../formats/geotiff/blockSamples';
 import {decodeTile, encodeTile} from '../pyramid/tileCodec';
 
 /** The work that codec workers take: bytes and plain options in, a new typed array out. */
-export const CODEC_TASKS = {decodeCompressedBlock, decodeTile, encodeTile};
+export const CODEC_TASKS = {
+  decodeCompressedBlock,
+  subsampleCompressedBlock,
+  decodeTile,
+  encodeTile,
+};
 
 export type CodecTaskName = keyof typeof CODEC_TASKS;
 export type CodecOptions<Name extends CodecTaskName> = Parameters<(typeof CODEC_TASKS)[Name]>[1];

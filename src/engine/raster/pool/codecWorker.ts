@@ -1,5 +1,6 @@
 /** Entry point of a codec worker. */
 import {getErrorMessage} from '../../../model/errors/AppError';
+import {releaseBytes} from '../../io/releaseBytes';
 import {executeCodecTask, type CodecRequest, type CodecResponse} from './codecTasks';
 
 function respond(response: CodecResponse, transfer: Transferable[] = []): void {
@@ -7,8 +8,10 @@ function respond(response: CodecResponse, transfer: Transferable[] = []): void {
 }
 
 self.onmessage = ({data: request}: MessageEvent<CodecRequest>) => {
-  executeCodecTask(request).then(
-    result => respond({id: request.id, result}, [result.buffer as ArrayBuffer]),
-    error => respond({id: request.id, errorMessage: getErrorMessage(error)}),
-  );
+  executeCodecTask(request)
+    .then(
+      result => respond({id: request.id, result}, [result.buffer as ArrayBuffer]),
+      error => respond({id: request.id, errorMessage: getErrorMessage(error)}),
+    )
+    .finally(() => releaseBytes(request.bytes));
 };

@@ -1,4 +1,5 @@
 import {listPyramidLevels} from '../../../model/raster/pyramidLevels';
+import {releaseBytes} from '../../io/releaseBytes';
 import {runCodecTask} from '../pool/codecPool';
 import type {RasterReader, Samples} from '../RasterReader';
 import {concatenateBytes, createSamples, getSampleBytes} from '../samples';
@@ -14,6 +15,11 @@ interface LevelBuffer {
   rows: Samples;
   receivedRowCount: number;
   indexEntries: number[];
+}
+
+interface PendingTileRow {
+  level: LevelBuffer;
+  tiles: Promise<Uint8Array[]>;
 }
 
 function extractTile(
@@ -45,21 +51,31 @@ export async function* generatePyramid(
   }));
   let fileSize = 0;
 
-  async function encodeTileRow(level: LevelBuffer, rowCount: number): Promise<Uint8Array> {
-    const tiles = await Promise.all(
-      Array.from({length: Math.ceil(level.width / TILE_PIXELS)}, (_, column) =>
-        runCodecTask(
-          'encodeTile',
-          getSampleBytes(extractTile(level, column * TILE_PIXELS, rowCount, reader)),
-          getPixelBytes(reader),
-        ),
-      ),
+  const pendingRows: PendingTileRow[] = [];
+
+  function startEncoding(level: LevelBuffer, rowCount: number): void {
+    const tiles = Promise.all(
+      Array.from({length: Math.ceil(level.width / TILE_PIXELS)}, (_, column) => {
+        const bytes = getSampleBytes(extractTile(level, column * TILE_PIXELS, rowCount, reader));
+        const tile = runCodecTask('encodeTile', bytes, getPixelBytes(reader));
+        releaseBytes(bytes);
+        return tile;
+      }),
     );
+    // A failure is thrown when the row's turn comes, and is not an unhandled rejection till then.
+    Promise.allSettled([tiles]);
+    pendingRows.push({level, tiles});
+  }
+
+  async function finishEncoding({level, tiles: pendingTiles}: PendingTileRow): Promise<Uint8Array> {
+    const tiles = await pendingTiles;
     for (const tile of tiles) {
       level.indexEntries.push(fileSize, tile.length);
       fileSize += tile.length;
     }
-    return concatenateBytes(tiles);
+    const bytes = concatenateBytes(tiles);
+    tiles.forEach(releaseBytes);
+    return bytes;
   }
 
   for await (const strip of scanRaster(reader, TILE_PIXELS, reportProgress)) {
@@ -68,15 +84,27 @@ export async function* generatePyramid(
     // A level passes its rows on to the next one each time it completes a row of tiles.
     for (const level of levels) {
       const bufferedRowCount = level.receivedRowCount % TILE_PIXELS;
-      level.rows.set(halveRows(rows, size, reader), bufferedRowCount * level.width * bandCount);
+      halveRows(
+        rows,
+        size,
+        reader,
+        level.rows.subarray(bufferedRowCount * level.width * bandCount),
+      );
       level.receivedRowCount += Math.ceil(size.height / 2);
       size = {width: level.width, height: bufferedRowCount + Math.ceil(size.height / 2)};
       if (size.height < TILE_PIXELS && level.receivedRowCount < level.height) {
         break;
       }
-      yield await encodeTileRow(level, size.height);
+      startEncoding(level, size.height);
       rows = level.rows;
     }
+    // The newest row is encoded while the others are written and the next strip is reduced.
+    for (const row of pendingRows.splice(0, pendingRows.length - 1)) {
+      yield await finishEncoding(row);
+    }
+  }
+  for (const row of pendingRows) {
+    yield await finishEncoding(row);
   }
   yield encodeIndex(levels.map(level => level.indexEntries));
 }

@@ -1,6 +1,6 @@
 import type {RasterSize} from '../../../model/raster/geoTransform';
 import type {RasterReader, Samples} from '../RasterReader';
-import {createSamples, getStoredNoData} from '../samples';
+import {getStoredNoData} from '../samples';
 
 export type AveragingRules = Pick<
   RasterReader,
@@ -11,14 +11,6 @@ export type AveragingRules = Pick<
 type Reducer = (samples: Samples, from: number, right: number, below: number) => number;
 
 const takeFirst: Reducer = (samples, from) => samples[from];
-
-const averageIntegers: Reducer = (samples, from, right, below) =>
-  (samples[from] +
-    samples[from + right] +
-    samples[from + below] +
-    samples[from + below + right] +
-    2) >>
-  2;
 
 /** Averages the cells that have data, so that no-data neither spreads nor tints its neighbours. */
 function createValidAverage(rules: AveragingRules): Reducer {
@@ -48,28 +40,53 @@ function createValidAverage(rules: AveragingRules): Reducer {
   };
 }
 
-function chooseReducer(rules: AveragingRules): Reducer {
-  if (rules.colorModel === 'palette') {
-    return takeFirst;
+/** The fast path for plain imagery, whose every byte is data. */
+function halveBytes(
+  bytes: Samples,
+  {width, height}: RasterSize,
+  bandCount: number,
+  output: Samples,
+): void {
+  const rowLength = width * bandCount;
+  const pairedLength = (width - (width % 2)) * bandCount;
+  const outputRowLength = Math.ceil(width / 2) * bandCount;
+  for (let row = 0; row < height; row += 2) {
+    const below = row + 1 < height ? rowLength : 0;
+    const pairedEnd = row * rowLength + pairedLength;
+    for (let band = 0; band < bandCount; band++) {
+      let from = row * rowLength + band;
+      let to = (row >> 1) * outputRowLength + band;
+      for (; from < pairedEnd; from += 2 * bandCount, to += bandCount) {
+        const sum =
+          bytes[from] +
+          bytes[from + bandCount] +
+          bytes[from + below] +
+          bytes[from + below + bandCount];
+        output[to] = (sum + 2) >> 2;
+      }
+      if (pairedLength < rowLength) {
+        output[to] = (bytes[from] + bytes[from + below] + 1) >> 1;
+      }
+    }
   }
-  return rules.dataType === 'Byte' && rules.noData === null && !rules.hasAlpha
-    ? averageIntegers
-    : createValidAverage(rules);
 }
 
-/** Reduces rows of samples to half their width and height, rounded up. */
+/** Reduces rows of samples to half their width and height, rounded up, at the start of `output`. */
 export function halveRows(
   samples: Samples,
-  {width, height}: RasterSize,
+  size: RasterSize,
   rules: AveragingRules,
-): Samples {
+  output: Samples,
+): void {
+  const {width, height} = size;
   const {bandCount} = rules;
-  const reduce = chooseReducer(rules);
+  const isPalette = rules.colorModel === 'palette';
+  if (!isPalette && rules.dataType === 'Byte' && rules.noData === null && !rules.hasAlpha) {
+    halveBytes(samples, size, bandCount, output);
+    return;
+  }
+  const reduce = isPalette ? takeFirst : createValidAverage(rules);
   const rowLength = width * bandCount;
-  const output = createSamples(
-    rules.dataType,
-    Math.ceil(width / 2) * Math.ceil(height / 2) * bandCount,
-  );
   let to = 0;
   for (let row = 0; row < height; row += 2) {
     const below = row + 1 < height ? rowLength : 0;
@@ -81,5 +98,4 @@ export function halveRows(
       }
     }
   }
-  return output;
 }

@@ -1,0 +1,27 @@
+import {checkMutation, readDatasets} from '../../dev/formats/checkMutation';
+import {loadFixture} from './rasterFixtures';
+
+const INPUT_COUNT = 60;
+
+test.each([
+  'ascii.asc',
+  'bitmap.bmp',
+  'deflate.tif',
+  'noiseLzw.tif',
+  'bilevelGroup4.tif',
+  'erdas.img',
+  'interleaved.bil',
+  'sixteenBit.png',
+  'surfer7.grd',
+  'tiledRgba.jp2',
+  'usgs.dem',
+  'verticalMapper.grd',
+])('a damaged %s gives a raster or an error that names the file', async fileName => {
+  const files = loadFixture(fileName);
+  const original = await readDatasets(files);
+  const problems: (string | null)[] = [];
+  for (let seed = 1; seed <= INPUT_COUNT; seed++) {
+    problems.push(await checkMutation(files, original, seed));
+  }
+  expect(problems.filter(Boolean)).toEqual([]);
+});
