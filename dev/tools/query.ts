@@ -4,7 +4,8 @@ import path from 'node:path';
 import {buildEngine} from '../../scripts/buildEngine';
 import {describeError, i18n} from '../../src/i18n';
 import {getTextPosition} from '../../src/model/editor/lines';
-import {serializeError} from '../../src/model/errors/AppError';
+import {AppError, serializeError} from '../../src/model/errors/AppError';
+import type {ImportCandidate} from '../../src/model/protocol/import';
 import {getResultRows, runSql} from '../../src/model/protocol/sql';
 import {getErrorRange} from '../../src/model/sql/errorRange';
 import {isSameName} from '../../src/model/uniqueName';
@@ -28,8 +29,29 @@ function resolveArgument(filePath: string): string {
   return path.resolve(process.env.INIT_CWD ?? '.', filePath);
 }
 
+/** The app would ask for a projection here. */
+function createCrsError({name, missingCrsFile}: ImportCandidate): AppError {
+  const code = missingCrsFile ? 'crsFileMissing' : 'crsNotRecognized';
+  return new AppError(code, `Layer ${name} has no known CRS`, {
+    layerName: name,
+    fileName: missingCrsFile ?? '',
+  });
+}
+
 async function openFile(context: WorkspaceContext, filePath: string): Promise<void> {
-  const layers = await importFiles(context, listDatasetFiles(filePath));
+  const candidatesWithoutCrs: ImportCandidate[] = [];
+  const layers = await importFiles(context, listDatasetFiles(filePath), {
+    answerQuestion(question) {
+      if (question.type === 'chooseCrs' && !question.candidate.crs) {
+        candidatesWithoutCrs.push(question.candidate);
+        return [];
+      }
+      return question.type === 'chooseLayers' ? question.candidates : [question.candidate];
+    },
+  });
+  if (candidatesWithoutCrs.length > 0) {
+    throw createCrsError(candidatesWithoutCrs[0]);
+  }
   const {name} = path.parse(filePath);
   const {layers: allLayers, updateLayer} = context.getState(workspaceStore);
   if (layers.length === 1 && !allLayers.some(layer => isSameName(layer.name, name))) {
