@@ -2,7 +2,8 @@ import type {FileSource} from '../../model/source';
 import type {FeatureStyle} from '../../model/style';
 import type {VectorReader} from '../formats/driver';
 import type {FileAccess} from '../runtime/EngineContext';
-import {GeometryStore} from '../store/GeometryStore';
+import {createGeometryStore} from '../store/createStore';
+import type {GeometryStore} from '../store/GeometryStore';
 import {openVectorSource, readDataset} from './openSource';
 import {StyleRegistry} from './StyleRegistry';
 
@@ -15,7 +16,7 @@ export async function readSourceGeometry(
   reportProgress?: (fraction: number) => void,
 ): Promise<{reader: VectorReader; store: GeometryStore; styles: Record<string, FeatureStyle>}> {
   const reader = await openVectorSource(files, source);
-  const store = new GeometryStore();
+  const store = createGeometryStore(source.files.reduce((sum, {size}) => sum + size, 0));
   const registry = new StyleRegistry();
   await readDataset(source.entry, () => {
     store.reserveVertices(reader.packed?.maxVertexCount ?? 0);

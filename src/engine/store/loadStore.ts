@@ -3,7 +3,8 @@ import {getChangedIdsStatement} from '../../model/changes/changeSql';
 import {SNAPSHOT_TABLE, SYSTEM_COLUMNS} from '../../model/featureTable';
 import {readJsonColumn, type LayerDatabase} from '../database/LayerDatabase';
 import type {Statement} from '../database/Statement';
-import {GeometryStore} from './GeometryStore';
+import {createGeometryStore} from './createStore';
+import type {GeometryStore} from './GeometryStore';
 
 const STORE_COLUMNS = SYSTEM_COLUMNS.join(', ');
 
@@ -19,7 +20,7 @@ function copyRow(statement: Statement, store: GeometryStore): void {
 }
 
 export function loadGeometryStore(database: LayerDatabase): GeometryStore {
-  const store = new GeometryStore();
+  const store = createGeometryStore(database.file.size);
   const statement = database.prepare(`SELECT fid, ${STORE_COLUMNS} FROM ${SNAPSHOT_TABLE}`);
   try {
     while (statement.step()) {
