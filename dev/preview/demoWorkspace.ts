@@ -10,6 +10,8 @@ import type {LabelRule, Style} from '../../src/model/style';
 
 export const DEMO_WORKSPACE_NAMES = {en: 'Town plan', ru: 'План города'};
 
+export const DEMO_THEME_NAMES = {en: 'Population', ru: 'Население'};
+
 /** The middle of the town, in UTM 37N. */
 export const DEMO_VIEW_BOUNDS: Bounds = [483350, 6104850, 484750, 6106850];
 
@@ -34,10 +36,16 @@ export const DEMO_LAYERS: Record<string, (language: Language) => Partial<VectorL
     labelRule: createNameLabels(language, {font: 'sans-bold', size: 13, color: '#5b4a73'}),
   }),
   parks: () => ({}),
-  river: () => ({}),
-  parcels: () => ({defaultStyle: createAreaStyle('#faf3e6', '#c9b394')}),
-  buildings: () => ({defaultStyle: createAreaStyle('#d8c0a5', '#b89c7d')}),
-  streets: () => ({}),
+  river: language => ({
+    labelRule: createNameLabels(language, {font: 'sans-italic', color: '#1f5f99'}),
+  }),
+  parcels: () => ({defaultStyle: createAreaStyle('#faf3e6', '#ffffff')}),
+  buildings: () => ({
+    defaultStyle: createAreaStyle('#6b5b52', '#4a3f39'),
+    opacity: 0.55,
+    scaleRange: {min: null, max: 5000},
+  }),
+  streets: language => ({labelRule: createNameLabels(language, {placement: 'along', size: 11})}),
   wells: () => ({
     defaultStyle: {...BASE_STYLE, symbol: {...BASE_STYLE.symbol, color: '#2470b3', size: 8}},
   }),

@@ -1,5 +1,7 @@
 import {getLanguage} from '../../../src/i18n/instance';
-import type {Layer} from '../../../src/model/layer';
+import {getField} from '../../../src/model/changes/buildChanges';
+import {getVectorLayer, type Layer} from '../../../src/model/layer';
+import {thematicStore} from '../../../src/stores/cartography/thematicStore';
 import type {AppContext} from '../../../src/stores/context';
 import {mapViewStore} from '../../../src/stores/map/mapViewStore';
 import {workspaceListStore} from '../../../src/stores/workspace/workspaceListStore';
@@ -7,7 +9,12 @@ import {workspaceStore} from '../../../src/stores/workspace/workspaceStore';
 import {importPickedFiles} from '../../importPickedFiles';
 import {createProxy} from '../browser/createProxy';
 import {defineAction} from '../defineAction';
-import {DEMO_LAYERS, DEMO_VIEW_BOUNDS, DEMO_WORKSPACE_NAMES} from '../demoWorkspace';
+import {
+  DEMO_LAYERS,
+  DEMO_THEME_NAMES,
+  DEMO_VIEW_BOUNDS,
+  DEMO_WORKSPACE_NAMES,
+} from '../demoWorkspace';
 
 async function createWorkspace(context: AppContext, name: string): Promise<void> {
   const {create, open} = context.getState(workspaceListStore);
@@ -61,6 +68,13 @@ export const getLayers = defineAction(
   context => context.getState(workspaceStore).layers,
 );
 
+async function addPopulationTheme(context: AppContext, baseLayerId: string): Promise<void> {
+  const {createTheme, saveTheme} = context.getState(thematicStore);
+  const parcels = getVectorLayer(context.getState(workspaceStore).layers, baseLayerId);
+  const theme = await createTheme(baseLayerId, 'ranges', [getField(parcels, 'pop').column]);
+  await saveTheme({layerId: null, baseLayerId, name: DEMO_THEME_NAMES[getLanguage()], theme});
+}
+
 /** Creates a styled workspace of the whole sample town and shows its map. */
 export const loadDemoWorkspace = defineAction('loadDemoWorkspace', async context => {
   await resetNavigation(['Workspaces']);
@@ -76,6 +90,7 @@ export const loadDemoWorkspace = defineAction('loadDemoWorkspace', async context
     await updateLayer(layerId, getPatch(getLanguage()));
     await moveLayer(layerId, 0);
   }
+  await addPopulationTheme(context, layerIds.get('parcels')!);
   const mapView = context.getState(mapViewStore);
   await mapView.restored;
   mapView.zoomToBounds(DEMO_VIEW_BOUNDS, undefined, 0);

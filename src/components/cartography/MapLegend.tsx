@@ -13,7 +13,6 @@ import {theme} from '../../theme';
 import {Icon, Text} from '../controls';
 import {LegendBlock} from './legend/LegendBlock';
 
-const EXPANDED_WIDTH = 236;
 /** Of the window's height. */
 const MAX_HEIGHT_FRACTION = 0.3;
 
@@ -74,7 +73,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     boxShadow: theme.shadows.floating,
   },
-  expanded: {width: EXPANDED_WIDTH},
+  expanded: {minWidth: 150, maxWidth: 260},
   header: {
     minHeight: theme.sizes.touchTarget,
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import type {GeometryKind} from '../geometry';
 import {getVectorLayer, type Layer, type VectorLayer} from '../layer';
 import {getRampColors} from '../raster/rasterStyle';
 import type {RasterLayer} from '../rasterLayer';
+import type {Style} from '../style';
 import {roundDownToSeries} from '../thematic/roundNumbers';
 import {getFieldName} from '../thematic/themeFields';
 import {createClassStyle, getGraduatedSize} from '../thematicLayer';
@@ -43,6 +44,7 @@ export interface LegendTexts {
 type LegendContent = Pick<Legend, 'swatch' | 'entries'>;
 
 const KINDS_BY_PROMINENCE: GeometryKind[] = ['polygon', 'line', 'point'];
+const MAPINFO_CLAUSES = {polygon: 'brush', line: 'pen', point: 'symbol'} as const;
 const SIZE_SAMPLE_FRACTIONS = [1, 0.4, 0.1];
 const MAX_SUMMARY_COLOR_COUNT = 5;
 const NEGATIVE_SAMPLE_SIZE = 12;
@@ -52,11 +54,17 @@ export function getMainGeometryKind({geometryKinds}: VectorLayer): GeometryKind 
   return KINDS_BY_PROMINENCE.find(kind => geometryKinds.includes(kind)) ?? 'polygon';
 }
 
+/** Every object of a MapInfo table has its own style, so the first one stands for the layer. */
+function getTypicalStyle({defaultStyle, styles}: VectorLayer, kind: GeometryKind): Style {
+  const firstStyle = Object.values(styles).find(({mapInfo}) => mapInfo?.[MAPINFO_CLAUSES[kind]]);
+  return {...defaultStyle, ...firstStyle};
+}
+
 function describeVectorLayer(layer: VectorLayer, texts: LegendTexts): LegendContent {
   const createSwatch = (geometryKind: GeometryKind): Swatch => ({
     type: 'style',
     geometryKind,
-    style: layer.defaultStyle,
+    style: getTypicalStyle(layer, geometryKind),
   });
   const entries = layer.geometryKinds.map(kind => ({
     swatch: createSwatch(kind),
