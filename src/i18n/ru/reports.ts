@@ -7,8 +7,7 @@ export const messages: Translation<typeof english.messages> = {
   new: 'Новый отчёт',
   empty: {
     title: 'Отчётов пока нет',
-    message:
-      'Разместите на листе карту с легендой и масштабом, затем напечатайте или отправьте PDF.',
+    message: 'Разместите карту и легенду на листе, чтобы напечатать их или отправить в PDF.',
   },
   renameTitle: 'Переименовать отчёт',
   duplicate: 'Создать копию',

@@ -79,7 +79,7 @@ function dragAxis(
 ): Span & {guide: number | null} {
   const pageLength = getSpan(page).length;
   const span = shiftSpan(getSpan(box), grip, Math.round(delta), pageLength);
-  const guides = [insetBox(page, PAGE_MARGIN_MM), ...neighbors].flatMap(target =>
+  const guides = [page, insetBox(page, PAGE_MARGIN_MM), ...neighbors].flatMap(target =>
     listLines(getSpan(target), 'both'),
   );
   const [nearest] = listLines(span, grip)

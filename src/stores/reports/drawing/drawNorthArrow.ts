@@ -30,7 +30,7 @@ export function drawNorthArrow(sketch: Sketch, angle: number): void {
   sketch.addText(
     i18n.t('print.north', {ns: 'reports'}),
     toFrame(LETTER_CENTER),
-    createTextStyle(size * LETTER_SIZE, {font: 'sans-bold', haloColor: paper}),
+    createTextStyle(size * LETTER_SIZE, {font: 'sans-bold'}),
     'center',
   );
 }

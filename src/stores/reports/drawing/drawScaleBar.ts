@@ -6,14 +6,14 @@ import {REPORT_COLORS} from '../../../theme/reportStyles';
 import {createTextStyle, type Sketch} from './Sketch';
 
 const {ink, paper} = REPORT_COLORS;
-const LABEL_STYLE = createTextStyle(convertPointsToDp(7), {haloColor: paper});
-const RATIO_STYLE = createTextStyle(convertPointsToDp(9), {font: 'sans-bold', haloColor: paper});
+const LABEL_STYLE = createTextStyle(convertPointsToDp(7));
+const RATIO_STYLE = createTextStyle(convertPointsToDp(9), {font: 'sans-bold'});
 const METERS_PER_KILOMETER = 1000;
 /** All in dp. The side margins hold the halves of the first and last labels. */
 const BAR_HEIGHT = 7;
 const ROW_HEIGHT = 20;
 const SIDE_MARGIN = 20;
-const MIN_LABEL_SPACING = 34;
+const MIN_LABEL_SPACING = 46;
 
 export function formatScaleRatio(denominator: number): string {
   return `1:${formatNumber(denominator)}`;
@@ -23,6 +23,7 @@ export function formatScaleRatio(denominator: number): string {
 export function drawScaleBar(sketch: Sketch, viewport: Viewport, denominator: number | null): void {
   const ratioHeight = denominator === null ? 0 : ROW_HEIGHT + BAR_HEIGHT / 2;
   const top = (sketch.height - ratioHeight - BAR_HEIGHT - ROW_HEIGHT) / 2;
+  sketch.addBackground();
   if (denominator !== null) {
     const ratio = i18n.t('print.scale', {ns: 'reports', ratio: formatScaleRatio(denominator)});
     sketch.addText(ratio, [sketch.width / 2, top + ROW_HEIGHT / 2], RATIO_STYLE, 'center');
@@ -38,14 +39,16 @@ export function drawScaleBar(sketch: Sketch, viewport: Viewport, denominator: nu
   const isInKilometers = meters > METERS_PER_KILOMETER;
   const total = isInKilometers ? meters / METERS_PER_KILOMETER : meters;
   const labelY = y + BAR_HEIGHT + ROW_HEIGHT / 2;
-  const labelStep = segmentWidth >= 1.5 * MIN_LABEL_SPACING ? 1 : segmentCount === 4 ? 2 : 5;
+  const labelStep =
+    [1, 2].find(step => segmentCount % step === 0 && step * segmentWidth >= MIN_LABEL_SPACING) ??
+    segmentCount;
   for (let index = 0; index < segmentCount; index++) {
     const x = left + index * segmentWidth;
     sketch.addRectangle(
       {x, y, width: segmentWidth, height: BAR_HEIGHT},
       {fill: index % 2 === 0 ? ink : paper, stroke: ink},
     );
-    if (index === 0 || (index % labelStep === 0 && widthDp > 3 * MIN_LABEL_SPACING)) {
+    if (index % labelStep === 0) {
       const label = formatNumber((total * index) / segmentCount);
       sketch.addText(label, [x, labelY], LABEL_STYLE, 'center');
     }

@@ -6,7 +6,7 @@ import {createTextStyle, type Sketch} from './Sketch';
 
 /** In em. */
 const ROW_HEIGHT = 1.75;
-const CELL_PADDING = 0.55;
+const CELL_PADDING = 0.75;
 /** Keeps rounding from truncating the text that a column was sized for. */
 const COLUMN_SLACK_DP = 0.1;
 const RULE_WIDTH_DP = 0.6;

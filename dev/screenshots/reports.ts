@@ -1,0 +1,42 @@
+import {createReport, getFrameLabel, openReports} from '../../e2e/reports/steps';
+import {loadDemoWorkspace} from '../preview/actions/workspace';
+import type {ScreenshotScenarios} from '../screenshotScenario';
+
+export const scenarios: ScreenshotScenarios = {
+  async editor(app, capture) {
+    const t = app.getTranslator('reports');
+    const tCommon = app.getTranslator('common');
+    await app.run(loadDemoWorkspace);
+    await openReports(app);
+    await capture('reports-empty');
+    await app.tap(t('new'));
+    await capture('reports-new');
+    await app.pressBack();
+    await createReport(app);
+    await capture('report-default');
+
+    await app.tap(getFrameLabel(app, 'map'));
+    if (['phone', 'smallPhone'].includes(app.options.device)) {
+      await app.tap(t('properties'));
+    }
+    await app.tap(t('map.grid'));
+    await capture('report-map');
+    await app.tap(t('map.editExtent'));
+    await capture('report-extent');
+    await app.tap(tCommon('apply'));
+
+    await app.tap(t('addFrame'));
+    await capture('report-add');
+    await app.tap(t('frames.table'));
+    await capture('report-table');
+    await app.tap(t('table.sources.query'));
+    await app.type(t('table.query'), 'SELECT * FROM nowhere');
+    await app.tap(t('exportPdf'));
+    await app.waitFor(t('problems.title'));
+    await capture('report-incomplete');
+    await app.tap(tCommon('cancel'));
+
+    await app.tap(tCommon('back'));
+    await capture('reports-list');
+  },
+};
