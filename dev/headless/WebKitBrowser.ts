@@ -25,6 +25,7 @@ export class WebKitBrowser implements WebViewBrowser {
       stdio: ['ignore', 'pipe', 'ignore'],
     });
     await once(xServer, 'spawn');
+    process.once('exit', () => xServer.kill());
     const [displayNumber] = await once(createInterface(xServer.stdout), 'line');
     return new WebKitBrowser(xServer, `:${displayNumber}`);
   }

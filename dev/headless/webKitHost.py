@@ -23,9 +23,13 @@ window.addEventListener('error', event => ReactNativeWebView.logError(event.mess
 ReactNativeWebView.logError = text => window.webkit.messageHandlers.logError.postMessage(text);
 """
 
+# Under PYTHONUNBUFFERED, `sys.stdout` drops the rest of a write that a signal interrupts.
+output = open(sys.stdout.fileno(), "wb", closefd=False)
+
 
 def write_message(_manager, result):
-    print(json.dumps(result.get_js_value().to_string()), flush=True)
+    output.write(json.dumps(result.get_js_value().to_string()).encode() + b"\n")
+    output.flush()
 
 
 def write_error(_manager, result):

@@ -53,9 +53,10 @@ function openSegmentedFile(file: StoredFile, segmentSize: number, dataUrl: URL):
     releasesBlocks: true,
     readBlock(index) {
       const url = resolvePath(getSegmentPath(file.path, index), dataUrl);
-      const bytes = new Uint8Array(loadUrl(url, 'arraybuffer', file.name) as ArrayBuffer);
-      assertSize(file.name, bytes.length, Math.min(segmentSize, file.size - index * segmentSize));
-      return bytes;
+      // Chromium keeps two copies of an `arraybuffer` response until a full garbage collection.
+      const blob = loadUrl(url, 'blob', file.name) as Blob;
+      assertSize(file.name, blob.size, Math.min(segmentSize, file.size - index * segmentSize));
+      return new Uint8Array(new FileReaderSync().readAsArrayBuffer(blob));
     },
   });
 }
