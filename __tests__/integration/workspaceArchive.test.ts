@@ -1,8 +1,10 @@
-import {readFileSync, truncateSync} from 'node:fs';
+import {readFileSync, statSync, truncateSync, writeFileSync} from 'node:fs';
+import {gunzipSync} from 'node:zlib';
 import {importGeoJson, openHeadlessApp} from '../../dev/headless';
 import {assignFeatures} from '../../src/model/changes/buildChanges';
 import {getFeatures} from '../../src/model/protocol/features';
 import {archiveStore} from '../../src/stores/export/archiveStore';
+import {signStore} from '../../src/stores/map/signStore';
 import {workspaceListStore} from '../../src/stores/workspace/workspaceListStore';
 import {workspaceStore} from '../../src/stores/workspace/workspaceStore';
 
@@ -69,7 +71,7 @@ test('an archive holds no password or key of an address', async () => {
     url: 'https://anna:hunter2@tiles.example/{z}?style=topo&api_key=hunter3',
   });
 
-  const text = readFileSync(await exportArchive(), 'latin1');
+  const text = gunzipSync(readFileSync(await exportArchive())).toString('latin1');
 
   expect(text).toContain('https://tiles.example/{z}?style=topo&api_key=');
   expect(text).not.toContain('hunter');
@@ -77,7 +79,7 @@ test('an archive holds no password or key of an address', async () => {
 
 test('a cut-off archive is refused and adds no workspace', async () => {
   const archivePath = await exportArchive();
-  truncateSync(archivePath, 10_000);
+  truncateSync(archivePath, statSync(archivePath).size - 100);
   const directories = await app.services.files.listDirectory('workspaces');
 
   await expect(importArchive(archivePath)).rejects.toMatchObject({code: 'archiveInvalid'});
@@ -91,5 +93,54 @@ test('an archive whose layer points outside its workspace is refused', async () 
 
   await expect(importArchive(await exportArchive())).rejects.toMatchObject({
     code: 'archiveInvalid',
+  });
+});
+
+test('an archive with one changed byte is refused', async () => {
+  const archivePath = await exportArchive();
+  const bytes = readFileSync(archivePath);
+  const checksumOffset = bytes.length - 8;
+  bytes[checksumOffset] = (bytes[checksumOffset] + 1) % 256;
+  writeFileSync(archivePath, bytes);
+
+  await expect(importArchive(archivePath)).rejects.toMatchObject({code: 'archiveInvalid'});
+});
+
+describe('sign catalogs', () => {
+  const getSigns = () => app.context.getState(signStore);
+  const listUserCatalogIds = () =>
+    getSigns()
+      .catalogs.filter(catalog => !catalog.bundled)
+      .map(catalog => catalog.id);
+
+  function createCatalog(id, path = 'M0 0L8 8') {
+    const name = {en: id, ru: id};
+    const shapes = [{path, fill: null, stroke: 'currentColor', strokeWidth: 1}];
+    const graphic = {width: 8, height: 8, anchor: [4, 4], shapes};
+    return {id, name, bundled: false, signs: [{code: `${id}/pin`, kind: 'point', name, graphic}]};
+  }
+
+  /** Archives the workspace with a sign of the first catalog, and removes all from the device. */
+  async function exportWithCatalogs(catalogs) {
+    await getSigns().addCatalogs(catalogs);
+    const symbol = {...layer.defaultStyle.symbol, code: catalogs[0].signs[0].code};
+    await context
+      .getState(workspaceStore)
+      .updateLayer(layer.id, {defaultStyle: {...layer.defaultStyle, symbol}});
+    const archivePath = await exportArchive();
+    await Promise.all(listUserCatalogIds().map(getSigns().removeCatalog));
+    return archivePath;
+  }
+
+  test('an archive brings only the catalogs that its styles use', async () => {
+    await importArchive(await exportWithCatalogs([createCatalog('used'), createCatalog('unused')]));
+
+    expect(listUserCatalogIds()).toEqual(['used']);
+  });
+
+  test('an archive with markup in the path of a sign is refused', async () => {
+    const archivePath = await exportWithCatalogs([createCatalog('markup', '"/><image/>')]);
+
+    await expect(importArchive(archivePath)).rejects.toMatchObject({code: 'archiveInvalid'});
   });
 });

@@ -7,6 +7,7 @@ import {
 } from '../../model/protocol/export';
 import {getSafeBaseName} from '../../model/safeFileName';
 import {handle, type EngineContext} from '../runtime/EngineContext';
+import {archiveHandlers} from './archiveHandlers';
 import {writeVertexCsv} from './csv';
 import type {Dataset} from './ExportJob';
 import {openDataset} from './openDataset';
@@ -38,6 +39,8 @@ function getSummary(
 }
 
 export const exportHandlers = [
+  ...archiveHandlers,
+
   handle(listExportWarnings, async ({source, ...options}, context) => {
     const dataset = await openDataset(source, context);
     return planExport(dataset, getSummary(dataset, source, context), options, context).warnings;

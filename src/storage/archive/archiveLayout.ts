@@ -1,7 +1,7 @@
 import {createCancellation} from '../../model/errors/AppError';
 import type {ChunkListener} from './tarFile';
 
-/** An archive is a tar file of a manifest, then the files of the workspace directory. */
+/** An archive is a gzipped tar file of a manifest, then the files of the workspace directory. */
 export const ARCHIVE_EXTENSION = 'mensula';
 export const ARCHIVE_MIME_TYPE = 'application/octet-stream';
 export const MANIFEST_NAME = 'manifest.json';

@@ -5,11 +5,13 @@ import {
   getWorkspaceDirectory,
   WORKSPACE_DATABASE_NAME,
 } from '../../model/paths';
+import type {SignCatalog} from '../../model/symbols';
 import {getUniqueName} from '../../model/uniqueName';
 import type {FileSystem} from '../../services/fileSystem';
 import type {Catalog, StorageServices} from '../Catalog';
 import {Database} from '../Database';
 import {WORKSPACE_MIGRATIONS} from '../migrations';
+import {extractEmbeddedCatalogs} from '../signCatalogs';
 import {refreshSnapshot} from '../snapshots';
 import {WorkspaceRepository} from '../WorkspaceRepository';
 import {readWorkspaceState} from '../workspaceState';
@@ -80,12 +82,12 @@ function assertLayerContained(layer: Layer, directory: string): void {
   });
 }
 
-/** Checks the unpacked database and points its paths at the new workspace. */
+/** Checks the unpacked database, points its paths at the new workspace, and returns its signs. */
 async function adoptDatabase(
   services: StorageServices,
   previousId: string,
   workspaceId: string,
-): Promise<void> {
+): Promise<SignCatalog[]> {
   const directory = getWorkspaceDirectory(workspaceId);
   const database = await Database.open(
     services.database,
@@ -115,6 +117,7 @@ async function adoptDatabase(
     (await readWorkspaceState(database)).layers.forEach(layer =>
       assertLayerContained(layer, directory),
     );
+    return await extractEmbeddedCatalogs(database);
   } finally {
     await database.close();
   }
@@ -135,12 +138,17 @@ async function rebuildSnapshots(services: StorageServices, workspaceId: string):
   }
 }
 
-/** Adds the archive as a new workspace and returns its name. A failure leaves nothing behind. */
+interface ReadOptions extends TransferOptions {
+  /** Gets the user's sign catalogs that came with the workspace, before the workspace is listed. */
+  saveSignCatalogs(signCatalogs: SignCatalog[]): Promise<void>;
+}
+
+/** Adds the uncompressed archive as a new workspace and returns its name. A failure adds none. */
 export async function readArchive(
   services: StorageServices,
   catalog: Catalog,
   archive: ArchiveFile,
-  options: TransferOptions,
+  options: ReadOptions,
 ): Promise<string> {
   const {files} = services;
   const [manifestEntry, ...entries] = (await listTarEntries(files, archive.path)) ?? [];
@@ -157,11 +165,15 @@ export async function readArchive(
     if (!entries.some(entry => entry.name === WORKSPACE_DATABASE_NAME)) {
       throw createInvalidError(archive, 'no database');
     }
-    await adoptDatabase(services, manifest.workspaceId, workspaceId).catch(error => {
-      const isNewer = error instanceof AppError && error.code === 'newerStorageVersion';
-      throw isNewer ? error : createInvalidError(archive, getErrorMessage(error));
-    });
-    return rebuildSnapshots(services, workspaceId);
+    const signCatalogs = await adoptDatabase(services, manifest.workspaceId, workspaceId).catch(
+      error => {
+        const isNewer = error instanceof AppError && error.code === 'newerStorageVersion';
+        throw isNewer ? error : createInvalidError(archive, getErrorMessage(error));
+      },
+    );
+    const layerCount = await rebuildSnapshots(services, workspaceId);
+    await options.saveSignCatalogs(signCatalogs);
+    return layerCount;
   });
   return name;
 }

@@ -6,10 +6,12 @@ import {
   WORKSPACE_DATABASE_NAME,
 } from '../../model/paths';
 import type {FileSystem} from '../../services/fileSystem';
+import type {SignCatalog} from '../../model/symbols';
 import type {StorageServices} from '../Catalog';
 import {Database} from '../Database';
 import {forgetLayerHistory} from '../history';
 import {WORKSPACE_MIGRATIONS} from '../migrations';
+import {embedUsedCatalogs} from '../signCatalogs';
 import type {WorkspaceRepository} from '../WorkspaceRepository';
 import {readWorkspaceState} from '../workspaceState';
 import {WorkspaceTransaction} from '../WorkspaceTransaction';
@@ -38,11 +40,15 @@ async function listFiles(
   return paths;
 }
 
-/** Removes secrets and the undo history from a copy of the database. Returns its pending paths. */
-async function cleanDatabaseCopy(
+/**
+ * Removes secrets and the undo history from a copy of the database, and adds the sign catalogs
+ * that it uses. Returns its pending paths.
+ */
+async function prepareDatabaseCopy(
   services: StorageServices,
   path: string,
   workspaceId: string,
+  signCatalogs: SignCatalog[],
 ): Promise<string[]> {
   const database = await Database.open(services.database, path, WORKSPACE_MIGRATIONS);
   try {
@@ -65,6 +71,7 @@ async function cleanDatabaseCopy(
           ]);
         }
       }
+      await embedUsedCatalogs(sql, signCatalogs);
       return (await sql.execute<{path: string}>('SELECT path FROM pending_paths')).map(
         row => row.path,
       );
@@ -74,11 +81,11 @@ async function cleanDatabaseCopy(
   }
 }
 
-/** Writes the archive of an open workspace into the empty `directory` and returns its path. */
+/** Writes the uncompressed archive of an open workspace into the empty `directory` and returns its path. */
 export async function writeArchive(
   services: StorageServices,
   repository: WorkspaceRepository,
-  name: string,
+  {name, signCatalogs}: {name: string; signCatalogs: SignCatalog[]},
   directory: string,
   options: TransferOptions,
 ): Promise<string> {
@@ -100,7 +107,7 @@ export async function writeArchive(
   );
   await files.writeText(manifestPath, JSON.stringify(manifest));
   await repository.database.execute('VACUUM INTO ?', [files.getAbsolutePath(databasePath)]);
-  const pendingPaths = await cleanDatabaseCopy(services, databasePath, workspaceId);
+  const pendingPaths = await prepareDatabaseCopy(services, databasePath, workspaceId, signCatalogs);
 
   // Snapshots are a cache, which the importing device rebuilds.
   const workspaceDirectory = getWorkspaceDirectory(workspaceId);
@@ -119,7 +126,8 @@ export async function writeArchive(
       size: await files.getSize(path),
     })),
   );
-  const archivePath = `${directory}/archive`;
+  const archivePath = `${directory}/archive.tar`;
   await writeTarFile(files, archivePath, members, trackTransfer(members, options));
+  await files.remove(databasePath);
   return archivePath;
 }

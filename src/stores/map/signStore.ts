@@ -6,9 +6,8 @@ import {compileSigns, SIGN_CATALOGS_ASSET} from '../../model/protocol/signs';
 import type {Sign, SignCatalog} from '../../model/symbols';
 import type {PickedFile} from '../../services/documentPicker';
 import {assertPickAcceptable, copyPickedFiles} from '../../storage/pickedFiles';
+import {SIGN_CATALOG_KIND} from '../../storage/signCatalogs';
 import {defineAppStore} from '../context';
-
-const DOCUMENT_KIND = 'signCatalog';
 
 interface SignState {
   /** A new array whenever a catalog is loaded, imported or removed; maps then redraw. */
@@ -17,6 +16,8 @@ interface SignState {
   load(): Promise<void>;
   /** Makes a catalog of picked SVG files or ZIPs of them. Nothing is added if one is unusable. */
   importCatalog(name: string, pickedFiles: PickedFile[]): Promise<SignCatalog>;
+  /** Stores those of `catalogs` that the device lacks. A catalog never changes under its id. */
+  addCatalogs(catalogs: SignCatalog[]): Promise<void>;
   removeCatalog(catalogId: string): Promise<void>;
 }
 
@@ -28,7 +29,7 @@ export const signStore = defineAppStore<SignState>(({services, engine, appDocume
     const bundledCatalogs: SignCatalog[] = JSON.parse(
       await files.readEngineAsset(SIGN_CATALOGS_ASSET),
     );
-    const userCatalogs = await appDocuments.list<SignCatalog>(DOCUMENT_KIND);
+    const userCatalogs = await appDocuments.list<SignCatalog>(SIGN_CATALOG_KIND);
     set({catalogs: [BASIC_SIGN_CATALOG, ...bundledCatalogs, ...userCatalogs]});
   }
 
@@ -58,17 +59,25 @@ export const signStore = defineAppStore<SignState>(({services, engine, appDocume
     },
 
     async importCatalog(name, pickedFiles) {
-      await get().load();
       const id = createId();
       const signs = await compilePickedFiles(id, pickedFiles);
       const catalog: SignCatalog = {id, name: {en: name, ru: name}, bundled: false, signs};
-      await appDocuments.put(DOCUMENT_KIND, id, catalog);
-      set({catalogs: [...get().catalogs, catalog]});
+      await get().addCatalogs([catalog]);
       return catalog;
     },
 
+    async addCatalogs(catalogs) {
+      await get().load();
+      for (const catalog of catalogs) {
+        if (!get().catalogs.some(({id}) => id === catalog.id)) {
+          await appDocuments.put(SIGN_CATALOG_KIND, catalog.id, catalog);
+          set({catalogs: [...get().catalogs, catalog]});
+        }
+      }
+    },
+
     async removeCatalog(catalogId) {
-      await appDocuments.remove(DOCUMENT_KIND, catalogId);
+      await appDocuments.remove(SIGN_CATALOG_KIND, catalogId);
       set({catalogs: get().catalogs.filter(catalog => catalog.id !== catalogId)});
     },
   };
