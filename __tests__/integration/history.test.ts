@@ -9,6 +9,8 @@ import {
   updateFeatures,
 } from '../../src/model/changes/buildChanges';
 import {createRandom} from '../../src/model/createRandom';
+import {MAX_FIELD_COUNT} from '../../src/model/limits';
+import {MAX_UNDO_STEPS} from '../../src/storage/history';
 import {MAX_INVERSE_JSON_BYTES} from '../../src/storage/inverseChange';
 import {workspaceStore} from '../../src/stores/workspace/workspaceStore';
 
@@ -105,6 +107,37 @@ test('a deletion too large for the JSON log is undone after a restart', async ()
   context = await app.restart(context.workspaceId);
 
   await getStore().undo();
+
+  expect(await describeWorkspace(context)).toBe(expectedData);
+});
+
+test('a deletion from a layer with the most fields allowed is undone', async () => {
+  const properties = Object.fromEntries(
+    Array.from({length: MAX_FIELD_COUNT}, (_, index) => [`f${index}`, index]),
+  );
+  const layer = await importGeoJson(context, 'wide', [
+    {geometry: createLine(createRandom(5)), properties},
+  ]);
+  const expectedData = await describeWorkspace(context);
+  await getStore().applyChanges(deleteFeatures(layer, [1]));
+
+  await getStore().undo();
+
+  expect(await describeWorkspace(context)).toBe(expectedData);
+});
+
+test('undone steps do not count against the depth of the history', async () => {
+  const layer = await importLines(createRandom(6));
+  const expectedData = await describeWorkspace(context);
+  const setValue = value =>
+    getStore().applyChanges(assignFeatures(layer, [1], {attributes: {value}}));
+  for (let index = 0; index < MAX_UNDO_STEPS; index++) {
+    await setValue(index);
+  }
+  await getStore().undo();
+  await setValue(-1);
+
+  await undoAll();
 
   expect(await describeWorkspace(context)).toBe(expectedData);
 });

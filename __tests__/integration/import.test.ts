@@ -3,11 +3,13 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import {zipSync} from 'fflate';
 import {importFiles, openHeadlessApp, waitForImports} from '../../dev/headless';
+import {waitForState} from '../../dev/importPickedFiles';
 import {createPickedFile} from '../../dev/node/nodeDocumentPicker';
 import {getSampleFiles} from '../../e2e/support/sampleData';
 import {deleteFeatures} from '../../src/model/changes/buildChanges';
 import {MAX_FILE_SIZE_BYTES} from '../../src/model/limits';
 import {getWorkspaceDirectory, WORKSPACE_DATABASE_NAME} from '../../src/model/paths';
+import {WGS84} from '../../src/model/projections/crs';
 import {getFeatures} from '../../src/model/protocol/features';
 import {importStore} from '../../src/stores/workspace/importStore';
 import {workspaceListStore} from '../../src/stores/workspace/workspaceListStore';
@@ -149,4 +151,20 @@ test('a workspace of a newer version is refused untouched', async () => {
   await expect(list.open(context.workspaceId)).rejects.toMatchObject({code: 'newerStorageVersion'});
 
   expect(readFileSync(databasePath).equals(expectedBytes)).toBe(true);
+});
+
+test('removing the first layer of a pick leaves the files of the dataset that is next', async () => {
+  const store = context.getStore(importStore);
+  const filePaths = [...getSampleFiles('wells'), ...getSampleFiles('schools')];
+  const opening = store.getState().openFiles(filePaths.map(createPickedFile));
+  const {question} = await waitForState(store, state => state.question !== null);
+  await waitForImports(context);
+  await getStore().removeLayer(getStore().layers[0].id);
+  await context.engineClient.waitForPendingCalls();
+
+  store.getState().answerQuestion([{...question.candidate, crs: WGS84}]);
+  await opening;
+  await waitForImports(context);
+
+  expect(await app.services.files.exists(question.candidate.source.directory)).toBe(true);
 });

@@ -20,6 +20,8 @@ export class WorkspaceRepository {
   /** Awaited before released files are deleted, since the engine may still be reading them. */
   waitForReaders: () => Promise<void> = async () => {};
   private readonly listeners = new Set<StateListener>();
+  /** Directories that `withPendingDirectory` is filling, and will delete itself if need be. */
+  private readonly directoriesInUse = new Set<string>();
   private readonly deletions = new Set<Promise<void>>();
 
   private constructor(
@@ -95,12 +97,14 @@ export class WorkspaceRepository {
     fill: () => Promise<Result>,
   ): Promise<Result> {
     await this.database.execute('INSERT OR IGNORE INTO pending_paths VALUES (?)', [directory]);
+    this.directoriesInUse.add(directory);
     try {
       await this.files.makeDirectory(directory);
       return await fill();
     } catch (error) {
       throw toStorageError(error);
     } finally {
+      this.directoriesInUse.delete(directory);
       await this.deletePaths([directory]);
     }
   }
@@ -126,7 +130,7 @@ export class WorkspaceRepository {
         const rows = await this.database.execute('SELECT 1 FROM pending_paths WHERE path = ?', [
           path,
         ]);
-        if (rows.length > 0) {
+        if (rows.length > 0 && !this.directoriesInUse.has(path)) {
           await this.files.remove(path);
           await this.database.execute('DELETE FROM pending_paths WHERE path = ?', [path]);
         }

@@ -54,7 +54,7 @@ export async function applyChangeSet(
 ): Promise<void> {
   const {sql} = transaction;
   const [{step}] = await sql.execute<{step: number}>(
-    'SELECT ifnull(max(step), 0) + 1 AS step FROM history',
+    'SELECT ifnull(max(step), 0) + 1 AS step FROM history WHERE NOT is_undone',
   );
   await sql.execute('DELETE FROM history WHERE is_undone OR step <= ?', [step - MAX_UNDO_STEPS]);
   await applyStep(transaction, changes, step, false);

@@ -1,5 +1,5 @@
 import type {FeatureChange} from '../model/changes/change';
-import {getChangedIdsStatement, getOperation} from '../model/changes/changeSql';
+import {getChangedIdsStatement, getOperation, type SqlStatement} from '../model/changes/changeSql';
 import {createId} from '../model/createId';
 import {getAttributeColumns, SYSTEM_COLUMNS} from '../model/featureTable';
 import type {VectorLayer} from '../model/layer';
@@ -31,6 +31,20 @@ function getRowsJsonSql(columns: string[]): string {
   return `json_group_array(json_array(${['fid', ...values].join()}))`;
 }
 
+/** `rows` is the FROM and WHERE of the rows to be saved. */
+async function fitsInJson(
+  sql: SqlExecutor,
+  columns: string[],
+  rows: SqlStatement,
+): Promise<boolean> {
+  const sizes = [
+    `count(*) * ${(columns.length + 1) * JSON_BYTES_PER_VALUE}`,
+    ...columns.map(column => `${column === 'geom' ? 2 : 1} * total(octet_length(${column}))`),
+  ];
+  const query = `SELECT ${sizes.join(' + ')} AS value ${rows.sql}`;
+  return (await selectValue<number>(sql, query, rows.parameters)) <= MAX_INVERSE_JSON_BYTES;
+}
+
 /** Saves what `change` is about to overwrite, and returns the change that puts it back. */
 export async function createInverseChange(
   sql: SqlExecutor,
@@ -47,15 +61,7 @@ export async function createInverseChange(
   const operation = change.type === 'delete' ? 'insert' : 'update';
   const columns = getOverwrittenColumns(layer, change);
   const rows = `FROM ${getFeatureTable(layerId)} WHERE fid IN (${ids.sql})`;
-  const geometrySize = columns.includes('geom') ? '2 * total(length(geom))' : '0';
-  const estimatedSize = await selectValue<number>(
-    sql,
-    `SELECT count(*) * ${
-      (columns.length + 1) * JSON_BYTES_PER_VALUE
-    } + ${geometrySize} AS value ${rows}`,
-    ids.parameters,
-  );
-  if (estimatedSize > MAX_INVERSE_JSON_BYTES) {
+  if (!(await fitsInJson(sql, columns, {sql: rows, parameters: ids.parameters}))) {
     const backupTable = BACKUP_TABLE_PREFIX + createId();
     await sql.execute(
       `CREATE TABLE ${backupTable} AS SELECT ${['fid', ...columns].join()} ${rows}`,
