@@ -24,7 +24,7 @@ export interface FileSource {
   options: ReadOptions;
   /** Encoding that the text was read with, or null where the format has no choice. */
   encoding: string | null;
-  /** Format-specific facts that export needs, such as a MapInfo `CoordSys` clause. */
+  /** Format-specific facts, such as a MapInfo `CoordSys` clause for export, or omissions. */
   metadata: Record<string, string>;
 }
 

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ErrorCard, Screen} from '../components/controls';
+import {OmissionBanners} from '../components/formats/OmissionBanners';
 import {LayerDisplaySection} from '../components/layers/LayerDisplaySection';
 import {LayerEncodingField} from '../components/layers/LayerEncodingField';
 import {LayerSourceSection} from '../components/layers/LayerSourceSection';
@@ -23,6 +24,7 @@ export function LayerPropertiesScreen({route}: ScreenProps<'LayerProperties'>) {
   return (
     <Screen title={t('layers.properties')} subtitle={layer.name}>
       <ErrorCard error={layer.error} />
+      <OmissionBanners layer={layer} />
       <LayerSourceSection layer={layer} />
       {isVectorLayer(layer) && <LayerEncodingField layer={layer} />}
       <OnlineLayerProperties layer={layer} />

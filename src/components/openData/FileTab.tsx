@@ -2,6 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Layer} from '../../model/layer';
+import {listOmissions} from '../../model/omissions';
 import {isRasterLayer} from '../../model/rasterLayer';
 import {useStore, useWorkspaceContext} from '../../stores/context/useStore';
 import {layoutStore} from '../../stores/shell/layoutStore';
@@ -9,30 +11,32 @@ import {settingsStore} from '../../stores/shell/settingsStore';
 import {importStore} from '../../stores/workspace/importStore';
 import {workspaceStore} from '../../stores/workspace/workspaceStore';
 import {Banner, Button, ErrorCard, ProgressCard, useAsyncAction} from '../controls';
+import {OmissionBanners} from '../formats/OmissionBanners';
 import {FormatList} from './FormatList';
 import {ImportFailureCard} from './ImportFailureCard';
 import {ImportQuestionStep} from './ImportQuestionStep';
 import {OpenDataTabBody} from './OpenDataTab';
+
+function hasOmissions(layer: Layer): boolean {
+  return listOmissions(layer).length > 0;
+}
 
 export function FileTab() {
   const {t} = useTranslation('shell');
   const navigation = useNavigation();
   const context = useWorkspaceContext();
   const {activity, question, failures, openFiles, cancel} = useStore(importStore, state => state);
-  const [addedCount, setAddedCount] = useState(0);
+  const [addedLayers, setAddedLayers] = useState<Layer[]>([]);
 
   function finishImport(layerIds: string[]) {
     const layout = context.getState(layoutStore);
-    setAddedCount(layerIds.length);
-    if (context.getState(importStore).failures.length > 0) {
+    const layers = context.getState(workspaceStore).layers.filter(({id}) => layerIds.includes(id));
+    setAddedLayers(layers);
+    if (context.getState(importStore).failures.length > 0 || layers.some(hasOmissions)) {
       layout.openDataSheet('file');
     } else if (layerIds.length > 0 && layout.openDataTab === 'file') {
       layout.closeDataSheet();
-      const unplacedImage = context
-        .getState(workspaceStore)
-        .layers.find(
-          layer => layerIds.includes(layer.id) && isRasterLayer(layer) && !layer.geoTransform,
-        );
+      const unplacedImage = layers.find(layer => isRasterLayer(layer) && !layer.geoTransform);
       if (unplacedImage) {
         navigation.navigate('ImagePlacement', {layerId: unplacedImage.id});
       }
@@ -43,7 +47,7 @@ export function FileTab() {
     const startDirectory = context.getState(settingsStore).defaultDirectories.file ?? null;
     const files = await context.services.documentPicker.pickFiles({startDirectory});
     if (files.length > 0) {
-      setAddedCount(0);
+      setAddedLayers([]);
       finishImport(await openFiles(files));
     }
   });
@@ -68,14 +72,17 @@ export function FileTab() {
         fraction={activity?.fraction}
         onCancel={cancel}
       />
-      {addedCount > 0 && failures.length > 0 && (
+      {addedLayers.length > 0 && (failures.length > 0 || addedLayers.some(hasOmissions)) && (
         <Banner
           rounded
           tone="success"
           icon={CircleCheck}
-          message={t('openData.added', {count: addedCount})}
+          message={t('openData.added', {count: addedLayers.length})}
         />
       )}
+      {addedLayers.map(layer => (
+        <OmissionBanners key={layer.id} layer={layer} />
+      ))}
       <ErrorCard error={picking.error} />
       {failures.map((failure, index) => (
         <ImportFailureCard key={index} failure={failure} />

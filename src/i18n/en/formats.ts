@@ -2,6 +2,12 @@ import type {FormatsErrorCode} from '../../model/errors/formats';
 import type {ErrorTexts} from '../types';
 
 export const messages = {
+  omissions: {
+    skippedEntities:
+      '“{{name}}” lacks objects that cannot be read: {{items}}. To keep them, explode them into lines and text in your CAD program.',
+    unreadMemoFields:
+      'These fields of “{{name}}” are empty: {{items}}. Their text is in a .dbt or .fpt file; open the set again with that file.',
+  },
   axes: {
     summary_one: '{{count, number}} feature. Check where it lands.',
     summary_other: '{{count, number}} features. Check where they land.',

@@ -3,6 +3,12 @@ import type * as english from '../en/formats';
 import type {ErrorTexts, Translation} from '../types';
 
 export const messages: Translation<typeof english.messages> = {
+  omissions: {
+    skippedEntities:
+      'В слой «{{name}}» не вошли объекты, которые не читаются: {{items}}. Чтобы сохранить их, расчлените их на линии и текст в САПР.',
+    unreadMemoFields:
+      'В слое «{{name}}» остались пустыми поля: {{items}}. Их текст хранится в файле .dbt или .fpt; откройте набор заново вместе с ним.',
+  },
   axes: {
     summary_one: '{{count, number}} объект. Проверьте положение на карте.',
     summary_few: '{{count, number}} объекта. Проверьте положение на карте.',

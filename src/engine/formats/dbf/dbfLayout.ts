@@ -13,6 +13,8 @@ export const DBF_FIELD = {size: 32, nameLength: 11, type: 11, length: 16, decima
 
 /** dBASE III without a memo file. */
 export const DBF_VERSION = 3;
+/** The type letter of a field whose text is in the memo file. */
+export const MEMO_TYPE = 'M';
 export const DBF_HEADER_TERMINATOR = 0x0d;
 export const DBF_DELETED_FLAG = 0x2a;
 export const DBF_LIVE_FLAG = 0x20;

@@ -8,13 +8,15 @@ import {
   parseNumericText,
 } from '../common/fields';
 import {trimFieldBytes, type DbfColumn, type DbfFile, type DbfRecord} from './DbfFile';
-import {DBF_DELETED_FLAG} from './dbfLayout';
+import {DBF_DELETED_FLAG, MEMO_TYPE} from './dbfLayout';
+import type {MemoReader} from './memoFile';
 
 /** Wider `N` fields without decimals are how many tools store real numbers. */
 const MAX_INTEGER_WIDTH = 18;
 const UNIX_EPOCH_JULIAN_DAY = 2_440_588;
 const MILLISECONDS_PER_DAY = 86_400_000;
 const MAX_SHORT_TEXT_BYTES = 12;
+const CURRENCY_SCALE = 10_000;
 
 export type ValueReader = (record: DbfRecord) => AttributeValue;
 
@@ -68,13 +70,22 @@ export function detectDbfEncoding(
   return detectEncoding(readChunks());
 }
 
-export function openDbfTable(file: DbfFile, encoding: string): AttributeTable {
-  return createAttributeTable(file, createDbfColumns(file, encoding));
+export function openDbfTable(
+  file: DbfFile,
+  encoding: string,
+  readMemo: MemoReader | null,
+): AttributeTable {
+  return createAttributeTable(file, createDbfColumns(file, encoding, readMemo));
 }
 
-export function createDbfColumns(file: DbfFile, encoding: string): TableColumn[] {
+/** Without `readMemo`, memo fields have no values. */
+export function createDbfColumns(
+  file: DbfFile,
+  encoding: string,
+  readMemo: MemoReader | null = null,
+): TableColumn[] {
   const decode = createTextDecoder(encoding);
-  return file.columns.map(column => createColumn(file, column, decode));
+  return file.columns.map(column => createColumn(file, column, decode, readMemo));
 }
 
 /** Reads a number or date. Joining a few characters is faster than a call to the decoder. */
@@ -98,6 +109,7 @@ function createColumn(
   file: DbfFile,
   column: DbfColumn,
   decode: (bytes: Uint8Array) => string,
+  readMemo: MemoReader | null,
 ): TableColumn {
   const {offset, length} = column;
   const name = decode(column.nameBytes);
@@ -117,7 +129,23 @@ function createColumn(
   if (column.type === 'L') {
     return define('logical', record => parseLogicalText(readAsciiField(record, column)));
   }
+  if (column.type === MEMO_TYPE) {
+    return define('char', record => {
+      // Visual FoxPro stores the block index as a binary integer.
+      const blockIndex =
+        length === 4
+          ? record.view.getUint32(record.start + offset, true)
+          : Number(readAsciiField(record, column));
+      return readMemo && blockIndex > 0 ? decode(readMemo(blockIndex)) || null : null;
+    });
+  }
   // Visual FoxPro's binary types.
+  if (column.type === 'Y' && length === 8) {
+    return define(
+      'float',
+      ({view, start}) => Number(view.getBigInt64(start + offset, true)) / CURRENCY_SCALE,
+    );
+  }
   if (column.type === 'I' && length === 4) {
     return define('int', ({view, start}) => view.getInt32(start + offset, true));
   }

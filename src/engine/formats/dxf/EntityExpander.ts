@@ -5,6 +5,7 @@ import {MAX_NESTING_DEPTH} from '../common/errors';
 import {drawDimension} from './dxfDimension';
 import type {DxfBlock, DxfDrawing} from './dxfDrawing';
 import {GROUP, type DxfEntity} from './DxfEntity';
+import {drawMultiLeader, MULTILEADER_TYPES} from './dxfMultiLeader';
 import {readShape} from './dxfShapes';
 import {getEntityColor} from './dxfStyles';
 import {readTextFrame, type TextFrame} from './dxfText';
@@ -78,6 +79,9 @@ export class EntityExpander {
       return block
         ? this.expandBlock(block, placement)
         : drawDimension(entity).map(content => this.place(entity, content, placement));
+    }
+    if (MULTILEADER_TYPES.includes(entity.type)) {
+      return drawMultiLeader(entity).map(content => this.place(entity, content, placement));
     }
     const content = TEXT_TYPES.includes(entity.type) ? readTextFrame(entity) : readShape(entity);
     return content ? [this.place(entity, content, placement)] : [];

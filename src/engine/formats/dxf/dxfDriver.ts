@@ -1,6 +1,7 @@
 import type {TextObject} from '../../../model/feature';
 import type {Geometry, Position} from '../../../model/geometry';
 import {getLines, getPoints, getPolygons} from '../../../model/measure/geometryParts';
+import {recordOmission} from '../../../model/omissions';
 import {mapPositions} from '../../../model/projections/transform';
 import {createNoFeaturesError, toFileError} from '../common/errors';
 import {assertFieldCount, makeNamesUnique} from '../common/fields';
@@ -12,6 +13,7 @@ import {GROUP, type DxfEntity} from './DxfEntity';
 import {ColorStyles} from './dxfStyles';
 import {decodeDxfText, type TextFrame} from './dxfText';
 import {EntityExpander, type DrawnItem} from './EntityExpander';
+import {describeSkippedEntities} from './skippedEntities';
 
 const FIELD_NAMES = ['Layer', 'Entity', 'Block', 'Text'];
 
@@ -58,6 +60,7 @@ export const dxfDriver: FormatDriver = {
           })),
         ),
         encoding,
+        metadata: recordOmission('skippedEntities', describeSkippedEntities(drawing)),
         estimatedCount: drawing.entities.length,
         *readFeatures({withAttributes}) {
           try {

@@ -31,7 +31,7 @@ export function decodeDxfText(text: string): string {
 }
 
 /** Removes the formatting codes of an `MTEXT`. */
-function decodeFormattedText(text: string): string {
+export function decodeFormattedText(text: string): string {
   return decodeDxfText(text).replace(
     MTEXT_CODE_PATTERN,
     (_, literal?: string, spacing?: string, stack?: string) => {

@@ -1,3 +1,4 @@
+import {recordOmission} from '../../../model/omissions';
 import {decodeText, findEncoding, UTF_8} from '../common/encoding';
 import {createSiblingMismatchError} from '../common/errors';
 import {readPrjFile} from '../common/prjFile';
@@ -10,7 +11,9 @@ import {
   replaceExtension,
 } from '../common/siblings';
 import {DbfFile} from '../dbf/DbfFile';
+import {MEMO_TYPE} from '../dbf/dbfLayout';
 import {detectDbfEncoding, openDbfTable, type AttributeTable} from '../dbf/dbfTable';
+import {openMemoFile} from '../dbf/memoFile';
 import type {FileSet, FormatDriver, SourceFeature} from '../driver';
 import {ShpFile} from './ShpFile';
 import {XY_BYTES} from './shpLayout';
@@ -41,7 +44,11 @@ export const shpDriver: FormatDriver = {
       throw createSiblingMismatchError(shapes, dbfFile);
     }
     const encoding = options.encoding ?? getEncoding(name, files, dbfFile);
-    const table = openDbfTable(dbfFile, encoding);
+    const readMemo = openMemoFile(name, files);
+    const table = openDbfTable(dbfFile, encoding, readMemo);
+    const unreadFields = table.fields.filter(
+      (_, index) => !readMemo && dbfFile.columns[index].type === MEMO_TYPE,
+    );
     return [
       {
         kind: 'vector',
@@ -49,6 +56,10 @@ export const shpDriver: FormatDriver = {
         ...readPrjFile(name, files),
         fields: table.fields,
         encoding,
+        metadata: recordOmission(
+          'unreadMemoFields',
+          unreadFields.map(field => field.name).join(', '),
+        ),
         estimatedCount: shapes.recordCount,
         readFeatures: ({withAttributes}) =>
           readFeatures(shapes.readSlices(), table, withAttributes),
