@@ -8,12 +8,12 @@ import type {GeometryStore} from '../store/GeometryStore';
 /** Outlines are projected for every frame on the UI thread. */
 const MAX_OUTLINE_VERTEX_COUNT = 4000;
 
-function listOutlines(store: GeometryStore, featureIds: number[]): VertexPath[][] {
+function listOutlines(store: GeometryStore, featureIds: number[]): VertexPath[] {
   const indexes = featureIds.map(id => store.indexOf(id)).filter(index => index >= 0);
   const vertexCount = indexes.reduce((sum, index) => sum + store.countVertices(index), 0);
   const bounds = mergeAllBounds(indexes.map(index => store.getBounds(index)));
   if (!bounds || vertexCount <= MAX_OUTLINE_VERTEX_COUNT) {
-    return indexes.flatMap(index => store.getGeometry(index) ?? []).map(listPaths);
+    return indexes.flatMap(index => store.getGeometry(index) ?? []).flatMap(listPaths);
   }
   const [minX, minY, maxX, maxY] = bounds;
   const vertices = [
@@ -22,7 +22,7 @@ function listOutlines(store: GeometryStore, featureIds: number[]): VertexPath[][
     [maxX, maxY],
     [minX, maxY],
   ];
-  return [[{kind: 'polygon', vertices}]];
+  return [{kind: 'polygon', vertices}];
 }
 
 export async function readOutlines(
@@ -33,9 +33,7 @@ export async function readOutlines(
   for (const {id, crs} of workspace.layers.filter(layer => features[layer.id])) {
     const mapCrs = workspace.mapProjection?.crs ?? crs;
     const store = await workspace.getGeometryStore(id);
-    outlines.push(
-      ...listOutlines(store, features[id]).map(paths => convertPaths(paths, crs, mapCrs)),
-    );
+    outlines.push(convertPaths(listOutlines(store, features[id]), crs, mapCrs));
   }
   return outlines;
 }

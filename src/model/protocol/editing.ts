@@ -81,7 +81,7 @@ export const findSnapPoint = defineMethod<
   SnapPoint | null
 >('findSnapPoint', 'view');
 
-/** Returns the paths of features in the map CRS. Many or large ones are reduced to a box. */
+/** Returns the paths of the features, by layer, in the map CRS. Too many vertices become a box. */
 export const getOutlines = defineMethod<{features: Selection}, VertexPath[][]>(
   'getOutlines',
   'view',

@@ -72,7 +72,10 @@ export const toolStore = defineWorkspaceStore<ToolState>((context, set, get) => 
     set({options: options ?? get().options, tool: get().tool ?? keepIfLayerExists(draft)});
   }
 
-  repository.subscribe(({layers}, previous) => {
+  repository.subscribe(({layers, mapProjection}, previous) => {
+    if (mapProjection?.crs.id !== previous.mapProjection?.crs.id) {
+      get().suspend();
+    }
     if (layers.length < previous.layers.length) {
       const {tool, suspendedDraft} = get();
       setTools({tool: keepIfLayerExists(tool), suspendedDraft: keepIfLayerExists(suspendedDraft)});

@@ -9,7 +9,7 @@ const LINE_CLEARANCE_DP = 16;
 
 interface ContrastMaskProps {
   geometry: CameraGeometry;
-  /** The paths of each feature that stays bright, in the map CRS. */
+  /** What stays bright, in the map CRS. Each group is filled by the even-odd rule. */
   shapes: VertexPath[][];
 }
 

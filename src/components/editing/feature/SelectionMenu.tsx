@@ -51,7 +51,7 @@ export function SelectionMenu({onClose}: {onClose(): void}) {
   if (isMerging) {
     return <MergeSheet layerId={layerId} featureIds={featureIds} onClose={onClose} />;
   }
-  const {viewActions, editActions, deleteAction} = listActions({
+  const {viewActions, editActions, vertexAction, deleteAction} = listActions({
     layerId,
     featureIds,
     geometryKinds,
@@ -60,7 +60,7 @@ export function SelectionMenu({onClose}: {onClose(): void}) {
     <ActionMenu
       title={title}
       subtitle={name}
-      actions={[...editActions, ...viewActions, deleteAction]}
+      actions={[vertexAction, ...editActions, ...viewActions, deleteAction]}
       onClose={onClose}
     >
       {featureIds.length > 1 && (

@@ -3,6 +3,7 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import Move from 'lucide-react-native/icons/move';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Scissors from 'lucide-react-native/icons/scissors';
+import Spline from 'lucide-react-native/icons/spline';
 import SquareDot from 'lucide-react-native/icons/square-dot';
 import Table from 'lucide-react-native/icons/table';
 import Trash from 'lucide-react-native/icons/trash';
@@ -34,7 +35,7 @@ export function useFeatureActions() {
   const guardDraft = useDraftGuard();
 
   return ({layerId, featureIds, geometryKinds}: FeatureTarget) => {
-    const {startMoving, startCutting} = context.getState(toolLaunchStore);
+    const {startMoving, startCutting, startVertexEditing} = context.getState(toolLaunchStore);
     const {zoomToFeatures, panToFeatures} = context.getState(mapViewStore);
     const closeSheet = context.getState(identifyStore).close;
 
@@ -91,6 +92,11 @@ export function useFeatureActions() {
       destructive: true,
       onPress: () => deleteFeatures().catch(toast.showError),
     };
-    return {viewActions, editActions, deleteAction};
+    const vertexAction: MenuAction | false = featureIds.length === 1 && {
+      label: t('feature.editVerticesLabel'),
+      icon: Spline,
+      onPress: () => guardDraft(() => startVertexEditing(layerId, featureIds[0])),
+    };
+    return {viewActions, editActions, vertexAction, deleteAction};
   };
 }

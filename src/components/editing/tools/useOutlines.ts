@@ -8,7 +8,7 @@ import {useLatestResult} from '../../projections/useLatestResult';
 
 const NO_OUTLINES: VertexPath[][] = [];
 
-/** Returns the paths of each of `features` in the map CRS. The argument must be memoized. */
+/** Returns the paths of `features`, by layer, in the map CRS. The argument must be memoized. */
 export function useOutlines(features: Selection | null): VertexPath[][] {
   const {engine, reportError} = useWorkspaceContext();
   const layers = useStore(workspaceStore, state => features && state.layers);
