@@ -122,6 +122,12 @@ test('a view without a registered SRID takes that of its values', async () => {
   );
 });
 
+test('a view without a key is copied whole', async () => {
+  const layer = await addNamedTable(context, connectionId, 'centers');
+  const features = await readLocalFeatures(context, await copyOnlineLayer(context, layer));
+  expect(features.map(({attributes}) => attributes.id)).toEqual([0, 1, 2]);
+});
+
 test('a geography column is read as a plain table', async () => {
   const layer = await addNamedTable(context, connectionId, 'places');
   expect(countMarkersInView(await loadFrame(context, layer, createViewport(utm)))).toBe(1);

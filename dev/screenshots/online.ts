@@ -1,6 +1,6 @@
 import {showLayers} from '../../e2e/shell/steps';
 import type {AppDriver} from '../../e2e/support/AppDriver';
-import {addOnlineLayer, saveConnection} from '../preview/actions/online';
+import {addOnlineLayer, reloadOnlineLayers, saveConnection} from '../preview/actions/online';
 import {openSampleWorkspace} from '../preview/actions/workspace';
 import type {ScreenshotScenarios} from '../screenshotScenario';
 import {startLoopbackServer, type LoopbackServer} from '../servers/loopbackServer';
@@ -47,7 +47,7 @@ export const scenarios: ScreenshotScenarios = {
       await showMap(app);
       await capture('map-online');
       const {x, y} = await app.getCenter(app.getTranslator('map')('canvas'));
-      await app.touch.tap({x: x - 50, y: y - 60});
+      await app.touch.tap({x: x - 90, y: y - 115});
       await app.waitFor('cad_num');
       await capture('map-feature-info');
       await app.pressBack();
@@ -57,6 +57,33 @@ export const scenarios: ScreenshotScenarios = {
       await app.tap(app.getTranslator('common')('actionsFor', {name: 'Streets'}));
       await app.tap(app.getTranslator('shell')('layers.properties'));
       await capture('properties-wfs');
+    }),
+
+  failures: (app, capture) =>
+    withServer(startLoopbackServer(serveTown), async server => {
+      const t = app.getTranslator('online');
+      await openDataTab(app, 'wms');
+      await app.run(addOnlineLayer, {type: 'wms', url: `${server.url}/wms`, name: 'river'});
+      server.handler = () => ({type: 'text/html', body: '<html><body>Sign in</body></html>'});
+      await app.tap('Sample town');
+      await app.waitFor(app.page.getByRole('alert'));
+      await capture('open-wms-error');
+      await app.pressBack();
+      await app.run(reloadOnlineLayers);
+      await app.waitFor(t('states.error'));
+      await showMap(app);
+      await capture('map-online-error');
+    }),
+
+  connections: (app, capture) =>
+    withServer(startSqlServer(), async ({url}) => {
+      const shell = app.getTranslator('shell');
+      await app.run(openSampleWorkspace, {datasets: ['wells']});
+      await app.tap(shell('sections.tools'));
+      await app.tap(app.getTranslator('online')('connections.title'));
+      await capture('connections-empty');
+      await app.run(saveConnection, {name: 'Cadastre', url, ...TEST_LOGIN});
+      await capture('connections-list');
     }),
 
   tiles: (app, capture) =>
@@ -88,6 +115,9 @@ export const scenarios: ScreenshotScenarios = {
       await app.type(app.getTranslator('common')('name'), 'Utilities');
       await app.type(t('connections.url'), url);
       await app.type(t('connections.user'), TEST_LOGIN.user);
+      await app.tap(t('connections.test'));
+      await app.waitFor(t('states.refused'));
+      await capture('connection-refused');
       await app.type(t('connections.secret'), TEST_LOGIN.secret);
       await app.tap(t('connections.test'));
       await app.waitFor(t('connections.testPassed'));

@@ -58,7 +58,7 @@ test('a tile layer recovers by itself after its server failed', async () => {
 test('a tap shows the feature info of a WMS layer', async () => {
   await app.run(addOnlineLayer, {type: 'wms', url: `${server.url}/wms`, name: 'parcels'});
   const {x, y} = await app.getCenter('Map canvas');
-  await app.touch.tap({x: x - 50, y: y - 60});
+  await app.touch.tap({x: x - 90, y: y - 115});
   await app.waitFor('cad_num');
   await app.pressBack();
 });

@@ -26,6 +26,16 @@ function formatSelect({
   return `SELECT ${columns.join(', ')} FROM ${formatTableName(schema, tableName)}`;
 }
 
+/** SQLite repeats its order of rows, but PostgreSQL may start each scan of a large table elsewhere. */
+function formatOrder({schema, keyColumns, columnNames}: DatabaseSource): string {
+  if (keyColumns.length > 0) {
+    return ` ORDER BY ${keyColumns.map(quoteName).join(', ')}`;
+  }
+  return schema === null
+    ? ''
+    : ` ORDER BY ${columnNames.map(name => `CAST(${quoteName(name)} AS TEXT)`).join(', ')}`;
+}
+
 /** Reads up to `limit` rows of a PostGIS table within `box`. Resolves to true when there are no more. */
 export async function readRowsInBox(
   reader: PageReader,
@@ -55,8 +65,7 @@ export async function readTableRows(
   source: DatabaseSource,
   limit: number,
 ): Promise<boolean> {
-  const order =
-    source.keyColumns.length > 0 ? ` ORDER BY ${source.keyColumns.map(quoteName).join(', ')}` : '';
+  const order = formatOrder(source);
   const formatPage = (rowCount: number) =>
     `${formatSelect(source)}${order} LIMIT ${rowCount} OFFSET ${reader.featureCount}`;
   while (reader.featureCount < limit) {

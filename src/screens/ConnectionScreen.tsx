@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {
   Banner,
   Button,
@@ -19,6 +20,7 @@ import {findUrlProblem} from '../model/online/url';
 import type {ScreenProps} from '../navigation/routes';
 import {useStore} from '../stores/context/useStore';
 import {connectionStore, keepsSecret} from '../stores/online/connectionStore';
+import {theme} from '../theme';
 
 export function ConnectionScreen({route}: ScreenProps<'Connection'>) {
   const {t} = useTranslation(['online', 'common']);
@@ -65,10 +67,31 @@ export function ConnectionScreen({route}: ScreenProps<'Connection'>) {
     return t(connection?.secretRef ? 'connections.secretDropped' : 'connections.secretHint');
   }
 
+  const error = saving.error ?? testing.error;
   return (
     <Screen
       title={t(connection ? 'connections.one' : 'connections.new')}
       subtitle={connection?.name}
+      top={
+        (hasPassed || testing.working || error !== null) && (
+          <View style={styles.outcome}>
+            <ProgressCard
+              working={testing.working}
+              label={t('connections.testing')}
+              onCancel={testing.cancel}
+            />
+            {hasPassed && (
+              <Banner
+                rounded
+                tone="success"
+                icon={CircleCheck}
+                message={t('connections.testPassed')}
+              />
+            )}
+            <ErrorCard error={error} />
+          </View>
+        )
+      }
       footer={
         <>
           <Button
@@ -88,15 +111,6 @@ export function ConnectionScreen({route}: ScreenProps<'Connection'>) {
         </>
       }
     >
-      <ProgressCard
-        working={testing.working}
-        label={t('connections.testing')}
-        onCancel={testing.cancel}
-      />
-      {hasPassed && (
-        <Banner rounded tone="success" icon={CircleCheck} message={t('connections.testPassed')} />
-      )}
-      <ErrorCard error={saving.error ?? testing.error} />
       <TextField
         label={t('common:name')}
         value={typed.name}
@@ -140,3 +154,13 @@ export function ConnectionScreen({route}: ScreenProps<'Connection'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  outcome: {
+    width: '100%',
+    maxWidth: theme.sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: theme.spacing.lg,
+    paddingTop: theme.spacing.md,
+  },
+});

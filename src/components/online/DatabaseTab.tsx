@@ -51,11 +51,21 @@ function TablesStep({
     }
   });
 
+  function search(text: string) {
+    adding.clearError();
+    setSearchText(text);
+  }
+
   function selectTable(table: DatabaseTable) {
     adding.clearError();
     setSelectedTable(table);
   }
 
+  // The progress and the error are above the list, so a long list shrinks to bring them into view.
+  const shownTables =
+    selectedTable && (adding.working || adding.error)
+      ? [selectedTable]
+      : tables.filter(({name}) => name.toLowerCase().includes(foldedText));
   const needsCrs = hasErrorCode(adding.error, 'tableCrsUnknown');
   return (
     <OpenDataTabBody
@@ -74,11 +84,7 @@ function TablesStep({
         subtitle={t('database.tableCount', {count: tables.length})}
         onBack={onBack}
       />
-      <SearchField
-        placeholder={t('database.search')}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
+      <SearchField placeholder={t('database.search')} value={searchText} onChangeText={search} />
       <ProgressCard
         working={adding.working}
         label={t('database.opening')}
@@ -86,7 +92,7 @@ function TablesStep({
       />
       <ErrorCard error={adding.error} />
       <SearchResults
-        items={tables.filter(({name}) => name.toLowerCase().includes(foldedText))}
+        items={shownTables}
         note={t('database.note', {limit: MAX_TABLE_ROW_COUNT})}
         renderItem={table => (
           <ListRow

@@ -50,7 +50,6 @@ export const messages = {
     hide: 'Hide {{name}}',
     reorder: 'Reorder {{name}}',
     opening: 'Opening…',
-    offline: 'Offline',
     error: 'Error',
     filtered: 'Filter',
     notPlaced: 'Not placed',

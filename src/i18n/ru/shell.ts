@@ -54,7 +54,6 @@ export const messages: Translation<typeof english.messages> = {
     hide: 'Скрыть {{name}}',
     reorder: 'Переместить {{name}}',
     opening: 'Открывается…',
-    offline: 'Нет сети',
     error: 'Ошибка',
     filtered: 'Фильтр',
     notPlaced: 'Не привязан',
