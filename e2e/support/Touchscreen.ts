@@ -11,6 +11,8 @@ export interface DragOptions {
   holdMs?: number;
   /** Lifts the finger in motion, so that the content keeps moving. */
   isFling?: boolean;
+  /** Keeps the finger on the last point until it resolves. */
+  holdUntil?(): Promise<void>;
 }
 
 const MOVE_STEP_COUNT = 12;
@@ -42,12 +44,16 @@ export class Touchscreen {
   }
 
   /** Moves one finger through `points`. The movement before a gesture activates is discarded. */
-  async drag(points: Point[], {holdMs = 0, isFling = false}: DragOptions = {}): Promise<void> {
+  async drag(
+    points: Point[],
+    {holdMs = 0, isFling = false, holdUntil}: DragOptions = {},
+  ): Promise<void> {
     await this.dispatch('touchStart', [points[0]]);
     await setTimeout(holdMs);
     for (let index = 1; index < points.length; index++) {
       await this.moveFingers([points[index - 1]], [points[index]]);
     }
+    await holdUntil?.();
     if (!isFling) {
       await setTimeout(REST_MS);
     }

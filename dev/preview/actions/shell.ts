@@ -1,3 +1,4 @@
+import {createVectorLayer} from '../../../src/model/createLayer';
 import type {VectorLayer} from '../../../src/model/layer';
 import {workspaceListStore} from '../../../src/stores/workspace/workspaceListStore';
 import {workspaceStore} from '../../../src/stores/workspace/workspaceStore';
@@ -26,3 +27,16 @@ export const paintLayer = defineAction(
       },
     })),
 );
+
+/** Adds empty layers named `Layer 1` (lowest) to `Layer <count>` to a workspace that has a map. */
+export const addEmptyLayers = defineAction('addEmptyLayers', (context, count: number) => {
+  const {layers, applyChanges} = context.getState(workspaceStore);
+  const source = {type: 'derived', origin: 'drawing'} as const;
+  return applyChanges(
+    Array.from({length: count}, (_, index) => {
+      const options = {name: `Layer ${index + 1}`, crs: layers[0].crs, source};
+      const layer = createVectorLayer({...options, fields: [], geometryKinds: ['point']}, layers);
+      return {type: 'addLayer', layerId: layer.id, layer};
+    }),
+  );
+});

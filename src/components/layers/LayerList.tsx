@@ -1,7 +1,6 @@
 import {useCallback, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useSharedValue} from 'react-native-reanimated';
 import {useStore} from '../../stores/context/useStore';
 import {workspaceStore} from '../../stores/workspace/workspaceStore';
 import {theme} from '../../theme';
@@ -9,11 +8,13 @@ import {useToast} from '../controls';
 import {LayerMenu} from './LayerMenu';
 import {LayerRow} from './LayerRow';
 import {LayerSheet, type LayerSheetName} from './LayerSheet';
-import {ReorderableRow, type RowDrag} from './ReorderableRow';
+import {ReorderableRow} from './ReorderableRow';
+import {useRenderedRange} from './useRenderedRange';
+import {useRowDrag} from './useRowDrag';
 
 const ROW_HEIGHT = 64;
 
-/** The workspace's layers, topmost first, with their menus. */
+/** The workspace's layers, topmost first, with their menus. It goes at the top of a `ListScrollView`. */
 export function LayerList() {
   const {t} = useTranslation('shell');
   const toast = useToast();
@@ -22,7 +23,10 @@ export function LayerList() {
   const rowHeight = Math.round(
     ROW_HEIGHT * Math.max(1, Math.min(useWindowDimensions().fontScale, theme.maxFontScale)),
   );
-  const drag = useSharedValue<RowDrag>(null);
+  const drag = useRowDrag(layers.length, rowHeight);
+  const {position, draggedIndex} = drag;
+  const {start, end} = useRenderedRange(rowHeight);
+  const isRendered = (index: number) => (index >= start && index < end) || index === draggedIndex;
   const [overlay, setOverlay] = useState<{layerId: string; name: 'menu' | LayerSheetName} | null>(
     null,
   );
@@ -31,34 +35,38 @@ export function LayerList() {
   const showMenu = useCallback((layerId: string) => setOverlay({layerId, name: 'menu'}), []);
 
   const layerOrder = layers.map(({id}) => id).join();
-  useLayoutEffect(() => drag.set(null), [drag, layerOrder]);
+  useLayoutEffect(() => position.set(null), [position, layerOrder]);
 
   async function dropLayer(layerId: string, fromIndex: number, toIndex: number) {
     if (toIndex === fromIndex) {
-      drag.set(null);
+      position.set(null);
       return;
     }
     await moveLayer(layerId, toIndex).catch(error => {
-      drag.set(null);
+      position.set(null);
       toast.showError(error);
     });
   }
 
   return (
     <View role="list" style={styles.list}>
-      {layers.map((layer, index) => (
-        <ReorderableRow
-          key={layer.id}
-          index={index}
-          rowCount={layers.length}
-          height={rowHeight}
-          drag={drag}
-          handleLabel={t('layers.reorder', {name: layer.name})}
-          onMove={toIndex => dropLayer(layer.id, index, toIndex)}
-        >
-          <LayerRow layer={layer} onShowMenu={showMenu} />
-        </ReorderableRow>
-      ))}
+      {layers.map((layer, index) =>
+        isRendered(index) ? (
+          <ReorderableRow
+            key={layer.id}
+            index={index}
+            rowCount={layers.length}
+            height={rowHeight}
+            drag={drag}
+            handleLabel={t('layers.reorder', {name: layer.name})}
+            onMove={toIndex => dropLayer(layer.id, index, toIndex)}
+          >
+            <LayerRow layer={layer} onShowMenu={showMenu} />
+          </ReorderableRow>
+        ) : (
+          <View key={layer.id} style={{height: rowHeight}} />
+        ),
+      )}
       {overlayLayer && overlay?.name === 'menu' && (
         <LayerMenu
           layer={overlayLayer}

@@ -3,7 +3,7 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {getLanguage} from '../../i18n';
 import {getShortCrsName} from '../../model/projections/displayName';
 import {useStore, useWorkspaceContext} from '../../stores/context/useStore';
@@ -18,6 +18,7 @@ import {useOpenWorkspace} from '../layout/useOpenWorkspace';
 import {BaseMapSection} from '../online/BaseMapSection';
 import {OfflineBanner} from '../online/OfflineBanner';
 import {LayerList} from './LayerList';
+import {ListScrollView} from './ListScrollView';
 
 function useHasLayers(): boolean {
   return useStore(workspaceStore, state => state.layers.length > 0);
@@ -76,19 +77,21 @@ export function LayersSection({onBack}: {onBack(): void}) {
         onBack={onBack}
         actions={<ZoomToAllButton />}
       />
-      <ScreenBody top={<OfflineBanner />} footer={<AddLayerButtons />}>
-        {useHasLayers() ? (
-          <Card padded={false}>
-            <LayerList />
-          </Card>
-        ) : (
-          <EmptyState
-            icon={Layers}
-            title={t('layers.emptyTitle')}
-            message={t('layers.emptyMessage')}
-          />
-        )}
-        <BaseMapSection />
+      <ScreenBody scroll={false} top={<OfflineBanner />} footer={<AddLayerButtons />}>
+        <ListScrollView contentStyle={styles.sectionContent}>
+          {useHasLayers() ? (
+            <Card padded={false}>
+              <LayerList />
+            </Card>
+          ) : (
+            <EmptyState
+              icon={Layers}
+              title={t('layers.emptyTitle')}
+              message={t('layers.emptyMessage')}
+            />
+          )}
+          <BaseMapSection />
+        </ListScrollView>
       </ScreenBody>
     </>
   );
@@ -110,7 +113,7 @@ export function LayersPanel() {
         }
       />
       <ScreenBody scroll={false} footer={<AddLayerButtons />}>
-        <ScrollView contentContainerStyle={styles.panelContent}>
+        <ListScrollView contentStyle={styles.panelContent}>
           {useHasLayers() ? (
             <LayerList />
           ) : (
@@ -121,13 +124,21 @@ export function LayersPanel() {
           <View style={styles.padded}>
             <BaseMapSection />
           </View>
-        </ScrollView>
+        </ListScrollView>
       </ScreenBody>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  sectionContent: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: theme.sizes.maxContentWidth,
+    alignSelf: 'center',
+    padding: theme.spacing.lg,
+    gap: theme.spacing.lg,
+  },
   panelContent: {flexGrow: 1},
   padded: {padding: theme.spacing.lg},
 });

@@ -2,24 +2,21 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
-import Animated, {useAnimatedStyle, withTiming, type SharedValue} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import {theme} from '../../theme';
 import {Icon} from '../controls';
+import type {RowDrag} from './useRowDrag';
 
 const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 const SHIFT_DURATION_MS = theme.durations.fastMs;
-
-/** The row that is being dragged, shared by all rows of one list. */
-export type RowDrag = {fromIndex: number; toIndex: number; offset: number} | null;
 
 interface ReorderableRowProps {
   index: number;
   rowCount: number;
   height: number;
-  drag: SharedValue<RowDrag>;
+  drag: RowDrag;
   handleLabel: string;
-  /** The list resets `drag` once it shows the new order. */
   onMove(toIndex: number): void;
   children: ReactNode;
 }
@@ -35,27 +32,19 @@ export function ReorderableRow({
   children,
 }: ReorderableRowProps) {
   const moveTo = (toIndex: number) => onMove(Math.max(0, Math.min(rowCount - 1, toIndex)));
+  const {position, start, move, finish} = drag;
   const pan = usePanGesture({
     minDistance: 2,
-    onUpdate: ({translationY}) => {
-      const offset = Math.max(
-        -index * height,
-        Math.min((rowCount - 1 - index) * height, translationY),
-      );
-      drag.value = {fromIndex: index, toIndex: index + Math.round(offset / height), offset};
-    },
-    onDeactivate: () => {
-      const toIndex = drag.value?.toIndex ?? index;
-      drag.value = {fromIndex: index, toIndex, offset: (toIndex - index) * height};
-      scheduleOnRN(moveTo, toIndex);
-    },
+    onActivate: () => start(index),
+    onUpdate: event => move(event.translationY),
+    onDeactivate: () => scheduleOnRN(moveTo, finish() ?? index),
   });
 
   const positionStyle = useAnimatedStyle(() => {
-    if (drag.value === null) {
+    if (position.value === null) {
       return {zIndex: 0, transform: [{translateY: 0}]};
     }
-    const {fromIndex, toIndex, offset} = drag.value;
+    const {fromIndex, toIndex, offset} = position.value;
     if (fromIndex === index) {
       return {zIndex: 1, transform: [{translateY: offset}]};
     }
