@@ -44,7 +44,9 @@ export interface VectorReader extends ReaderBase {
   readFeatures(options: {withAttributes: boolean}): Iterable<SourceFeature>;
   /** A faster way to the same XY geometry, without attributes, for the first frame. */
   packed?: {
+    /** The room to reserve; the store grows when it is exceeded. */
     maxVertexCount: number;
+    /** The bytes of a packed part are valid until the next feature is read. */
     readFeatures(): Iterable<SourceFeature<Geometry | PackedPart | null>>;
   };
 }

@@ -5,8 +5,8 @@ import {closeRing} from '../common/rings';
 import type {StyleClauses} from './styleClauses';
 
 /** An object of a `.map` or `.mif` file. */
-export interface MapInfoObject {
-  geometry: Geometry | null;
+export interface MapInfoObject<Shape = Geometry | null> {
+  geometry: Shape;
   clauses: StyleClauses;
   textObject?: TextObject;
 }

@@ -26,7 +26,7 @@ import {
 /** Small slices let parsed positions die young, which keeps garbage collection cheap. */
 const SLICE_BYTES = 32 * 1024;
 
-/** Records that follow each other in the file, after room for a file header. */
+/** Records that follow each other in the file. */
 interface RecordSlice {
   bytes: Uint8Array;
   records: (ShapeRecord | null)[];
@@ -89,13 +89,13 @@ export class ShpFile {
     if (offset === 0) {
       return {bytes: new Uint8Array(0), records: [null], firstIndex};
     }
-    const slice = this.copySlice(offset);
+    const slice = this.readSliceBytes(offset);
     const view = createDataView(slice);
     const records: (ShapeRecord | null)[] = [];
-    let cursor = SHP_HEADER.size;
+    let cursor = 0;
     while (
       firstIndex + records.length < this.recordCount &&
-      getOffset(firstIndex + records.length) === offset + cursor - SHP_HEADER.size &&
+      getOffset(firstIndex + records.length) === offset + cursor &&
       cursor + SHP_RECORD_HEADER.size <= slice.length
     ) {
       const start = cursor + SHP_RECORD_HEADER.size;
@@ -113,16 +113,13 @@ export class ShpFile {
     return {bytes: slice.subarray(0, cursor), records, firstIndex};
   }
 
-  /** Returns a file header for shpjs, followed by at least the whole record at `offset`. */
-  private copySlice(offset: number): Uint8Array {
+  /** Returns at least the whole record at `offset`. */
+  private readSliceBytes(offset: number): Uint8Array {
     const recordHeader = createDataView(readExactly(this.shp, offset, SHP_RECORD_HEADER.size));
     const contentLength = recordHeader.getUint32(SHP_RECORD_HEADER.contentLength) * BYTES_PER_WORD;
     const preferredLength = Math.min(SLICE_BYTES, this.shp.size - offset);
     const length = Math.max(SHP_RECORD_HEADER.size + contentLength, preferredLength);
-    const bytes = readExactly(this.shp, offset, length);
-    const slice = new Uint8Array(SHP_HEADER.size + length);
-    slice.set(bytes, SHP_HEADER.size);
-    return slice;
+    return readExactly(this.shp, offset, length);
   }
 
   private parseRecords({bytes: slice, records, firstIndex}: RecordSlice): (Geometry | null)[] {
@@ -150,7 +147,8 @@ export class ShpFile {
    */
   private simplifyShapeType(slice: Uint8Array, records: (ShapeRecord | null)[]): ArrayBuffer {
     const {baseType} = this.shapeType;
-    const copy = slice.slice();
+    const copy = new Uint8Array(SHP_HEADER.size + slice.length);
+    copy.set(slice, SHP_HEADER.size);
     const isPoints = baseType === SHAPE_TYPE.point || baseType === SHAPE_TYPE.multipoint;
     createDataView(copy).setInt32(
       SHP_HEADER.shapeType,
@@ -158,7 +156,7 @@ export class ShpFile {
       true,
     );
     if (baseType === SHAPE_TYPE.multipatch) {
-      records.forEach(record => record && removePatchTypes(copy, record));
+      records.forEach(record => record && removePatchTypes(copy.subarray(SHP_HEADER.size), record));
     }
     return copy.buffer;
   }

@@ -151,6 +151,17 @@ export class BlockCursor {
     return positions;
   }
 
+  /** Like `readPositions`, but writes X, Y pairs to the start of `target`. */
+  readCoordinates(count: number, target: Float64Array): void {
+    const {xAxis, yAxis} = this.header;
+    const originX = this.isCompressed ? this.originX : 0;
+    const originY = this.isCompressed ? this.originY : 0;
+    for (let offset = 0; offset < count * 2; offset += 2) {
+      target[offset] = xAxis.toCoordinate(this.readGridValue() + originX);
+      target[offset + 1] = yAxis.toCoordinate(this.readGridValue() + originY);
+    }
+  }
+
   private loadBlock(address: number): void {
     const {source, pageSize} = this.cache;
     const isObjectBlock = this.blockType === BLOCK_TYPE.object;

@@ -7,6 +7,7 @@ import {BlockCursor, PageCache} from './BlockCursor';
 import type {MapHeader} from './mapHeader';
 import {BLOCK_TYPE, DELETED_OBJECT_FLAG, OBJECT_TYPE} from './mapLayout';
 import {readCollection, readMultipoint, readSectionedObject} from './multipartObjects';
+import {type PackedObject, readPackedSectionedObject} from './packedObjects';
 import {
   readArc,
   readBoxShape,
@@ -19,7 +20,7 @@ import {
 } from './simpleObjects';
 import {ToolTable} from './ToolTable';
 
-type ObjectReader = (context: ObjectContext, type: number) => MapInfoObject;
+type ObjectReader<Result = MapInfoObject> = (context: ObjectContext, type: number) => Result;
 
 const OBJECT_READERS = new Map<number, ObjectReader>([
   [OBJECT_TYPE.symbol, readSymbol],
@@ -73,8 +74,21 @@ export class MapFile {
 
   /** @param address From the `.id` file; 0 for a row without an object. */
   readObject(address: number, recordNumber: number): MapInfoObject {
+    return this.readRecord(address, recordNumber, readSectionedObject);
+  }
+
+  /** Like `readObject`, but the geometry may be packed, and is then valid until the next call. */
+  readPackedObject(address: number, recordNumber: number): PackedObject {
+    return this.readRecord(address, recordNumber, readPackedSectionedObject);
+  }
+
+  private readRecord<Result>(
+    address: number,
+    recordNumber: number,
+    readSectioned: ObjectReader<Result>,
+  ): Result | MapInfoObject {
     try {
-      return address === 0 ? NO_OBJECT : this.parseObject(address, recordNumber);
+      return address === 0 ? NO_OBJECT : this.parseObject(address, recordNumber, readSectioned);
     } catch (error) {
       throw error instanceof AppError
         ? error
@@ -82,7 +96,11 @@ export class MapFile {
     }
   }
 
-  private parseObject(address: number, recordNumber: number): MapInfoObject {
+  private parseObject<Result>(
+    address: number,
+    recordNumber: number,
+    readSectioned: ObjectReader<Result>,
+  ): Result | MapInfoObject {
     const {object} = this.context;
     object.seek(address);
     const code = object.readUint8();
@@ -99,6 +117,8 @@ export class MapFile {
     if (!readObject) {
       throw new RangeError(`unknown object type ${code}`);
     }
-    return readObject(this.context, type);
+    return readObject === readSectionedObject
+      ? readSectioned(this.context, type)
+      : readObject(this.context, type);
   }
 }

@@ -100,3 +100,5 @@ export const TEXT_FLAG = {
 export const FONT_FLAG = {box: 0x100, halo: 0x200};
 
 export const ID_ENTRY_BYTES = 4;
+
+export const UNCOMPRESSED_POSITION_BYTES = 8;

@@ -8,11 +8,29 @@ import {
 } from '../common/rings';
 import type {MapInfoObject} from '../mapinfo/shapes';
 import type {BlockCursor} from './BlockCursor';
-import {MULTIPOINT_PADDING_BYTES, OBJECT_TYPE, VERSION_800_PADDING_BYTES} from './mapLayout';
+import {
+  MULTIPOINT_PADDING_BYTES,
+  OBJECT_TYPE,
+  UNCOMPRESSED_POSITION_BYTES,
+  VERSION_800_PADDING_BYTES,
+} from './mapLayout';
 import type {ObjectContext} from './simpleObjects';
 
 /** The version that introduced an object type decides the width of its counts. */
 type SectionVersion = 300 | 450 | 800;
+
+interface SectionHeader {
+  /** The index of the section's first vertex among those of the object. */
+  first: number;
+  vertexCount: number;
+  holeCount: number;
+}
+
+interface SectionedObject {
+  isRegion: boolean;
+  headers: SectionHeader[];
+  clauses: MapInfoObject['clauses'];
+}
 
 interface Section {
   holeCount: number;
@@ -21,7 +39,6 @@ interface Section {
 
 /** Section offsets are stored as if headers and positions were not compressed. */
 const UNCOMPRESSED_SECTION_BYTES = {300: 24, 450: 28, 800: 28};
-const UNCOMPRESSED_POSITION_BYTES = 8;
 const MIN_SECTION_BYTES = 16;
 /** The top bit of a polyline's data size marks it as smoothed. */
 const SMOOTH_FLAG = 2 ** 31;
@@ -53,23 +70,26 @@ function openCoordinates({object, coordinates}: ObjectContext, address: number):
   }
 }
 
-function readSections(
+function readSectionHeaders(
   cursor: BlockCursor,
   sectionCount: number,
   version: SectionVersion,
-): Section[] {
+): SectionHeader[] {
   cursor.assertCount(sectionCount, MIN_SECTION_BYTES);
   const headersLength = sectionCount * UNCOMPRESSED_SECTION_BYTES[version];
-  const headers: {first: number; vertexCount: number; holeCount: number}[] = [];
-  let totalCount = 0;
+  const headers: SectionHeader[] = [];
   for (let index = 0; index < sectionCount; index++) {
     const vertexCount = readCount(cursor, version >= 450);
     const holeCount = readCount(cursor, version >= 800);
     cursor.skip(2 * cursor.positionBytes);
     const first = Math.floor((cursor.readInt32() - headersLength) / UNCOMPRESSED_POSITION_BYTES);
     headers.push({first, vertexCount, holeCount});
-    totalCount += vertexCount;
   }
+  return headers;
+}
+
+function readSections(cursor: BlockCursor, headers: SectionHeader[]): Section[] {
+  const totalCount = headers.reduce((sum, {vertexCount}) => sum + vertexCount, 0);
   const positions = cursor.readPositions(totalCount);
   return headers.map(({first, vertexCount, holeCount}) => {
     if (first < 0 || vertexCount < 0 || holeCount < 0 || first + vertexCount > totalCount) {
@@ -79,7 +99,7 @@ function readSections(
     }
     return {
       holeCount,
-      positions: sectionCount === 1 ? positions : positions.slice(first, first + vertexCount),
+      positions: headers.length === 1 ? positions : positions.slice(first, first + vertexCount),
     };
   });
 }
@@ -109,8 +129,8 @@ function createPolyline(sections: Section[]): Geometry | null {
   );
 }
 
-/** Reads a polyline or region of any version. */
-export function readSectionedObject(context: ObjectContext, type: number): MapInfoObject {
+/** Reads the object record of a polyline or region, and moves to its coordinates. */
+export function openSectionedObject(context: ObjectContext, type: number): SectionedObject {
   const {object, coordinates, tools} = context;
   const version = getSectionVersion(type);
   const address = object.readInt32();
@@ -120,14 +140,27 @@ export function readSectionedObject(context: ObjectContext, type: number): MapIn
   object.skip((version === 800 ? VERSION_800_PADDING_BYTES : 0) + labelBytes);
   openCoordinates(context, address);
   const pen = tools.getPen(object.readUint8());
-  if (type === OBJECT_TYPE.polyline) {
-    const positions = coordinates.readPositions(Math.floor(dataSize / coordinates.positionBytes));
-    return {geometry: createLineGeometry([positions]), clauses: {pen}};
-  }
-  const sections = readSections(coordinates, sectionCount, version);
-  return REGION_TYPES.includes(type)
-    ? {geometry: createRegion(sections), clauses: {pen, brush: tools.getBrush(object.readUint8())}}
-    : {geometry: createPolyline(sections), clauses: {pen}};
+  const isRegion = REGION_TYPES.includes(type);
+  const headers =
+    type === OBJECT_TYPE.polyline
+      ? [{first: 0, vertexCount: Math.floor(dataSize / coordinates.positionBytes), holeCount: 0}]
+      : readSectionHeaders(coordinates, sectionCount, version);
+  const clauses = isRegion ? {pen, brush: tools.getBrush(object.readUint8())} : {pen};
+  return {isRegion, headers, clauses};
+}
+
+export function readSectionedGeometry(
+  cursor: BlockCursor,
+  {isRegion, headers}: SectionedObject,
+): Geometry | null {
+  const sections = readSections(cursor, headers);
+  return isRegion ? createRegion(sections) : createPolyline(sections);
+}
+
+/** Reads a polyline or region of any version. */
+export function readSectionedObject(context: ObjectContext, type: number): MapInfoObject {
+  const object = openSectionedObject(context, type);
+  return {geometry: readSectionedGeometry(context.coordinates, object), clauses: object.clauses};
 }
 
 export function readMultipoint(context: ObjectContext, type: number): MapInfoObject {
@@ -166,7 +199,7 @@ export function readCollection(context: ObjectContext, type: number): MapInfoObj
   const readPart = (sectionCount: number): Section[] => {
     const repeatedCountBytes = version === 800 ? 4 : 0;
     coordinates.skip(sectionCount > 0 ? repeatedCountBytes + labelAndBoundsBytes : 0);
-    return readSections(coordinates, sectionCount, version);
+    return readSections(coordinates, readSectionHeaders(coordinates, sectionCount, version));
   };
   const region = createRegion(readPart(ringCount));
   const polyline = createPolyline(readPart(lineCount));

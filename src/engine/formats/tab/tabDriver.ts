@@ -15,12 +15,13 @@ import {DBF_VERSION} from '../dbf/dbfLayout';
 import {detectDbfEncoding, type AttributeTable} from '../dbf/dbfTable';
 import type {FileSet, FormatDriver, SourceFeature} from '../driver';
 import {findCharsetEncoding} from '../mapinfo/charsets';
+import type {MapInfoObject} from '../mapinfo/shapes';
 import {StyleCache} from '../mapinfo/styleClauses';
 import {readRasterTable} from '../rasterTab/rasterTable';
 import {openTabAttributes} from './datTable';
 import {MapFile} from './MapFile';
 import {readMapHeader} from './mapHeader';
-import {ID_ENTRY_BYTES} from './mapLayout';
+import {ID_ENTRY_BYTES, UNCOMPRESSED_POSITION_BYTES} from './mapLayout';
 import {findDataFileName, parseTabFields, parseTabHeader, type TabHeader} from './tabHeader';
 
 const FORMAT = 'TAB';
@@ -57,6 +58,7 @@ export const tabDriver: FormatDriver = {
     const table = openTabAttributes(dataFile, fields, header, encoding);
     const mapHeader = readMapHeader(map);
     const styles = new StyleCache();
+    const openMapFile = () => new MapFile(map, mapHeader, createTextDecoder(encoding));
     return [
       {
         kind: 'vector',
@@ -71,14 +73,17 @@ export const tabDriver: FormatDriver = {
         fields: table.fields,
         encoding,
         estimatedCount: table.recordCount,
-        readFeatures: ({withAttributes}) =>
-          readFeatures(
-            new MapFile(map, mapHeader, createTextDecoder(encoding)),
-            id,
-            table,
-            styles,
-            withAttributes,
-          ),
+        readFeatures: ({withAttributes}) => {
+          const mapFile = openMapFile();
+          return readFeatures(mapFile.readObject.bind(mapFile), id, table, styles, withAttributes);
+        },
+        packed: {
+          maxVertexCount: Math.floor(map.size / UNCOMPRESSED_POSITION_BYTES),
+          readFeatures() {
+            const mapFile = openMapFile();
+            return readFeatures(mapFile.readPackedObject.bind(mapFile), id, table, styles, false);
+          },
+        },
       },
     ];
   },
@@ -111,20 +116,20 @@ function detectTableEncoding(tab: ByteSource, headerBytes: Uint8Array, dataFile:
   return detectDbfEncoding(dataFile, textColumns, [headerBytes]);
 }
 
-function* readFeatures(
-  mapFile: MapFile,
+function* readFeatures<Shape>(
+  readObject: (address: number, recordNumber: number) => MapInfoObject<Shape>,
   id: ByteSource,
   table: AttributeTable,
   styles: StyleCache,
   withAttributes: boolean,
-): Generator<SourceFeature> {
+): Generator<SourceFeature<Shape>> {
   const addresses = createDataView(readExactly(id, 0, table.recordCount * ID_ENTRY_BYTES));
   const readRow = table.createRowReader(withAttributes);
   for (let index = 0; index < table.recordCount; index++) {
     const values = readRow(index);
     if (values) {
       const address = addresses.getInt32(index * ID_ENTRY_BYTES, true);
-      const {geometry, clauses, textObject} = mapFile.readObject(address, index + 1);
+      const {geometry, clauses, textObject} = readObject(address, index + 1);
       yield {geometry, values, style: styles.getStyle(clauses), textObject};
     }
   }
