@@ -4,11 +4,14 @@ import path from 'node:path';
 import {importGeoJson, openHeadlessApp, waitForState} from '../../dev/headless';
 import {attachPython} from '../../dev/headless/attachPython';
 import {MAX_CONSOLE_LINE_COUNT} from '../../src/model/scripts/consoleLines';
+import {backgroundErrorStore} from '../../src/stores/context/backgroundErrorStore';
 import {scriptRunStore} from '../../src/stores/scripts/scriptRunStore';
 import {workspaceStore} from '../../src/stores/workspace/workspaceStore';
 import {runPython} from './scriptFixture';
 
 const SHORT_TIMEOUT_MS = 300;
+const COMMIT_THEN_LOOP =
+  'import mensula\nmensula.create_layer("kept")\nmensula.commit()\nprint("looping")\nwhile True: pass';
 const FILE_CONTENT = 'content of a private file';
 
 let app;
@@ -18,6 +21,11 @@ let serverUrl;
 let connectionCount = 0;
 
 const run = (code: string, timeoutMs?: number) => runPython(context, code, timeoutMs);
+const waitUntilLooping = () =>
+  waitForState(
+    context.getStore(scriptRunStore),
+    state => state.run.output.lines[0].text === 'looping',
+  );
 const readWithJavaScript = url => `from js import XMLHttpRequest
 request = XMLHttpRequest.new()
 request.open("GET", "${url}", False)
@@ -121,13 +129,8 @@ describe('limits', () => {
   });
 
   test('Stop ends a script whose output has streamed, and saves what it committed', async () => {
-    const running = run(
-      'import mensula\nmensula.create_layer("kept")\nmensula.commit()\nprint("looping")\nwhile True: pass',
-    );
-    await waitForState(
-      context.getStore(scriptRunStore),
-      state => state.run.output.lines[0].text === 'looping',
-    );
+    const running = run(COMMIT_THEN_LOOP);
+    await waitUntilLooping();
     context.getState(scriptRunStore).stop();
 
     expect((await running).status).toBe('stopped');
@@ -136,5 +139,14 @@ describe('limits', () => {
 
   test('the next run works', async () => {
     expect((await run('print(6 * 7)')).text).toBe('42');
+  });
+
+  test('commits that are lost to the closing of the workspace are reported', async () => {
+    const running = run(COMMIT_THEN_LOOP);
+    await waitUntilLooping();
+    await app.createWorkspace('Other');
+    await running;
+
+    expect(app.context.getState(backgroundErrorStore).error.code).toBe('scriptWorkspaceClosed');
   });
 });

@@ -57,7 +57,7 @@ test.each([
 
 test.each([
   ['ST_Area(name)', {code: 'sqlNotGeometry', name: 'ST_Area', value: 'Ёлкино'}],
-  ['ST_Buffer(geom, -5)', {code: 'sqlInvalidArgument', position: 2}],
+  ['ST_Buffer(geom, 1000001)', {code: 'sqlInvalidArgument', position: 2}],
   ['Area(obj, "km")', {code: 'sqlUnknownUnit', unit: 'km'}],
   ['ST_Transform(geom, 999999)', {code: 'sqlUnknownEpsg'}],
   ["json('{')", {code: 'sqlFailed', detail: 'malformed JSON'}],

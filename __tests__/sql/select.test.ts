@@ -204,3 +204,11 @@ describe('the features behind the rows', () => {
     expect(sql.select(statement).rowFeatures).toBeNull();
   });
 });
+
+test('adding 0 takes the number at the start of a text', () => {
+  expect(sql.getValue("'12а' + 0")).toBe(12);
+});
+
+test('empty double quotes are empty text', () => {
+  expect(sql.getValue('coalesce(NULL, "")')).toBe('');
+});

@@ -1,25 +1,32 @@
 import {AppError} from '../../model/errors/AppError';
-import type {Geometry} from '../../model/geometry';
-import {forEachPart} from '../../model/geometryParts';
+import type {Bounds, Geometry} from '../../model/geometry';
+import {forEachPart, getGeometryBounds} from '../../model/geometryParts';
 import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import type {Crs} from '../../model/projections/crs';
 import {createTransformer} from '../../model/projections/transform';
 import {
   isWithinDistance,
+  makeValid,
   PreparedGeometry,
   testPredicate,
   type SpatialPredicate,
 } from '../geometry';
+import {doBoundsMeetAcrossAntimeridian, wrapLongitudes} from '../geometry/antimeridian';
 import {decodeGeometryValue, getGeometryCrs, UNKNOWN_CRS} from './geometryValue';
 
 /** Smaller values are decoded faster than they are looked up. */
 const MIN_CACHED_VALUE_BYTES = 256;
 const MAX_CACHED_BYTES = 8 * BYTES_PER_MEGABYTE;
 const HASH_SAMPLE_COUNT = 64;
+const WORD_BYTES = 4;
 
 /** A geometry with its CRS. It keeps its index and its reprojection for the next row of a join. */
 export class Shape {
   testCount = 0;
+  overlayCount = 0;
+  private cachedBounds: Bounds | null | undefined;
+  private validShape: Shape | null | undefined;
+  private wrappedShape: Shape | undefined;
   private preparedGeometry: PreparedGeometry | undefined;
   private reprojection: {crs: Crs; shape: Shape | null} | undefined;
 
@@ -27,6 +34,24 @@ export class Shape {
 
   get prepared(): PreparedGeometry {
     return (this.preparedGeometry ??= new PreparedGeometry(this.geometry));
+  }
+
+  get bounds(): Bounds | null {
+    return (this.cachedBounds ??= getGeometryBounds(this.geometry));
+  }
+
+  /** The repaired shape; null when nothing is left of it. */
+  get valid(): Shape | null {
+    if (this.validShape === undefined) {
+      const geometry = makeValid(this.geometry);
+      this.validShape = geometry && this.derive(geometry);
+    }
+    return this.validShape;
+  }
+
+  /** The same shape within ±180°. */
+  get wrapped(): Shape {
+    return (this.wrappedShape ??= this.derive(wrapLongitudes(this.geometry)));
   }
 
   /** Returns null when a position is outside the domain of `crs`. */
@@ -52,6 +77,10 @@ export class Shape {
       });
     }
     return shape;
+  }
+
+  private derive(geometry: Geometry): Shape {
+    return geometry === this.geometry ? this : new Shape(geometry, this.crs);
   }
 }
 
@@ -93,11 +122,19 @@ export function clearShapeCache(): void {
 }
 
 function areBytesEqual(first: Uint8Array, second: Uint8Array): boolean {
-  let index = 0;
-  while (index < first.length && first[index] === second[index]) {
-    index++;
+  if (first.length !== second.length) {
+    return false;
   }
-  return index === first.length && index === second.length;
+  // A join passes its large polygon again with each row, so four bytes are compared at a time.
+  const firstView = new DataView(first.buffer, first.byteOffset, first.length);
+  const secondView = new DataView(second.buffer, second.byteOffset, second.length);
+  const lastOffset = first.length - WORD_BYTES;
+  for (let offset = 0; offset < lastOffset; offset += WORD_BYTES) {
+    if (firstView.getInt32(offset, true) !== secondView.getInt32(offset, true)) {
+      return false;
+    }
+  }
+  return firstView.getInt32(lastOffset) === secondView.getInt32(lastOffset);
 }
 
 /** Returns the CRS in which two shapes are combined: a geographic one can hold the other. */
@@ -117,7 +154,18 @@ export function alignShapes(first: Shape, second: Shape): [Shape, Shape] {
     : isMovable(first, second)
     ? second.crs
     : getCommonCrs(first, second);
-  return [first.transform(crs), second.transform(crs)];
+  return transformPair(first, second, crs);
+}
+
+/** Transforms both shapes to `crs`, and wraps them where they meet across the antimeridian. */
+export function transformPair(first: Shape, second: Shape, crs: Crs): [Shape, Shape] {
+  const [left, right] = [first.transform(crs), second.transform(crs)];
+  const needsWrapping =
+    crs.kind === 'geographic' &&
+    left.bounds &&
+    right.bounds &&
+    doBoundsMeetAcrossAntimeridian(left.bounds, right.bounds);
+  return needsWrapping ? [left.wrapped, right.wrapped] : [left, right];
 }
 
 const CONVERSE_PREDICATES: Partial<Record<SpatialPredicate, SpatialPredicate>> = {

@@ -5,7 +5,7 @@
 import type {Geometry} from '../../model/geometry';
 import type {Crs} from '../../model/projections/crs';
 import {decodeWkb} from '../../model/wkb/decodeWkb';
-import {encodeWkb} from '../../model/wkb/encodeWkb';
+import {WkbEncoder} from '../../model/wkb/encodeWkb';
 import {encodeHex} from '../../model/wkb/hex';
 
 /** Of a geometry made without an EPSG code. It takes the CRS of whatever it is combined with. */
@@ -24,6 +24,8 @@ const HEADER_SIZE = MAGIC_BYTES.length + 2;
 /** The header holds an index into this list, so a value has a meaning only in this worker. */
 const knownSystems: Crs[] = [];
 
+const wkbEncoder = new WkbEncoder();
+
 function createHeader(crs: Crs): Uint8Array {
   const knownIndex = knownSystems.findIndex(({id}) => id === crs.id);
   const index = knownIndex >= 0 ? knownIndex : knownSystems.push(crs) - 1;
@@ -36,7 +38,7 @@ export function formatGeometryExpression(wkbColumn: string, crs: Crs): string {
 }
 
 export function encodeGeometryValue(geometry: Geometry, crs: Crs): Uint8Array {
-  const wkb = encodeWkb(geometry);
+  const wkb = wkbEncoder.encode(geometry);
   const value = new Uint8Array(HEADER_SIZE + wkb.length);
   value.set(createHeader(crs));
   value.set(wkb, HEADER_SIZE);

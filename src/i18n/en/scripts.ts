@@ -142,6 +142,10 @@ export const errors: ErrorTexts<ScriptsErrorCode> = {
     title: 'Python stopped unexpectedly',
     body: 'Run the script again. Details: {{detail}}',
   },
+  scriptWorkspaceClosed: {
+    title: 'The changes of “{{name}}” were not saved',
+    body: 'Its workspace was closed while it was running. Open the workspace and run the script again.',
+  },
   scriptChangesRefused: {
     title: 'The script’s changes were refused',
     body: 'They were not made through the mensula module.',

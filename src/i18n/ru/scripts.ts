@@ -148,6 +148,10 @@ export const errors: ErrorTexts<ScriptsErrorCode> = {
     title: 'Python неожиданно остановился',
     body: 'Запустите скрипт снова. Подробности: {{detail}}',
   },
+  scriptWorkspaceClosed: {
+    title: 'Изменения скрипта «{{name}}» не сохранены',
+    body: 'Рабочий набор закрыли до завершения скрипта. Откройте его и запустите скрипт снова.',
+  },
   scriptChangesRefused: {
     title: 'Изменения скрипта отклонены',
     body: 'Они сделаны не через модуль mensula.',

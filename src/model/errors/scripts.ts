@@ -2,6 +2,7 @@ export type ScriptsErrorCode =
   | 'scriptTimeout'
   | 'scriptOutOfMemory'
   | 'pythonStopped'
+  | 'scriptWorkspaceClosed'
   | 'scriptChangesRefused'
   | 'scriptChangesTooLarge'
   | 'scriptFileTooLarge'

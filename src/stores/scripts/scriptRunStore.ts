@@ -1,11 +1,13 @@
 import type {RunResult} from '../../bridge/PythonClient';
 import {WorkerSync} from '../../bridge/WorkerSync';
+import {AppError} from '../../model/errors/AppError';
 import {SCRIPT_TIMEOUT_MS} from '../../model/limits';
 import {appendOutput, EMPTY_OUTPUT, type ConsoleOutput} from '../../model/scripts/consoleLines';
 import {toScriptError, type ScriptError, type ScriptRequest} from '../../model/scripts/protocol';
 import type {Script} from '../../model/scripts/script';
 import {getScaleDenominator} from '../../model/viewport';
 import {defineWorkspaceStore, type WorkspaceContext} from '../context';
+import {backgroundErrorStore} from '../context/backgroundErrorStore';
 import {mapViewStore} from '../map/mapViewStore';
 import {selectionStore} from '../workspace/selectionStore';
 import {snapshotStore} from '../workspace/snapshotStore';
@@ -53,6 +55,11 @@ function createRequest(context: WorkspaceContext, code: string, timeoutMs: numbe
   };
 }
 
+function createWorkspaceClosedError(name: string): AppError {
+  const message = `The workspace closed before the commits of script ${name} were saved`;
+  return new AppError('scriptWorkspaceClosed', message, {name});
+}
+
 export const scriptRunStore = defineWorkspaceStore<ScriptRunState>((context, set, get) => {
   const {client, holdPage} = context.getState(pythonStore);
   const updateRun = (patch: Partial<ScriptRun>) =>
@@ -60,7 +67,7 @@ export const scriptRunStore = defineWorkspaceStore<ScriptRunState>((context, set
   context.closeSignal.addEventListener('abort', () => get().stop());
   let startTime = 0;
 
-  async function execute(code: string, timeoutMs: number): Promise<RunResult> {
+  async function execute({name, code}: ScriptRun['script'], timeoutMs: number): Promise<RunResult> {
     await context.getState(mapViewStore).restored;
     await context.getState(snapshotStore).absorbOversizedChanges();
     const request = createRequest(context, code, timeoutMs);
@@ -77,9 +84,16 @@ export const scriptRunStore = defineWorkspaceStore<ScriptRunState>((context, set
     }
     updateRun({status: 'saving'});
     try {
+      if (context.closeSignal.aborted) {
+        throw createWorkspaceClosedError(name);
+      }
       await applyCommits(context, result.commits, request.workspace.changedLayers);
       return result;
     } catch (error) {
+      if (context.closeSignal.aborted) {
+        // The console has closed with its workspace.
+        context.getState(backgroundErrorStore).report(createWorkspaceClosedError(name));
+      }
       return {commits: [], error: toScriptError(error), hasUncommittedChanges: false};
     }
   }
@@ -104,7 +118,7 @@ export const scriptRunStore = defineWorkspaceStore<ScriptRunState>((context, set
       });
       startTime = Date.now();
       const releasePage = holdPage();
-      const {commits, error, hasUncommittedChanges} = await execute(script.code, timeoutMs).finally(
+      const {commits, error, hasUncommittedChanges} = await execute(script, timeoutMs).finally(
         releasePage,
       );
       const isStopped = error?.cause?.code === 'cancelled';

@@ -90,7 +90,8 @@ export function writeResult({capi, wasm}: Sqlite3Static, context: number, result
   } else {
     const isText = typeof result === 'string';
     // A copy survives the growth of SQLite's memory, which detaches a view of it.
-    const bytes = isText ? encoder.encode(result) : result.slice();
+    const isHeapView = !isText && result.buffer === wasm.heap8u().buffer;
+    const bytes = isText ? encoder.encode(result) : isHeapView ? result.slice() : result;
     const pointer = wasm.alloc(bytes.length + 1);
     wasm.heap8u().set(bytes, pointer);
     const setResult = isText ? api.sqlite3_result_text : api.sqlite3_result_blob;

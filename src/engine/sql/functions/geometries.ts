@@ -15,7 +15,8 @@ import type {SqlFunctionName} from '../../../model/sql/functions';
 import * as kernel from '../../geometry';
 import {resolveCrs, type AssetReader} from '../../projections/resolveCrs';
 import {encodeGeometryValue, UNKNOWN_CRS} from '../geometryValue';
-import {areShapesWithinDistance, getCommonCrs, Shape, testShapes} from '../Shape';
+import {overlayShapes} from '../overlayShapes';
+import {areShapesWithinDistance, getCommonCrs, Shape, testShapes, transformPair} from '../Shape';
 import {CallArguments, defineFunction} from './arguments';
 import type {Accumulator, FunctionDefinition} from './callbacks';
 
@@ -39,16 +40,13 @@ function defineConstruction(name: SqlFunctionName, build: (geometry: Geometry) =
 /** The result is in the CRS of the first argument. */
 function defineOverlay(
   name: SqlFunctionName,
-  overlay: (first: Geometry, second: Geometry) => Geometry | null,
+  overlay: (first: Shape, second: Shape) => Geometry | null,
 ) {
   return defineFunction(name, [2], call => {
     const [first, second] = [call.getShape(0), call.getShape(1)];
     const commonCrs = getCommonCrs(first, second);
     const resultCrs = first.crs === UNKNOWN_CRS ? commonCrs : first.crs;
-    const result = overlay(
-      first.transform(commonCrs).geometry,
-      second.transform(commonCrs).geometry,
-    );
+    const result = overlay(...transformPair(first, second, commonCrs));
     return encodeResult(
       result && new Shape(result, commonCrs).transform(resultCrs).geometry,
       resultCrs,
@@ -56,27 +54,28 @@ function defineOverlay(
   });
 }
 
+/** The result is in the first known CRS. */
 function createUnionAccumulator(): Accumulator {
-  const shapes: Shape[] = [];
+  const builder = new kernel.UnionBuilder();
+  let crs = UNKNOWN_CRS;
   return {
     add(values) {
       if (values[0] !== null) {
-        shapes.push(new CallArguments('ST_Union', values).getShape(0));
+        const shape = new CallArguments('ST_Union', values).getShape(0);
+        crs = crs === UNKNOWN_CRS ? shape.crs : crs;
+        const {valid} = shape.transform(crs);
+        if (valid) {
+          builder.add(valid.geometry);
+        }
       }
     },
-    getResult() {
-      const crs = shapes.find(shape => shape.crs !== UNKNOWN_CRS)?.crs ?? UNKNOWN_CRS;
-      return encodeResult(
-        kernel.computeUnion(shapes.map(shape => shape.transform(crs).geometry)),
-        crs,
-      );
-    },
+    getResult: () => encodeResult(builder.build(), crs),
   };
 }
 
 function bufferShape(call: CallArguments): Uint8Array | null {
   const {geometry, crs} = call.getShape(0);
-  const meters = call.getNumber(1, Number.MIN_VALUE, MAX_BUFFER_DISTANCE_METERS);
+  const meters = call.getNumber(1, -MAX_BUFFER_DISTANCE_METERS, MAX_BUFFER_DISTANCE_METERS);
   const segmentCount = call.has(2)
     ? Math.round(call.getNumber(2, MIN_BUFFER_SEGMENTS, MAX_BUFFER_SEGMENTS))
     : DEFAULT_BUFFER_SEGMENTS;
@@ -127,9 +126,13 @@ export function createGeometryFunctions(assets: AssetReader): FunctionDefinition
     defineConstruction('ST_MakeValid', kernel.makeValid),
     defineFunction('ST_Buffer', [2, 3], bufferShape),
     defineFunction('ST_Simplify', [2], simplifyShape),
-    defineOverlay('ST_Intersection', kernel.computeIntersection),
-    defineOverlay('ST_Difference', kernel.computeDifference),
-    defineOverlay('ST_Union', (first, second) => kernel.computeUnion([first, second])),
+    defineOverlay('ST_Intersection', (first, second) =>
+      overlayShapes('intersection', first, second),
+    ),
+    defineOverlay('ST_Difference', (first, second) => overlayShapes('difference', first, second)),
+    defineOverlay('ST_Union', (first, second) =>
+      kernel.computeUnion([first.geometry, second.geometry]),
+    ),
     {name: 'ST_Union', argumentCounts: [1], createAccumulator: createUnionAccumulator},
 
     defineFunction('MakePoint', [2, 3], call =>

@@ -2,6 +2,7 @@ import type {Bounds} from '../../../model/geometry';
 import {getGeometryBounds} from '../../../model/geometryParts';
 import {createTransformer} from '../../../model/projections/transform';
 import {expandBoundsByMeters, type SpatialPredicate} from '../../geometry';
+import {isBeyondAntimeridian, LONGITUDE_SHIFTS, shiftBounds} from '../../geometry/antimeridian';
 import type {GeometryStore} from '../../store/GeometryStore';
 import {UNKNOWN_CRS} from '../geometryValue';
 import {areShapesWithinDistance, getConversePredicate, Shape, testShapes} from '../Shape';
@@ -32,9 +33,13 @@ export class LayerSearcher {
   findFeatureIds(probe: Shape, meters: number): Uint32Array {
     const {store, allowedIds} = this;
     const bounds = this.getSearchBounds(probe, meters);
+    const {crs, bounds: layerBounds} = this.search.table.layer;
+    const wrapsAround =
+      crs.kind === 'geographic' && [bounds, layerBounds].some(isBeyondAntimeridian);
     const isMatch =
-      this.createPointTest(probe) ?? (index => this.testFeature(index, probe, meters));
-    const indexes = bounds ? store.search(bounds) : [];
+      (!wrapsAround && this.createPointTest(probe)) ||
+      ((index: number) => this.testFeature(index, probe, meters));
+    const indexes = !bounds ? [] : wrapsAround ? this.searchAllTurns(bounds) : store.search(bounds);
     const featureIds = new Uint32Array(indexes.length);
     let matchCount = 0;
     for (const index of indexes) {
@@ -43,6 +48,13 @@ export class LayerSearcher {
       }
     }
     return featureIds.subarray(0, matchCount).sort();
+  }
+
+  private searchAllTurns(bounds: Bounds): number[] {
+    const indexes = LONGITUDE_SHIFTS.flatMap(shift => [
+      ...this.store.search(shiftBounds(bounds, shift)),
+    ]);
+    return [...new Set(indexes)];
   }
 
   private testFeature(index: number, probe: Shape, meters: number): boolean {

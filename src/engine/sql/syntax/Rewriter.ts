@@ -34,13 +34,24 @@ export class Rewriter {
     this.suffixes.set(token, (this.suffixes.get(token) ?? '') + text);
   }
 
+  /** Returns the edited text of `nodes`, and puts `text` in its place. */
+  extract(nodes: SyntaxNode[], text: string): string {
+    const tokens = listTokens(nodes);
+    const extracted = tokens.map(token => this.formatToken(token)).join('');
+    for (const token of tokens) {
+      this.prefixes.delete(token);
+      this.suffixes.delete(token);
+    }
+    this.replace(nodes, text);
+    return extracted;
+  }
+
   render(): RewrittenSql {
     const tokens = listTokens(this.nodes);
     const endOffsets: number[] = [];
     let sql = '';
     for (const token of tokens) {
-      const text = this.replacements.get(token) ?? token.text;
-      sql += `${this.prefixes.get(token) ?? ''}${text}${this.suffixes.get(token) ?? ''} `;
+      sql += this.formatToken(token);
       endOffsets.push(sql.length);
     }
     return {
@@ -48,5 +59,10 @@ export class Rewriter {
       findSourceToken: offset =>
         tokens[endOffsets.findIndex(end => offset < end)] ?? tokens[tokens.length - 1],
     };
+  }
+
+  private formatToken(token: Token): string {
+    const text = this.replacements.get(token) ?? token.text;
+    return `${this.prefixes.get(token) ?? ''}${text}${this.suffixes.get(token) ?? ''} `;
   }
 }

@@ -50,16 +50,28 @@ export function findQueryBlocks(nodes: SyntaxNode[]): QueryBlock[] {
     .map(parseQueryBlock);
 }
 
-/** Returns the case-folded names that WITH clauses define. */
-export function findCommonTableNames(nodes: SyntaxNode[]): Set<string> {
-  const names = listSiblingLists(nodes)
+/** One definition of a WITH clause. */
+export interface CommonTable {
+  /** Case-folded. */
+  name: string;
+  body: SyntaxNode;
+  hasColumnList: boolean;
+  hasMaterializationHint: boolean;
+}
+
+export function findCommonTables(nodes: SyntaxNode[]): CommonTable[] {
+  return listSiblingLists(nodes)
     .filter(siblings => isKeyword(siblings[0], 'WITH'))
     .flatMap(siblings => {
       const end = siblings.findIndex(node => isKeyword(node, 'SELECT', 'UPDATE', 'VALUES'));
-      return splitAtCommas(siblings.slice(isKeyword(siblings[1], 'RECURSIVE') ? 2 : 1, end));
+      return splitTerms(siblings.slice(isKeyword(siblings[1], 'RECURSIVE') ? 2 : 1, end));
     })
-    .map(definition => getName(definition[0]));
-  return new Set(names.filter(name => name !== null));
+    .map(definition => ({
+      name: getName(definition[0]) ?? '',
+      body: definition[definition.length - 1],
+      hasColumnList: getParenthesized(definition[1]) !== null,
+      hasMaterializationHint: isKeyword(definition.at(-2), 'MATERIALIZED'),
+    }));
 }
 
 function isClauseStart(nodes: SyntaxNode[], index: number): boolean {

@@ -34,7 +34,10 @@ function translateSum(
     if (right.length === 0) {
       break;
     }
-    isSumNumeric = isOperator(operator, '-') || (isSumNumeric && isNumeric(right, numericNames));
+    // `house + 0` is SQLite's way to take the number at the start of a text.
+    const isConversion = right.length === 1 && right[0].kind === 'number' && right[0].text === '0';
+    isSumNumeric =
+      isOperator(operator, '-') || isConversion || (isSumNumeric && isNumeric(right, numericNames));
     if (!isSumNumeric) {
       rewriter.insertBefore(nodes[start], `${PLUS_FUNCTION}(`);
       rewriter.replace([operator], ',');

@@ -55,6 +55,7 @@ function findValuePositions(siblings: SyntaxNode[]): SyntaxNode[] {
       return isKeyword(previous, 'IN') && !isSubquery(node) ? node.children : [];
     }
     const isValue =
+      getName(node) === '' ||
       isOperator(previous, '=', '==', '<>', '!=') ||
       isKeyword(previous, 'LIKE', 'THEN', 'ELSE') ||
       // Beside + and ||, text such as ", " or "No. " is told from a name by its outer characters.

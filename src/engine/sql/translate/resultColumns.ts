@@ -29,8 +29,7 @@ export function translateResultColumns(
 ): void {
   for (const column of block.resultColumns) {
     if (isStar(column)) {
-      const qualifier = getName(column[0]);
-      const sources = block.sources.filter(item => !qualifier || item.qualifier === qualifier);
+      const sources = listStarSources(block, column);
       if (block.hasHiddenColumns && sources.some(source => source.table)) {
         rewriter.replace(column, sources.map(formatVisibleColumns).join(', '));
       }
@@ -44,9 +43,15 @@ export function translateResultColumns(
   }
 }
 
-function formatVisibleColumns({table, qualifier}: Source): string {
-  const names = table?.columns.filter(column => !column.isHidden).map(column => column.name);
-  return (names?.map(formatIdentifier) ?? ['*'])
+/** Returns the sources whose columns `*` or `table.*` stands for. */
+export function listStarSources({sources}: ResolvedBlock, star: SyntaxNode[]): Source[] {
+  const qualifier = getName(star[0]);
+  return sources.filter(source => !qualifier || source.qualifier === qualifier);
+}
+
+function formatVisibleColumns({table, columns, qualifier}: Source): string {
+  const names = columns.filter(column => !column.isHidden).map(column => column.name);
+  return (table ? names.map(formatIdentifier) : ['*'])
     .map(name => `${quoteName(qualifier)}.${name}`)
     .join(', ');
 }
@@ -66,15 +71,18 @@ export function findRowSource(block: ResolvedBlock): Source | null {
   const expressions = resultColumns.map(removeAlias);
   const candidates = [
     ...expressions.map(expression => findSourceByRole(sources, expression, 'geometry')),
-    ...expressions.map(expression =>
-      sources.find(item => item.qualifier === getName(expression[0])),
-    ),
+    ...expressions.map(expression => {
+      const reference = parseColumnReference(expression);
+      return reference
+        ? findColumnSource(sources, reference)
+        : sources.find(item => item.qualifier === getName(expression[0]));
+    }),
     ...sources,
   ];
   return candidates.find(source => source?.table) ?? null;
 }
 
-function removeAlias(resultColumn: SyntaxNode[]): SyntaxNode[] {
+export function removeAlias(resultColumn: SyntaxNode[]): SyntaxNode[] {
   if (getAlias(resultColumn) === null) {
     return resultColumn;
   }

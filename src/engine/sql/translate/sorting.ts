@@ -33,7 +33,7 @@ export function applyTextCollation(
   }
 }
 
-function getSortExpression(term: SyntaxNode[]): SyntaxNode[] {
+export function getSortExpression(term: SyntaxNode[]): SyntaxNode[] {
   const end = term.findIndex(
     (node, index) =>
       index > 0 && isKeyword(node, ...TERM_SUFFIXES) && term[index - 1].kind !== 'operator',

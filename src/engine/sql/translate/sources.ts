@@ -1,18 +1,33 @@
+import type {SqlColumn} from '../../../model/sql/columns';
 import {unquoteToken} from '../../../model/sql/names';
 import {
   getQualifier,
   isNestedJoin,
   parseFromClause,
+  type CommonTable,
   type QueryBlock,
   type TableReference,
 } from '../syntax/clauses';
 import {createSqlError, getName, getParenthesized, getRange, listTokens} from '../syntax/tree';
 import type {SqlTable, TableResolver} from '../tables';
 
-/** A table reference with the layer that it names; `table` is null for a subquery or WITH name. */
+export type SourceColumn = Pick<SqlColumn, 'name' | 'role' | 'isHidden'>;
+
+/** A subquery or WITH table, each row of which stands for a feature of `rowSource`. */
+export interface Subquery {
+  block: ResolvedBlock;
+  rowSource: Source;
+  commonTable: CommonTable | null;
+  columns: SourceColumn[];
+}
+
 export interface Source {
   reference: TableReference;
+  /** The layer that `reference` names, or that the rows of `subquery` stand for. */
   table: SqlTable | null;
+  subquery: Subquery | null;
+  /** Empty without `table`. */
+  columns: SourceColumn[];
   /** Case-folded name that qualifies the source's columns; generated for a bare subquery. */
   qualifier: string;
 }
@@ -36,11 +51,11 @@ export function resolveBlock(
 ): ResolvedBlock {
   const references = block.from.flatMap(flattenNestedJoin);
   const hasStar = block.resultColumns.some(column => column.length === 1 && isStar(column));
-  const resolve = (reference: TableReference, localNames: Set<string>): Source => ({
-    reference,
-    table: resolveReference(reference, resolver, localNames),
-    qualifier: getQualifier(reference) ?? ` subquery${reference.nodes[0].start}`,
-  });
+  const resolve = (reference: TableReference, localNames: Set<string>): Source => {
+    const table = resolveReference(reference, resolver, localNames);
+    const qualifier = getQualifier(reference) ?? ` subquery${reference.nodes[0].start}`;
+    return {reference, table, subquery: null, columns: table?.columns ?? [], qualifier};
+  };
   return {
     ...block,
     sources: references.map(reference => resolve(reference, commonTableNames)),
@@ -102,6 +117,6 @@ export function findColumnSource(
   return matches.length === 1 ? matches[0] : undefined;
 }
 
-export function findColumn({table}: Source, name: string): SqlTable['columns'][number] | null {
-  return table?.columns.find(column => column.name.toLowerCase() === name) ?? null;
+export function findColumn({columns}: Source, name: string): SourceColumn | null {
+  return columns.find(column => column.name.toLowerCase() === name) ?? null;
 }

@@ -16,6 +16,7 @@ import {
 } from '../syntax/tree';
 import type {SqlTable} from '../tables';
 import {findColumn, findColumnSource, isStar, type ResolvedBlock, type Source} from './sources';
+import {isLayerFilter} from './subqueries';
 import {DISTANCE_COLUMN, ID_COLUMN, PROBE_COLUMN, SEARCH_COLUMN, SEARCH_TABLE} from './tableSql';
 
 /** The predicates that hold only between geometries whose bounds meet, or nearly. */
@@ -46,8 +47,8 @@ export interface SearchPlan extends SpatialSearch {
   condition: SyntaxNode[];
   probe: SyntaxNode[];
   distance: SyntaxNode[] | null;
-  /** The search is a list of ids in the ON clause of an outer join, instead of a joined table. */
-  isOuterJoin: boolean;
+  /** For an outer join or a subquery, the search is a list of ids instead of a joined table. */
+  isIdList: boolean;
 }
 
 /** Returns at most one search for each source of `block`. */
@@ -58,21 +59,31 @@ export function planSearches(block: ResolvedBlock): SearchPlan[] {
   }
   const hasJoin = (...words: string[]) =>
     sources.some(({reference}) => reference.joinWords.some(word => words.includes(word)));
+  const searchableSources = sources.filter(source => isSearchable(block, source));
   const innerSources = hasJoin('RIGHT', 'FULL')
     ? []
-    : sources.filter(source => !isOuterJoin(source.reference));
+    : searchableSources.filter(source => !isOuterJoin(source.reference));
   // SQLite keeps the written order of outer and cross joins, so there the later table is searched.
-  const preferredSources = hasJoin('LEFT', 'CROSS')
+  const hasFixedOrder = hasJoin('LEFT', 'CROSS');
+  const preferredSources = hasFixedOrder
     ? [...innerSources].reverse()
     : [...innerSources].sort((first, second) => getRowCount(second) - getRowCount(first));
 
   const plans: SearchPlan[] = [];
+  // A list of ids that depends on a later table would be computed again for each pair of rows.
+  const isUsable = (plan: SearchPlan) =>
+    !plans.some(other => isCircular(plan, other)) &&
+    !(
+      hasFixedOrder &&
+      plan.isIdList &&
+      sources.slice(sources.indexOf(plan.source) + 1).some(later => refersTo(plan.probe, later))
+    );
   const planConditions = (clause: SyntaxNode[], candidates: Source[]) => {
     for (const condition of splitConjuncts(clause)) {
       const plan = candidates
         .filter(source => !plans.some(other => other.source === source))
         .map(source => planSearch(block, condition, source))
-        .find(candidate => candidate && !plans.some(other => isCircular(candidate, other)));
+        .find(candidate => candidate && isUsable(candidate));
       if (plan) {
         plans.push(plan);
       }
@@ -81,11 +92,21 @@ export function planSearches(block: ResolvedBlock): SearchPlan[] {
   for (const source of sources) {
     planConditions(
       source.reference.on,
-      isOuterJoin(source.reference) ? [source] : preferredSources,
+      isOuterJoin(source.reference)
+        ? searchableSources.filter(item => item === source)
+        : preferredSources,
     );
   }
   planConditions(block.where, preferredSources);
   return plans;
+}
+
+/** A list of ids helps only where SQLite merges the source into the query. */
+function isSearchable(block: ResolvedBlock, {subquery, reference}: Source): boolean {
+  if (block.isDistinct && isOuterJoin(reference)) {
+    return false;
+  }
+  return !subquery || (isLayerFilter(subquery) && planSearches(subquery.block).length === 0);
 }
 
 function getRowCount({table}: Source): number {
@@ -120,7 +141,7 @@ function planSearch(block: ResolvedBlock, condition: SyntaxNode[], source: Sourc
   };
   const isProbeFirstArgument = isSearchedGeometry(second);
   const probe = isProbeFirstArgument ? first : second;
-  const isSearchable =
+  const isSearch =
     (suffix.length === 0 || isComparedWithTrue) &&
     (isProbeFirstArgument || isSearchedGeometry(first)) &&
     !refersTo(
@@ -136,9 +157,9 @@ function planSearch(block: ResolvedBlock, condition: SyntaxNode[], source: Sourc
     condition,
     probe,
     distance,
-    isOuterJoin: isOuterJoin(source.reference),
+    isIdList: isOuterJoin(source.reference) || source.subquery !== null,
   };
-  return isSearchable ? plan : null;
+  return isSearch ? plan : null;
 }
 
 /** True when `nodes` may read a column of `source`. */
@@ -174,7 +195,7 @@ export function rewriteSearchCondition(plan: SearchPlan, searchIndex: number, re
     '',
   );
   const qualifier = quoteName(plan.source.qualifier);
-  const searchQualifier = plan.isOuterJoin ? SEARCH_TABLE : qualifier;
+  const searchQualifier = plan.isIdList ? SEARCH_TABLE : qualifier;
   const compare = (prefix: string, column: string, argument: SyntaxNode[]) => {
     rewriter.insertBefore(argument[0], `${prefix} ${searchQualifier}.${column} = (`);
     rewriter.insertAfter(argument[argument.length - 1], ')');
@@ -185,7 +206,7 @@ export function rewriteSearchCondition(plan: SearchPlan, searchIndex: number, re
   } else {
     rewriter.insertAfter(probe[probe.length - 1], ` AND ${searchQualifier}.${DISTANCE_COLUMN} = 0`);
   }
-  if (plan.isOuterJoin) {
+  if (plan.isIdList) {
     rewriter.insertBefore(
       condition[0],
       `${qualifier}.${ID_COLUMN} IN (SELECT ${ID_COLUMN} FROM ${SEARCH_TABLE}

@@ -1,7 +1,7 @@
 /** Turns the user's statement into one that SQLite runs on the attached feature tables. */
 import {foldName, quoteName} from '../../../model/sql/names';
 import {
-  findCommonTableNames,
+  findCommonTables,
   findQueryBlocks,
   parseColumnReference,
   splitCompound,
@@ -9,6 +9,7 @@ import {
 import {Rewriter, type RewrittenSql} from '../syntax/Rewriter';
 import type {Statement} from '../syntax/statement';
 import type {SqlTable, TableResolver} from '../tables';
+import {translateCorrelatedSorting} from './correlatedSorting';
 import {formatIdentifier, normalizeIdentifiers, normalizeName} from './identifiers';
 import {translatePlusOperators} from './plusOperator';
 import {convertQuotedStrings} from './quotedStrings';
@@ -22,6 +23,7 @@ import {
   type SearchPlan,
   type SpatialSearch,
 } from './spatialJoins';
+import {exposeFeatureIds, resolveSubqueries} from './subqueries';
 import {formatSearchSelect, formatTableSelect, ID_COLUMN, UPDATE_VIEW} from './tableSql';
 
 export interface Translation extends RewrittenSql {
@@ -39,10 +41,12 @@ export function translateStatement(
   resolver: TableResolver,
   {usesSpatialIndex}: {usesSpatialIndex: boolean},
 ): Translation {
-  const commonTableNames = findCommonTableNames(nodes);
+  const commonTableNames = new Set(findCommonTables(nodes).map(table => table.name));
   const blocks = findQueryBlocks(nodes).map(block =>
     resolveBlock(block, resolver, commonTableNames),
   );
+  const subqueries = resolveSubqueries(nodes, blocks);
+  const searches = usesSpatialIndex ? blocks.flatMap(planSearches) : [];
   const columnNames = resolver.tables.flatMap(table => table.columns.map(column => column.name));
   const aliases = blocks.flatMap(block =>
     block.resultColumns.flatMap(column => getAlias(column) ?? []),
@@ -55,12 +59,11 @@ export function translateStatement(
   convertQuotedStrings(nodes, new Set(columnNames.map(foldName)), rewriter);
   translatePlusOperators(nodes, numericNames, rewriter);
   applyTextCollation(nodes, numericNames, rewriter);
-  const searches: SearchPlan[] = [];
   for (const block of blocks) {
     translateResultColumns(block, sql, rewriter);
-    const plans = usesSpatialIndex ? planSearches(block) : [];
+    const plans = searches.filter(plan => block.sources.includes(plan.source));
     for (const plan of plans) {
-      rewriteSearchCondition(plan, searches.push(plan) - 1, rewriter);
+      rewriteSearchCondition(plan, searches.indexOf(plan), rewriter);
     }
     for (const source of block.sources) {
       replaceSource(source, formatSource(block, source, plans, searches), rewriter);
@@ -69,6 +72,11 @@ export function translateStatement(
       replaceSource(block.target, `temp.${UPDATE_VIEW}`, rewriter);
     }
   }
+  for (const subquery of subqueries) {
+    const isSearched = searches.some(plan => plan.source.subquery === subquery);
+    exposeFeatureIds(subquery, isSearched, rewriter);
+  }
+  translateCorrelatedSorting(nodes, blocks, rewriter);
 
   const mainBlock = blocks.find(block => block.nodes[0] === nodes[0]);
   const isSimpleSelect = mainBlock?.resultColumns.length && splitCompound(nodes).length === 1;
@@ -116,17 +124,19 @@ function formatSource(
 ): string | null {
   const {table} = source;
   const plan = plans.find(candidate => candidate.source === source);
-  if (!table) {
+  if (!table || source.subquery) {
     return null;
   }
-  if (plan && !plan.isOuterJoin) {
+  if (plan && !plan.isIdList) {
     const readsFeatures = readsSearchedFeatures(block, plan);
     return `(${formatSearchSelect(table, searches.indexOf(plan), readsFeatures)})`;
   }
   const select = formatTableSelect(table, {
     columns: table.columns.filter(column => block.hasHiddenColumns || !column.isHidden),
     hasIdColumn: block.hasHiddenColumns,
-    isNotIndexed: plan !== undefined,
+    isNotIndexed: searches.some(
+      item => (item.source.subquery?.rowSource ?? item.source) === source,
+    ),
   });
   return `(${select}${plans.length > 0 && !plan ? formatGroupOrder(block, source) : ''})`;
 }
