@@ -4,6 +4,7 @@ import {FONT_METRICS_ASSET_NAME} from '../../model/mapFonts';
 import type {FontMetrics} from '../../model/mapFonts';
 import {
   getDisplayBounds,
+  prepareRenderer,
   renderGeometries,
   renderLabels,
   renderSelection,
@@ -26,6 +27,7 @@ import {getColumnValues, getFeaturesById, getVisibleFeatures, resolveLayer} from
 import {createUniformStyling, paintFeatures} from './paintFeatures';
 import {paintVectorLayer} from './paintVectorLayer';
 import {paintTheme} from './thematic/paintTheme';
+import {warmUpRenderer} from './warmUpRenderer';
 
 let fontMetrics: FontMetrics | undefined;
 
@@ -53,6 +55,11 @@ async function loadLabelSources(
 }
 
 export const renderHandlers: Handler[] = [
+  handle(prepareRenderer, () => {
+    warmUpRenderer();
+    return null;
+  }),
+
   handle(renderVectorLayer, async (params, context) => {
     const layer = resolveLayer(context, params.layer);
     return {items: paintVectorLayer(params, await getVisibleFeatures(context, layer), layer)};

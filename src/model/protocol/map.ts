@@ -27,6 +27,9 @@ export const renderVectorLayer = defineMethod<RenderTarget & {layer: LayerRefere
   'view',
 );
 
+/** Has an idle worker compile its drawing loops, which speeds up its first dense frame. */
+export const prepareRenderer = defineMethod<null, null>('prepareRenderer', 'view');
+
 export const renderTheme = defineMethod<
   RenderTarget & {layer: LayerReference; theme: Theme},
   DisplayList

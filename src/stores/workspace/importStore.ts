@@ -1,13 +1,18 @@
 import {createId} from '../../model/createId';
 import {isCancellation, serializeError, type SerializedError} from '../../model/errors/AppError';
+import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import {getSourceDirectory} from '../../model/paths';
 import {inspectFiles, type ImportCandidate} from '../../model/protocol/import';
+import {prepareRenderer} from '../../model/protocol/map';
 import type {PickedFile} from '../../services/documentPicker';
 import {assertPickAcceptable, copyPickedFiles} from '../../storage/pickedFiles';
 import {defineWorkspaceStore} from '../context';
 import {addCandidateLayer} from './addCandidateLayer';
 import {createAxisQuestion, createCrsQuestion, type ImportQuestion} from './importQuestions';
 import {layerImportStore} from './layerImportStore';
+
+/** Reading a file of this size takes longer than `prepareRenderer`, which runs meanwhile. */
+const MIN_WARM_UP_FILE_BYTES = 16 * BYTES_PER_MEGABYTE;
 
 interface ImportActivity {
   step: 'copying' | 'inspecting' | 'reading';
@@ -131,6 +136,10 @@ export const importStore = defineWorkspaceStore<ImportState>((context, set, get)
       try {
         assertPickAcceptable(pickedFiles);
         context.engineClient.startLane('open');
+        if (pickedFiles.some(({size}) => (size ?? 0) >= MIN_WARM_UP_FILE_BYTES)) {
+          // A failure of the worker is reported by the frame that follows.
+          Promise.allSettled([engine.call(prepareRenderer, null)]);
+        }
         const directory = getSourceDirectory(context.workspaceId, createId());
         await repository.withPendingDirectory(directory, () =>
           addDatasets(pickedFiles, directory, layerIds),

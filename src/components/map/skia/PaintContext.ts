@@ -1,4 +1,5 @@
 import type {
+  BlendMode,
   ClipOp,
   FillType,
   FilterMode,
@@ -31,6 +32,7 @@ export const NO_MIPMAPS: MipmapMode.None = 0;
 export const REPEAT_TILES: TileMode.Repeat = 1;
 export const CLIP_OUTSIDE: ClipOp.Difference = 0;
 export const CLIP_INSIDE: ClipOp.Intersect = 1;
+export const REPLACE_PIXELS: BlendMode.Src = 1;
 export const NO_HINTING: FontHinting.None = 0;
 
 export type SkiaApi = typeof Skia;

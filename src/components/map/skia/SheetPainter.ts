@@ -63,8 +63,8 @@ export class SheetPainter {
         context.canvas.drawImage(base.image, 0, 0);
       }
       context.canvas.scale(pixelRatio, pixelRatio);
-      for (const {displayList, opacity} of frames.slice(base?.frames.length)) {
-        await paintDisplayList(context, displayList, opacity);
+      for (const frame of frames.slice(base?.frames.length)) {
+        await paintDisplayList(context, frame.displayList, frame.opacity, frame === frames[0]);
       }
       return {viewport, frames, image: surface.makeImageSnapshot()};
     } finally {

@@ -1,6 +1,12 @@
 import {getHaloStrokeWidth} from '../../../model/displayList';
 import type {DisplayItem, DisplayList, ImageItem, TextItem} from '../../../model/displayList';
-import {LINEAR_FILTER, NEAREST_FILTER, NO_HINTING, NO_MIPMAPS} from './PaintContext';
+import {
+  LINEAR_FILTER,
+  NEAREST_FILTER,
+  NO_HINTING,
+  NO_MIPMAPS,
+  REPLACE_PIXELS,
+} from './PaintContext';
 import type {PaintContext} from './PaintContext';
 import {paintPaths} from './paintPaths';
 import {paintMarkers} from './paintSigns';
@@ -10,6 +16,7 @@ export async function paintDisplayList(
   context: PaintContext,
   {items, signs}: DisplayList,
   opacity: number,
+  isCanvasEmpty = false,
 ): Promise<void> {
   const {canvas} = context;
   if (opacity < 1) {
@@ -17,8 +24,8 @@ export async function paintDisplayList(
   } else {
     canvas.save();
   }
-  for (const item of items) {
-    await paintItem(context, item, signs);
+  for (const [index, item] of items.entries()) {
+    await paintItem(context, item, signs, isCanvasEmpty && index === 0);
     context.release();
   }
   canvas.restore();
@@ -28,6 +35,7 @@ function paintItem(
   context: PaintContext,
   item: DisplayItem,
   signs: DisplayList['signs'],
+  isCanvasEmpty: boolean,
 ): Promise<void> {
   switch (item.type) {
     case 'path':
@@ -37,7 +45,7 @@ function paintItem(
     case 'text':
       return paintText(context, item);
     case 'image':
-      return context.drawEach([item], () => drawImage(context, item));
+      return context.drawEach([item], () => drawImage(context, item, isCanvasEmpty));
   }
 }
 
@@ -62,7 +70,7 @@ async function paintText(context: PaintContext, {style, runs}: TextItem): Promis
   }
 }
 
-function drawImage(context: PaintContext, item: ImageItem): void {
+function drawImage(context: PaintContext, item: ImageItem, isCanvasEmpty: boolean): void {
   const {canvas, skia, pixelRatio} = context;
   const image = skia.Image.MakeImageFromEncoded(context.own(skia.Data.fromBase64(item.base64)));
   if (!image) {
@@ -76,6 +84,11 @@ function drawImage(context: PaintContext, item: ImageItem): void {
     item.x + item.width,
     item.y + item.height,
   ].map(coordinate => Math.round(coordinate * pixelRatio));
+  const paint = context.own(skia.Paint());
+  if (isCanvasEmpty) {
+    // The same pixels as blending gives, several times faster.
+    paint.setBlendMode(REPLACE_PIXELS);
+  }
   canvas.save();
   canvas.scale(1 / pixelRatio, 1 / pixelRatio);
   canvas.drawImageRectOptions(
@@ -84,7 +97,7 @@ function drawImage(context: PaintContext, item: ImageItem): void {
     skia.XYWHRect(left, top, right - left, bottom - top),
     item.sampling === 'nearest' ? NEAREST_FILTER : LINEAR_FILTER,
     NO_MIPMAPS,
-    null,
+    paint,
   );
   canvas.restore();
 }
