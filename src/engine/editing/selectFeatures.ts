@@ -1,6 +1,6 @@
 import {buildSketchGeometry} from '../../model/editing/tool';
 import type {Selection} from '../../model/feature';
-import type {Geometry, Position} from '../../model/geometry';
+import type {Bounds, Geometry, Position} from '../../model/geometry';
 import {createTransformer, mapPositions} from '../../model/projections/transform';
 import {makeValid, PreparedGeometry} from '../geometry';
 import {createFeatureMask} from '../render/FeatureView';
@@ -48,8 +48,14 @@ function isIntersecting(polygon: PreparedGeometry, store: GeometryStore, index: 
   ) {
     return true;
   }
-  const bounds = store.getBounds(index);
-  const isNearBoundary = bounds !== null && polygon.locator?.segments.search(bounds).length !== 0;
+  const {featureBounds} = store;
+  const bounds: Bounds = [
+    featureBounds[index * 4],
+    featureBounds[index * 4 + 1],
+    featureBounds[index * 4 + 2],
+    featureBounds[index * 4 + 3],
+  ];
+  const isNearBoundary = polygon.locator?.segments.search(bounds).length !== 0;
   const geometry = isNearBoundary ? store.getGeometry(index) : null;
   return geometry !== null && polygon.intersects(geometry);
 }
