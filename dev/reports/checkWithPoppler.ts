@@ -22,6 +22,8 @@ const PAPER_POINTS = {A4: [595.28, 841.89], A3: [841.89, 1190.55], Letter: [612,
 const MAX_PAPER_ERROR_POINTS = 1;
 const MAX_SCALE_ERROR_MM = 0.5;
 const MIN_IMAGE_DPI = 200;
+/** Its square is more points than are printed as vectors. */
+const DENSE_SIDE_COUNT = 200;
 const TITLE = 'План города Ёлкино';
 const MARKUP = '<b>&amp;</b></text>';
 /** Squares of 1 km on the ground. At 55° N a degree is 63,994 m east and 111,324 m north. */
@@ -38,6 +40,12 @@ function recordCheck(name: string, isPassed: boolean, measured: unknown): void {
   if (!isPassed) {
     process.exitCode = 1;
   }
+}
+
+function checkImages(name: string, pdfPath: string): void {
+  const resolutions = listImageResolutions(pdfPath);
+  const isPassed = resolutions.length > 0 && Math.min(...resolutions) >= MIN_IMAGE_DPI;
+  recordCheck(`${name} has images of ${MIN_IMAGE_DPI} dpi`, isPassed, resolutions);
 }
 
 async function printReport(
@@ -58,7 +66,9 @@ async function openTown(app: HeadlessApp): Promise<WorkspaceContext> {
   for (const [name, getPatch] of Object.entries(DEMO_LAYERS)) {
     const files = listSiblings(path.join(PROJECT_DIRECTORY, 'dev/sample-data', `${name}.*`));
     const [layer] = await importFiles(context, files);
-    await context.getState(workspaceStore).updateLayer(layer.id, getPatch('ru'));
+    // Other labels would displace the district name that the text check looks for.
+    const patch = name === 'districts' ? getPatch('ru') : {...getPatch('ru'), labelRule: null};
+    await context.getState(workspaceStore).updateLayer(layer.id, patch);
     await context.getState(workspaceStore).moveLayer(layer.id, 0);
   }
   return context;
@@ -100,9 +110,7 @@ async function checkPageSetups(context: WorkspaceContext): Promise<void> {
         part => !text.includes(part),
       );
       recordCheck(`${name} has Cyrillic text`, missingTexts.length === 0, {missingTexts});
-      const resolutions = listImageResolutions(pdfPath);
-      const isSharp = resolutions.length > 0 && Math.min(...resolutions) >= MIN_IMAGE_DPI;
-      recordCheck(`${name} has images of ${MIN_IMAGE_DPI} dpi`, isSharp, resolutions);
+      checkImages(name, pdfPath);
     }
   }
 }
@@ -140,6 +148,19 @@ async function checkVectorPage(context: WorkspaceContext): Promise<void> {
   );
 }
 
+async function checkDenseLayer(app: HeadlessApp): Promise<void> {
+  const context = await app.createWorkspace('Dense');
+  const points = Array.from({length: DENSE_SIDE_COUNT ** 2}, (_, index) => {
+    const [column, row] = [index % DENSE_SIDE_COUNT, Math.floor(index / DENSE_SIDE_COUNT)];
+    const coordinates = [499_100 + column * 9, 6_099_100 + row * 9];
+    return {geometry: {type: 'Point' as const, coordinates}, properties: {}};
+  });
+  await importGeoJson(context, 'points', points, 32637);
+  const report = await context.getState(reportStore).create(TITLE, A4_PORTRAIT);
+  const extent = createExtentAt(context, [500_000, 6_100_000]);
+  checkImages('a dense layer', await printReport(context, changeMap(report, {extent}), 'dense'));
+}
+
 async function checkScale(app: HeadlessApp): Promise<void> {
   for (const {epsg, center, size} of KILOMETER_SQUARES) {
     const context = await app.createWorkspace(`EPSG ${epsg}`);
@@ -174,6 +195,7 @@ async function main(): Promise<void> {
     const town = await openTown(app);
     await checkPageSetups(town);
     await checkVectorPage(town);
+    await checkDenseLayer(app);
     await checkScale(app);
   } finally {
     await app.close();

@@ -1,4 +1,4 @@
-import {Canvas, FilterMode, Group, Image, MipmapMode, Rect} from '@shopify/react-native-skia';
+import {Canvas, FilterMode, Group, ImageShader, MipmapMode, Rect} from '@shopify/react-native-skia';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -15,6 +15,7 @@ import {usePageGestures} from './usePageGestures';
 import type {ReportEditor} from './useReportEditor';
 import {useViewSize} from './useViewSize';
 
+/** Pictures are drawn as shaders: Skia's `Image` ignores mipmaps, and small text breaks up. */
 const SAMPLING = {filter: FilterMode.Linear, mipmap: MipmapMode.Linear};
 
 /** The page as it will be printed, on which frames are selected, moved and resized. */
@@ -48,7 +49,16 @@ export function PageView({editor}: {editor: ReportEditor}) {
     });
     return (
       <Group key={frame.id} clip={camera.toView(box)}>
-        <Image image={picture.image} fit="fill" sampling={SAMPLING} {...imageBox} />
+        <Rect {...imageBox}>
+          <ImageShader
+            image={picture.image}
+            fit="fill"
+            rect={imageBox}
+            tx="clamp"
+            ty="clamp"
+            sampling={SAMPLING}
+          />
+        </Rect>
       </Group>
     );
   }
