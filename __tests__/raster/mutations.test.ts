@@ -1,4 +1,6 @@
 import {checkMutation, readDatasets} from '../../dev/formats/checkMutation';
+import {createRunLengthLevel} from '../../src/engine/formats/bmp/runLengthLevel';
+import {createMemorySource} from '../../src/engine/io/ByteSource';
 import {loadFixture} from './rasterFixtures';
 
 const INPUT_COUNT = 60;
@@ -24,4 +26,12 @@ test.each([
     problems.push(await checkMutation(files, original, seed));
   }
   expect(problems.filter(Boolean)).toEqual([]);
+});
+
+test('an RLE bitmap whose header claims far more pixels than its runs hold is damaged', () => {
+  const source = createMemorySource('scan.bmp', new Uint8Array(1570));
+
+  expect(() => createRunLengthLevel(source, 1078, {width: 5_111_828, height: 20}, 8)).toThrow(
+    expect.objectContaining({code: 'fileDamaged'}),
+  );
 });

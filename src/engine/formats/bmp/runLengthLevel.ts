@@ -2,12 +2,16 @@ import type {RasterSize} from '../../../model/raster/geoTransform';
 import {readAllBytes, type ByteSource} from '../../io/ByteSource';
 import type {RasterLevel} from '../../raster/RasterReader';
 import {unpackBits} from '../../raster/samples';
-import {createTruncatedError} from '../common/errors';
+import {createDamagedError, createTruncatedError} from '../common/errors';
 
 /** A count of 0 is followed by one of these, or by the length of a literal run. */
 const END_OF_LINE = 0;
 const END_OF_BITMAP = 1;
 const MOVE = 2;
+/** A run takes two bytes for up to 255 pixels. */
+const MAX_PIXELS_PER_BYTE = 128;
+/** A file may leave pixels undefined, but a size far beyond its runs comes from a damaged header. */
+const MAX_UNDEFINED_PIXEL_COUNT = 4_000_000;
 
 function decodeRunLengths(
   source: ByteSource,
@@ -56,10 +60,17 @@ export function createRunLengthLevel(
   size: RasterSize,
   bitCount: number,
 ): RasterLevel {
+  const {width, height} = size;
+  if (width * height > source.size * MAX_PIXELS_PER_BYTE + MAX_UNDEFINED_PIXEL_COUNT) {
+    throw createDamagedError(
+      source.name,
+      `${source.size} bytes cannot hold ${width} x ${height} pixels`,
+    );
+  }
   return {
     ...size,
-    blockWidth: size.width,
-    blockHeight: size.height,
+    blockWidth: width,
+    blockHeight: height,
     readBlock: async () => decodeRunLengths(source, dataOffset, size, bitCount),
   };
 }
