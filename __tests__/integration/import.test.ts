@@ -168,3 +168,22 @@ test('removing the first layer of a pick leaves the files of the dataset that is
 
   expect(await app.services.files.exists(question.candidate.source.directory)).toBe(true);
 });
+
+test('a KMZ whose main document only links to a layer opens without a failure', async () => {
+  const documents = {
+    'doc.kml': '<NetworkLink><Link><href>layers/wells.kml</href></Link></NetworkLink>',
+    'layers/wells.kml': '<Placemark><Point><coordinates>37,55</coordinates></Point></Placemark>',
+  };
+  const members = Object.entries(documents).map(([name, content]) => [
+    name,
+    Buffer.from(
+      `<kml xmlns="http://www.opengis.net/kml/2.2"><Document>${content}</Document></kml>`,
+    ),
+  ]);
+
+  const layers = await importFiles(context, [
+    writeInput('a.kmz', zipSync(Object.fromEntries(members))),
+  ]);
+
+  expect(layers).toMatchObject([{name: 'wells', featureCount: 1}]);
+});

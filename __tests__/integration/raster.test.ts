@@ -120,3 +120,15 @@ test('a damaged pyramid is named as the cause', async () => {
 
   await expect(drawCenter()).rejects.toMatchObject({code: 'pyramidDamaged'});
 });
+
+test.each(['zstd.tif', 'lerc.tif'])(
+  '%s is decoded under the policy of the engine page',
+  async name => {
+    await importFiles(context, [path.join(FIXTURE_DIRECTORY, name)]);
+    const position = applyGeoTransform(getLayer().geoTransform, 2.5, 1.5);
+
+    const [cell] = await context.getState(rasterStore).readCells(position);
+
+    expect(cell).toMatchObject({values: [2 * 5 + 3]});
+  },
+);

@@ -11,7 +11,7 @@ import {mergeParts} from '../common/rings';
 import {getBaseName, getExtension, openEntry} from '../common/siblings';
 import {WGS84_DECLARATION} from '../common/wgs84';
 import {getXmlEncoding, readXmlFile, type XmlDocument} from '../common/xml';
-import type {FormatDriver} from '../driver';
+import type {FileSet, FormatDriver} from '../driver';
 import {isRecord, readGeometry} from '../geojson/geoJsonGeometry';
 import {createKmlStyle, PRESENTATION_PATTERN} from './kmlStyle';
 
@@ -35,6 +35,10 @@ export const kmlDriver: FormatDriver = {
       throw toFileError(error, source.name);
     }
     if (records.length === 0) {
+      // GDAL's KMZ has an index that links to a document for each layer, which opens by itself.
+      if (linksToSibling(document, name, files)) {
+        return [];
+      }
       throw createNoFeaturesError(source.name);
     }
     const layerName = getBaseName(name.replace(KMZ_DOCUMENT_PATTERN, '.kmz'));
@@ -43,6 +47,13 @@ export const kmlDriver: FormatDriver = {
     ];
   },
 };
+
+function linksToSibling(document: XmlDocument, name: string, files: FileSet): boolean {
+  const directory = name.slice(0, name.lastIndexOf('/') + 1);
+  return Array.from(document.getElementsByTagName('href'))
+    .map(link => directory + (link.textContent ?? '').trim())
+    .some(target => target !== name && getExtension(target) === '.kml' && files.find(target));
+}
 
 function readRecords(document: XmlDocument): FeatureRecord[] {
   // togeojson drops positions with spaces around their commas, which Google Earth accepts.
