@@ -109,3 +109,8 @@ test('the most frequent values are listed in ascending order, with null last', (
     distinctCount: 4,
   });
 });
+
+test('a far outlier counts in the last bin and does not stretch the histogram', () => {
+  const {max, counts} = summarizeNumbers([[1, 2, 3, 4, 1_000_000]]).histogram;
+  expect([max, counts.at(-1)]).toEqual([10, 1]);
+});

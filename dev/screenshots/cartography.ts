@@ -4,8 +4,9 @@ import {
   chooseThemeType,
   openLayerEditor,
   openThemeWizard,
+  queueDataFiles,
 } from '../../e2e/cartography/steps';
-import {openSampleWorkspace} from '../preview/actions/workspace';
+import {importQueuedFiles, openSampleWorkspace} from '../preview/actions/workspace';
 import type {ScreenshotScenarios} from '../screenshotScenario';
 
 export const scenarios: ScreenshotScenarios = {
@@ -76,6 +77,13 @@ export const scenarios: ScreenshotScenarios = {
     await app.pressBack();
     await app.tap(t('styleAs.action'));
     await capture('style-as');
+  },
+
+  async mapInfoClauses(app, capture) {
+    await app.run(openSampleWorkspace, {datasets: []});
+    queueDataFiles(app, ['clauses.mif', 'clauses.mid']);
+    await app.run(importQueuedFiles);
+    await capture('style-mapinfo');
   },
 
   async pointSigns(app, capture) {

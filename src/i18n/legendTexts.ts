@@ -16,7 +16,7 @@ function formatBound(value: number, significantDigits: number): string {
 }
 
 /** Uses the fewest digits that keep different bounds apart. */
-function formatBounds(bounds: number[]): string[] {
+export function formatBounds(bounds: number[]): string[] {
   const distinctCount = new Set(bounds).size;
   for (let digits = MIN_SIGNIFICANT_DIGITS; ; digits++) {
     const labels = bounds.map(bound => formatBound(bound, digits));

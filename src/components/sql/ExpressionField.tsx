@@ -11,7 +11,7 @@ import {createCompletionKeys, createSymbolKeys} from '../editor/completionKeys';
 import {EditorKey} from '../editor/EditorKey';
 import {FunctionSheet} from './FunctionSheet';
 
-const SYMBOLS = ["'", '=', '>', '<', '+', '(', ')'];
+const SYMBOLS = ["'", '=', '>', '<', '+', '||', '(', ')'];
 
 interface ExpressionFieldProps {
   layer: VectorLayer;
@@ -53,7 +53,7 @@ export function ExpressionField({layer, value, onChangeText, ...field}: Expressi
   }
 
   const nameKeys =
-    start === end && completions.items.length > 0
+    reportedRange && start === end && completions.items.length > 0
       ? createCompletionKeys(completions.items, item => insert(item, completions.replacedLength))
       : table.columnNames.map(label => ({
           label,

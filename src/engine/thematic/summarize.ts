@@ -1,9 +1,11 @@
 import type {AttributeValue} from '../../model/feature';
-import type {NumericSummary} from '../../model/protocol/thematic';
+import type {Histogram, NumericSummary} from '../../model/protocol/thematic';
 import {getClassIndex, type IndividualTheme, type RangesTheme} from '../../model/thematicLayer';
 import {toNumber} from '../render/thematic/themeData';
 
 const HISTOGRAM_BIN_COUNT = 24;
+/** Tukey's outer fences, in interquartile ranges beyond the quartiles. */
+const OUTLIER_DISTANCE = 3;
 
 /** Leaves out nulls and infinities. */
 export function collectNumbers(values: AttributeValue[]): Float64Array {
@@ -31,25 +33,32 @@ function findMaxTotal(columns: AttributeValue[][]): number {
   return maxTotal;
 }
 
+/** A few far outliers would squeeze all the other values into one bin. */
+function computeHistogram(sorted: Float64Array): Histogram {
+  const getQuantile = (fraction: number) => sorted[Math.round(fraction * (sorted.length - 1))];
+  const margin = OUTLIER_DISTANCE * (getQuantile(0.75) - getQuantile(0.25)) || Infinity;
+  const min = Math.max(getQuantile(0), getQuantile(0.25) - margin);
+  const max = Math.min(getQuantile(1), getQuantile(0.75) + margin);
+  const counts = new Array<number>(HISTOGRAM_BIN_COUNT).fill(0);
+  for (const value of sorted) {
+    const binIndex = max > min ? Math.floor(((value - min) / (max - min)) * counts.length) : 0;
+    counts[Math.max(0, Math.min(counts.length - 1, binIndex))]++;
+  }
+  return {min, max, counts};
+}
+
 /** The columns have one length, and at least one number among them. */
 export function summarizeNumbers(columns: AttributeValue[][]): NumericSummary {
   const allValues = ([] as AttributeValue[]).concat(...columns);
-  const numbers = collectNumbers(allValues);
-  const min = numbers.reduce((least, value) => Math.min(least, value));
-  const max = numbers.reduce((greatest, value) => Math.max(greatest, value));
-  const histogram = new Array<number>(HISTOGRAM_BIN_COUNT).fill(0);
-  for (const value of numbers) {
-    const fraction = max > min ? (value - min) / (max - min) : 0;
-    histogram[Math.min(HISTOGRAM_BIN_COUNT - 1, Math.floor(fraction * HISTOGRAM_BIN_COUNT))]++;
-  }
+  const numbers = collectNumbers(allValues).sort();
   return {
-    min,
-    max,
+    min: numbers[0],
+    max: numbers[numbers.length - 1],
     valueCount: numbers.length,
     nullCount: allValues.length - numbers.length,
     positiveSum: numbers.reduce((sum, value) => sum + Math.max(0, value), 0),
     maxTotal: findMaxTotal(columns),
-    histogram,
+    histogram: computeHistogram(numbers),
   };
 }
 

@@ -34,7 +34,7 @@ export const messages = {
     wholeLayer: 'Layer default',
     selection: 'Selected: {{selectedCount, number}}',
     replaceOwn: 'Replace own styles',
-    replaceOwnHint: 'Otherwise features with a style of their own keep it',
+    replaceOwnHint: 'Otherwise features keep their own',
     resetSelection: 'Use the layer default',
     part: 'Part of the style',
     parts: {

@@ -35,7 +35,7 @@ export const messages: Translation<typeof english.messages> = {
     wholeLayer: 'Стиль слоя',
     selection: 'Выборка: {{selectedCount, number}}',
     replaceOwn: 'Заменить стили объектов',
-    replaceOwnHint: 'Иначе объекты со своим стилем сохранят его',
+    replaceOwnHint: 'Иначе у объектов останутся свои',
     resetSelection: 'Вернуть стиль слоя',
     part: 'Часть стиля',
     parts: {

@@ -44,7 +44,7 @@ export interface LegendTexts {
 type LegendContent = Pick<Legend, 'swatch' | 'entries'>;
 
 const KINDS_BY_PROMINENCE: GeometryKind[] = ['polygon', 'line', 'point'];
-const MAPINFO_CLAUSES = {polygon: 'brush', line: 'pen', point: 'symbol'} as const;
+const MAIN_PARTS = {polygon: 'fill', line: 'line', point: 'symbol'} as const;
 const SIZE_SAMPLE_FRACTIONS = [1, 0.4, 0.1];
 const MAX_SUMMARY_COLOR_COUNT = 5;
 const NEGATIVE_SAMPLE_SIZE = 12;
@@ -54,9 +54,13 @@ export function getMainGeometryKind({geometryKinds}: VectorLayer): GeometryKind 
   return KINDS_BY_PROMINENCE.find(kind => geometryKinds.includes(kind)) ?? 'polygon';
 }
 
-/** Every object of a MapInfo table has its own style, so the first one stands for the layer. */
+/**
+ * A file with styles (TAB, MIF, KML, DXF) has one for each object, so the first stands for the
+ * layer. Imported styles have serial numbers as ids, unlike those that the user makes.
+ */
 function getTypicalStyle({defaultStyle, styles}: VectorLayer, kind: GeometryKind): Style {
-  const firstStyle = Object.values(styles).find(({mapInfo}) => mapInfo?.[MAPINFO_CLAUSES[kind]]);
+  const [, firstStyle] =
+    Object.entries(styles).find(([id, style]) => /^\d+$/.test(id) && style[MAIN_PARTS[kind]]) ?? [];
   return {...defaultStyle, ...firstStyle};
 }
 

@@ -35,7 +35,7 @@ export type GraphicsByCode = Map<string, SignGraphic | null>;
 const GRADIENT_STEP_COUNT = 32;
 const BAR_HEIGHT_FRACTIONS = [0.55, 0.9, 0.7];
 const MAX_OUTLINE_WIDTH = 3;
-const MAX_REPEAT_COUNT = 12;
+const MAX_REPEAT_COUNT = 32;
 // prettier-ignore
 const DOT_POSITIONS = [[0.2, 0.28], [0.55, 0.2], [0.8, 0.42], [0.42, 0.55], [0.22, 0.78], [0.68, 0.78]];
 

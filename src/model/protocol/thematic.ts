@@ -4,6 +4,13 @@ import {defineMethod} from './method';
 
 /** Every method looks at the features that pass the layer's filter. */
 
+/** Value counts in equal intervals. Far outliers, beyond `min` or `max`, count in the end bins. */
+export interface Histogram {
+  min: number;
+  max: number;
+  counts: number[];
+}
+
 export interface NumericSummary {
   min: number;
   max: number;
@@ -12,8 +19,7 @@ export interface NumericSummary {
   positiveSum: number;
   /** The greatest sum of one feature's positive values in all the columns. */
   maxTotal: number;
-  /** Value counts in equal intervals from `min` to `max`. */
-  histogram: number[];
+  histogram: Histogram;
 }
 
 /** Rejects with `themeFieldNotNumeric`, or with `fieldHasNoValues` when there are only nulls. */

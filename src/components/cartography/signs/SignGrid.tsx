@@ -49,7 +49,7 @@ export function SignGrid({signs, selectedCode, onPick}: SignGridProps) {
           width={cellWidth - 2 * (CELL_PADDING + CELL_BORDER_WIDTH)}
           height={SWATCH_HEIGHT}
         />
-        <Text variant="caption" numberOfLines={3}>
+        <Text variant="tiny" numberOfLines={3}>
           {name}
         </Text>
         {otherName !== name && (
