@@ -172,6 +172,17 @@ describe('dissolve', () => {
     );
   });
 
+  test('sums 64-bit integers exactly', () => {
+    const cells = createInput('cells', [
+      [readWkt('POINT(0 0)'), 'a', '9007199254740993'],
+      [readWkt('POINT(1 1)'), 'a', 2],
+    ]);
+
+    const {features} = runOperation({type: 'dissolve', field: null, sumFields: ['pop']}, cells);
+
+    expect(features[0].values).toEqual([2, '9007199254740995']);
+  });
+
   test('without a field merges everything', () => {
     expect(runOperation({type: 'dissolve', field: null, sumFields: []}, CELLS).rows).toEqual([
       [3, 3],

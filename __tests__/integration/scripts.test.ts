@@ -86,6 +86,16 @@ describe('the mensula module', () => {
       '1',
     ],
     [
+      'reads back an assigned 64-bit integer',
+      'well = wells.get_feature(1)\nwell["depth"] = 2**62 + 1\nprint(well["depth"] - 2**62)',
+      '1',
+    ],
+    [
+      'stores a datetime',
+      'from datetime import datetime\nwells.add_field("at", datetime)\nwells.update(1, {"at": datetime(2026, 5, 1, 9, 30, 5, 250999)})\nprint(wells.get_feature(1)["at"])',
+      '2026-05-01T09:30:05.250999',
+    ],
+    [
       'keeps the geometry of a deleted feature',
       'well = wells.get_feature(1)\nwells.delete(well)\nprint(well.geometry["type"])',
       'Point',

@@ -15,7 +15,7 @@ export type RouteParameters = {
   Reports: undefined;
   ReportEditor: {reportId: string};
   Scripts: undefined;
-  ScriptEditor: {scriptId: string};
+  ScriptEditor: {scriptId: string; line?: number};
   Projections: undefined;
   Connections: undefined;
   /** Without `connectionId` the form makes a new connection. */

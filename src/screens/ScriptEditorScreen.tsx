@@ -36,7 +36,7 @@ export function ScriptEditorScreen({route}: ScreenProps<'ScriptEditor'>) {
   const script = scripts?.find(({id}) => id === route.params.scriptId);
   usePythonPage();
   return script ? (
-    <OpenScript key={script.id} script={script} />
+    <OpenScript key={script.id} script={script} initialLine={route.params.line} />
   ) : (
     <Screen title={t('title')}>
       {scripts ? <EmptyState icon={Code} title={t('missing')} /> : <LoadingView />}
@@ -44,7 +44,7 @@ export function ScriptEditorScreen({route}: ScreenProps<'ScriptEditor'>) {
   );
 }
 
-function OpenScript({script}: {script: Script}) {
+function OpenScript({script, initialLine}: {script: Script; initialLine?: number}) {
   const {t} = useTranslation('scripts');
   const {t: tCommon} = useTranslation();
   const isWide = useIsWide();
@@ -62,6 +62,10 @@ function OpenScript({script}: {script: Script}) {
       () => setSaveFailed(false),
       () => setSaveFailed(true),
     );
+  }
+
+  function goToLine(line: number): void {
+    editor.current?.send({type: 'goTo', offset: getLineRange(script.code, line).start});
   }
 
   function startRun(): void {
@@ -100,18 +104,14 @@ function OpenScript({script}: {script: Script}) {
           code={script.code}
           errorLine={run?.script.code === script.code ? run.error?.line ?? null : null}
           onChangeCode={saveCode}
+          onReady={() => initialLine && goToLine(initialLine)}
           style={styles.editor}
         />
         <View
           style={[styles.console, isWide ? styles.sideConsole : isKeyboardVisible && styles.hidden]}
         >
           <ConsoleStatus run={run} />
-          <ConsoleView
-            run={run}
-            onGoToLine={line =>
-              editor.current?.send({type: 'goTo', offset: getLineRange(script.code, line).start})
-            }
-          />
+          <ConsoleView run={run} onGoToLine={goToLine} />
         </View>
       </View>
       {isMenuOpen && (

@@ -1,4 +1,12 @@
-import {useCallback, useEffect, useImperativeHandle, useRef, useState, type Ref} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type Ref,
+} from 'react';
 import {StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle} from 'react-native';
 import {NO_COMPLETIONS, type CompletionList, type Snippet} from '../../model/editor/completion';
 import {
@@ -37,6 +45,8 @@ interface CodeEditorProps {
   /** Typing runs ahead of `text`, so the page takes `text` only when this number changes. */
   textVersion: number;
   onChangeText(text: string): void;
+  /** Called when the page has loaded and has its text. */
+  onReady?(): void;
   errorRange: TextRange | null;
   complete(text: string, offset: number): CompletionList;
   keys: EditorKeyProps[];
@@ -52,6 +62,7 @@ export function CodeEditor({
   text,
   textVersion,
   onChangeText,
+  onReady,
   errorRange,
   complete,
   keys,
@@ -98,6 +109,12 @@ export function CodeEditor({
     [send, loadCount, textVersion],
   );
   useEffect(() => send({type: 'markError', range: errorRange}), [send, loadCount, errorRange]);
+  const notifyReady = useEffectEvent(() => onReady?.());
+  useEffect(() => {
+    if (loadCount > 0) {
+      notifyReady();
+    }
+  }, [loadCount]);
 
   function receiveEvent(event: EditorEvent): void {
     if (event.type === 'ready') {

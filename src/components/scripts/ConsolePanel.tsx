@@ -30,7 +30,8 @@ export function ConsolePanel() {
       </ScreenBody>
     );
   }
-  const editScript = () => navigation.navigate('ScriptEditor', {scriptId: run.script.id});
+  const editScript = (line?: number) =>
+    navigation.navigate('ScriptEditor', {scriptId: run.script.id, line});
   return (
     <ScreenBody
       scroll={false}
@@ -41,7 +42,7 @@ export function ConsolePanel() {
               variant="plain"
               icon={Pencil}
               label={t('console.edit')}
-              onPress={editScript}
+              onPress={() => editScript()}
             />
           )}
           {isRunActive(run) ? (

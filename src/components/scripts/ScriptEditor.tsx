@@ -42,10 +42,18 @@ interface ScriptEditorProps {
   code: string;
   errorLine: number | null;
   onChangeCode(code: string): void;
+  onReady(): void;
   style: StyleProp<ViewStyle>;
 }
 
-export function ScriptEditor({editorRef, code, errorLine, onChangeCode, style}: ScriptEditorProps) {
+export function ScriptEditor({
+  editorRef,
+  code,
+  errorLine,
+  onChangeCode,
+  onReady,
+  style,
+}: ScriptEditorProps) {
   const {t} = useTranslation('scripts');
   const {t: tSql} = useTranslation('sql');
   const layers = useStore(workspaceStore, state => state.layers);
@@ -66,6 +74,7 @@ export function ScriptEditor({editorRef, code, errorLine, onChangeCode, style}: 
         text={code}
         textVersion={0}
         onChangeText={onChangeCode}
+        onReady={onReady}
         errorRange={errorRange}
         complete={(text, offset) => completePython(text, offset, tables)}
         keys={[

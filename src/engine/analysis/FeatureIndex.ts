@@ -5,8 +5,8 @@ import {getGeometryBounds} from '../../model/geometryParts';
 import type {Crs} from '../../model/projections/crs';
 import {createTransformer, mapPositions} from '../../model/projections/transform';
 import {expandBoundsByMeters, PreparedGeometry, UnionBuilder} from '../geometry';
+import {isBeyondAntimeridian, LONGITUDE_SHIFTS} from '../geometry/antimeridian';
 import {doBoundsIntersect, padBounds} from '../geometry/bounds';
-import {FULL_TURN_DEGREES} from '../geometry/longitudes';
 import {GeometryStore} from '../store/GeometryStore';
 import type {AnalysisInput, AnalysisRun, ProgressRange} from './AnalysisRun';
 
@@ -14,8 +14,6 @@ import type {AnalysisInput, AnalysisRun, ProgressRange} from './AnalysisRun';
 const MAX_CACHED_VERTEX_COUNT = 600_000;
 /** Transformed bounds are sampled, so they get a margin of this fraction of their size. */
 const BOUNDS_MARGIN = 0.05;
-/** A shape may continue beyond ±180°, where it meets features stored a full turn away. */
-const LONGITUDE_SHIFTS = [0, FULL_TURN_DEGREES, -FULL_TURN_DEGREES];
 
 interface IndexOptions {
   crs: Crs;
@@ -126,9 +124,8 @@ function findSearchWindow(input: AnalysisInput, {near, marginMeters}: IndexOptio
   }
   const size = Math.max(bounds[2] - bounds[0], bounds[3] - bounds[1], 1 / input.crs.metersPerUnit);
   const window = padBounds(bounds, size * BOUNDS_MARGIN);
-  const isBeyondAntimeridian = (tested: Bounds | null) =>
-    !tested || Math.max(-tested[0], tested[2]) > FULL_TURN_DEGREES / 2;
-  return input.crs.kind === 'geographic' && [window, input.bounds].some(isBeyondAntimeridian)
+  const mayWrap = !input.bounds || [window, input.bounds].some(isBeyondAntimeridian);
+  return input.crs.kind === 'geographic' && mayWrap
     ? [-Infinity, window[1], Infinity, window[3]]
     : window;
 }

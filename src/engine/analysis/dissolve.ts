@@ -16,11 +16,14 @@ export const COUNT_FIELD: FieldDefinition = {name: 'count', type: 'int', width: 
 /** Of the progress, the share of reading; the rest is merging. */
 const READ_SHARE = 0.3;
 
+/** An integer field is summed exactly, in 64 bits. */
+type Sum = bigint | number | null;
+
 interface Group {
   builder: UnionBuilder;
   featureCount: number;
   /** Null until a value is added, as in SQL's SUM. */
-  sums: (number | null)[];
+  sums: Sum[];
 }
 
 /** Merges the features that have equal values of a field. */
@@ -45,9 +48,11 @@ export function dissolveFeatures(
       group.builder.add(geometry);
       group.featureCount++;
       sumIndices.forEach((fieldIndex, sumIndex) => {
-        if (values[fieldIndex] !== null) {
-          group.sums[sumIndex] = (group.sums[sumIndex] ?? 0) + Number(values[fieldIndex]);
-        }
+        group.sums[sumIndex] = addValue(
+          group.sums[sumIndex],
+          values[fieldIndex],
+          input.fields[fieldIndex],
+        );
       });
     }
     return groups;
@@ -62,7 +67,10 @@ export function dissolveFeatures(
       const geometry = builder.build(fraction =>
         run.reportProgress([READ_SHARE, 1], (builtCount + fraction) / groupCount),
       );
-      yield {geometry, values: [...keyIndices.map(() => key), featureCount, ...sums]};
+      yield {
+        geometry,
+        values: [...keyIndices.map(() => key), featureCount, ...sums.map(formatSum)],
+      };
     }
   }
 
@@ -79,4 +87,21 @@ export function dissolveFeatures(
     ],
     features: generateFeatures(),
   };
+}
+
+function addValue(sum: Sum, value: AttributeValue, {type}: FieldDefinition): Sum {
+  if (value === null) {
+    return sum;
+  }
+  const isExact = type === 'int' && typeof sum !== 'number' && Number.isInteger(Number(value));
+  return isExact ? BigInt(sum ?? 0) + BigInt(value) : Number(sum ?? 0) + Number(value);
+}
+
+/** An integer outside the safe range is stored as its decimal text. */
+function formatSum(sum: Sum): AttributeValue {
+  return typeof sum !== 'bigint'
+    ? sum
+    : Number.isSafeInteger(Number(sum))
+    ? Number(sum)
+    : String(sum);
 }

@@ -147,7 +147,9 @@ function createHostFunctions(script: ScriptWorkspace, onCommit: (commit: ScriptC
     ) {
       const patch = convertPatch(layerId, properties, geometry);
       script.updateFeature(layerId, featureId, patch);
-      return patch;
+      const {fields} = script.getLayerSchema(layerId);
+      const integerFields = fields.filter(({type}) => type === 'int').map(({name}) => name);
+      return {...patch, integerFields};
     },
 
     deleteFeatures: (layerId: string, featureIds: number[]) =>

@@ -13,6 +13,10 @@ ISSUE_TEXTS = {
 }
 
 
+def _list_fields(names):
+    return [names] if isinstance(names, str) else list(names)
+
+
 def _analyze(name, suffix, operation, source, other=None):
     subset = encode_subset(source)
     layer_name = f"{Layer(subset['layerId']).name}_{suffix}" if name is None else check_name(name)
@@ -42,7 +46,7 @@ def overlay(source, other, method="intersect", split_fields=(), name=None):
     operation = {
         "type": "overlay",
         "method": method,
-        "proportionalFields": list(split_fields),
+        "proportionalFields": _list_fields(split_fields),
         "otherProportionalFields": [],
     }
     return _analyze(name, method, operation, source, other)
@@ -50,5 +54,5 @@ def overlay(source, other, method="intersect", split_fields=(), name=None):
 
 def dissolve(source, field=None, sum_fields=(), name=None):
     """Merges the features that have the same value of `field`, or all of them."""
-    operation = {"type": "dissolve", "field": field, "sumFields": list(sum_fields)}
+    operation = {"type": "dissolve", "field": field, "sumFields": _list_fields(sum_fields)}
     return _analyze(name, "dissolve", operation, source)

@@ -4,6 +4,7 @@ from ._host import call_host
 from .features import Feature, encode_geometry, encode_parameters, encode_properties, read_features
 
 FIELD_TYPES = {str: "char", int: "int", float: "float", bool: "logical", datetime.date: "date"}
+DATE_KINDS = {datetime.datetime: "dateTime", datetime.time: "time"}
 
 _UNCHANGED = object()
 
@@ -74,7 +75,10 @@ class Layer:
             "updateFeature", self._id, feature_id, encode_properties(properties), encoded_geometry
         )
         if isinstance(feature, Feature):
-            feature._properties.update(stored["attributes"])
+            for name, value in stored["attributes"].items():
+                # An integer that JSON cannot hold exactly arrives as text.
+                is_large_integer = isinstance(value, str) and name in stored["integerFields"]
+                feature._properties[name] = int(value) if is_large_integer else value
             if "geometry" in stored and feature._page.geometries is not None:
                 feature._page.geometries[feature_id] = stored["geometry"]
 
@@ -92,7 +96,7 @@ class Layer:
         call_host("select", self._id, self._get_ids(features))
 
     def add_field(self, name, field_type):
-        """Adds a field. `field_type` is str, int, float, bool, datetime.date or a name from `fields`."""
+        """Adds a field. `field_type` is str, int, float, bool, a datetime class or a name from `fields`."""
         if name.lower() in map(str.lower, self.fields):
             raise ValueError(f"Layer {self.name!r} already has a field {name!r}")
         call_host("addField", self._id, _encode_field(name, field_type))
@@ -140,6 +144,8 @@ def check_name(name):
 
 
 def _encode_field(name, field_type):
+    if field_type in DATE_KINDS:
+        return {**_encode_field(name, "date"), "dateKind": DATE_KINDS[field_type]}
     type_name = FIELD_TYPES.get(field_type, field_type)
     if type_name not in FIELD_TYPES.values():
         raise ValueError(f"Field {name!r} has an unknown type {field_type!r}")
