@@ -6,12 +6,13 @@ import {importFiles, openHeadlessApp, waitForImports} from '../../dev/headless';
 import {waitForState} from '../../dev/importPickedFiles';
 import {createPickedFile} from '../../dev/node/nodeDocumentPicker';
 import {getSampleFiles} from '../../e2e/support/sampleData';
-import {deleteFeatures} from '../../src/model/changes/buildChanges';
+import {addFields, deleteFeatures} from '../../src/model/changes/buildChanges';
 import {MAX_FILE_SIZE_BYTES} from '../../src/model/limits';
 import {getWorkspaceDirectory, WORKSPACE_DATABASE_NAME} from '../../src/model/paths';
 import {WGS84} from '../../src/model/projections/crs';
 import {getFeatures} from '../../src/model/protocol/features';
 import {importStore} from '../../src/stores/workspace/importStore';
+import {layerImportStore} from '../../src/stores/workspace/layerImportStore';
 import {workspaceListStore} from '../../src/stores/workspace/workspaceListStore';
 import {workspaceStore} from '../../src/stores/workspace/workspaceStore';
 
@@ -186,4 +187,13 @@ test('a KMZ whose main document only links to a layer opens without a failure', 
   ]);
 
   expect(layers).toMatchObject([{name: 'wells', featureCount: 1}]);
+});
+
+test('a layer with an added field is not reopened with another encoding', async () => {
+  const [layer] = await importFiles(context, getSampleFiles('parks'));
+  await getStore().applyChanges(addFields(layer, [{name: 'note', type: 'char', width: null}]));
+
+  const reopening = context.getState(layerImportStore).reopenWithEncoding(layer.id, 'ibm866');
+
+  await expect(reopening).rejects.toMatchObject({code: 'layerAlreadyEdited'});
 });

@@ -1,5 +1,6 @@
 import type {CallOptions} from '../../bridge/EngineClient';
 import {AppError, isCancellation} from '../../model/errors/AppError';
+import type {Field} from '../../model/feature';
 import {getVectorLayer, isVectorLayer, type VectorLayer} from '../../model/layer';
 import {buildSnapshot} from '../../model/protocol/import';
 import type {FileSource} from '../../model/source';
@@ -19,8 +20,13 @@ interface LayerImportState {
   reopenWithEncoding(layerId: string, encoding: string, options?: CallOptions): Promise<void>;
 }
 
-function assertUnedited(layer: VectorLayer): void {
-  if (layer.revision > 0) {
+function listColumns(fields: Field[]): string {
+  return fields.map(field => field.column).join();
+}
+
+/** Adding or deleting a field leaves the revision as it is, so it shows only against the source. */
+function assertUnedited(layer: VectorLayer, sourceFields = layer.fields): void {
+  if (layer.revision > 0 || listColumns(layer.fields) !== listColumns(sourceFields)) {
     throw new AppError('layerAlreadyEdited', `layer was edited: name=${layer.name}`, {
       layerName: layer.name,
     });
@@ -52,7 +58,7 @@ export const layerImportStore = defineWorkspaceStore<LayerImportState>((context,
       directory => engine.call(buildSnapshot, {source, directory}, options),
       async (transaction, properties) => {
         const layer = transaction.getVectorLayer(layerId);
-        assertUnedited(layer);
+        assertUnedited(layer, layer.state === 'ready' ? properties.fields : layer.fields);
         transaction.releaseSnapshot(layer);
         transaction.replaceLayer({...layer, ...properties, source});
         await forgetLayerHistory(transaction, layerId);
