@@ -93,7 +93,8 @@ export class LaneClient {
     if (message.type === 'progress') {
       request.onProgress?.(message.fraction);
     } else if (message.type === 'chunk') {
-      this.fileWrite = this.writeChunk(message.id, message.path, message.base64);
+      const {id, path, base64} = message;
+      this.fileWrite = this.fileWrite.then(() => this.writeChunk(id, path, base64));
     } else {
       this.running.delete(message.id);
       if (message.type === 'result') {

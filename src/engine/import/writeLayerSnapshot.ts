@@ -20,10 +20,12 @@ import type {EngineContext} from '../runtime/EngineContext';
 import {MAX_CHUNK_BYTES} from '../runtime/RequestServer';
 import {StyleRegistry} from './StyleRegistry';
 
-/** A part is built in memory, so a larger layer is written as several. */
-const MAX_PART_BYTES = 80 * BYTES_PER_MEGABYTE;
-/** Of the progress of one part, the share of building it; the rest is sending it. */
+/** A larger layer is written as several parts, each built in memory while the last is sent. */
+const MAX_PART_BYTES = 16 * BYTES_PER_MEGABYTE;
+/** Of the progress, the share of building the parts; the rest is sending them. */
 const BUILD_SHARE = 0.5;
+/** While a part is being sent, building pauses this often to receive the app's acknowledgements. */
+const BUILD_SLICE_MS = 12;
 const PROGRESS_INTERVAL_FEATURES = 256;
 
 interface SnapshotInput {
@@ -113,50 +115,68 @@ export async function writeLayerSnapshot(
   let builder = createBuilder();
   let featureCount = 0;
   let sentCount = 0;
+  let sliceStart = 0;
+  let sending: Promise<void> = Promise.resolve();
+  let isSending = false;
 
-  function reportProgress(sentFraction: number): void {
-    const partShare = BUILD_SHARE + (1 - BUILD_SHARE) * sentFraction;
+  function reportProgress(): void {
     if (estimatedCount) {
-      context.reportProgress((sentCount + (featureCount - sentCount) * partShare) / estimatedCount);
+      const doneCount = BUILD_SHARE * featureCount + (1 - BUILD_SHARE) * sentCount;
+      context.reportProgress(doneCount / estimatedCount);
     }
   }
 
-  function* readPartChunks(): Generator<Uint8Array> {
-    const {file} = builder.database;
-    let sentSize = 0;
+  function* readPartChunks({file}: LayerDatabase, partCount: number): Generator<Uint8Array> {
     for (const chunk of file.readChunks(MAX_CHUNK_BYTES)) {
       yield chunk;
-      sentSize += chunk.length;
-      reportProgress(sentSize / file.size);
+      sentCount += (partCount * chunk.length) / file.size;
+      reportProgress();
     }
   }
 
-  async function sendPart(): Promise<void> {
-    builder.commit();
+  async function sendPart(part: PartBuilder): Promise<void> {
     const name = `part-${parts.length}.sqlite`;
     const path = `${directory}/${name}`;
-    parts.push({name, path, size: await context.writeFile(path, readPartChunks())});
-    sentCount = featureCount;
+    isSending = true;
+    try {
+      part.commit();
+      const chunks = readPartChunks(part.database, featureCount - sentCount);
+      parts.push({name, path, size: await context.writeFile(path, chunks)});
+    } finally {
+      isSending = false;
+      part.close();
+    }
   }
 
   try {
     for (const feature of features) {
       if (builder.getByteCount() > MAX_PART_BYTES) {
-        await sendPart();
-        builder.close();
+        await sending;
+        const fullPart = builder;
         builder = createBuilder();
+        sending = sendPart(fullPart);
+        // Its failure is thrown where it is next awaited.
+        Promise.allSettled([sending]);
       }
       builder.insert(++featureCount, feature, registry.getStyleId(feature.style));
       if (feature.geometry) {
         extendExtent(extent, feature.geometry);
       }
       if (featureCount % PROGRESS_INTERVAL_FEATURES === 0) {
-        reportProgress(0);
+        reportProgress();
+      }
+      if (isSending && Date.now() - sliceStart > BUILD_SLICE_MS) {
+        await new Promise(resolve => setTimeout(resolve, 0));
+        sliceStart = Date.now();
       }
     }
-    await sendPart();
-  } finally {
+    await sending;
+  } catch (error) {
     builder.close();
+    // The app deletes the directory once it has the error.
+    await Promise.allSettled([sending]);
+    throw error;
   }
+  await sendPart(builder);
   return {...extent, fields, featureCount, styles: registry.styles, parts};
 }

@@ -8,15 +8,18 @@ import type {WorkerMessage} from './workerMessages';
 const PROGRESS_INTERVAL_MS = 100;
 /** Its base64 text is 1 MiB. */
 export const MAX_CHUNK_BYTES = 768 * 1024;
+/** One crosses the bridge while the app writes the other. More would delay the map's frames. */
+const MAX_PENDING_CHUNK_COUNT = 2;
 
+type ChunkCallback = (error: SerializedError | null) => void;
 type PostMessage = (message: WorkerMessage, transfer?: ArrayBuffer[]) => void;
 
 /** Answers the app's requests in one worker. */
 export class RequestServer {
   readonly workspace: EngineWorkspace;
   private readonly handlersByName: Map<string, Handler>;
-  /** By request id: what to call when the app has written that request's chunk. */
-  private readonly chunkCallbacks = new Map<number, (error: SerializedError | null) => void>();
+  /** By request id: what to call when the app has written each of its chunks, oldest first. */
+  private readonly chunkCallbacks = new Map<number, ChunkCallback[]>();
 
   constructor(
     handlers: Handler[],
@@ -29,8 +32,7 @@ export class RequestServer {
 
   receive(message: MessageToWorker): void {
     if (message.type === 'chunkWritten') {
-      this.chunkCallbacks.get(message.id)?.(message.error);
-      this.chunkCallbacks.delete(message.id);
+      this.chunkCallbacks.get(message.id)?.shift()?.(message.error);
     } else {
       // A failed update is left uncaught: the page then replaces this worker.
       this.workspace.applyUpdate(message.update);
@@ -47,6 +49,8 @@ export class RequestServer {
       this.send({type: 'result', id, result: await handler.run(params, this.createContext(id))});
     } catch (error) {
       this.send({type: 'error', id, error: serializeError(error)});
+    } finally {
+      this.chunkCallbacks.delete(id);
     }
   }
 
@@ -69,38 +73,40 @@ export class RequestServer {
     };
   }
 
-  /** Prepares each chunk while the app writes the previous one. */
+  /** Prepares each chunk while the previous ones are being written. */
   private async writeFile(
     id: number,
     path: string,
     chunks: Iterable<Uint8Array> | AsyncIterable<Uint8Array>,
   ): Promise<number> {
     let size = 0;
-    let previousWrite: Promise<SerializedError | null> = Promise.resolve(null);
-    const waitForPreviousWrite = async () => {
-      const error = await previousWrite;
-      if (error) {
-        throw deserializeError(error);
+    const pendingWrites: Promise<SerializedError | null>[] = [];
+    const waitForWrites = async (remainingCount: number) => {
+      while (pendingWrites.length > remainingCount) {
+        const error = await pendingWrites.shift();
+        if (error) {
+          throw deserializeError(error);
+        }
       }
     };
     for await (const chunk of chunks) {
       for (let offset = 0; offset < chunk.length; offset += MAX_CHUNK_BYTES) {
         const base64 = encodeBase64(chunk.subarray(offset, offset + MAX_CHUNK_BYTES));
-        await waitForPreviousWrite();
-        previousWrite = this.sendChunk(id, path, base64);
+        await waitForWrites(MAX_PENDING_CHUNK_COUNT - 1);
+        pendingWrites.push(this.sendChunk(id, path, base64));
       }
       size += chunk.length;
     }
     if (size === 0) {
-      previousWrite = this.sendChunk(id, path, '');
+      pendingWrites.push(this.sendChunk(id, path, ''));
     }
-    await waitForPreviousWrite();
+    await waitForWrites(0);
     return size;
   }
 
   private sendChunk(id: number, path: string, base64: string): Promise<SerializedError | null> {
     return new Promise(resolve => {
-      this.chunkCallbacks.set(id, resolve);
+      this.chunkCallbacks.set(id, [...(this.chunkCallbacks.get(id) ?? []), resolve]);
       this.send({type: 'chunk', id, path, base64});
     });
   }
