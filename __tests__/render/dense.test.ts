@@ -21,12 +21,16 @@ import {
   WHITE,
 } from './renderFixture';
 
-function drawWith(Painter, geometries, style) {
+function paintWith(Painter, geometries, style) {
   const reach = getStyleReach(style);
   const painter = new Painter(VIEWPORT, reach);
   const view = new FeatureView(createFeatures(geometries), VIEWPORT, reach);
   view.indexes.forEach(index => view.emitFeature(index, painter, style, painter.tolerance));
-  return drawItems(painter.finish());
+  return painter;
+}
+
+function drawWith(Painter, geometries, style) {
+  return drawItems(paintWith(Painter, geometries, style).finish());
 }
 
 /** Returns the fraction of channel values that differ by more than antialiasing explains. */
@@ -43,6 +47,23 @@ const TRIANGLE = createPolygon([
   [40.6, 90.4],
 ]);
 const ZIGZAG = createLine([-20, 10], [30.2, 80.3], [55.5, 20.1], [130, 60]);
+
+test('a dense frame in bands has the pixels of one image', async () => {
+  const painter = paintWith(DensePainter, [TRIANGLE], createStyle({fill: {opacity: 0.5}}));
+
+  const banded = await drawItems(painter.finish(5000));
+
+  expect(Buffer.compare(banded.rgba, (await drawItems(painter.finish())).rgba)).toBe(0);
+});
+
+test('the transparent part of an image leaves an earlier image visible', async () => {
+  const [lower] = paintWith(DensePainter, [createBox(0, 0, 100, 100)], createStyle()).finish();
+  const [upper] = paintWith(DensePainter, [TRIANGLE], createStyle({fill: {color: BLACK}})).finish();
+
+  const image = await drawItems([lower, upper]);
+
+  expect(image.getColor(85, 85)).toBe(RED);
+});
 
 describe('the dense painter agrees with Skia on', () => {
   test.each([

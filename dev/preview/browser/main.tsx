@@ -14,6 +14,7 @@ import {cancelClickAfterLongPress} from './cancelClickAfterLongPress';
 import {createBrowserServices} from './createBrowserServices';
 import {createProxy} from './createProxy';
 import {failRequestsWhileOffline} from './failRequestsWhileOffline';
+import {matchPhoneDecoding} from './matchPhoneDecoding';
 import {pinchOnWheel} from './pinchOnWheel';
 
 /** `app.html` loads it before this bundle. */
@@ -31,6 +32,7 @@ failRequestsWhileOffline(network);
 pinchOnWheel();
 cancelClickAfterLongPress();
 matchPhoneSurfaces(CanvasKit);
+matchPhoneDecoding();
 // Escape stands in for Back. An open Modal takes the key itself, as it takes Back on Android.
 // The listener captures, because a focused TextInput stops key events from bubbling.
 document.addEventListener(

@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {theme, type ColorName} from '../../theme';
 
@@ -11,13 +12,14 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({icon: Glyph, size = 20, color = 'text'}: IconProps) {
+/** Memoized, since an SVG is costly to render and its props seldom change. */
+export const Icon = memo(({icon: Glyph, size = 20, color = 'text'}: IconProps) => {
   return (
     <View aria-hidden style={styles.glyph}>
       <Glyph size={size} color={theme.colors[color]} strokeWidth={1.8} />
     </View>
   );
-}
+});
 
 /** An icon on a tinted square, for sheet headers, cards and empty states. */
 export function IconTile({icon, size = 40}: {icon: IconComponent; size?: number}) {

@@ -95,6 +95,21 @@ export function useMapTools(camera: MapCamera): MapTools {
     ? createTransformer(toolCrs, mapCrs).transformPoint(problem.location[0], problem.location[1])
     : null;
 
+  // These keep their identity, so that React skips them as the view changes during a gesture.
+  const hasMapTool = mapTool !== null;
+  const toolBar = useMemo(() => (hasMapTool ? <LocationStatus /> : <ToolBar />), [hasMapTool]);
+  const toolSheets = useMemo(() => <ToolSheets tool={tool} />, [tool]);
+  const searchField = useMemo(
+    () => (
+      <>
+        <PlaceSearch mapCrs={mapCrs} />
+        <DraftNotice />
+        <SelectionNotice />
+      </>
+    ),
+    [mapCrs],
+  );
+
   return {
     gestures,
     canvasOverlay: (
@@ -115,17 +130,11 @@ export function useMapTools(camera: MapCamera): MapTools {
           />
         )}
         {problem && <ProblemNotice problem={problem} />}
-        {isMapInFront && <ToolSheets tool={tool} />}
+        {isMapInFront && toolSheets}
       </>
     ),
-    searchField: (
-      <>
-        <PlaceSearch mapCrs={mapCrs} />
-        <DraftNotice />
-        <SelectionNotice />
-      </>
-    ),
-    toolBar: mapTool ? <LocationStatus /> : <ToolBar />,
+    searchField,
+    toolBar,
     mode: mapTool && {
       header: <ToolHeader tool={mapTool} />,
       panel: <ActiveToolPanel tool={mapTool} camera={camera} hasProblem={problem !== null} />,

@@ -20,6 +20,9 @@ import {ScaleBar} from './ScaleBar';
 import {useMapCamera} from './useMapCamera';
 import {useThumbnailWriter} from './useThumbnailWriter';
 
+/** One element, so that React skips the legend as the view changes during a gesture. */
+const LEGEND = <MapLegend />;
+
 interface MapSectionProps {
   /** True above the phone's table, where the map shows no search field, legend or tool bar. */
   compact: boolean;
@@ -77,7 +80,7 @@ function WorkspaceMap({compact}: MapSectionProps) {
         <View style={styles.controls}>
           <View style={styles.top}>
             {!compact && !mode && tools.searchField}
-            {!compact && !mode && <MapLegend />}
+            {!compact && !mode && LEGEND}
           </View>
           <View
             style={[styles.scaleBar, logoCorner && {bottom: logoCorner.height - theme.spacing.sm}]}

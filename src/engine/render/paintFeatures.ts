@@ -14,6 +14,9 @@ export const PATH_LIMITS = {
   print: {featureCount: 30_000, elementCount: 1_000_000},
 };
 
+/** The app decodes an image in one task. A page needs one image, since bands would show seams. */
+const MAX_IMAGE_PIXEL_COUNTS = {screen: 500_000, print: Infinity};
+
 /** Runs `paint` on the painter that suits `featureCount` features, and returns its items. */
 export function runPainter(
   {viewport, medium}: RenderTarget,
@@ -31,7 +34,7 @@ export function runPainter(
   }
   const densePainter = new DensePainter(viewport, reach);
   paint(densePainter);
-  return densePainter.finish();
+  return densePainter.finish(MAX_IMAGE_PIXEL_COUNTS[medium]);
 }
 
 export interface Styling {

@@ -11,6 +11,8 @@ import type {PaintContext} from './PaintContext';
 import {paintPaths} from './paintPaths';
 import {paintMarkers} from './paintSigns';
 
+const UNKNOWN_BOUNDS = [-Infinity, -Infinity, Infinity, Infinity];
+
 /** Draws the items as one group, so that overlapping ones do not show through each other. */
 export async function paintDisplayList(
   context: PaintContext,
@@ -24,8 +26,13 @@ export async function paintDisplayList(
   } else {
     canvas.save();
   }
-  for (const [index, item] of items.entries()) {
-    await paintItem(context, item, signs, isCanvasEmpty && index === 0);
+  // Nothing is drawn from this pixel row down.
+  let firstEmptyRow = isCanvasEmpty ? -Infinity : Infinity;
+  for (const item of items) {
+    const [, top, , bottom] =
+      item.type === 'image' ? getPixelBounds(item, context.pixelRatio) : UNKNOWN_BOUNDS;
+    await paintItem(context, item, signs, top >= firstEmptyRow);
+    firstEmptyRow = Math.max(firstEmptyRow, bottom);
     context.release();
   }
   canvas.restore();
@@ -35,7 +42,7 @@ function paintItem(
   context: PaintContext,
   item: DisplayItem,
   signs: DisplayList['signs'],
-  isCanvasEmpty: boolean,
+  isAreaEmpty: boolean,
 ): Promise<void> {
   switch (item.type) {
     case 'path':
@@ -45,7 +52,7 @@ function paintItem(
     case 'text':
       return paintText(context, item);
     case 'image':
-      return context.drawEach([item], () => drawImage(context, item, isCanvasEmpty));
+      return context.drawEach([item], () => drawImage(context, item, isAreaEmpty));
   }
 }
 
@@ -70,22 +77,21 @@ async function paintText(context: PaintContext, {style, runs}: TextItem): Promis
   }
 }
 
-function drawImage(context: PaintContext, item: ImageItem, isCanvasEmpty: boolean): void {
+/** On whole pixels, an image of the canvas's resolution is copied instead of resampled. */
+function getPixelBounds({x, y, width, height}: ImageItem, pixelRatio: number): number[] {
+  return [x, y, x + width, y + height].map(coordinate => Math.round(coordinate * pixelRatio));
+}
+
+function drawImage(context: PaintContext, item: ImageItem, isAreaEmpty: boolean): void {
   const {canvas, skia, pixelRatio} = context;
   const image = skia.Image.MakeImageFromEncoded(context.own(skia.Data.fromBase64(item.base64)));
   if (!image) {
     throw new Error(`cannot decode image: mimeType=${item.mimeType}, length=${item.base64.length}`);
   }
   context.own(image);
-  // On whole pixels, an image of the canvas's resolution is copied instead of resampled.
-  const [left, top, right, bottom] = [
-    item.x,
-    item.y,
-    item.x + item.width,
-    item.y + item.height,
-  ].map(coordinate => Math.round(coordinate * pixelRatio));
+  const [left, top, right, bottom] = getPixelBounds(item, pixelRatio);
   const paint = context.own(skia.Paint());
-  if (isCanvasEmpty) {
+  if (isAreaEmpty) {
     // The same pixels as blending gives, several times faster.
     paint.setBlendMode(REPLACE_PIXELS);
   }

@@ -13,7 +13,7 @@ import {encodePalettePng} from './encodePalettePng';
 import {fillPolygon} from './fillPolygon';
 import {AREA_SHIFT, blendInk, FULL_COVERAGE, INK_SHIFT, PixelSurface} from './PixelSurface';
 import {strokePaths} from './strokePaths';
-import {toPaletteImage} from './toPaletteImage';
+import {toPaletteImage, type PixelWindow} from './toPaletteImage';
 
 /** Measured as the sum of the steps along both axes. */
 const TOLERANCE_PIXELS = 1.5;
@@ -50,7 +50,7 @@ interface PixelStyle {
 }
 
 /**
- * Paints into pixels and returns one palette PNG. It is for more features than paths can carry;
+ * Paints into pixels and returns palette PNGs. It is for more features than paths can carry;
  * they are then a few pixels wide, so dashes and patterns are left out and signs become discs.
  */
 export class DensePainter implements Painter {
@@ -124,8 +124,9 @@ export class DensePainter implements Painter {
     }
   }
 
-  finish(): DisplayItem[] {
-    const {surface, padding, pixelRatio, paintedBounds, maxPenWidth} = this;
+  /** Returns horizontal bands of about `maxImagePixelCount` pixels, topmost first. */
+  finish(maxImagePixelCount = Infinity): DisplayItem[] {
+    const {surface, padding, paintedBounds, maxPenWidth} = this;
     const left = Math.max(padding, Math.floor(paintedBounds[0] - maxPenWidth));
     const top = Math.max(padding, Math.floor(paintedBounds[1] - maxPenWidth));
     const width =
@@ -135,18 +136,28 @@ export class DensePainter implements Painter {
     if (!(width > 0 && height > 0)) {
       return [];
     }
-    const png = encodePalettePng(toPaletteImage(surface, {left, top, width, height}));
-    return [
-      {
-        type: 'image',
-        mimeType: 'image/png',
-        base64: encodeBase64(png),
-        x: (left - padding) / pixelRatio,
-        y: (top - padding) / pixelRatio,
-        width: width / pixelRatio,
-        height: height / pixelRatio,
-      },
-    ];
+    const bandHeight = Math.min(height, Math.ceil(maxImagePixelCount / width));
+    return Array.from({length: Math.ceil(height / bandHeight)}, (_, index) =>
+      this.encodeImage({
+        left,
+        top: top + index * bandHeight,
+        width,
+        height: Math.min(bandHeight, height - index * bandHeight),
+      }),
+    );
+  }
+
+  private encodeImage(window: PixelWindow): DisplayItem {
+    const {padding, pixelRatio} = this;
+    return {
+      type: 'image',
+      mimeType: 'image/png',
+      base64: encodeBase64(encodePalettePng(toPaletteImage(this.surface, window))),
+      x: (window.left - padding) / pixelRatio,
+      y: (window.top - padding) / pixelRatio,
+      width: window.width / pixelRatio,
+      height: window.height / pixelRatio,
+    };
   }
 
   /** Converts `shape` from dp to surface pixels and clips it. Returns null when nothing is left. */
