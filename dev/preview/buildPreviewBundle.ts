@@ -5,7 +5,9 @@ import {PREVIEW_BUNDLE_DIRECTORY, PROJECT_DIRECTORY} from '../projectPaths';
 import {workletsPlugin} from './workletsPlugin';
 
 /** Bundles `App` with the browser stand-ins and every file of `actions/` into `build/preview`. */
-export async function buildPreviewBundle(): Promise<void> {
+export async function buildPreviewBundle(
+  mode: 'development' | 'production' = 'development',
+): Promise<void> {
   const actionModules = readdirSync(path.join(__dirname, 'actions')).map(
     fileName => `./actions/${fileName}`,
   );
@@ -29,7 +31,11 @@ export async function buildPreviewBundle(): Promise<void> {
     // Libraries ship their own `.web` files; the app has none.
     resolveExtensions: ['.web.js', '.tsx', '.ts', '.js', '.json'],
     loader: {'.js': 'jsx', '.png': 'file', '.ttf': 'file'},
-    define: {__DEV__: 'true', global: 'globalThis', 'process.env.NODE_ENV': '"development"'},
+    define: {
+      __DEV__: String(mode === 'development'),
+      global: 'globalThis',
+      'process.env.NODE_ENV': JSON.stringify(mode),
+    },
     banner: {js: 'globalThis.process ??= {env: {}};'},
     plugins: [workletsPlugin],
     logLevel: 'error',

@@ -1,6 +1,8 @@
+import type {AnalysisRequest} from '../../../src/model/protocol/analysis';
 import {getVectorLayer} from '../../../src/model/layer';
 import {getMeasurer} from '../../../src/model/measure/measurer';
 import {getFeatures} from '../../../src/model/protocol/features';
+import {analysisStore} from '../../../src/stores/analysis/analysisStore';
 import {workspaceStore} from '../../../src/stores/workspace/workspaceStore';
 import {defineAction} from '../defineAction';
 
@@ -14,5 +16,17 @@ export const measureFeatureAreas = defineAction(
     return features.map(({geometry}) =>
       geometry ? getMeasurer(crs).measureArea(geometry).value : 0,
     );
+  },
+);
+
+/** Does what the Run button does, and throws its failure. */
+export const runAnalysisRequest = defineAction(
+  'runAnalysisRequest',
+  async (context, request: AnalysisRequest) => {
+    await context.getState(analysisStore).run(request, 'result');
+    const {error} = context.getState(analysisStore);
+    if (error) {
+      throw error;
+    }
   },
 );
