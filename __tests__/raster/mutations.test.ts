@@ -35,3 +35,11 @@ test('an RLE bitmap whose header claims far more pixels than its runs hold is da
     expect.objectContaining({code: 'fileDamaged'}),
   );
 });
+
+test('an IMG whose header claims a block of 80 million pixels is damaged', async () => {
+  const bytes = loadFixture('erdas.img')['erdas.img'];
+  const blockSizeOffset = bytes.indexOf(new Uint8Array(Int32Array.of(64, 64).buffer));
+  bytes.writeInt32LE(1_245_248, blockSizeOffset);
+
+  await expect(readDatasets({'erdas.img': bytes})).rejects.toMatchObject({code: 'fileDamaged'});
+});

@@ -11,6 +11,8 @@ const RUN_HEADER = {minimum: 0, runCount: 4, valuesOffset: 8, bitCount: 12, size
 /** The run count of a block that is bit-packed but has no runs. */
 const NO_RUNS = -1;
 const SPILL_FLAGS_HEADER_BYTES = 20;
+/** Blocks are 64 or 512 pixels square, and GDAL writes none over 2048. */
+const MAX_BLOCK_PIXEL_COUNT = 2048 ** 2;
 
 export interface HfaBand extends RasterLevel {
   dataType: RasterDataType;
@@ -139,6 +141,9 @@ export function openHfaBand(
   }
   const {dataType, bitCount} = pixelType;
   const pixelCount = blockWidth * blockHeight;
+  if (pixelCount > MAX_BLOCK_PIXEL_COUNT) {
+    throw createDamagedError(source.name, `invalid block size ${blockWidth} x ${blockHeight}`);
+  }
   const grid = {
     columnCount: Math.ceil(width / blockWidth),
     rowCount: Math.ceil(height / blockHeight),
