@@ -12,10 +12,10 @@ import {traceMonotoneOutline} from '../../src/engine/geometry/buffer/monotoneOut
 import {createOffsetCurve} from '../../src/engine/geometry/buffer/offsetCurve';
 import {bufferInPlane, bufferWithJsts} from '../../src/engine/geometry/buffer/planarBuffer';
 import {reduceRingToBounds} from '../../src/engine/geometry/reduceRing';
+import {createRandom} from '../../src/model/createRandom';
 import {
   createBox,
   createPoint,
-  createRandom,
   createStar,
   measureArea,
   measureLength,

@@ -51,15 +51,6 @@ export function measureMismatch(first: Geometry | null, second: Geometry | null)
   );
 }
 
-/** Returns a seeded generator of numbers from 0 to 1 (Park and Miller's). */
-export function createRandom(seed: number): () => number {
-  let state = seed;
-  return () => {
-    state = (state * 48271) % 2147483647;
-    return state / 2147483647;
-  };
-}
-
 /** Returns a valid, jagged polygon around (x, y). */
 export function createStar(
   random: () => number,

@@ -5,8 +5,9 @@ import {
   findValidityProblem,
   formatWkt,
 } from '../../src/engine/geometry';
+import {createRandom} from '../../src/model/createRandom';
 import {mapPositions} from '../../src/model/projections/transform';
-import {createBox, createRandom, createStar, measureArea, measureLength, readWkt} from './fixtures';
+import {createBox, createStar, measureArea, measureLength, readWkt} from './fixtures';
 
 const FIRST = createBox(0, 0, 2, 2);
 const SECOND = createBox(1, 1, 3, 3);

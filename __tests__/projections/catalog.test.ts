@@ -2,8 +2,9 @@ import {getCatalog} from '../../src/engine/projections/catalog';
 import {searchCatalog} from '../../src/engine/projections/catalogSearch';
 import {parseProjString} from '../../src/engine/projections/projString';
 import {getAreaCenter} from '../../src/model/projections/areaOfUse';
+import {WGS84} from '../../src/model/projections/crs';
 import {parseFileLine} from '../../src/model/projections/projectionsFile';
-import {createTransformer, WGS84} from '../../src/model/projections/transform';
+import {createTransformer} from '../../src/model/projections/transform';
 import {assets, resolveCode} from './fixtures';
 
 const catalog = getCatalog(assets);

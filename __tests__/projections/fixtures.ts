@@ -2,7 +2,8 @@ import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {createMemorySource} from '../../src/engine/io/ByteSource';
 import {resolveCrs} from '../../src/engine/projections/resolveCrs';
-import {createTransformer, WGS84} from '../../src/model/projections/transform';
+import {WGS84} from '../../src/model/projections/crs';
+import {createTransformer} from '../../src/model/projections/transform';
 
 export const assets = {
   openAsset: name =>

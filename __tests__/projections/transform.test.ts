@@ -1,6 +1,7 @@
 import {isFarOutsideAreaOfUse} from '../../src/model/projections/areaOfUse';
+import {WEB_MERCATOR, WGS84} from '../../src/model/projections/crs';
 import {createMapProjection} from '../../src/model/projections/mapProjection';
-import {createTransformer, WEB_MERCATOR, WGS84} from '../../src/model/projections/transform';
+import {createTransformer} from '../../src/model/projections/transform';
 import {MOSCOW_IN_ZONE_7, resolveCode, resolveText} from './fixtures';
 
 const HALF_EQUATOR_METERS = Math.PI * 6378137;

@@ -2,7 +2,7 @@ import {compileBundledCatalogs} from '../../scripts/build/symbols';
 import {createMemorySource} from '../../src/engine/io/ByteSource';
 import {compileSign} from '../../src/engine/signs/compileSign';
 
-function compile(content, attributes = 'viewBox="0 0 10 10"') {
+function compileSvg(content, attributes = 'viewBox="0 0 10 10"') {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" ${attributes}>${content}</svg>`;
   return compileSign(createMemorySource('Колодец.svg', Buffer.from(svg)), 'user');
 }
@@ -41,14 +41,14 @@ describe('the bundled catalogs', () => {
 });
 
 test('a file without titles is named after itself', () => {
-  expect(compile('<path d="M0 0H5V5z"/>')).toMatchObject({
+  expect(compileSvg('<path d="M0 0H5V5z"/>')).toMatchObject({
     code: 'user/Колодец',
     name: {en: 'Колодец', ru: 'Колодец'},
   });
 });
 
 test('transforms and the viewBox origin are applied to paths and stroke widths', () => {
-  const {graphic} = compile(
+  const {graphic} = compileSvg(
     '<g transform="scale(2)" stroke="red"><line x1="5" y1="5" x2="6" y2="5"/></g>',
     'viewBox="10 10 8 8"',
   );
@@ -57,13 +57,15 @@ test('transforms and the viewBox origin are applied to paths and stroke widths',
 });
 
 test('a class rule colours a shape', () => {
-  const {graphic} = compile('<style>.a,.b{fill:rgb(0,128,255);}</style><circle class="b" r="2"/>');
+  const {graphic} = compileSvg(
+    '<style>.a,.b{fill:rgb(0,128,255);}</style><circle class="b" r="2"/>',
+  );
 
   expect(graphic.shapes[0].fill).toBe('#0080ff');
 });
 
 test('a script in a file does not reach the sign', () => {
-  const sign = compile('<script>alert(1)</script><path onclick="alert(2)" d="M0 0H5V5z"/>');
+  const sign = compileSvg('<script>alert(1)</script><path onclick="alert(2)" d="M0 0H5V5z"/>');
 
   expect(JSON.stringify(sign)).not.toContain('alert');
 });
@@ -73,7 +75,7 @@ test.each([
   ['a gradient', '<rect width="5" height="5" fill="url(#g)"/>'],
   ['markup in path data', '<path d="M0 0&quot;/&gt;"/>'],
 ])('a file with %s is refused by name', (_name, content) => {
-  expect(() => compile(content)).toThrow(
+  expect(() => compileSvg(content)).toThrow(
     expect.objectContaining({
       code: 'signUnsupported',
       parameters: expect.objectContaining({fileName: 'Колодец.svg'}),

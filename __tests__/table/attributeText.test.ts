@@ -1,5 +1,5 @@
-import {toAttributeText} from '../../src/components/table/attributeText';
 import {i18n} from '../../src/i18n';
+import {toAttributeText} from '../../src/i18n/attributes';
 import {parseAttribute} from '../../src/model/attributes/parseAttribute';
 
 beforeAll(() => i18n.changeLanguage('ru'));

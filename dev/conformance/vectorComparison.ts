@@ -73,7 +73,7 @@ function getPaths(geometry: Geometry): Position[][] {
     : [getPoints(geometry), ...getLines(geometry), ...getPolygons(geometry).flat()];
 }
 
-export function getFirstVertex(geometry: Geometry | null): Position | null {
+function getFirstVertex(geometry: Geometry | null): Position | null {
   return (
     (geometry &&
       getPaths(geometry)
@@ -83,13 +83,13 @@ export function getFirstVertex(geometry: Geometry | null): Position | null {
   );
 }
 
-function sum<Item>(items: Item[], getValue: (item: Item, index: number) => number): number {
+function sumValues<Item>(items: Item[], getValue: (item: Item, index: number) => number): number {
   return items.reduce((total, item, index) => total + getValue(item, index), 0);
 }
 
 function measureRingArea(ring: Position[]): number {
   const [originX, originY] = ring[0];
-  const doubled = sum(
+  const doubled = sumValues(
     ring.slice(1),
     ([x, y], index) =>
       (ring[index][0] - originX) * (y - originY) - (x - originX) * (ring[index][1] - originY),
@@ -104,13 +104,15 @@ function measureLayers(layers: ActualLayer[]): Totals {
   return {
     featureCount: features.length,
     bounds: getPathsBounds(paths),
-    vertexCount: sum(paths, path => path.length),
-    totalArea: sum(
+    vertexCount: sumValues(paths, path => path.length),
+    totalArea: sumValues(
       geometries.flatMap(getPolygons),
-      ([outer, ...holes]) => measureRingArea(outer) - sum(holes, measureRingArea),
+      ([outer, ...holes]) => measureRingArea(outer) - sumValues(holes, measureRingArea),
     ),
-    totalLength: sum(geometries.flatMap(getLines), line =>
-      sum(line.slice(1), ([x, y], index) => Math.hypot(x - line[index][0], y - line[index][1])),
+    totalLength: sumValues(geometries.flatMap(getLines), line =>
+      sumValues(line.slice(1), ([x, y], index) =>
+        Math.hypot(x - line[index][0], y - line[index][1]),
+      ),
     ),
   };
 }
@@ -120,11 +122,11 @@ function sumExpectedLayers(layers: ExpectedLayer[]): Totals {
     bounds ? [bounds.slice(0, 2), bounds.slice(2)] : [],
   );
   return {
-    featureCount: sum(layers, layer => layer.featureCount),
+    featureCount: sumValues(layers, layer => layer.featureCount),
     bounds: getPathsBounds([corners]),
-    vertexCount: sum(layers, layer => layer.vertexCount),
-    totalArea: sum(layers, layer => layer.totalArea),
-    totalLength: sum(layers, layer => layer.totalLength),
+    vertexCount: sumValues(layers, layer => layer.vertexCount),
+    totalArea: sumValues(layers, layer => layer.totalArea),
+    totalLength: sumValues(layers, layer => layer.totalLength),
   };
 }
 
@@ -272,7 +274,7 @@ function compareSample(
   }
 }
 
-export function isPossibleCurve(geometry: Geometry | null, rules: ComparisonRules): boolean {
+function isPossibleCurve(geometry: Geometry | null, rules: ComparisonRules): boolean {
   return rules.hasCurves && geometry?.type !== 'Point';
 }
 

@@ -7,7 +7,7 @@ import {createMemorySource} from '../../src/engine/io/ByteSource';
 /** File contents by name. Text is stored as UTF-8. */
 export type MemoryFiles = Record<string, Uint8Array | string>;
 
-export function toBytes(content: Uint8Array | string): Uint8Array {
+function toBytes(content: Uint8Array | string): Uint8Array {
   return typeof content === 'string' ? new TextEncoder().encode(content) : content;
 }
 

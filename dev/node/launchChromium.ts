@@ -9,7 +9,7 @@ const MACOS_EXECUTABLES = [
 ];
 
 /** Returns `CHROMIUM_PATH`, or else the first Chromium or Chrome on `PATH`. */
-export function findChromium(): string {
+function findChromium(): string {
   if (process.env.CHROMIUM_PATH) {
     return process.env.CHROMIUM_PATH;
   }

@@ -59,7 +59,7 @@ export function createTableShape(definitions: FieldDefinition[]): TableShape {
 }
 
 /** Returns the SQL definition of each attribute column. A deleted field's column has no type. */
-export function getColumnDefinitions({fields, columnCount}: TableShape): string[] {
+function getColumnDefinitions({fields, columnCount}: TableShape): string[] {
   const types = new Map(fields.map(field => [field.column, SQL_TYPES[field.type]]));
   return getAttributeColumns(columnCount).map(column => `${column} ${types.get(column) ?? ''}`);
 }
@@ -80,11 +80,6 @@ export function getBaseTables(table: string): string[] {
 function getAttributeTableColumns(shape: TableShape): string {
   const textColumns = SYSTEM_COLUMNS.slice(1).map(column => `${column} TEXT`);
   return ['fid INTEGER PRIMARY KEY', ...textColumns, ...getColumnDefinitions(shape)].join(', ');
-}
-
-/** Creates one plain table with all the columns of a feature table. */
-export function getCreateTableSql(table: string, shape: TableShape): string {
-  return `CREATE TABLE ${table} (${getAttributeTableColumns(shape)}, geom BLOB)`;
 }
 
 export function getCreateBaseTablesSql(

@@ -2,8 +2,7 @@ import {mergeBounds, type Bounds} from './geometry';
 import type {Layer} from './layer';
 import type {Crs} from './projections/crs';
 import {createTransformer} from './projections/transform';
-
-const HALF_TURN_DEGREES = 180;
+import {HALF_TURN_DEGREES} from './units';
 
 /** Converts bounds to the map CRS. Bounds across the antimeridian go the short way. */
 export function getMapBounds(bounds: Bounds, crs: Crs, mapCrs: Crs): Bounds | null {

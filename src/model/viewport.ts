@@ -20,7 +20,7 @@ export interface Viewport extends MapView, Size {
 /** What the conversions between map and screen coordinates need. */
 export type ScreenGeometry = MapView & Size & {projection: Pick<MapProjection, 'aspect'>};
 
-export const SCREEN_DP_PER_INCH = 160;
+const SCREEN_DP_PER_INCH = 160;
 const METERS_PER_INCH = 0.0254;
 
 const MIN_METERS_PER_DP = 0.001;

@@ -2,7 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {AnalysisForm, ResolvedForm} from '../../model/analysis/form';
-import type {MeasureMethod} from '../../model/measure/measurer';
+import type {MeasureMethod} from '../../model/measure/surface';
 import {getUniqueName} from '../../model/uniqueName';
 import {analysisStore} from '../../stores/analysis/analysisStore';
 import {useStore} from '../../stores/context/useStore';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {MeasureMethod} from '../../model/measure/measurer';
+import type {MeasureMethod} from '../../model/measure/surface';
 import {getShortCrsName} from '../../model/projections/displayName';
 import {useStore} from '../../stores/context/useStore';
 import {workspaceStore} from '../../stores/workspace/workspaceStore';

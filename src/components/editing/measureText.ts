@@ -1,10 +1,10 @@
 import {formatNumber, getLanguage, i18n} from '../../i18n';
-import type {MeasureMethod} from '../../model/measure/measurer';
+import type {MeasureMethod} from '../../model/measure/surface';
 import type {Crs} from '../../model/projections/crs';
 import {getShortCrsName} from '../../model/projections/displayName';
+import {METERS_PER_KILOMETER} from '../../model/units';
 import type {Settings} from '../../stores/shell/settingsStore';
 
-const METERS_PER_KILOMETER = 1000;
 const SQUARE_METERS_PER_HECTARE = 10_000;
 
 type UnitName = 'm' | 'km' | 'squareM' | 'squareKm' | 'hectares';

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getScaleBarLength} from '../../model/scaleBar';
+import {METERS_PER_KILOMETER} from '../../model/units';
 import {useStore} from '../../stores/context/useStore';
 import {mapViewStore} from '../../stores/map/mapViewStore';
 import {workspaceStore} from '../../stores/workspace/workspaceStore';
@@ -8,7 +9,6 @@ import {theme} from '../../theme';
 import {Text} from '../controls';
 
 const MAX_WIDTH_DP = 110;
-const METERS_PER_KILOMETER = 1000;
 
 /** A round ground distance at the center of the workspace's map. */
 export function ScaleBar() {

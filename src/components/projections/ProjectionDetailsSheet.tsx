@@ -29,7 +29,7 @@ interface ProjectionDetailsSheetProps {
   onClose(): void;
 }
 
-function formatArea([west, south, east, north]: Bounds): string {
+function formatAreaOfUse([west, south, east, north]: Bounds): string {
   const formatLongitude = (value: number) => `${Math.abs(value)}°${value < 0 ? 'W' : 'E'}`;
   const formatLatitude = (value: number) => `${Math.abs(value)}°${value < 0 ? 'S' : 'N'}`;
   return `${formatLongitude(west)} – ${formatLongitude(east)}\n${formatLatitude(
@@ -103,7 +103,7 @@ export function ProjectionDetailsSheet({entry, onDuplicate, onClose}: Projection
             <ListRow title={t('details.kind')} value={t(`details.${value.crs.kind}`)} />
             {value.crs.kind !== 'nonEarth' && <DatumRows crs={value.crs} />}
             {value.crs.areaOfUse && (
-              <ListRow title={t('details.area')} value={formatArea(value.crs.areaOfUse)} />
+              <ListRow title={t('details.area')} value={formatAreaOfUse(value.crs.areaOfUse)} />
             )}
           </ListGroup>
           <DefinitionCard texts={value.texts} />

@@ -1,6 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import {useTranslation} from 'react-i18next';
 import {Platform, type KeyboardTypeOptions} from 'react-native';
+import {toAttributeText} from '../../i18n/attributes';
 import {parseAttribute} from '../../model/attributes/parseAttribute';
 import type {FieldDefinition} from '../../model/feature';
 import {
@@ -10,7 +11,6 @@ import {
   SIGNED_NUMBER_KEYBOARD,
   TextField,
 } from '../controls';
-import {toAttributeText} from './attributeText';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 /** Where each kind of date lies in `2026-12-31T14:20:00`. */

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {toAttributeText} from '../../i18n/attributes';
 import {parseAttribute} from '../../model/attributes/parseAttribute';
 import type {AttributeValue, Field} from '../../model/feature';
 import type {VectorLayer} from '../../model/layer';
@@ -7,7 +8,7 @@ import {useStore} from '../../stores/context/useStore';
 import {tableEditStore} from '../../stores/table/tableEditStore';
 import {Button, ErrorCard, Sheet, useAsyncAction, useDialogs} from '../controls';
 import {AttributeInput} from './AttributeInput';
-import {describeFieldType, toAttributeText} from './attributeText';
+import {describeFieldType} from './attributeText';
 import {useUndoToast} from './useUndoToast';
 
 export interface EditedCell {

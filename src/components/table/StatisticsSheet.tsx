@@ -2,12 +2,12 @@ import Sigma from 'lucide-react-native/icons/sigma';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatNumber, formatPercent} from '../../i18n';
+import {formatAttribute} from '../../i18n/attributes';
 import type {AttributeValue, Field} from '../../model/feature';
 import type {FieldStatistics, TableQuery} from '../../model/protocol/table';
 import {useStore} from '../../stores/context/useStore';
 import {tableStore} from '../../stores/table/tableStore';
 import {ErrorCard, ListGroup, ListRow, LoadingView, Sheet, useAsyncAction} from '../controls';
-import {formatAttribute} from './attributeText';
 
 const COUNT_KEYS = ['valueCount', 'emptyCount', 'distinctCount'] as const;
 const NUMERIC_KEYS = ['sum', 'mean', 'median', 'standardDeviation'] as const;

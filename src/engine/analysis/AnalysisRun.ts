@@ -3,12 +3,12 @@ import {AppError, getErrorMessage} from '../../model/errors/AppError';
 import type {AttributeValue, FieldDefinition} from '../../model/feature';
 import type {Bounds, Geometry} from '../../model/geometry';
 import {MAX_BUFFER_DISTANCE_METERS} from '../../model/limits';
+import type {MeasureMethod} from '../../model/measure/surface';
 import type {Crs} from '../../model/projections/crs';
 import type {AnalysisReport, FeatureIssueKind} from '../../model/protocol/analysis';
 import {isSameName} from '../../model/uniqueName';
 import type {SourceFeature} from '../formats/driver';
 import {makeValid, transformWhole} from '../geometry';
-import type {MeasureMethod} from '../../model/measure/measurer';
 
 export interface InputFeature {
   id: number;

@@ -3,9 +3,10 @@ import {PartKind} from '../../model/geometryParts';
 import type {Crs} from '../../model/projections/crs';
 import {createTransformer} from '../../model/projections/transform';
 import type {MapProbe} from '../../model/protocol/editing';
+import {FULL_TURN_DEGREES} from '../../model/units';
 import type {Point} from '../../model/viewport';
 import type {MapProjection} from '../../model/workspace';
-import {FULL_TURN_DEGREES, wrapLongitude} from '../render/projection/searchBoxes';
+import {wrapLongitude} from '../render/projection/searchBoxes';
 import type {GeometryStore} from '../store/GeometryStore';
 
 export interface NearestPoint {
@@ -100,7 +101,10 @@ export class LayerProbe {
           (fromX + fraction * deltaX) ** 2 + (fromY + fraction * deltaY) ** 2,
         );
         if (distanceDp < proximity.edge.distanceDp) {
-          proximity.edge = {position: interpolate(coordinates, offset - 2, fraction), distanceDp};
+          proximity.edge = {
+            position: interpolateSegment(coordinates, offset - 2, fraction),
+            distanceDp,
+          };
         }
         // The even-odd rule, with a ray from the probe to the right.
         if (isRing && fromY > 0 !== y > 0 && fromX - (fromY * deltaX) / deltaY > 0) {
@@ -113,7 +117,7 @@ export class LayerProbe {
   }
 }
 
-function interpolate(coordinates: Float64Array, offset: number, fraction: number): Point {
+function interpolateSegment(coordinates: Float64Array, offset: number, fraction: number): Point {
   return [
     coordinates[offset] + fraction * (coordinates[offset + 2] - coordinates[offset]),
     coordinates[offset + 1] + fraction * (coordinates[offset + 3] - coordinates[offset + 1]),

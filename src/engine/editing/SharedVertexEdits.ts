@@ -54,15 +54,15 @@ export class SharedVertexEdits {
   }
 
   private editPath(path: VertexPath): VertexPath {
-    const kept: VertexPath = {
+    const remainingPath: VertexPath = {
       kind: path.kind,
       vertices: path.vertices.filter(
         (_, index) => !this.deletedCorners.has(getCornerKey(path, index, 1)),
       ),
     };
-    const vertices = kept.vertices.flatMap((vertex, index) => {
+    const vertices = remainingPath.vertices.flatMap((vertex, index) => {
       const target = this.targetsByVertex.get(getKey(vertex));
-      const next = getAdjacentVertex(kept, index, 1) ?? vertex;
+      const next = getAdjacentVertex(remainingPath, index, 1) ?? vertex;
       const insertions = this.insertionsByEdge.get(getKey(vertex, next)) ?? [];
       return [
         target ? withOrdinatesOf(target, vertex) : vertex,

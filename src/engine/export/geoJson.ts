@@ -2,7 +2,8 @@
 
 import type {AttributeValue, FieldDefinition} from '../../model/feature';
 import type {Geometry} from '../../model/geometry';
-import {mapPositions, WGS84} from '../../model/projections/transform';
+import {WGS84} from '../../model/projections/crs';
+import {mapPositions} from '../../model/projections/transform';
 import {encodeTextChunks} from './chunks';
 import type {ExportJob, ExportPlan} from './ExportJob';
 import {orientRings} from './orientRings';

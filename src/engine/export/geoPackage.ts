@@ -4,6 +4,7 @@ import type {FieldDefinition} from '../../model/feature';
 import type {Geometry} from '../../model/geometry';
 import {createEmptyExtent, extendExtent, getGeometryBounds} from '../../model/geometryParts';
 import {WGS84, type Crs} from '../../model/projections/crs';
+import {quoteName} from '../../model/sql/names';
 import {getUniqueName} from '../../model/uniqueName';
 import {WkbEncoder} from '../../model/wkb/encodeWkb';
 import {openDatabase, type OverlayDatabase} from '../database/OverlayDatabase';
@@ -63,10 +64,6 @@ export function planGeoPackage(job: ExportJob): ExportPlan {
       }
     },
   };
-}
-
-function quoteName(name: string): string {
-  return `"${name.replaceAll('"', '""')}"`;
 }
 
 function getColumnType(

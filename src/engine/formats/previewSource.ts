@@ -1,8 +1,9 @@
 import {serializeError} from '../../model/errors/AppError';
-import {mergeBounds, type Geometry} from '../../model/geometry';
-import {forEachPart, getGeometryBounds} from '../../model/geometryParts';
+import {mergeBounds} from '../../model/geometry';
+import {getGeometryBounds} from '../../model/geometryParts';
 import type {SourcePreview} from '../../model/protocol/formats';
 import type {FileSource} from '../../model/source';
+import {countVertices} from '../geometry/parts';
 import {openFileSet, openVectorSource} from '../import/openSource';
 import type {EngineContext} from '../runtime/EngineContext';
 import {toFileError} from './common/errors';
@@ -53,14 +54,6 @@ function describeColumns(context: EngineContext, source: FileSource): ColumnPrev
   const hasGeographicNames =
     geometryColumns !== null && Object.values(geometryColumns).every(isGeographicName);
   return {columns, geometryColumns, hasGeographicNames};
-}
-
-function countVertices(geometry: Geometry): number {
-  let count = 0;
-  forEachPart(geometry, positions => {
-    count += positions.length;
-  });
-  return count;
 }
 
 async function sampleGeometries(

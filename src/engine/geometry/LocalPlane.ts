@@ -2,9 +2,8 @@ import {Geodesic} from 'geographiclib-geodesic';
 import type {Geometry, Position} from '../../model/geometry';
 import type {Crs} from '../../model/projections/crs';
 import {getEllipsoid} from '../../model/projections/geographicBase';
+import {RADIANS_PER_DEGREE} from '../../model/units';
 import {buildGeometry, getParts} from './parts';
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 const geodesicsByCrsId = new Map<string, InstanceType<typeof Geodesic.Geodesic>>();
 

@@ -2,14 +2,14 @@
 import type {Bounds, Geometry} from '../../model/geometry';
 import {getGeometryBounds} from '../../model/geometryParts';
 import {mapPositions} from '../../model/projections/transform';
+import {FULL_TURN_DEGREES, HALF_TURN_DEGREES} from '../../model/units';
 import {doBoundsIntersect} from './bounds';
-import {FULL_TURN_DEGREES, POLE_LATITUDE} from './longitudes';
+import {POLE_LATITUDE} from './longitudes';
 import {computeIntersection, computeUnion} from './overlay';
 import {extractDimension, getDimension} from './parts';
 
 export const LONGITUDE_SHIFTS = [0, FULL_TURN_DEGREES, -FULL_TURN_DEGREES];
 
-const HALF_TURN_DEGREES = FULL_TURN_DEGREES / 2;
 /** World datasets overshoot 180° by rounding. */
 const LONGITUDE_TOLERANCE_DEGREES = 1e-6;
 

@@ -4,10 +4,11 @@ import {getGeometryBounds} from '../../model/geometryParts';
 import {getMeasurer} from '../../model/measure/measurer';
 import type {Crs} from '../../model/projections/crs';
 import {mapPositions} from '../../model/projections/transform';
+import {FULL_TURN_DEGREES} from '../../model/units';
 import {padBounds} from './bounds';
 import {callJsts, convertToJsts} from './jsts';
 import {densifyGeometry, LocalPlane} from './LocalPlane';
-import {convertToGeographic, FULL_TURN_DEGREES} from './longitudes';
+import {convertToGeographic} from './longitudes';
 import {getParts, getPaths} from './parts';
 import {testPredicate} from './predicates';
 

@@ -3,9 +3,9 @@ import type {Geometry, Position} from '../../model/geometry';
 import type {Crs} from '../../model/projections/crs';
 import {getGeographicBase} from '../../model/projections/geographicBase';
 import {createTransformer} from '../../model/projections/transform';
+import {FULL_TURN_DEGREES} from '../../model/units';
 import {getParts, getPaths} from './parts';
 
-export const FULL_TURN_DEGREES = 360;
 export const POLE_LATITUDE = 90;
 
 /** Shifts longitudes by whole turns so that each step of `path` goes the short way. */

@@ -20,7 +20,7 @@ export function getParts(geometry: Geometry | null): GeometryParts {
 }
 
 /** Appends the non-empty parts of `geometry` to `parts`. */
-export function appendParts(geometry: Geometry, parts: GeometryParts): void {
+function appendParts(geometry: Geometry, parts: GeometryParts): void {
   switch (geometry.type) {
     case 'Point':
       return appendNonEmpty([geometry.coordinates], parts.points);

@@ -11,7 +11,7 @@ import {
 } from './replies';
 import {toAttributeValue} from './rows';
 
-export const MAX_INFO_RECORD_COUNT = 10;
+const MAX_INFO_RECORD_COUNT = 10;
 const MAX_INFO_TEXT_LENGTH = 20_000;
 
 export function describeProperties(records: Record<string, unknown>[]): FeatureInfo {

@@ -5,7 +5,8 @@ import type {FeatureDecoding} from '../../model/protocol/online';
 import type {FeatureRecord} from '../formats/common/recordLayer';
 import {swapAxes} from '../formats/common/swapAxes';
 import {getParts, getPaths} from '../geometry/parts';
-import {resolveCrs, type AssetReader} from '../projections/resolveCrs';
+import type {AssetReader} from '../projections/catalog';
+import {resolveCrs} from '../projections/resolveCrs';
 import type {FeatureCollection} from './featureCollection';
 
 export type WfsDecoding = Extract<FeatureDecoding, {type: 'wfs'}>;

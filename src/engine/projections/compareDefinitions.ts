@@ -13,7 +13,7 @@ function isClose(first: number, second: number, tolerance: number): boolean {
   return Math.abs(first - second) <= tolerance;
 }
 
-export function isSameEllipsoid(first: EllipsoidDefinition, second: EllipsoidDefinition): boolean {
+function isSameEllipsoid(first: EllipsoidDefinition, second: EllipsoidDefinition): boolean {
   return (
     isClose(first.semiMajorAxis, second.semiMajorAxis, LENGTH_TOLERANCE) &&
     isClose(first.inverseFlattening, second.inverseFlattening, FLATTENING_TOLERANCE)

@@ -1,4 +1,4 @@
-import type {AssetReader} from '../projections/resolveCrs';
+import type {AssetReader} from '../projections/catalog';
 
 export const OPENJPEG_ASSET_NAME = 'openjpegwasm_decode.wasm';
 export const CODEC_WORKER_ASSET_NAME = 'rasterCodec.js';

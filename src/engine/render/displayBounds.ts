@@ -1,6 +1,6 @@
 import type {Bounds} from '../../model/geometry';
+import {FULL_TURN_DEGREES} from '../../model/units';
 import type {FeatureSet} from './FeatureView';
-import {FULL_TURN_DEGREES} from './projection/searchBoxes';
 
 /** See `getDisplayBounds` in the protocol. */
 export function computeDisplayBounds(features: FeatureSet): Bounds | null {

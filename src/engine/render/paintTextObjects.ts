@@ -2,13 +2,13 @@ import type {TextItem} from '../../model/displayList';
 import type {TextObject} from '../../model/feature';
 import type {RenderTarget} from '../../model/protocol/map';
 import type {TextStyle} from '../../model/style';
+import {RADIANS_PER_DEGREE} from '../../model/units';
 import type {FeatureSet} from './FeatureView';
 import {PATH_LIMITS} from './paintFeatures';
 import {getScreenBox, roundToTenth} from './Painter';
 import {ScreenProjector} from './projection/ScreenProjector';
 import {containsPoint} from './shapes/walkPaths';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 /** The font size as a fraction of the height of a line in the text box. */
 const FONT_SIZE_RATIO = 0.8;
 const MIN_FONT_SIZE_DP = 2;

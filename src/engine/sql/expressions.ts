@@ -5,7 +5,6 @@ import type {VectorLayer} from '../../model/layer';
 import type {UpdateOutcome} from '../../model/protocol/sql';
 import {getSqlColumns} from '../../model/sql/columns';
 import {quoteName} from '../../model/sql/names';
-import type {GeometryStore} from '../store/GeometryStore';
 import {loadEnvironment, type SqlContext, type SqlEnvironment} from './environment';
 import {formatResultValue} from './resultValues';
 import {runSelect, runStatement} from './runStatement';
@@ -114,10 +113,6 @@ export async function evaluateExpression(
 }
 
 const filterResults = new Map<string, {key: string; featureIds: number[]}>();
-const filterMasks = new WeakMap<
-  number[],
-  {store: GeometryStore; version: number; mask: Uint8Array}
->();
 
 /**
  * Returns the ascending ids of the features that pass the layer's filter, or null without one.
@@ -141,27 +136,6 @@ export async function getFilteredFeatureIds(
     filterResults.set(layerId, result);
   }
   return result.featureIds;
-}
-
-/** Returns 1 for each index of `store` whose feature passes the filter, or null without one. */
-export async function getFilterMask(
-  context: SqlContext,
-  layerId: string,
-  store: GeometryStore,
-): Promise<Uint8Array | null> {
-  const featureIds = await getFilteredFeatureIds(context, layerId);
-  if (!featureIds) {
-    return null;
-  }
-  let entry = filterMasks.get(featureIds);
-  if (entry?.store !== store || entry.version !== store.version) {
-    entry = {store, version: store.version, mask: new Uint8Array(store.count)};
-    for (const featureId of featureIds) {
-      entry.mask[store.indexOf(featureId)] = 1;
-    }
-    filterMasks.set(featureIds, entry);
-  }
-  return entry.mask;
 }
 
 /** Returns the changes that set `fieldName` to `expression` in the layer's selected features. */

@@ -2,7 +2,7 @@ import {AppError} from '../../model/errors/AppError';
 import type {Field} from '../../model/feature';
 import type {VectorLayer} from '../../model/layer';
 import {BYTES_PER_MEGABYTE} from '../../model/limits';
-import type {MeasureMethod} from '../../model/measure/measurer';
+import type {MeasureMethod} from '../../model/measure/surface';
 import type {UpdateOutcome} from '../../model/protocol/sql';
 import type {ColumnValue, Statement as PreparedStatement} from '../database/Statement';
 import type {SqlEnvironment} from './environment';
@@ -23,7 +23,7 @@ export interface SelectOutcome {
   measureMethods: MeasureMethod[];
 }
 
-export const MAX_RESULT_BYTES = 400 * BYTES_PER_MEGABYTE;
+const MAX_RESULT_BYTES = 400 * BYTES_PER_MEGABYTE;
 /** Approximate memory that JavaScript takes beyond the content. */
 const ROW_OVERHEAD_BYTES = 64;
 const VALUE_OVERHEAD_BYTES = 16;

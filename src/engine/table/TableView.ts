@@ -3,7 +3,7 @@ import type {Field} from '../../model/feature';
 import type {VectorLayer} from '../../model/layer';
 import type {TableQuery, TableRow} from '../../model/protocol/table';
 import {readAttribute, type LayerDatabase} from '../database/LayerDatabase';
-import {TEXT_COLLATION} from '../sql/functions/text';
+import {TEXT_COLLATION} from '../sql/functions/collation';
 import {createIdCondition, scanRows, type SqlCondition} from './scanRows';
 import {createSearchCondition} from './searchCondition';
 

@@ -11,7 +11,7 @@ import {
   type SpatialRelation,
 } from './operation';
 
-export const METERS_PER_DISTANCE_UNIT = {m: 1, km: 1000};
+const METERS_PER_DISTANCE_UNIT = {m: 1, km: 1000};
 export type DistanceUnit = keyof typeof METERS_PER_DISTANCE_UNIT;
 
 export interface LayerChoice {

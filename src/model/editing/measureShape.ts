@@ -1,6 +1,7 @@
 import type {Geometry} from '../geometry';
 import {getLines, getPolygons} from '../measure/geometryParts';
-import {getMeasurer, type MeasureMethod} from '../measure/measurer';
+import {getMeasurer} from '../measure/measurer';
+import type {MeasureMethod} from '../measure/surface';
 import type {Crs} from '../projections/crs';
 
 /** In meters and square meters; null where the geometry has no such part. */

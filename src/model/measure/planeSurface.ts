@@ -1,6 +1,5 @@
+import {RADIANS_PER_DEGREE} from '../units';
 import type {Surface} from './surface';
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Measures in the projection plane. Azimuths are from grid north. */
 export function createPlaneSurface(metersPerUnit: number): Surface {

@@ -3,7 +3,7 @@ import {createTransformer} from '../projections/transform';
 import {screenToMap, type Point, type Size} from '../viewport';
 import type {MapProjection, MapView} from '../workspace';
 
-export const MAX_CORNER_ERROR_DP = 4;
+const MAX_CORNER_ERROR_DP = 4;
 const MIN_ZOOM = 3;
 const MAX_ZOOM = 20;
 /** Web Mercator meters for one dp at zoom 0. */

@@ -6,8 +6,6 @@ import type {AffineCoefficients, Crs} from './crs';
 import {getDatumParameters} from './geographicBase';
 import {registerSphericalEqc} from './sphericalEqc';
 
-export {WEB_MERCATOR, WGS84} from './crs';
-
 /** Converts coordinates between two systems. A point outside either domain becomes NaN, NaN. */
 export interface Transformer {
   /** True when coordinates come back unchanged, so that callers can skip their loops. */

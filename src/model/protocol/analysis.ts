@@ -1,6 +1,6 @@
 import type {AnalysisOperation} from '../analysis/operation';
 import type {Bounds, Geometry} from '../geometry';
-import type {MeasureMethod} from '../measure/measurer';
+import type {MeasureMethod} from '../measure/surface';
 import type {LayerContent} from './import';
 import {defineMethod} from './method';
 

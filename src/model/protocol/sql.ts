@@ -1,6 +1,6 @@
 import type {Change} from '../changes/change';
 import type {AttributeValue, FieldType} from '../feature';
-import type {MeasureMethod} from '../measure/measurer';
+import type {MeasureMethod} from '../measure/surface';
 import type {Crs} from '../projections/crs';
 import type {LayerContent} from './import';
 import {defineMethod} from './method';

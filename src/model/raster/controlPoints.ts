@@ -46,7 +46,7 @@ function areCollinear(points: ControlPoint[], first: Axis, second: Axis): boolea
 }
 
 /** Fits an affine transform by least squares. Returns null for collinear points. */
-export function fitAffineTransform(points: ControlPoint[]): GeoTransform | null {
+function fitAffineTransform(points: ControlPoint[]): GeoTransform | null {
   if (areCollinear(points, 'column', 'row') || areCollinear(points, 'x', 'y')) {
     return null;
   }
@@ -69,7 +69,7 @@ export function fitAffineTransform(points: ControlPoint[]): GeoTransform | null 
  * Fits scale, rotation and translation. `xScale` is the ground length of a unit of x relative to
  * a unit of y: the cosine of the latitude for a geographic CRS.
  */
-export function fitSimilarityTransform(points: ControlPoint[], xScale = 1): GeoTransform | null {
+function fitSimilarityTransform(points: ControlPoint[], xScale = 1): GeoTransform | null {
   const variance = getCovariance(points, 'column', 'column') + getCovariance(points, 'row', 'row');
   // Rows grow downwards and y upwards, hence the reflection.
   const cosine =

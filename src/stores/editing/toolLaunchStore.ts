@@ -14,7 +14,7 @@ import {identifyStore} from './identifyStore';
 import {toolStore} from './toolStore';
 
 /** Every vertex of the edited feature is projected for every frame. */
-export const MAX_EDITABLE_VERTEX_COUNT = 20_000;
+const MAX_EDITABLE_VERTEX_COUNT = 20_000;
 
 /** Starts each tool in its initial state. */
 interface ToolLaunchActions {

@@ -5,7 +5,7 @@ import {defineWorkspaceStore} from '../context';
 import {networkStore} from './networkStore';
 
 /** The delay doubles for as long as a server keeps failing. */
-export const FIRST_RETRY_DELAY_MS = 4000;
+const FIRST_RETRY_DELAY_MS = 4000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 /** How the servers of the online layers answer. None of it is stored. */

@@ -1,6 +1,6 @@
 import type {CallOptions} from '../../bridge/EngineClient';
 import type {AttributeValue} from '../../model/feature';
-import type {MeasureMethod} from '../../model/measure/measurer';
+import type {MeasureMethod} from '../../model/measure/surface';
 import type {Crs} from '../../model/projections/crs';
 import type {LayerContent} from '../../model/protocol/import';
 import type {ResultColumn} from '../../model/protocol/sql';

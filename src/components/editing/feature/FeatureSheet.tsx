@@ -6,6 +6,7 @@ import Spline from 'lucide-react-native/icons/spline';
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatNumber} from '../../../i18n';
+import {toAttributeText} from '../../../i18n/attributes';
 import type {VectorLayer} from '../../../model/layer';
 import {getFeatureDetails, type FeatureDetails} from '../../../model/protocol/editing';
 import type {RasterCell} from '../../../model/protocol/raster';
@@ -17,7 +18,6 @@ import {ActionMenu, Button, ErrorCard, IconButton, ListGroup, ListRow, Sheet} fr
 import {getLayerIcon} from '../../layers/layerIcon';
 import {useLatestResult} from '../../projections/useLatestResult';
 import {RasterCellList} from '../../raster/RasterCellList';
-import {toAttributeText} from '../../table/attributeText';
 import {FeatureSheetExtras} from '../FeatureSheetExtras';
 import {useDraftGuard} from '../useDraftGuard';
 import {FeatureSummary} from './FeatureSummary';

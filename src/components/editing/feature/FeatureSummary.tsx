@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import {formatAttribute} from '../../../i18n/attributes';
 import type {VectorLayer} from '../../../model/layer';
 import {formatCoordinates} from '../../../model/projections/coordinateText';
 import type {FeatureDetails} from '../../../model/protocol/editing';
 import {useStore} from '../../../stores/context/useStore';
 import {settingsStore} from '../../../stores/shell/settingsStore';
-import {formatAttribute} from '../../table/attributeText';
 import {describeMethod, formatArea, formatHectares, formatLength} from '../measureText';
 import {ValueTable} from './ValueTable';
 

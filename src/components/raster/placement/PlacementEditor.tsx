@@ -32,7 +32,7 @@ const PIXEL_DECIMALS = 1;
 /** About a millimetre. */
 const COORDINATE_DECIMALS = {geographic: 8, projected: 3, nonEarth: 3};
 
-function round(value: number, decimalCount: number): number {
+function roundToDecimals(value: number, decimalCount: number): number {
   return Number(value.toFixed(decimalCount));
 }
 
@@ -68,14 +68,17 @@ export function PlacementEditor({layer}: {layer: RasterLayer}) {
 
   function getImagePosition() {
     const {centerX, centerY} = imageCamera.view.get();
-    return {column: round(centerX, PIXEL_DECIMALS), row: round(-centerY, PIXEL_DECIMALS)};
+    return {
+      column: roundToDecimals(centerX, PIXEL_DECIMALS),
+      row: roundToDecimals(-centerY, PIXEL_DECIMALS),
+    };
   }
 
   function addAimedPoint(): void {
     const {centerX, centerY} = mapCamera.view.get();
     const [x, y] = createTransformer(mapCrs, layer.crs)
       .transformPoint(centerX, centerY)
-      .map(value => round(value, COORDINATE_DECIMALS[layer.crs.kind]));
+      .map(value => roundToDecimals(value, COORDINATE_DECIMALS[layer.crs.kind]));
     if (Number.isNaN(x)) {
       toast.show({tone: 'error', message: t('placement.outsideProjection')});
     } else {

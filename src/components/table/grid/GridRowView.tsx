@@ -1,9 +1,9 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
+import {formatAttribute} from '../../../i18n/attributes';
 import {theme} from '../../../theme';
 import {CheckboxMark, Text} from '../../controls';
-import {formatAttribute} from '../attributeText';
 import {CHECKBOX_COLUMN_WIDTH, ROW_HEIGHT, type ColumnLayout, type GridRow} from './gridModel';
 
 export interface GridRowHandlers {

@@ -1,4 +1,4 @@
-import {formatAttribute} from '../attributeText';
+import {formatAttribute} from '../../../i18n/attributes';
 import type {ColumnLayout, GridColumn, GridRow} from './gridModel';
 
 const AVERAGE_LETTER_WIDTH = 8.4;

@@ -1,6 +1,6 @@
-const MILLISECONDS_PER_DAY = 86_400_000;
+import {MILLISECONDS_PER_DAY} from '../../../model/units';
 
-function pad(value: number, width: number): string {
+function padNumber(value: number, width: number): string {
   return String(value).padStart(width, '0');
 }
 
@@ -12,7 +12,7 @@ function getDayCount(year: number, month: number): number {
 /** Returns ISO 8601 text, or null when there is no such day. */
 export function formatDate(year: number, month: number, day: number): string | null {
   const isValid = year >= 1 && year <= 9999 && day >= 1 && day <= getDayCount(year, month);
-  return isValid ? `${pad(year, 4)}-${pad(month, 2)}-${pad(day, 2)}` : null;
+  return isValid ? `${padNumber(year, 4)}-${padNumber(month, 2)}-${padNumber(day, 2)}` : null;
 }
 
 /** Returns ISO 8601 text for milliseconds since midnight, or null outside a day. */

@@ -14,7 +14,7 @@ import {assertDocumentSize, createNestingError, MAX_NESTING_DEPTH, toFileError} 
 export type {Document as XmlDocument, Element as XmlElement};
 
 /** A DOM takes up to 15 times the size of its text. */
-export const MAX_XML_BYTES = 40 * BYTES_PER_MEGABYTE;
+const MAX_XML_BYTES = 40 * BYTES_PER_MEGABYTE;
 
 const PROLOG_BYTES = 256;
 const PROLOG_ENCODING_PATTERN = /^\s*<\?xml[^>]*encoding\s*=\s*["']([^"']+)/;

@@ -14,7 +14,11 @@ const STYLE = {
 const ARROW_HALF_WIDTH_RATIO = 1 / 6;
 const MEASUREMENT_PLACEHOLDER = '<>';
 
-function move([x, y, z]: Position, [directionX, directionY]: Position, distance: number): Position {
+function movePosition(
+  [x, y, z]: Position,
+  [directionX, directionY]: Position,
+  distance: number,
+): Position {
   return [x + directionX * distance, y + directionY * distance, z];
 }
 
@@ -25,9 +29,9 @@ function getDirection(from: Position, to: Position): Position {
 
 function createArrowhead(tip: Position, towards: Position): Geometry {
   const [x, y] = getDirection(tip, towards);
-  const base = move(tip, [x, y], STYLE.arrowSize);
+  const base = movePosition(tip, [x, y], STYLE.arrowSize);
   const [left, right] = [1, -1].map(side =>
-    move(base, [-y, x], side * STYLE.arrowSize * ARROW_HALF_WIDTH_RATIO),
+    movePosition(base, [-y, x], side * STYLE.arrowSize * ARROW_HALF_WIDTH_RATIO),
   );
   return {type: 'Polygon', coordinates: [[left, tip, right, left]]};
 }
@@ -39,14 +43,14 @@ export function drawDimension(entity: DxfEntity): (Geometry | TextFrame)[] {
     entity.getPoint(code),
   );
   const normal = getDirection(origins[0], end);
-  const start = move(
+  const start = movePosition(
     origins[1],
     normal,
     (end[0] - origins[1][0]) * normal[0] + (end[1] - origins[1][1]) * normal[1],
   );
   const extensionLines = [end, start].map((point, index) => [
-    move(origins[index], normal, STYLE.extensionOffset),
-    move(point, normal, STYLE.extensionOvershoot),
+    movePosition(origins[index], normal, STYLE.extensionOffset),
+    movePosition(point, normal, STYLE.extensionOvershoot),
   ]);
   const [deltaX, deltaY] = [end[0] - start[0], end[1] - start[1]];
   const template = decodeDxfText(entity.getText(GROUP.text)) || MEASUREMENT_PLACEHOLDER;

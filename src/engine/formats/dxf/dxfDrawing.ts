@@ -21,7 +21,7 @@ import {DxfEntity, GROUP} from './DxfEntity';
 // attributes, and drops the extrusion direction without which mirrored entities land elsewhere.
 
 /** All entities are held in memory. */
-export const MAX_DXF_BYTES = 60 * BYTES_PER_MEGABYTE;
+const MAX_DXF_BYTES = 60 * BYTES_PER_MEGABYTE;
 
 const HEAD_BYTES = 8192;
 const BINARY_SIGNATURE = 'AutoCAD Binary DXF';

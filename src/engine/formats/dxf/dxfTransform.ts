@@ -20,13 +20,13 @@ export function getCrossProduct([ax, ay, az]: Position, [bx, by, bz]: Position):
   return [ay * bz - az * by, az * bx - ax * bz, ax * by - ay * bx];
 }
 
-function normalize(vector: Position): Position {
+function normalizeVector(vector: Position): Position {
   const length = Math.hypot(...vector);
   return length === 0 ? [0, 0, 1] : vector.map(ordinate => ordinate / length);
 }
 
 export function getExtrusion(entity: DxfEntity): Position {
-  return normalize(entity.getPoint(GROUP.extrusion, 1));
+  return normalizeVector(entity.getPoint(GROUP.extrusion, 1));
 }
 
 /** Returns the conversion from the entity's object coordinate system to that of its container. */
@@ -36,7 +36,7 @@ export function getObjectTransform(entity: DxfEntity): Transform {
     return position => position;
   }
   const isNearVertical = Math.abs(zAxis[0]) < NEAR_VERTICAL && Math.abs(zAxis[1]) < NEAR_VERTICAL;
-  const xAxis = normalize(getCrossProduct(isNearVertical ? [0, 1, 0] : [0, 0, 1], zAxis));
+  const xAxis = normalizeVector(getCrossProduct(isNearVertical ? [0, 1, 0] : [0, 0, 1], zAxis));
   const yAxis = getCrossProduct(zAxis, xAxis);
   return ([x, y, z]) => [0, 1, 2].map(axis => x * xAxis[axis] + y * yAxis[axis] + z * zAxis[axis]);
 }

@@ -1,6 +1,7 @@
 import type {CrsDeclaration} from '../../../model/projections/crs';
 import {invertGeoTransform, moveOriginToCorner} from '../../../model/raster/geoTransform';
 import type {GeoTransform} from '../../../model/raster/geoTransform';
+import {ARC_SECONDS_PER_DEGREE, DEGREES_PER_RADIAN} from '../../../model/units';
 import {decodeAscii} from '../common/encoding';
 import {
   declareCustomCrs,
@@ -14,8 +15,6 @@ import type {Georeferencing} from '../rasterCommon/rasterDriver';
 import type {HfaRecord} from './hfaDictionary';
 import {findChild, type HfaNode} from './hfaTree';
 
-const DEGREES_PER_RADIAN = 180 / Math.PI;
-const ARC_SECONDS_PER_DEGREE = 3600;
 const GEOGRAPHIC_PROJECTION = 0;
 const UTM_PROJECTION = 1;
 const UNIT_METERS: Record<string, number | undefined> = {

@@ -49,7 +49,7 @@ export const geoJsonDriver: FormatDriver = {
 };
 
 /** Opens a feature collection, feature, geometry or sequence of them. It reads the file once. */
-export function openGeoJson(
+function openGeoJson(
   source: ByteSource,
   layerName: string,
   options: ReadOptions = {},

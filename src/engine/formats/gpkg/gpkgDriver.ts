@@ -1,6 +1,7 @@
 import {getErrorMessage} from '../../../model/errors/AppError';
 import type {FieldDefinition} from '../../../model/feature';
 import type {CrsDeclaration} from '../../../model/projections/crs';
+import {quoteName} from '../../../model/sql/names';
 import {openDatabase, OverlayDatabase} from '../../database/OverlayDatabase';
 import type {Statement} from '../../database/Statement';
 import type {ByteSource} from '../../io/ByteSource';
@@ -62,10 +63,6 @@ function assertComplete(source: ByteSource): void {
   ) {
     throw createTruncatedError(source.name);
   }
-}
-
-function quoteName(name: string): string {
-  return `"${name.replaceAll('"', '""')}"`;
 }
 
 function readLayers(database: OverlayDatabase, source: ByteSource): VectorReader[] {

@@ -3,7 +3,7 @@ import type {FieldDefinition} from '../../../model/feature';
 type FieldShape = Pick<FieldDefinition, 'type' | 'dateKind'>;
 
 /** By `FieldDefinition.sourceType`. */
-export const MAPINFO_FIELD_TYPES = {
+const MAPINFO_FIELD_TYPES = {
   Char: {type: 'char'},
   SmallInt: {type: 'int'},
   Integer: {type: 'int'},

@@ -49,7 +49,7 @@ const OTHER_BRUSH_SIGN_CODE = 'basic/hatch-dots';
 
 export const PEN_PATTERN = {none: 1, solid: 2, cased: 63};
 export const BRUSH_PATTERN = {none: 1, solid: 2};
-export const SYMBOL_SHAPE = {blank: 31, last: 67};
+const SYMBOL_SHAPE = {blank: 31, last: 67};
 /** Bits of the style argument in a `Font` clause. */
 export const FONT_STYLE = {bold: 1, italic: 2, halo: 256};
 

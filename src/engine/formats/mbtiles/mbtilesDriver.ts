@@ -2,7 +2,8 @@
 import type {Database} from '@sqlite.org/sqlite-wasm';
 
 import type {Bounds} from '../../../model/geometry';
-import {createTransformer, WEB_MERCATOR, WGS84} from '../../../model/projections/transform';
+import {WEB_MERCATOR, WGS84} from '../../../model/projections/crs';
+import {createTransformer} from '../../../model/projections/transform';
 import {openDatabase} from '../../database/OverlayDatabase';
 import {decodeImage, RGBA_BAND_COUNT} from '../../raster/codecs/platformImage';
 import type {RasterLevel} from '../../raster/RasterReader';

@@ -14,7 +14,7 @@ import type {FileSet, FormatDriver, LayerReader} from '../driver';
 import {readSidecars} from './sidecars';
 
 /** The most that is decoded at once; a phone's web engine is killed at a few times this. */
-export const MAX_BLOCK_BYTES = 400 * BYTES_PER_MEGABYTE;
+const MAX_BLOCK_BYTES = 400 * BYTES_PER_MEGABYTE;
 const MAX_RASTER_SIDE = 2 ** 31 - 1;
 const MAX_BAND_COUNT = 1024;
 const MEASUREMENT_TYPES: RasterDataType[] = ['Int16', 'Int32', 'UInt32', 'Float32', 'Float64'];

@@ -11,7 +11,7 @@ const AFFINE_PARAMETER_COUNT = 6;
 const SIGNIFICANT_DIGITS = 15;
 
 /** Converts the integers of one axis to coordinates. */
-export class GridAxis {
+class GridAxis {
   readonly isFlipped: boolean;
   private readonly scale: number;
   private readonly displacement: number;

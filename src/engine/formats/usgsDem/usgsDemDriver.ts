@@ -1,5 +1,6 @@
 import {moveOriginToCorner} from '../../../model/raster/geoTransform';
 import type {GeoTransform} from '../../../model/raster/geoTransform';
+import {ARC_SECONDS_PER_DEGREE} from '../../../model/units';
 import type {ByteSource} from '../../io/ByteSource';
 import {createSamples} from '../../raster/samples';
 import {getExtension} from '../common/siblings';
@@ -9,7 +10,6 @@ import {DOUBLE_BYTES, hasDemHeader, readDemHeader, readFortranNumber} from './us
 import type {DemHeader} from './usgsDemHeader';
 
 const NO_DATA = -32767;
-const ARC_SECONDS_PER_DEGREE = 3600;
 const PROFILES_PER_BLOCK = 64;
 /** X, Y, base elevation, minimum and maximum. */
 const PROFILE_DOUBLE_COUNT = 5;

@@ -11,7 +11,7 @@ import {
 } from '../rasterCommon/customCrs';
 import {hasSignature, readAscii} from '../rasterCommon/rasterDriver';
 
-export const RECORD_BYTES = 1024;
+const RECORD_BYTES = 1024;
 export const DOUBLE_BYTES = 24;
 const INTEGER_BYTES = 6;
 const RESOLUTION_BYTES = 12;

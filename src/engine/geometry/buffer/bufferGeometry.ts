@@ -7,7 +7,8 @@ import {
   MAX_BUFFER_SEGMENTS,
   MIN_BUFFER_SEGMENTS,
 } from '../../../model/limits';
-import {getMeasurer, type MeasureMethod} from '../../../model/measure/measurer';
+import {getMeasurer} from '../../../model/measure/measurer';
+import type {MeasureMethod} from '../../../model/measure/surface';
 import type {Crs} from '../../../model/projections/crs';
 import {padBounds} from '../bounds';
 import {buildGeometry} from '../parts';

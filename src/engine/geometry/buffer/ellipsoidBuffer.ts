@@ -3,16 +3,11 @@ import {getGeometryBounds} from '../../../model/geometryParts';
 import type {Crs} from '../../../model/projections/crs';
 import {getGeographicBase} from '../../../model/projections/geographicBase';
 import {mapPositions} from '../../../model/projections/transform';
+import {FULL_TURN_DEGREES} from '../../../model/units';
 import {computePathBounds} from '../bounds';
 import {EdgeGraph, getRingWeight, isPositiveWinding} from '../edgeGraph/EdgeGraph';
 import {densifyGeometry, densifyPath, LocalPlane} from '../LocalPlane';
-import {
-  convertToGeographic,
-  FULL_TURN_DEGREES,
-  POLE_LATITUDE,
-  transformWhole,
-  unwrapLongitudes,
-} from '../longitudes';
+import {convertToGeographic, POLE_LATITUDE, transformWhole, unwrapLongitudes} from '../longitudes';
 import {buildGeometry, getParts, type PolygonRings, type Ring} from '../parts';
 import {makeValid} from '../validity';
 import {bufferInPlane} from './planarBuffer';
@@ -72,7 +67,9 @@ export function bufferOnEllipsoid(
     .flatMap(piece => bufferPiece(piece, Math.abs(meters)))
     .map(rings => rings.map(ring => ({...ring, weight: ring.weight * Math.sign(meters)})));
   const area = polygons.map(rings =>
-    rings.map((ring, index) => closeRing(unwrapLongitudes(ring), getRingWeight(ring, index === 0))),
+    rings.map((ring, index) =>
+      closeRingAlongPole(unwrapLongitudes(ring), getRingWeight(ring, index === 0)),
+    ),
   );
   return assembleBuffer(area.concat(outline), crs, false);
 }
@@ -96,11 +93,14 @@ function splitIntoSmallLines(path: Position[]): Geometry[] {
 }
 
 function unprojectRing(ring: Ring, isShell: boolean, plane: LocalPlane): WeightedRing {
-  return closeRing(unwrapLongitudes(ring.map(plane.unproject)), getRingWeight(ring, isShell));
+  return closeRingAlongPole(
+    unwrapLongitudes(ring.map(plane.unproject)),
+    getRingWeight(ring, isShell),
+  );
 }
 
 /** A ring around a pole ends a full turn from its start, and is closed along the pole. */
-function closeRing(ring: Ring, weight: number): WeightedRing {
+function closeRingAlongPole(ring: Ring, weight: number): WeightedRing {
   const [first, last] = [ring[0], ring[ring.length - 1]];
   const enclosesPole = Math.abs(last[0] - first[0]) > FULL_TURN_DEGREES / 2;
   const pole = Math.sign(first[1]) * POLE_LATITUDE;

@@ -11,7 +11,7 @@ import {appendEdge, createEdges, type Edges, indexEdges, mergeCoincidentEdges} f
 import type {VertexTable} from './VertexTable';
 
 /** Relative to the largest ordinate: about 50 rounding steps, or 60 nm at a UTM northing. */
-export const RELATIVE_SNAP_TOLERANCE = 1e-14;
+const RELATIVE_SNAP_TOLERANCE = 1e-14;
 const PASSES_PER_TOLERANCE = 5;
 const MAX_PASS_COUNT = 25;
 

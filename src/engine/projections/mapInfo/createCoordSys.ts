@@ -1,4 +1,5 @@
 import type {Crs} from '../../../model/projections/crs';
+import {RADIANS_PER_DEGREE} from '../../../model/units';
 import {isSameDatumDefinition, isSameProjection, isSameUnit} from '../compareDefinitions';
 import {GEOGRAPHIC, negateRotations, NON_EARTH, WEB_MERCATOR_FLAG, ZERO_SHIFT} from '../definition';
 import type {CrsDefinition, EllipsoidDefinition} from '../definition';
@@ -10,7 +11,6 @@ import {readCoordSys, readDatum, WEB_MERCATOR_DATUM_ID} from './readCoordSys';
 import {DEGREE_UNIT, ELLIPSOIDS, NON_EARTH_TYPE, PROJECTIONS, UNITS} from './tables';
 
 const BISECTION_STEPS = 60;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns `crs` in MapInfo's terms, without bounds, or null when MapInfo cannot express it. */
 export function createCoordSys(crs: Crs): CoordSys | null {

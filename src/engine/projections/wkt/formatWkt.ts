@@ -18,7 +18,7 @@ const UNIT_NAMES: [meters: number, ogc: string, esri: string][] = [
 /** Formats WKT 1 in the dialect of `.prj` files or of GeoPackage. It has no place for `affine`. */
 export function formatWkt(crs: Crs, dialect: WktDialect, assets: AssetReader): string {
   const definition = getDefinition(crs);
-  const name = quote(dialect === 'esri' ? crs.name.replace(/[^\p{L}\d]+/gu, '_') : crs.name);
+  const name = quoteText(dialect === 'esri' ? crs.name.replace(/[^\p{L}\d]+/gu, '_') : crs.name);
   const unit = formatUnit(definition.metersPerUnit, dialect);
   if (definition.method === NON_EARTH) {
     return formatNode('LOCAL_CS', [name, unit]);
@@ -30,11 +30,11 @@ export function formatWkt(crs: Crs, dialect: WktDialect, assets: AssetReader): s
   const projection = getWktProjection(definition, dialect);
   const parameters = projection.parameters.map(([parameterName, value]) =>
     formatNode('PARAMETER', [
-      quote(dialect === 'esri' ? parameterName : parameterName.toLowerCase()),
+      quoteText(dialect === 'esri' ? parameterName : parameterName.toLowerCase()),
       LENGTH_PARAMETER_NAMES.includes(parameterName) ? value / definition.metersPerUnit : value,
     ]),
   );
-  const method = formatNode('PROJECTION', [quote(projection.name)]);
+  const method = formatNode('PROJECTION', [quoteText(projection.name)]);
   const suffix = dialect === 'ogc' ? listOgcSuffix(crs, definition) : [];
   return formatNode('PROJCS', [name, base, method, ...parameters, unit, ...suffix]);
 }
@@ -43,7 +43,9 @@ function listOgcSuffix(crs: Crs, {flags}: CrsDefinition): string[] {
   return [
     ...(flags.includes('axis=swu') ? ['AXIS["Southing",SOUTH]', 'AXIS["Westing",WEST]'] : []),
     ...(flags.includes('axis=wsu') ? ['AXIS["Westing",WEST]', 'AXIS["Southing",SOUTH]'] : []),
-    ...(flags.includes(WEB_MERCATOR_FLAG) ? [`EXTENSION["PROJ4",${quote(crs.proj4 ?? '')}]`] : []),
+    ...(flags.includes(WEB_MERCATOR_FLAG)
+      ? [`EXTENSION["PROJ4",${quoteText(crs.proj4 ?? '')}]`]
+      : []),
     ...listAuthority(crs.id === `EPSG:${crs.epsg}` ? crs.epsg : null),
   ];
 }
@@ -66,18 +68,18 @@ function formatGeographic(
   const [meridianName = 'custom'] =
     [...PROJ_PRIME_MERIDIANS].find(([, degrees]) => Math.abs(degrees - primeMeridian) < 1e-7) ?? [];
   return formatNode('GEOGCS', [
-    quote(systemName),
+    quoteText(systemName),
     formatNode('DATUM', [
-      quote(datumName),
+      quoteText(datumName),
       formatNode('SPHEROID', [
-        quote(ellipsoidName),
+        quoteText(ellipsoidName),
         ellipsoid.semiMajorAxis,
         ellipsoid.inverseFlattening,
       ]),
       ...(shift && !isShiftImplied ? [formatNode('TOWGS84', shift)] : []),
     ]),
     formatNode('PRIMEM', [
-      quote(meridianName[0].toUpperCase() + meridianName.slice(1)),
+      quoteText(meridianName[0].toUpperCase() + meridianName.slice(1)),
       primeMeridian,
     ]),
     DEGREE_UNIT,
@@ -88,7 +90,7 @@ function formatGeographic(
 function formatUnit(metersPerUnit: number, dialect: WktDialect): string {
   const names = UNIT_NAMES.find(([meters]) => isSameUnit(meters, metersPerUnit));
   return formatNode('UNIT', [
-    quote(names?.[dialect === 'ogc' ? 1 : 2] ?? 'unknown'),
+    quoteText(names?.[dialect === 'ogc' ? 1 : 2] ?? 'unknown'),
     metersPerUnit,
   ]);
 }
@@ -101,6 +103,6 @@ function formatNode(keyword: string, items: (string | number)[]): string {
   return `${keyword}[${items.map(item => (typeof item === 'number' ? formatNumber(item) : item))}]`;
 }
 
-function quote(text: string): string {
+function quoteText(text: string): string {
   return `"${text.replaceAll('"', "'")}"`;
 }

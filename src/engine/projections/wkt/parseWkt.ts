@@ -1,3 +1,4 @@
+import {RADIANS_PER_DEGREE} from '../../../model/units';
 import {
   completeParameters,
   createNonEarthDefinition,
@@ -17,7 +18,6 @@ const PROJECTED = ['PROJCS', 'PROJCRS', 'PROJECTEDCRS'];
 const GEODETIC = ['GEOGCS', 'GEOGCRS', 'GEODCRS', 'GEOGRAPHICCRS', 'GEODETICCRS'];
 const LOCAL = ['LOCAL_CS', 'ENGCRS', 'ENGINEERINGCRS'];
 const UNITS = ['UNIT', 'LENGTHUNIT', 'ANGLEUNIT', 'SCALEUNIT'];
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 type Projection = Pick<CrsDefinition, 'method' | 'parameters' | 'flags'>;
 

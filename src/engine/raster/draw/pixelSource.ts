@@ -5,9 +5,8 @@ import {
   invertGeoTransform,
 } from '../../../model/raster/geoTransform';
 import type {GeoTransform, RasterSize} from '../../../model/raster/geoTransform';
+import {FULL_TURN_DEGREES} from '../../../model/units';
 import type {WarpSource} from '../warp/warpMesh';
-
-const FULL_TURN_DEGREES = 360;
 
 /** Describes a raster to the warp, with its full-resolution pixels as the source space. */
 export function createPixelSource(

@@ -57,7 +57,7 @@ function getCellScale({corners: [topLeft, topRight, bottomLeft], size}: WarpCell
 }
 
 /** `u` and `v` are fractions of the cell, from its top left. */
-function interpolate({corners}: WarpCell, u: number, v: number): Point {
+function interpolateCell({corners}: WarpCell, u: number, v: number): Point {
   const [topLeft, topRight, bottomLeft, bottomRight] = corners;
   const mixAxis = (axis: number) =>
     (topLeft[axis] * (1 - u) + topRight[axis] * u) * (1 - v) +
@@ -70,7 +70,7 @@ function measureError(cell: WarpCell, mapping: Mapping): number {
   const {left, top, size} = cell;
   return Math.max(
     ...TEST_FRACTIONS.map(([u, v]) =>
-      getDistance(interpolate(cell, u, v), mapping(left + u * size, top + v * size)),
+      getDistance(interpolateCell(cell, u, v), mapping(left + u * size, top + v * size)),
     ),
   );
 }
@@ -81,9 +81,9 @@ function getCellBounds(cell: WarpCell, right = Infinity, bottom = Infinity): Bou
   const v = Math.min(1, Math.max(0, bottom - cell.top) / cell.size);
   const corners = [
     cell.corners[0],
-    interpolate(cell, u, 0),
-    interpolate(cell, 0, v),
-    interpolate(cell, u, v),
+    interpolateCell(cell, u, 0),
+    interpolateCell(cell, 0, v),
+    interpolateCell(cell, u, v),
   ];
   const xValues = corners.map(([x]) => x);
   const yValues = corners.map(([, y]) => y);
@@ -145,7 +145,7 @@ function collectCells(
   }
 }
 
-function mergeAllBounds(boxes: Bounds[], clip: Bounds): Bounds {
+function mergeAndClipBounds(boxes: Bounds[], clip: Bounds): Bounds {
   const getMin = (index: number) => boxes.reduce((min, box) => Math.min(min, box[index]), Infinity);
   const getMax = (index: number) =>
     boxes.reduce((max, box) => Math.max(max, box[index]), -Infinity);
@@ -182,11 +182,11 @@ export function createWarpMesh(viewport: Viewport, source: WarpSource): WarpMesh
       collectCells(left, top, INITIAL_CELL_PIXELS, mapping, source.bounds, cells);
     }
   }
-  const [left, top, right, bottom] = mergeAllBounds(
+  const [left, top, right, bottom] = mergeAndClipBounds(
     cells.map(cell => [cell.left, cell.top, cell.left + cell.size, cell.top + cell.size]),
     [0, 0, width, height],
   );
-  const sourceBounds = mergeAllBounds(
+  const sourceBounds = mergeAndClipBounds(
     cells.map(cell => getCellBounds(cell, width, height)),
     source.bounds,
   );

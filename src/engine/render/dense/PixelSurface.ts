@@ -11,8 +11,6 @@ const MAX_PAINT_COUNT = 256;
 /** An ink that covers this much of a pixel becomes its area when another ink is drawn over it. */
 const DOMINANT_COVERAGE = 160;
 
-export const TRANSPARENT_PAINT = 0;
-
 /** Channels from 0 to 255, not premultiplied. */
 export type Rgba = [red: number, green: number, blue: number, alpha: number];
 

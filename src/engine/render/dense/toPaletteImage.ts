@@ -23,7 +23,7 @@ export interface PaletteImage {
 /** Converts `window` of `surface`, with as many levels of antialiasing as a palette can hold. */
 export function toPaletteImage(surface: PixelSurface, window: PixelWindow): PaletteImage {
   for (const coverageBitCount of COVERAGE_BIT_COUNTS) {
-    const image = quantize(surface, window, coverageBitCount);
+    const image = quantizeColors(surface, window, coverageBitCount);
     if (image) {
       return image;
     }
@@ -31,7 +31,7 @@ export function toPaletteImage(surface: PixelSurface, window: PixelWindow): Pale
   throw new Error(`Surface has more paints than a palette: paintCount=${surface.paints.length}`);
 }
 
-function quantize(
+function quantizeColors(
   surface: PixelSurface,
   {left, top, width, height}: PixelWindow,
   coverageBitCount: number,
@@ -45,7 +45,11 @@ function quantize(
 
   function addToPalette(pixel: number): void {
     const coverage = ((pixel & FULL_COVERAGE) >> droppedBitCount) / maxLevel;
-    const color = blend(paints[pixel >> AREA_SHIFT], paints[(pixel >> INK_SHIFT) & 0xff], coverage);
+    const color = blendColors(
+      paints[pixel >> AREA_SHIFT],
+      paints[(pixel >> INK_SHIFT) & 0xff],
+      coverage,
+    );
     const index = indexesByColor.get(String(color)) ?? palette.push(color) - 1;
     indexesByColor.set(String(color), index);
     indexesByKey[pixel >> droppedBitCount] = index;
@@ -87,7 +91,7 @@ function lookUpRow(
 }
 
 /** Returns the mean color of a pixel of which `ink` takes the fraction `coverage`. */
-function blend(area: Rgba, ink: Rgba, coverage: number): Rgba {
+function blendColors(area: Rgba, ink: Rgba, coverage: number): Rgba {
   const inkWeight = ink[3] * coverage;
   const areaWeight = area[3] * (1 - coverage);
   const alpha = inkWeight + areaWeight;

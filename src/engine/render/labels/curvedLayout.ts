@@ -1,11 +1,11 @@
 import type {TextRun} from '../../../model/displayList';
 import type {Bounds} from '../../../model/geometry';
+import {DEGREES_PER_RADIAN} from '../../../model/units';
 import type {Point} from '../../../model/viewport';
 import {roundToTenth} from '../Painter';
 import {BASELINE_OFFSET, LINE_HEIGHT} from './textLayout';
 import type {TextLayout, TextMeasurer} from './textLayout';
 
-const DEGREES_PER_RADIAN = 180 / Math.PI;
 /** A sharper turn between two characters makes them overlap or gape. */
 const MAX_TURN_RADIANS = 0.45;
 /** No character leans further from upright. */

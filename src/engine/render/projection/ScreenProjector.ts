@@ -1,11 +1,12 @@
 import type {Bounds} from '../../../model/geometry';
 import type {Crs} from '../../../model/projections/crs';
 import {createTransformer} from '../../../model/projections/transform';
+import {FULL_TURN_DEGREES} from '../../../model/units';
 import {getViewportBounds, mapToScreen} from '../../../model/viewport';
 import type {Point, Viewport} from '../../../model/viewport';
 import type {ScreenShape} from '../shapes/ScreenShape';
 import {InterpolationGrid} from './InterpolationGrid';
-import {FULL_TURN_DEGREES, getSearchBoxes, wrapLongitude} from './searchBoxes';
+import {getSearchBoxes, wrapLongitude} from './searchBoxes';
 
 const GRID_TOLERANCE_PIXELS = 0.2;
 /** Mercator has no value for a pole, which rings such as Antarctica's reach. */

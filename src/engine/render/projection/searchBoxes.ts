@@ -1,9 +1,9 @@
 import type {Bounds} from '../../../model/geometry';
 import type {Crs} from '../../../model/projections/crs';
 import {createTransformer} from '../../../model/projections/transform';
+import {FULL_TURN_DEGREES} from '../../../model/units';
 import {containsPoint} from '../shapes/walkPaths';
 
-export const FULL_TURN_DEGREES = 360;
 const EVERYWHERE: Bounds = [-Infinity, -Infinity, Infinity, Infinity];
 /** Covers what sampling the transformed bounds misses between its samples. */
 const SAMPLING_MARGIN = 0.02;

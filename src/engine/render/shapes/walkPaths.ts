@@ -1,7 +1,6 @@
 import type {Bounds} from '../../../model/geometry';
+import {DEGREES_PER_RADIAN} from '../../../model/units';
 import type {ScreenShape} from './ScreenShape';
-
-const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 /** `distance` is measured from the start of the path; `angle` is its clockwise direction. */
 export type StationVisitor = (x: number, y: number, angle: number, distance: number) => void;

@@ -42,7 +42,7 @@ export function paintBars(
   const {series, referenceValue, size} = theme;
   const barWidth = Math.max(MIN_BAR_WIDTH_DP, size * BAR_WIDTH_RATIO);
   const batches = new PathBatches<string>(target.viewport);
-  // Lower charts go in front, as things that stand on the map would.
+  // Charts are drawn from the top down, so that a lower one covers a higher one.
   const charts = listCharts(target, features, theme, data).sort(
     (first, second) => first.anchor[1] - second.anchor[1],
   );

@@ -42,7 +42,7 @@ function isTwoByteLead(byte: number): boolean {
  * Fast path, "ranks": sorting 100,000 names takes two million comparisons, so they run on the
  * UTF-8 bytes, and `Intl.Collator` only orders texts that differ in case or accents alone.
  */
-export function compareUtf8(
+function compareUtf8(
   heap: Uint8Array,
   firstStart: number,
   firstEnd: number,

@@ -2,7 +2,8 @@
 import {AppError} from '../../../model/errors/AppError';
 import {mergeBounds} from '../../../model/geometry';
 import {getGeometryBounds} from '../../../model/geometryParts';
-import {getMeasurer, type MeasureMethod} from '../../../model/measure/measurer';
+import {getMeasurer} from '../../../model/measure/measurer';
+import type {MeasureMethod} from '../../../model/measure/surface';
 import type {Crs} from '../../../model/projections/crs';
 import type {SqlFunctionName} from '../../../model/sql/functions';
 import {computeCentroid, measureGeometryDistance} from '../../geometry';

@@ -4,8 +4,6 @@ import {PLUS_FUNCTION} from '../translate/plusOperator';
 import {registerFunctions, type FunctionDefinition, type SqlValue} from './callbacks';
 import {registerCollations} from './collation';
 
-export {TEXT_COLLATION} from './collation';
-
 const NUMBER_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const INTEGER_PATTERN = /^[+-]?\d+$/;
 /** As many as SQLite prints. */

@@ -1,6 +1,7 @@
 import {formatNumber, i18n} from '../../../i18n';
 import {convertPointsToDp} from '../../../model/reports/pageDrawing';
 import {getScaleBarLength} from '../../../model/scaleBar';
+import {METERS_PER_KILOMETER} from '../../../model/units';
 import type {Viewport} from '../../../model/viewport';
 import {REPORT_COLORS} from '../../../theme/reportStyles';
 import {createTextStyle, type Sketch} from './Sketch';
@@ -8,7 +9,6 @@ import {createTextStyle, type Sketch} from './Sketch';
 const {ink, paper} = REPORT_COLORS;
 const LABEL_STYLE = createTextStyle(convertPointsToDp(7));
 const RATIO_STYLE = createTextStyle(convertPointsToDp(9), {font: 'sans-bold'});
-const METERS_PER_KILOMETER = 1000;
 /** All in dp. The side margins hold the halves of the first and last labels. */
 const BAR_HEIGHT = 7;
 const ROW_HEIGHT = 20;
