@@ -13,6 +13,7 @@ import type {SqlEnvironment} from './environment';
 import {CallArguments} from './functions/arguments';
 import {registerFunctions, takeCallbackError, type SqlValue} from './functions/callbacks';
 import {createGeometryFunctions} from './functions/geometries';
+import {HELD_SHAPE_FUNCTIONS, releaseHeldShapes} from './functions/heldShapes';
 import {createMeasureFunctions} from './functions/measures';
 import {registerTextFunctions} from './functions/text';
 import {LayerSearcher} from './search/LayerSearcher';
@@ -118,6 +119,7 @@ export class StatementConnection {
     this.prepared?.finalize();
     this.database.close();
     clearShapeCache();
+    releaseHeldShapes();
   }
 
   private prepareSql(sql: string): PreparedStatement {
@@ -153,6 +155,7 @@ export class StatementConnection {
 
   private registerSearches(searches: SpatialSearch[]): void {
     const {database, environment, sqlite} = this;
+    registerFunctions(sqlite, database, HELD_SHAPE_FUNCTIONS);
     const searchers = searches.map(search => {
       const {index, layer} = search.table;
       if (index < MAX_ATTACHED_LAYER_COUNT) {

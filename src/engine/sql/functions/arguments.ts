@@ -3,6 +3,7 @@ import type {SqlFunctionName} from '../../../model/sql/functions';
 import {isGeometryValue} from '../geometryValue';
 import {readShape, type Shape} from '../Shape';
 import type {FunctionDefinition, SqlResult, SqlValue} from './callbacks';
+import {getHeldShape} from './heldShapes';
 import {convertToNumber, convertToText} from './text';
 
 const MAX_QUOTED_VALUE_LENGTH = 40;
@@ -25,10 +26,11 @@ export class CallArguments {
 
   getShape(index: number): Shape {
     const value = this.values[index];
-    if (!isGeometryValue(value)) {
+    const shape = isGeometryValue(value) ? readShape(value) : getHeldShape(value);
+    if (!shape) {
       throw this.createError(index, 'sqlNotGeometry');
     }
-    return readShape(value);
+    return shape;
   }
 
   getNumber(index: number, min = -Number.MAX_VALUE, max = Number.MAX_VALUE): number {

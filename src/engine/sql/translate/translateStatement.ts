@@ -10,6 +10,7 @@ import {Rewriter, type RewrittenSql} from '../syntax/Rewriter';
 import type {Statement} from '../syntax/statement';
 import type {SqlTable, TableResolver} from '../tables';
 import {translateCorrelatedSorting} from './correlatedSorting';
+import {holdProbeArguments} from './heldArguments';
 import {formatIdentifier, normalizeIdentifiers, normalizeName} from './identifiers';
 import {translatePlusOperators} from './plusOperator';
 import {convertQuotedStrings} from './quotedStrings';
@@ -59,9 +60,14 @@ export function translateStatement(
   convertQuotedStrings(nodes, new Set(columnNames.map(foldName)), rewriter);
   translatePlusOperators(nodes, numericNames, rewriter);
   applyTextCollation(nodes, numericNames, rewriter);
+  let lastSlot = 0;
   for (const block of blocks) {
     translateResultColumns(block, sql, rewriter);
     const plans = searches.filter(plan => block.sources.includes(plan.source));
+    if (plans.length > 0) {
+      const searchedSources = plans.map(plan => plan.source);
+      lastSlot = holdProbeArguments(block, searchedSources, lastSlot, rewriter);
+    }
     for (const plan of plans) {
       rewriteSearchCondition(plan, searches.indexOf(plan), rewriter);
     }
