@@ -46,7 +46,7 @@ const SYMBOLS = {
 };
 const DOTS = {type: 'dotDensity', dotValue: 10, color: RED, size: 2};
 
-function paintTheme(theme, geometries, columns, viewport = VIEWPORT) {
+function paintFixture(theme, geometries, columns, viewport = VIEWPORT) {
   return paintTheme({...TARGET, viewport}, createFeatures(geometries), theme, {
     baseStyle: createStyle(),
     columns,
@@ -83,12 +83,14 @@ const CASES = [
 ];
 
 test.each(CASES)('draws $name', async ({theme, features, columns, probes}) => {
-  expect(readProbes(await drawItems(paintTheme(theme, features, columns)), probes)).toEqual(probes);
+  expect(readProbes(await drawItems(paintFixture(theme, features, columns)), probes)).toEqual(
+    probes,
+  );
 });
 
 describe('dot density', () => {
   function listDots(geometries, values, viewport) {
-    const placements = paintTheme(DOTS, geometries, [values], viewport).flatMap(
+    const placements = paintFixture(DOTS, geometries, [values], viewport).flatMap(
       item => item.placements,
     );
     return placements.flatMap((x, index) => (index % 3 === 0 ? [[x, placements[index + 1]]] : []));
