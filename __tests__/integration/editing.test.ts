@@ -8,7 +8,7 @@ import {
   setFields,
   updateFeatures,
 } from '../../src/model/changes/buildChanges';
-import {createVectorLayer} from '../../src/model/createLayer';
+import {createLayerBase, createVectorLayer} from '../../src/model/createLayer';
 import {WGS84} from '../../src/model/projections/crs';
 import {getFeatures} from '../../src/model/protocol/features';
 import {selectionStore} from '../../src/stores/workspace/selectionStore';
@@ -140,4 +140,20 @@ test('a new layer with features is undone and redone as one step', async () => {
   await getStore().redo();
 
   expect(await readNames()).toEqual(['Один']);
+});
+
+test('redoing a new layer brings back its thematic map', async () => {
+  const source = {type: 'derived', origin: 'drawing'};
+  const layer = createVectorLayer(
+    {name: 'new', crs: WGS84, source, fields: [], geometryKinds: []},
+    [],
+  );
+  await getStore().applyChanges(addLayer(layer));
+  const base = createLayerBase({name: 'theme', crs: WGS84}, []);
+  await getStore().addLayer({...base, kind: 'thematic', baseLayerId: layer.id});
+
+  await getStore().undo();
+  await getStore().redo();
+
+  expect(getStore().layers.map(({name}) => name)).toEqual(['theme', 'new', 'wells']);
 });

@@ -81,11 +81,10 @@ export async function applyChange(
     case 'setProperties':
       return setProperties(transaction, layerId, change.properties);
     case 'addLayer': {
-      const takenNames = transaction.state.layers.map(layer => layer.name);
-      await transaction.addLayer({
-        ...change.layer,
-        name: getUniqueName(change.layer.name, takenNames),
-      });
+      for (const layer of [change.layer, ...(change.thematicLayers ?? [])]) {
+        const takenNames = transaction.state.layers.map(({name}) => name);
+        await transaction.addLayer({...layer, name: getUniqueName(layer.name, takenNames)});
+      }
       await executeAll(
         transaction.sql,
         getCreateFeatureTableSql(getFeatureTable(layerId), change.layer),
@@ -94,8 +93,11 @@ export async function applyChange(
     }
     case 'removeLayer': {
       const layer = {...transaction.getVectorLayer(layerId), snapshot: null};
+      const thematicLayers = transaction.state.layers
+        .filter(other => other.kind === 'thematic' && other.baseLayerId === layerId)
+        .reverse();
       await transaction.removeLayer(layerId);
-      return {type: 'addLayer', layerId, layer};
+      return {type: 'addLayer', layerId, layer, thematicLayers};
     }
     default:
       return applyFeatureChange(transaction, change);

@@ -1,6 +1,6 @@
 import type {AttributeValue} from '../feature';
 import type {GeometryExtent} from '../geometryParts';
-import type {VectorLayer} from '../layer';
+import type {Layer, VectorLayer} from '../layer';
 
 /**
  * Rows of a feature table. `rowsJson` is an array of `[fid, ...values]` in the order of `columns`,
@@ -50,8 +50,8 @@ export type UndoableProperties = Partial<
 export type Change =
   | FeatureChange
   | {type: 'setProperties'; layerId: string; properties: UndoableProperties}
-  /** Adds an empty layer on top. */
-  | {type: 'addLayer'; layerId: string; layer: VectorLayer}
+  /** Adds an empty layer on top. A redo also brings back its thematic maps, bottom first. */
+  | {type: 'addLayer'; layerId: string; layer: VectorLayer; thematicLayers?: Layer[]}
   /** The inverse of `addLayer`; the layer is empty again by then. */
   | {type: 'removeLayer'; layerId: string};
 
