@@ -20,8 +20,8 @@ const POINT = {type: 'Point', coordinates: RING[1]};
 /** Half of one 16-bit step across the polygon's 101 m. */
 const MAX_ERROR_METERS = 0.001;
 
-function createStore(geometries, {hasExactGeometry = true} = {}) {
-  const store = new CompactGeometryStore();
+function createStore(geometries, {hasExactGeometry = true, keepsSteps = true} = {}) {
+  const store = new CompactGeometryStore(keepsSteps);
   geometries.forEach((geometry, index) => store.setFeature(index + 1, {geometry}));
   const readExactGeometry = jest.fn(id => new WkbEncoder().encode(geometries[id - 1]));
   store.readExactGeometry = hasExactGeometry ? readExactGeometry : null;
@@ -32,8 +32,8 @@ function getMaxError(actualValues, expectedValues) {
   return Math.max(...expectedValues.map((value, index) => Math.abs(value - actualValues[index])));
 }
 
-test('geometries come back exact, in any order', () => {
-  const {store} = createStore([LINE, POLYGON, null, POINT]);
+test.each([true, false])('geometries come back exact, in any order, keepsSteps=%s', keepsSteps => {
+  const {store} = createStore([LINE, POLYGON, null, POINT], {keepsSteps});
 
   expect([3, 1, 2, 0, 1].map(index => store.getGeometry(index))).toEqual([
     POINT,

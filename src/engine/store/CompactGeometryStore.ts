@@ -18,6 +18,11 @@ export class CompactGeometryStore extends GeometryStore {
   /** As `vertexStarts`, for `steps`. */
   private stepStarts = new Uint32Array(1);
 
+  /** @param keepsSteps False saves their memory in a store that only searches the snapshot. */
+  constructor(private readonly keepsSteps = true) {
+    super();
+  }
+
   override getBuffers(): ArrayBuffer[] {
     return [...super.getBuffers(), this.steps.buffer, this.stepStarts.buffer];
   }
@@ -45,7 +50,10 @@ export class CompactGeometryStore extends GeometryStore {
     for (let part = this.partStarts[index]; part <= this.partEnds[index]; part++) {
       this.vertexStarts[part] = stepStarts[part] - firstVertex;
     }
-    if (this.readExactGeometry && Math.max(stepX, stepY) > maxError) {
+    const needsExactGeometry = this.keepsSteps
+      ? Math.max(stepX, stepY) > maxError
+      : this.countVertices(index) > 0;
+    if (this.readExactGeometry && needsExactGeometry) {
       this.loadWkb(this.readExactGeometry(this.featureIds[index]));
       return;
     }
@@ -71,6 +79,12 @@ export class CompactGeometryStore extends GeometryStore {
     for (let part = this.partStarts[index] + 1; part <= this.partCount; part++) {
       this.stepStarts[part] = firstVertex + this.vertexStarts[part];
     }
+    if (this.keepsSteps) {
+      this.appendSteps(index, firstVertex);
+    }
+  }
+
+  private appendSteps(index: number, firstVertex: number): void {
     this.steps = ensureCapacity(this.steps, (firstVertex + this.vertexCount) * 2);
     const {coordinates, featureBounds, steps} = this;
     for (let axis = 0; axis < 2; axis++) {

@@ -6,10 +6,16 @@ import {BYTES_PER_VERTEX} from './PackedGeometries';
 /** Several workers may each hold a store of the layer. */
 const MAX_EXACT_LAYER_BYTES = 160 * BYTES_PER_MEGABYTE;
 
+/** Either store serves both uses; the use decides what a large one keeps in memory. */
+export type StoreUse = 'drawing' | 'searching';
+
 /** Returns an empty store that suits a layer whose files take `byteCount` bytes. */
-export function createGeometryStore(byteCount: number): GeometryStore {
+export function createGeometryStore(byteCount: number, use: StoreUse = 'drawing'): GeometryStore {
   if (byteCount <= MAX_EXACT_LAYER_BYTES) {
     return new GeometryStore();
+  }
+  if (use === 'searching') {
+    return new CompactGeometryStore(false);
   }
   const store = new CompactGeometryStore();
   // Capacity that is never written takes no memory, whereas growing would leave a copy behind.

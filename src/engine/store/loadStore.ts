@@ -3,7 +3,7 @@ import {getChangedIdsStatement} from '../../model/changes/changeSql';
 import {SNAPSHOT_TABLE, SYSTEM_COLUMNS} from '../../model/featureTable';
 import {readJsonColumn, type LayerDatabase} from '../database/LayerDatabase';
 import type {Statement} from '../database/Statement';
-import {createGeometryStore} from './createStore';
+import {createGeometryStore, type StoreUse} from './createStore';
 import type {GeometryStore} from './GeometryStore';
 
 const STORE_COLUMNS = SYSTEM_COLUMNS.join(', ');
@@ -19,8 +19,8 @@ function copyRow(statement: Statement, store: GeometryStore): void {
   });
 }
 
-export function loadGeometryStore(database: LayerDatabase): GeometryStore {
-  const store = createGeometryStore(database.file.size);
+export function loadGeometryStore(database: LayerDatabase, use: StoreUse): GeometryStore {
+  const store = createGeometryStore(database.file.size, use);
   const statement = database.prepare(`SELECT fid, ${STORE_COLUMNS} FROM ${SNAPSHOT_TABLE}`);
   try {
     while (statement.step()) {
