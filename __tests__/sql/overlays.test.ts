@@ -1,6 +1,8 @@
 import {createBox, openSqlFixture} from './sqlFixture';
 
 const FRAME = 'POLYGON ((0 0, 10 0, 10 10, 0 10, 0 0), (4 4, 6 4, 6 6, 4 6, 4 4))';
+/** The mask is indexed once it has recurred. */
+const WARM_UP_POINTS = ['POINT (1 1)', 'POINT (2 2)'];
 const SUBJECTS = [
   createBox(1, 1, 2, 2),
   createBox(8, 8, 12, 12),
@@ -20,7 +22,7 @@ beforeAll(async () => {
   const mask = FRAME.replace('10 0,', '10 0,'.repeat(10));
   sql = await openSqlFixture({
     masks: {fields: {}, rows: [[mask]]},
-    subjects: {fields: {}, rows: [['POINT (1 1)'], ...SUBJECTS.map(wkt => [wkt])]},
+    subjects: {fields: {}, rows: [...WARM_UP_POINTS, ...SUBJECTS].map(wkt => [wkt])},
     seas: {epsg: 4326, fields: {}, rows: [[createBox(170, 60, 190, 70)]]},
     coasts: {epsg: 4326, fields: {}, rows: [[createBox(-175, 65, -160, 75)]]},
     ports: {
@@ -37,9 +39,9 @@ test.each([
   'ST_Difference(s.geom, m.geom)',
 ])('%s is the same in a join as for one pair', call => {
   const select = `SELECT ST_AsText(${call}) FROM masks m, subjects s`;
-  const joined = sql.getColumn(select).slice(1);
+  const joined = sql.getColumn(select).slice(WARM_UP_POINTS.length);
   const areEqual = joined.map((wkt, index) => {
-    const [single] = sql.getColumn(`${select} WHERE s.fid = ${index + 2}`);
+    const [single] = sql.getColumn(`${select} WHERE s.fid = ${WARM_UP_POINTS.length + index + 1}`);
     return (
       wkt === single ||
       sql.getValue(`ST_Equals(ST_GeomFromText('${wkt}'), ST_GeomFromText('${single}'))`) === 1

@@ -17,6 +17,7 @@ import {decodeGeometryValue, getGeometryCrs, UNKNOWN_CRS} from './geometryValue'
 /** Smaller values are decoded faster than they are looked up. */
 const MIN_CACHED_VALUE_BYTES = 256;
 const MAX_CACHED_BYTES = 8 * BYTES_PER_MEGABYTE;
+const MAX_SEEN_HASH_COUNT = 100_000;
 const HASH_SAMPLE_COUNT = 64;
 const WORD_BYTES = 4;
 
@@ -93,6 +94,8 @@ function hasNaN(geometry: Geometry): boolean {
 }
 
 const cachedShapes = new Map<number, {value: Uint8Array; shape: Shape}>();
+/** Most values come once, and keeping their shapes would only burden the garbage collector. */
+const seenHashes = new Set<number>();
 let cachedByteCount = 0;
 
 /** Decodes a geometry value, or returns the shape of an equal value that was read recently. */
@@ -104,10 +107,18 @@ export function readShape(value: Uint8Array): Shape {
   const hash = value
     .subarray(-HASH_SAMPLE_COUNT)
     .reduce((sum, byte) => (sum * 31 + byte) | 0, value.length);
+  if (!seenHashes.has(hash)) {
+    if (seenHashes.size >= MAX_SEEN_HASH_COUNT) {
+      clearShapeCache();
+    }
+    seenHashes.add(hash);
+    return decode();
+  }
   let entry = cachedShapes.get(hash);
   if (!entry || !areBytesEqual(entry.value, value)) {
     if (cachedByteCount > MAX_CACHED_BYTES) {
-      clearShapeCache();
+      cachedShapes.clear();
+      cachedByteCount = 0;
     }
     entry = {value: value.slice(), shape: decode()};
     cachedShapes.set(hash, entry);
@@ -118,6 +129,7 @@ export function readShape(value: Uint8Array): Shape {
 
 export function clearShapeCache(): void {
   cachedShapes.clear();
+  seenHashes.clear();
   cachedByteCount = 0;
 }
 
