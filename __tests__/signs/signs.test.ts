@@ -73,6 +73,7 @@ test('a script in a file does not reach the sign', () => {
 test.each([
   ['text', '<text>A</text>'],
   ['a gradient', '<rect width="5" height="5" fill="url(#g)"/>'],
+  ['a coordinate that is not finite', '<path d="M0 0L1e999 5"/>'],
   ['markup in path data', '<path d="M0 0&quot;/&gt;"/>'],
 ])('a file with %s is refused by name', (_name, content) => {
   expect(() => compileSvg(content)).toThrow(

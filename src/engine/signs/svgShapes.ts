@@ -94,9 +94,14 @@ function createShape(
   if (problem) {
     throw new Error(problem);
   }
+  const path = parsedPath.transform(transform).abs().round(PATH_PRECISION).toString();
+  // Native path parsers throw on these, which a number such as 1e999 produces.
+  if (/NaN|Infinity/.test(path)) {
+    throw new Error('path data has a coordinate that is not finite');
+  }
   const strokeWidth = parseFloat(properties['stroke-width'] ?? '');
   return {
-    path: parsedPath.transform(transform).abs().round(PATH_PRECISION).toString(),
+    path,
     fill: parsePaint(properties.fill),
     fillRule: properties['fill-rule'] === 'evenodd' ? 'evenodd' : undefined,
     stroke: strokeWidth === 0 ? null : parsePaint(properties.stroke),

@@ -5,7 +5,7 @@ interface PrefixSums {
 }
 
 /** Centering keeps the sums accurate for values with a large common offset. */
-function accumulate(values: Float64Array, counts: Float64Array): PrefixSums {
+function computePrefixSums(values: Float64Array, counts: Float64Array): PrefixSums {
   const center = values[values.length >> 1];
   const weights = new Float64Array(values.length + 1);
   const sums = new Float64Array(values.length + 1);
@@ -60,7 +60,7 @@ export function findNaturalBounds(
   counts: Float64Array,
   classCount: number,
 ): number[] {
-  const prefixSums = accumulate(values, counts);
+  const prefixSums = computePrefixSums(values, counts);
   let scores: Float64Array = prefixSums.sums.map((sum, end) =>
     end === 0 ? 0 : (sum * sum) / prefixSums.weights[end],
   );

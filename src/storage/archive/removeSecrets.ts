@@ -1,6 +1,7 @@
 const SECRET_PROPERTY = /^(secret|secretRef|password)$/;
 const URL_CREDENTIALS = /(https?:\/\/)[^/?#\s]*@/gi;
-const SECRET_PARAMETER = /([?&][\w-]*(?:key|token|secret|password|pwd|signature|auth)=)[^&#\s]*/gi;
+const SECRET_PARAMETER =
+  /([?&](?:pass|sig|[\w-]*(?:key|token|secret|password|passwd|pwd|signature|auth))=)[^&#\s]*/gi;
 
 /** Returns `json` without secret properties, and without the passwords and keys in its addresses. */
 export function removeSecrets(json: string): string {

@@ -1,4 +1,5 @@
 import type {AttributeValue, FieldDefinition} from '../../../model/feature';
+import {MILLISECONDS_PER_DAY} from '../../../model/units';
 import {formatDateTime, formatTime, parseCompactDate} from '../common/dates';
 import {createTextDecoder, decodeAscii, detectEncoding} from '../common/encoding';
 import {
@@ -14,7 +15,6 @@ import type {MemoReader} from './memoFile';
 /** Wider `N` fields without decimals are how many tools store real numbers. */
 const MAX_INTEGER_WIDTH = 18;
 const UNIX_EPOCH_JULIAN_DAY = 2_440_588;
-const MILLISECONDS_PER_DAY = 86_400_000;
 const MAX_SHORT_TEXT_BYTES = 12;
 const CURRENCY_SCALE = 10_000;
 
