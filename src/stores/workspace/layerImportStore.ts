@@ -9,6 +9,10 @@ import {storeLayerContent} from '../../storage/layerContent';
 import {defineWorkspaceStore} from '../context';
 import {workspaceStore} from './workspaceStore';
 
+/** The first frame of a larger layer takes about `FIRST_FRAME_MS`, and an import would slow it. */
+const MAX_UNDELAYED_FEATURE_COUNT = 50_000;
+const FIRST_FRAME_MS = 250;
+
 interface LayerImportState {
   /** From 0 to 1, for each layer whose rows are being stored. Removing the layer cancels it. */
   progressByLayerId: Record<string, number>;
@@ -75,6 +79,13 @@ export const layerImportStore = defineWorkspaceStore<LayerImportState>((context,
       const onProgress = (fraction: number) => setProgress(layerId, fraction);
       try {
         onProgress(0);
+        const {featureCount} = getVectorLayer(repository.state.layers, layerId);
+        if (featureCount > MAX_UNDELAYED_FEATURE_COUNT) {
+          await new Promise<void>(resolve => setTimeout(resolve, FIRST_FRAME_MS));
+          if (context.closeSignal.aborted) {
+            return;
+          }
+        }
         await storeSource(layerId, getSource(layerId), {signal: controller.signal, onProgress});
       } catch (error) {
         if (hasLayer(layerId) && !isCancellation(error) && !context.closeSignal.aborted) {
