@@ -72,6 +72,14 @@ describe('drawing', () => {
     expect(labels.runs.map(run => run.text)).toEqual(['ПЕРВЫЙ 10', 'ВТОРОЙ 30']);
   });
 
+  test('labels are not drawn beyond their maximum scale', async () => {
+    const labelRule = {...LABEL_RULE, expression: 'name', maxScale: 10_000};
+
+    const items = await drawMap([{...getWells(), labelRule}]);
+
+    expect(items.filter(item => item.type === 'text')).toEqual([]);
+  });
+
   test('only the selected feature is highlighted', async () => {
     context.getState(selectionStore).select(getWells().id, [2]);
 

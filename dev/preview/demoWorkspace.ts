@@ -33,7 +33,7 @@ function createNameLabels(language: Language, rule: Partial<LabelRule>): LabelRu
 export const DEMO_LAYERS: Record<string, (language: Language) => Partial<VectorLayer>> = {
   relief: () => ({opacity: 0.25}),
   districts: language => ({
-    labelRule: createNameLabels(language, {font: 'sans-bold', size: 13, color: '#5b4a73'}),
+    labelRule: createNameLabels(language, {font: 'sans-bold', size: 13, color: '#2b2440'}),
   }),
   parks: () => ({}),
   river: language => ({
@@ -45,7 +45,9 @@ export const DEMO_LAYERS: Record<string, (language: Language) => Partial<VectorL
     opacity: 0.55,
     scaleRange: {min: null, max: 5000},
   }),
-  streets: language => ({labelRule: createNameLabels(language, {placement: 'along', size: 11})}),
+  streets: language => ({
+    labelRule: createNameLabels(language, {placement: 'along', size: 11, maxScale: 9000}),
+  }),
   wells: () => ({
     defaultStyle: {...BASE_STYLE, symbol: {...BASE_STYLE.symbol, color: '#2470b3', size: 8}},
   }),

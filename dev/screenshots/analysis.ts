@@ -15,7 +15,7 @@ export const scenarios: ScreenshotScenarios = {
     await app.run(openSampleWorkspace, {datasets: ['parcels', 'wells']});
     await openAnalysis(app);
     await app.waitFor(t('preview.whole'));
-    await capture('analysis-buffer');
+    await capture('analysis-filled');
     await app.type(t('distance'), '0');
     await capture('analysis-invalid');
     await app.type(t('distance'), '150');

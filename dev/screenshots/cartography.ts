@@ -10,6 +10,12 @@ import {importQueuedFiles, openSampleWorkspace} from '../preview/actions/workspa
 import type {ScreenshotScenarios} from '../screenshotScenario';
 
 export const scenarios: ScreenshotScenarios = {
+  async noLayers(app, capture) {
+    await app.run(openSampleWorkspace, {datasets: []});
+    await openThemeWizard(app);
+    await capture('thematic-empty');
+  },
+
   async ranges(app, capture) {
     const t = app.getTranslator('cartography');
     const next = app.getTranslator('common')('next');
@@ -21,9 +27,9 @@ export const scenarios: ScreenshotScenarios = {
     await capture('thematic-type');
     await app.tap(next);
     await app.tap('cad_num');
-    await capture('thematic-refused-field');
+    await capture('thematic-error');
     await chooseFields(app, ['pop']);
-    await capture('thematic-ranges');
+    await capture('thematic-filled');
     await app.tap(t('thematic.methods.manual'));
     await app.type(t('thematic.bound', {classNumber: 2}), '-1');
     await capture('thematic-manual');
@@ -53,6 +59,20 @@ export const scenarios: ScreenshotScenarios = {
     await capture('thematic-pies');
   },
 
+  async bars(app, capture) {
+    await app.run(openSampleWorkspace, {datasets: ['wells']});
+    await chooseThemeType(app, 'bars');
+    await chooseFields(app, ['depth_m', 'yield_m3h']);
+    await capture('thematic-bars');
+  },
+
+  async individualValues(app, capture) {
+    await app.run(openSampleWorkspace, {datasets: ['parcels']});
+    await chooseThemeType(app, 'individual');
+    await chooseFields(app, ['land_use']);
+    await capture('thematic-individual');
+  },
+
   async symbols(app, capture) {
     await app.run(openSampleWorkspace, {datasets: ['wells']});
     await chooseThemeType(app, 'symbols');
@@ -66,7 +86,7 @@ export const scenarios: ScreenshotScenarios = {
     const t = app.getTranslator('cartography');
     await app.run(openSampleWorkspace, {datasets: ['parks', 'streets']});
     await openLayerEditor(app, 'parks', 'style');
-    await capture('style-fill');
+    await capture('style-filled');
     await app.tap(t('style.pattern'));
     await capture('style-area-signs');
     await app.pressBack();
@@ -92,20 +112,23 @@ export const scenarios: ScreenshotScenarios = {
     await openLayerEditor(app, 'wells', 'style');
     await capture('style-symbol');
     await app.tap(t('style.sign'));
-    await app.type(t('signs.search'), 'колод');
     await capture('style-point-signs');
+    await app.type(t('signs.search'), 'xyz');
+    await capture('style-empty');
   },
 
   async labels(app, capture) {
     const t = app.getTranslator('cartography');
     await app.run(openSampleWorkspace, {datasets: ['districts']});
     await openLayerEditor(app, 'districts', 'labels');
+    await app.type(t('labels.expression'), '');
+    await capture('labels-empty');
     await app.type(t('labels.expression'), 'nmae');
     await app.waitFor(app.page.getByRole('alert'));
-    await capture('labels-invalid');
+    await capture('labels-error');
     await app.type(t('labels.expression'), 'name');
     await app.waitFor(new RegExp(t('labels.samples', {samples: ''})));
-    await capture('labels-editor');
+    await capture('labels-filled');
     await app.tap(app.getTranslator('common')('save'));
     if (app.options.device !== 'tablet') {
       await app.tap(app.getTranslator('shell')('sections.map'));

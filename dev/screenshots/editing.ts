@@ -25,30 +25,30 @@ export const scenarios: ScreenshotScenarios = {
     const t = app.getTranslator('editing');
     const common = app.getTranslator('common');
     await openParcels(app);
-    await capture('editing-tool-bar');
+    await capture('map-editing-tool-bar');
     await app.tap(t('tools.draw'));
-    await capture('editing-choose-layer');
+    await capture('map-editing-choose-layer');
     await app.tap('parcels');
     await app.tap(t('tools.mask'));
     await tapMap(app, [-90, -15], [-110, -120], [40, -150], [110, -70]);
-    await capture('editing-draw');
+    await capture('map-editing-draw');
     await tapMap(app, [-140, -60]);
     await app.waitFor(t('problems.selfIntersection'));
-    await capture('editing-invalid-shape');
+    await capture('map-editing-invalid-shape');
     await app.tap(t('tool.undoPoint'));
     await app.tap(t('entry.open'));
     await app.tap(t('entry.azimuth'));
     await app.type(t('measures.azimuth'), '225 30');
-    await capture('editing-typed-position');
+    await capture('map-editing-typed-position');
     await app.pressBack();
     await app.tap(common('done'));
     await app.type('pop', '12,5');
-    await capture('editing-form');
+    await capture('map-editing-form');
     await app.pressBack();
     await app.waitForAbsence(common('save'));
     await app.pressBack();
     await app.waitFor(t('draft.resume'));
-    await capture('editing-suspended-draft');
+    await capture('map-editing-suspended-draft');
   },
 
   async feature(app, capture) {
@@ -61,24 +61,24 @@ export const scenarios: ScreenshotScenarios = {
       {x: x - 90, y: y - 60},
       {x: x + 70, y: y + 40},
     ]);
-    await capture('editing-select');
+    await capture('map-editing-select');
     await app.tap(new RegExp(t('select.count', {count: 0}).replace('0', '\\d+')));
-    await capture('editing-selection-layers');
+    await capture('map-editing-selection-layers');
     await app.tap('parcels');
-    await capture('editing-selection-menu');
+    await capture('map-editing-selection-menu');
     await app.tap(t('actions.merge'));
-    await capture('editing-merge');
+    await capture('map-editing-merge');
     await app.pressBack();
     await app.tap(app.getTranslator('common')('done'));
-    await capture('editing-selection-notice');
+    await capture('map-editing-selection-notice');
     await tapMap(app, [-60, -40]);
     await app.waitFor(t('feature.actions'));
-    await capture('editing-feature');
+    await capture('map-editing-feature');
     await app.tap(t('feature.vertexList'));
-    await capture('editing-vertex-list');
+    await capture('map-editing-vertex-list');
     await app.pressBack();
     await app.tap(t('feature.editVerticesLabel'));
-    await capture('editing-vertices');
+    await capture('map-editing-vertices');
   },
 
   async measure(app, capture) {
@@ -87,12 +87,12 @@ export const scenarios: ScreenshotScenarios = {
     await app.tap(t('tools.location'));
     await app.type(t('search.placeholder'), app.options.language === 'ru' ? 'мос' : 'mos');
     await app.waitFor(t('search.credit'));
-    await capture('editing-search');
+    await capture('map-editing-search');
     await app.pressBack();
     await app.tap(t('tools.measure'));
     await app.tap(t('measures.area'));
     await tapMap(app, [-90, 40], [-110, -90], [60, -110]);
-    await capture('editing-measure');
+    await capture('map-editing-measure');
   },
 
   async newLayer(app, capture) {
@@ -100,8 +100,8 @@ export const scenarios: ScreenshotScenarios = {
     await openParcels(app);
     await app.tap(t('tools.draw'));
     await app.tap(t('layer.title'));
-    await capture('editing-new-layer');
+    await capture('map-editing-new-layer');
     await app.tap(t('fields.add'));
-    await capture('editing-new-field');
+    await capture('map-editing-new-field');
   },
 };

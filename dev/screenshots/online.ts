@@ -34,13 +34,13 @@ export const scenarios: ScreenshotScenarios = {
     withServer(startLoopbackServer(serveTown), async server => {
       const t = app.getTranslator('online');
       await openDataTab(app, 'wms');
-      await capture('open-wms-empty');
+      await capture('open-data-wms-empty');
       await app.type(t('service.url'), `${server.url}/wms`);
       await app.tap(t('service.connect'));
       await app.tap('Parcels');
-      await capture('open-wms-layers');
+      await capture('open-data-wms-layers');
       await app.tap(app.getTranslator('common')('next'));
-      await capture('open-wms-options');
+      await capture('open-data-wms-options');
       await app.tap(t('addLayer'));
       await app.run(addOnlineLayer, {type: 'wfs', url: `${server.url}/wfs`, name: 'town:streets'});
       await app.tap(t('baseMap.provider'));
@@ -52,11 +52,12 @@ export const scenarios: ScreenshotScenarios = {
       await capture('map-feature-info');
       await app.pressBack();
       await app.setOnline(false);
+      await capture('map-offline');
       await showLayers(app);
       await capture('layers-offline');
       await app.tap(app.getTranslator('common')('actionsFor', {name: 'Streets'}));
       await app.tap(app.getTranslator('shell')('layers.properties'));
-      await capture('properties-wfs');
+      await capture('layers-properties-wfs');
     }),
 
   failures: (app, capture) =>
@@ -67,12 +68,13 @@ export const scenarios: ScreenshotScenarios = {
       server.handler = () => ({type: 'text/html', body: '<html><body>Sign in</body></html>'});
       await app.tap('Sample town');
       await app.waitFor(app.page.getByRole('alert'));
-      await capture('open-wms-error');
+      await capture('open-data-wms-error');
       await app.pressBack();
       await app.run(reloadOnlineLayers);
       await app.waitFor(t('states.error'));
+      await capture('layers-error');
       await showMap(app);
-      await capture('map-online-error');
+      await capture('map-error');
     }),
 
   connections: (app, capture) =>
@@ -81,9 +83,40 @@ export const scenarios: ScreenshotScenarios = {
       await app.run(openSampleWorkspace, {datasets: ['wells']});
       await app.tap(shell('sections.tools'));
       await app.tap(app.getTranslator('online')('connections.title'));
-      await capture('connections-empty');
+      await capture('connection-empty');
       await app.run(saveConnection, {name: 'Cadastre', url, ...TEST_LOGIN});
-      await capture('connections-list');
+      await capture('connection-filled');
+    }),
+
+  unreachableServer: (app, capture) =>
+    withServer(
+      startLoopbackServer(() => new Promise(() => {})),
+      async ({url}) => {
+        const t = app.getTranslator('online');
+        await openDataTab(app, 'database');
+        await app.tap(t('connections.new'));
+        await app.type(app.getTranslator('common')('name'), 'Cadastre');
+        await app.type(t('connections.url'), url);
+        await app.tap(t('connections.test'));
+        await app.waitFor(t('connections.testing'));
+        await capture('connection-working');
+        await app.tap(app.getTranslator('common')('cancel'));
+        await app.setOnline(false);
+        await app.tap(t('connections.test'));
+        await app.waitFor(app.page.getByRole('alert'));
+        await capture('connection-offline');
+      },
+    ),
+
+  offlineService: (app, capture) =>
+    withServer(startLoopbackServer(serveTown), async server => {
+      const t = app.getTranslator('online');
+      await app.setOnline(false);
+      await openDataTab(app, 'wms');
+      await app.type(t('service.url'), `${server.url}/wms`);
+      await app.tap(t('service.connect'));
+      await app.waitFor(app.page.getByRole('alert'));
+      await capture('open-data-offline');
     }),
 
   tiles: (app, capture) =>
@@ -91,10 +124,10 @@ export const scenarios: ScreenshotScenarios = {
       const t = app.getTranslator('online');
       await openDataTab(app, 'tiles');
       await app.type(t('tiles.template'), `${server.url}/tiles/{z}/{x}.png`);
-      await capture('open-tiles-invalid');
+      await capture('open-data-tiles-invalid');
       await app.type(t('tiles.template'), `${server.url}/tiles/{z}/{x}/{y}.png`);
       await app.type(t('tiles.attribution'), '© Sample town');
-      await capture('open-tiles');
+      await capture('open-data-tiles-filled');
       await app.tap(t('addLayer'));
       await showMap(app);
       await capture('map-tiles');
@@ -104,20 +137,20 @@ export const scenarios: ScreenshotScenarios = {
     withServer(startSqlServer(), async ({url}) => {
       const t = app.getTranslator('online');
       await openDataTab(app, 'database');
-      await capture('open-database-empty');
+      await capture('open-data-database-empty');
       await app.run(saveConnection, {name: 'Cadastre', url, ...TEST_LOGIN});
       await app.tap('Cadastre');
       await app.tap('parcels');
-      await capture('open-database-tables');
+      await capture('open-data-database-tables');
       await app.pressBack();
-      await capture('open-database-connections');
+      await capture('open-data-database-connections');
       await app.tap(t('connections.new'));
       await app.type(app.getTranslator('common')('name'), 'Utilities');
       await app.type(t('connections.url'), url);
       await app.type(t('connections.user'), TEST_LOGIN.user);
       await app.tap(t('connections.test'));
       await app.waitFor(t('states.refused'));
-      await capture('connection-refused');
+      await capture('connection-error');
       await app.type(t('connections.secret'), TEST_LOGIN.secret);
       await app.tap(t('connections.test'));
       await app.waitFor(t('connections.testPassed'));

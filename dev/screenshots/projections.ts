@@ -22,7 +22,7 @@ export const scenarios: ScreenshotScenarios = {
     const common = app.getTranslator('common');
     await openProjections(app);
     await app.waitFor(t('userCategory'));
-    await capture('projections-categories');
+    await capture('projections-filled');
     await app.tap(t('userCategory'));
     await app.waitFor(t('noUserProjections'));
     await capture('projections-empty');
@@ -63,7 +63,7 @@ export const scenarios: ScreenshotScenarios = {
       await app.tap(t('archive.import'));
       await app.waitFor(/notes\.txt/);
     });
-    await capture('workspaces-import-error');
+    await capture('workspaces-error');
   },
 
   async layer(app, capture) {

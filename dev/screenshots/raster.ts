@@ -26,11 +26,11 @@ export const scenarios: ScreenshotScenarios = {
     await app.tap(app.getTranslator('common')('actionsFor', {name: 'relief'}));
     await app.tap(shell('layers.properties'));
     await app.find(t('display.hillshade')).scrollIntoViewIfNeeded();
-    await capture('raster-properties-display');
+    await capture('layers-raster-display');
     await app.tap(t('statistics.compute'));
     await app.tap(t('pyramid.build'));
     await app.waitFor(t('pyramid.saved'));
-    await capture('raster-properties-pyramid');
+    await capture('layers-raster-pyramid');
   },
 
   async placement(app, capture) {
@@ -50,7 +50,7 @@ export const scenarios: ScreenshotScenarios = {
     writeFileSync(scanPath, await app.page.screenshot({clip}));
     app.queueFiles([scanPath]);
     await app.run(startImagePlacement).finally(() => rmSync(directory, {recursive: true}));
-    await capture('placement-empty');
+    await capture('open-data-placement-empty');
     for (const {x, y} of AIMING_DRAGS) {
       for (const name of [t('placement.image'), t('placement.map')]) {
         const center = await app.getCenter(app.page.getByRole('group', {name}));
@@ -59,8 +59,8 @@ export const scenarios: ScreenshotScenarios = {
       }
       await app.tap(t('placement.addPoint'));
     }
-    await capture('placement-points');
+    await capture('open-data-placement-points');
     await app.tap(t('placement.point', {number: 1}));
-    await capture('placement-typed');
+    await capture('open-data-placement-typed');
   },
 };

@@ -13,30 +13,30 @@ export const scenarios: ScreenshotScenarios = {
     await capture('reports-new');
     await app.pressBack();
     await createReport(app);
-    await capture('report-default');
+    await capture('reports-editor-default');
 
     await app.tap(getFrameLabel(app, 'map'));
     if (['phone', 'smallPhone'].includes(app.options.device)) {
       await app.tap(t('properties'));
     }
     await app.tap(t('map.grid'));
-    await capture('report-map');
+    await capture('reports-editor-map');
     await app.tap(t('map.editExtent'));
-    await capture('report-extent');
+    await capture('reports-editor-extent');
     await app.tap(tCommon('apply'));
 
     await app.tap(t('addFrame'));
-    await capture('report-add');
+    await capture('reports-editor-add');
     await app.tap(t('frames.table'));
-    await capture('report-table');
+    await capture('reports-editor-table');
     await app.tap(t('table.sources.query'));
     await app.type(t('table.query'), 'SELECT * FROM nowhere');
     await app.tap(t('exportPdf'));
     await app.waitFor(t('problems.title'));
-    await capture('report-incomplete');
+    await capture('reports-editor-incomplete');
     await app.tap(tCommon('cancel'));
 
     await app.tap(tCommon('back'));
-    await capture('reports-list');
+    await capture('reports-filled');
   },
 };

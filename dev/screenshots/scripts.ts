@@ -33,7 +33,7 @@ export const scenarios: ScreenshotScenarios = {
     await app.waitFor(t('status.error'));
     await capture('scripts-error');
     await app.pressBack();
-    await capture('scripts-list');
+    await capture('scripts-filled');
     if (app.options.device === 'tablet') {
       await app.pressBack();
       await app.tap(app.getTranslator('shell')('dock.console'));

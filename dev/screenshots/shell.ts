@@ -46,7 +46,7 @@ export const scenarios: ScreenshotScenarios = {
     await withTemporaryFile('walk.gpx', TWO_LAYER_GPX, async filePath => {
       await pickFiles(app, [filePath]);
       await app.waitFor(t('openData.selectAll'));
-      await capture('open-data-choose-layers');
+      await capture('open-data-filled');
     });
   },
 
@@ -56,7 +56,7 @@ export const scenarios: ScreenshotScenarios = {
     await app.run(createEmptyWorkspaces, [t('workspaces.namePlaceholder')]);
     await app.run(loadDemoWorkspace);
     await showLayers(app);
-    await capture('layers-list');
+    await capture('layers-filled');
     const [{name}] = await app.run(getLayers);
     await app.tap(common('actionsFor', {name}));
     await capture('layers-menu');
@@ -65,11 +65,11 @@ export const scenarios: ScreenshotScenarios = {
     await app.pressBack();
     if (app.options.device !== 'tablet') {
       await app.tap(t('sections.tools'));
-      await capture('tools-grid');
+      await capture('map-tools');
       await app.tap(t('sections.map'));
     }
     await app.pressBack();
-    await capture('workspaces-list');
+    await capture('workspaces-filled');
     await app.tap(common('actionsFor', {name: DEMO_WORKSPACE_NAMES[app.options.language]}));
     await capture('workspaces-menu');
     await app.tap(common('delete'));

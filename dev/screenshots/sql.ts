@@ -25,7 +25,7 @@ export const scenarios: ScreenshotScenarios = {
     await app.tap(common('close'));
     await runQuery(app, JOIN_QUERY);
     await app.waitFor('cad_num');
-    await capture('sql-result');
+    await capture('sql-filled');
     await app.tap(t('saveAsLayer'));
     await capture('sql-save-layer');
     await app.tap(common('cancel'));
@@ -66,9 +66,9 @@ export const scenarios: ScreenshotScenarios = {
     await app.tap(shell('layers.filter'));
     await app.type(t('filter.label'), 'popul > 100');
     await app.waitFor(/«popul»|“popul”/);
-    await capture('filter-error');
+    await capture('layers-filter-error');
     await app.type(t('filter.label'), 'pop > 100');
     await app.waitFor(/: \d+ (of|из) /);
-    await capture('filter-filled');
+    await capture('layers-filter-filled');
   },
 };

@@ -16,7 +16,7 @@ export const scenarios: ScreenshotScenarios = {
     await app.tap(app.getTranslator('shell')('sections.table'));
     await selectRows(app, [1, 2, 3, 4]);
     await app.tap(t('selection.zoom'));
-    await capture('table-selection');
+    await capture('table-filled');
 
     await app.tap(t('selection.edit'));
     await app.tap(t('edit.field'));

@@ -17,7 +17,6 @@ const USAGE = `Usage: npm run screenshots -- OUTPUT_DIRECTORY [FILTER] [options]
   --language      comma-separated list of en, ru (default en,ru)
   --pixel-ratio   device pixels for each CSS pixel (default 2)`;
 const SCENARIO_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/screenshots');
-/** A scenario that captures a working state never becomes idle. */
 const IDLE_TIMEOUT_MS = 10_000;
 const SETTLE_INTERVAL_MS = 300;
 const MAX_SETTLE_ATTEMPTS = 6;
@@ -64,7 +63,10 @@ async function runScenario(
   const app = await AppDriver.create(browser, options);
   async function capture(name: string) {
     const filePath = path.join(outputDirectory, `${name}.png`);
-    await app.waitForIdle(IDLE_TIMEOUT_MS);
+    // A working state never becomes idle.
+    if (!name.endsWith('-working')) {
+      await app.waitForIdle(IDLE_TIMEOUT_MS);
+    }
     writeFileSync(filePath, await takeSettledScreenshot(app.page));
     console.log(filePath);
   }

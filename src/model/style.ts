@@ -59,4 +59,6 @@ export interface LabelRule extends TextStyle {
   /** SQL expression over the fields of the layer. */
   expression: string;
   placement: 'center' | 'above' | 'along';
+  /** The largest scale denominator at which the labels are drawn. Absent for no limit. */
+  maxScale?: number;
 }

@@ -1,6 +1,7 @@
 import {getLanguage} from '../../../src/i18n/instance';
 import {getField} from '../../../src/model/changes/buildChanges';
 import {getVectorLayer, type Layer} from '../../../src/model/layer';
+import type {RangesTheme} from '../../../src/model/thematicLayer';
 import {thematicStore} from '../../../src/stores/cartography/thematicStore';
 import type {AppContext} from '../../../src/stores/context';
 import {mapViewStore} from '../../../src/stores/map/mapViewStore';
@@ -69,9 +70,15 @@ export const getLayers = defineAction(
 );
 
 async function addPopulationTheme(context: AppContext, baseLayerId: string): Promise<void> {
-  const {createTheme, saveTheme} = context.getState(thematicStore);
+  const {createTheme, classify, saveTheme} = context.getState(thematicStore);
   const parcels = getVectorLayer(context.getState(workspaceStore).layers, baseLayerId);
-  const theme = await createTheme(baseLayerId, 'ranges', [getField(parcels, 'pop').column]);
+  const columns = [getField(parcels, 'pop').column];
+  const quantiles = (await createTheme(baseLayerId, 'ranges', columns)) as RangesTheme;
+  const theme = await classify(
+    baseLayerId,
+    {...quantiles, method: 'natural'},
+    quantiles.colors.length,
+  );
   await saveTheme({layerId: null, baseLayerId, name: DEMO_THEME_NAMES[getLanguage()], theme});
 }
 

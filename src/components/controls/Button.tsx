@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: theme.spacing.md,
     borderRadius: theme.radii.md,
   },
-  grow: {flexGrow: 1, flexShrink: 1},
+  grow: {flexGrow: 1, flexShrink: 1, paddingHorizontal: theme.spacing.sm},
   disabled: {opacity: theme.disabledOpacity},
   label: {flexShrink: 1},
 });

@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     borderBottomColor: theme.colors.border,
     borderBottomWidth: 1,
   },
-  handle: {width: 36, alignItems: 'center', justifyContent: 'center'},
+  handle: {width: theme.sizes.touchTarget, alignItems: 'center', justifyContent: 'center'},
 });

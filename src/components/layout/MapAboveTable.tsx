@@ -52,7 +52,9 @@ export function MapAboveTable({isTableVisible, isLandscape, children}: MapAboveT
         style={[styles.table, {flexGrow: 1 - visibleMapFraction}]}
       >
         {hasTable && !isLandscape && <ResizeHandle label={t('resize')} onDrag={resizeMap} />}
-        <TablePanel active={isTableVisible} />
+        <View style={styles.tablePanel}>
+          <TablePanel active={isTableVisible} />
+        </View>
       </RetainedView>
     </View>
   );
@@ -63,5 +65,6 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   mapWindow: {flexBasis: 0, flexGrow: 1, overflow: 'hidden'},
   map: {flex: 1, minHeight: MIN_MAP_HEIGHT},
-  table: {flexBasis: 0, overflow: 'hidden', backgroundColor: theme.colors.background},
+  table: {flexBasis: 0, backgroundColor: theme.colors.background},
+  tablePanel: {flex: 1, overflow: 'hidden'},
 });

@@ -4,6 +4,7 @@ import {theme} from '../../theme';
 
 const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 const ACCESSIBILITY_STEP = 80;
+const STRIP_HEIGHT = 22;
 
 interface ResizeHandleProps {
   label: string;
@@ -11,7 +12,7 @@ interface ResizeHandleProps {
   onDrag(deltaY: number): void;
 }
 
-/** The grip on the upper edge of a panel under the map. */
+/** The grip on the upper edge of a panel under the map. Its touch area overlaps the map. */
 export function ResizeHandle({label, onDrag}: ResizeHandleProps) {
   const drag = usePanGesture({
     runOnJS: true,
@@ -19,29 +20,37 @@ export function ResizeHandle({label, onDrag}: ResizeHandleProps) {
     onUpdate: event => onDrag(event.changeY),
   });
   return (
-    <GestureDetector gesture={drag}>
-      <View
-        accessible
-        role="slider"
-        aria-label={label}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({nativeEvent}) =>
-          onDrag(nativeEvent.actionName === 'increment' ? -ACCESSIBILITY_STEP : ACCESSIBILITY_STEP)
-        }
-        style={styles.strip}
-      >
-        <View style={styles.grip} />
-      </View>
-    </GestureDetector>
+    <View style={styles.strip}>
+      <GestureDetector gesture={drag}>
+        <View
+          accessible
+          role="slider"
+          aria-label={label}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={({nativeEvent}) =>
+            onDrag(
+              nativeEvent.actionName === 'increment' ? -ACCESSIBILITY_STEP : ACCESSIBILITY_STEP,
+            )
+          }
+          style={styles.touchArea}
+        >
+          <View style={styles.grip} />
+        </View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    height: 22,
+  strip: {height: STRIP_HEIGHT, alignItems: 'center', backgroundColor: theme.colors.surface},
+  touchArea: {
+    position: 'absolute',
+    bottom: 0,
+    width: 140,
+    height: theme.sizes.touchTarget,
+    paddingTop: theme.sizes.touchTarget - STRIP_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: theme.colors.surface,
   },
   grip: {
     width: 38,

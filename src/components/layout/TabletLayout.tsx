@@ -39,7 +39,7 @@ export function TabletLayout() {
 const styles = StyleSheet.create({
   columns: {flex: 1, flexDirection: 'row'},
   sidePanel: {
-    width: 350,
+    width: 360,
     backgroundColor: theme.colors.surface,
     borderRightColor: theme.colors.border,
     borderRightWidth: 1,

@@ -6,10 +6,10 @@ export const messages = {
   operation: 'Operation',
   operations: {buffer: 'Buffer', overlay: 'Overlay', dissolve: 'Dissolve', query: 'Query'},
   subtitles: {
-    buffer: 'Zones around objects',
+    buffer: 'Zones around features',
     overlay: 'Cut one layer by another',
-    dissolve: 'Merge objects by a field',
-    query: 'Find objects by location',
+    dissolve: 'Merge features by a field',
+    query: 'Find features by location',
   },
   empty: {
     title: 'Nothing to analyse yet',
@@ -17,18 +17,18 @@ export const messages = {
     action: 'Add data',
   },
   inputLayer: 'Layer',
-  otherLayer: {overlay: 'Overlay layer', query: 'Objects of layer'},
-  objectCount_one: '{{count, number}} object',
-  objectCount_other: '{{count, number}} objects',
+  otherLayer: {overlay: 'Overlay layer', query: 'Features of layer'},
+  objectCount_one: '{{count, number}} feature',
+  objectCount_other: '{{count, number}} features',
   layerNotReady: 'Not ready yet',
-  selectedOnly: 'Selected objects only',
+  selectedOnly: 'Selected features only',
   selectedCount: '{{count, number}} selected',
   filtered: 'The layer’s filter applies',
   distance: 'Distance',
   units: 'Units',
   unitNames: {m: 'm', km: 'km'},
   segments: 'Segments per 90°',
-  dissolveBuffers: 'Merge into one object',
+  dissolveBuffers: 'Merge into one feature',
   method: 'Method',
   methods: {intersect: 'Intersect', union: 'Union', difference: 'Difference', clip: 'Clip'},
   methodHints: {
@@ -40,11 +40,11 @@ export const messages = {
   proportional: 'Split by area',
   proportionalNote:
     'Each piece gets its share of the value, so a total is not counted twice. Lines are split by length.',
-  dissolveField: 'Merge objects with the same',
-  allObjects: 'Merge all objects',
+  dissolveField: 'Merge features with the same',
+  allObjects: 'Merge all features',
   sums: 'Add up',
-  sumsNote: 'Each merged object gets the total of these fields and a count of its objects.',
-  relation: 'Find objects that',
+  sumsNote: 'Each merged feature gets the total of these fields and a count of its features.',
+  relation: 'Find features that',
   relations: {
     intersects: 'Intersect',
     within: 'Are within',
@@ -63,7 +63,7 @@ export const messages = {
   },
   problems: {
     distance: 'Enter a distance above 0 and at most {{maxKilometers, number}} km',
-    otherLayer: 'Add a second layer, or select objects in this one',
+    otherLayer: 'Add a second layer, or select features in this one',
   },
   preview: {
     whole: 'Preview',
@@ -85,8 +85,8 @@ export const messages = {
     openTable: 'Open the table',
     showMap: 'Show on map',
     select: 'Select',
-    ids: 'Object IDs: {{ids}}',
-    moreIds: 'Object IDs: {{ids}} and {{count, number}} more',
+    ids: 'Feature IDs: {{ids}}',
+    moreIds: 'Feature IDs: {{ids}} and {{count, number}} more',
   },
   issues: {
     repaired: 'Invalid geometry repaired in “{{layer}}”: {{count, number}}',
@@ -129,11 +129,11 @@ export const errors: ErrorTexts<AnalysisErrorCode> = {
     body: 'Only numbers can be summed or split by area. Choose another field.',
   },
   analysisResultEmpty: {
-    title: 'The result has no objects',
+    title: 'The result has no features',
     body: 'No layer was added. Check the layers and the condition.',
   },
   analysisFailedAtFeature: {
-    title: 'Object {{featureId}} of “{{layer}}” could not be processed',
-    body: 'No layer was added. Redraw this object or leave it out of the selection, then run again.',
+    title: 'Feature {{featureId}} of “{{layer}}” could not be processed',
+    body: 'No layer was added. Redraw this feature or leave it out of the selection, then run again.',
   },
 };

@@ -2,7 +2,7 @@ import {EMPTY_DISPLAY_LIST} from '../../model/displayList';
 import type {SerializedError} from '../../model/errors/AppError';
 import type {Selection} from '../../model/feature';
 import type {Geometry} from '../../model/geometry';
-import {isVectorLayer, type Layer} from '../../model/layer';
+import {isVectorLayer, type Layer, type VectorLayer} from '../../model/layer';
 import type {Crs} from '../../model/projections/crs';
 import {renderGeometries, renderLabels, renderSelection} from '../../model/protocol/map';
 import type {Style} from '../../model/style';
@@ -75,6 +75,11 @@ function getRenderer(layer: Layer): LayerRenderer<Layer> {
 
 function isShownAt(layer: Layer, {scale, projection}: Viewport): boolean {
   return isInScaleRange(layer.scaleRange, getScaleDenominator(scale, projection));
+}
+
+function isLabeledAt({labelRule}: VectorLayer, {scale, projection}: Viewport): boolean {
+  const scaleRange = {min: null, max: labelRule?.maxScale ?? null};
+  return isInScaleRange(scaleRange, getScaleDenominator(scale, projection));
 }
 
 function createLayerSource(context: WorkspaceContext, layer: Layer, layers: Layer[]): FrameSource {
@@ -174,7 +179,7 @@ function listLabelSources(
     hasSurroundings: false,
     async render({viewport, signal}) {
       const references = labeledLayers
-        .filter(layer => isShownAt(layer, viewport))
+        .filter(layer => isShownAt(layer, viewport) && isLabeledAt(layer, viewport))
         .map(layer => createLayerReference(context, layer));
       const params = {viewport, layers: references, retainedKeys: memory.placedKeys};
       const {displayList, labelKeys, errorsByLayerId} = await context.engine.call(

@@ -1,9 +1,10 @@
 import {describeError, i18n} from '../../i18n';
-import type {Layer} from '../../model/layer';
+import {isVectorLayer, type Layer} from '../../model/layer';
 import {listAttributions} from '../../model/onlineLayer';
 import type {RenderTarget} from '../../model/protocol/map';
 import {convertPointsToDp, type DrawingPart} from '../../model/reports/pageDrawing';
 import {insetBox, type Box} from '../../model/reports/report';
+import type {LabelRule} from '../../model/style';
 import {isInScaleRange} from '../../model/viewport';
 import {REPORT_COLORS} from '../../theme/reportStyles';
 import type {WorkspaceContext} from '../context';
@@ -23,12 +24,17 @@ interface MapRequest extends RenderTarget {
   signal: AbortSignal;
 }
 
+function getLabelRuleAtScale(rule: LabelRule | null, denominator: number): LabelRule | null {
+  return rule && denominator <= (rule.maxScale ?? Infinity) ? {...rule, maxScale: undefined} : null;
+}
+
 /** Applies scale ranges at the printed scale, which the renderer would take for a screen's. */
 export function listLayersAtScale(layers: Layer[], denominator: number): Layer[] {
   return layers.map(layer => ({
     ...layer,
     visible: layer.visible && isInScaleRange(layer.scaleRange, denominator),
     scaleRange: {min: null, max: null},
+    ...(isVectorLayer(layer) && {labelRule: getLabelRuleAtScale(layer.labelRule, denominator)}),
   }));
 }
 

@@ -14,6 +14,7 @@ import {
   Button,
   ErrorCard,
   FieldFrame,
+  NumberField,
   SegmentedTabs,
   useAsyncAction,
   useDiscardGuard,
@@ -60,9 +61,15 @@ export function LabelsEditor({layer}: {layer: VectorLayer}) {
   const expression = rule.expression.trim();
   const check = useExpressionCheck(layer.id, expression);
 
+  const isMaxScaleValid = rule.maxScale !== 0;
   const validExpression = check.value?.expression;
   const previewLayer = useMemo(
-    () => ({...layer, labelRule: validExpression ? {...rule, expression: validExpression} : null}),
+    () => ({
+      ...layer,
+      labelRule: validExpression
+        ? {...rule, expression: validExpression, maxScale: undefined}
+        : null,
+    }),
     [layer, rule, validExpression],
   );
 
@@ -92,7 +99,7 @@ export function LabelsEditor({layer}: {layer: VectorLayer}) {
           <Button
             grow
             label={t('common:save')}
-            disabled={expression === '' || problem !== null}
+            disabled={expression === '' || problem !== null || !isMaxScaleValid}
             working={save.working}
             onPress={() => save.run({...rule, expression})}
           />
@@ -119,6 +126,14 @@ export function LabelsEditor({layer}: {layer: VectorLayer}) {
         />
       </FieldFrame>
       <TextStyleFields value={rule} onChange={changeRule} />
+      <NumberField
+        label={t('labels.maxScale')}
+        placeholder={t('labels.anyScale')}
+        hint={t('labels.maxScaleHint')}
+        error={isMaxScaleValid ? null : t('labels.maxScaleInvalid')}
+        value={rule.maxScale ?? null}
+        onChange={maxScale => changeRule({maxScale: maxScale ?? undefined})}
+      />
     </EditorScreen>
   );
 }

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   },
   slider: {flexDirection: 'row', alignItems: 'center', alignSelf: 'flex-end'},
   touchArea: {
-    width: 32,
+    width: theme.sizes.touchTarget,
     height: THUMB_HEIGHT,
     alignItems: 'flex-end',
     justifyContent: 'center',
