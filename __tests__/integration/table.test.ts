@@ -94,6 +94,21 @@ describe('reading', () => {
     expect(context.getState(selectionStore).selection[layer.id]).toEqual([4]);
   });
 
+  test('a search is shown as running until its rows arrive', async () => {
+    const {showLayer, setRowOptions, refresh} = context.getState(tableStore);
+    showLayer(layer.id);
+    setRowOptions({searchText: 'елкино'});
+
+    const refreshing = refresh();
+
+    expect(context.getState(tableStore).isRefreshing).toBe(true);
+    await refreshing;
+    expect(context.getState(tableStore)).toMatchObject({
+      isRefreshing: false,
+      result: {rowCount: 1},
+    });
+  });
+
   test('cancelling a search brings back the whole table', async () => {
     const {showLayer, setRowOptions, refresh, cancelRefresh} = context.getState(tableStore);
     showLayer(layer.id);

@@ -40,6 +40,13 @@ test('a pasted address keeps its own parameters and loses its request', () => {
   );
 });
 
+test('the name of a feature type stays one parameter', () => {
+  const typeName = `../Дороги "1"; <b>&COUNT=x#`;
+  const source = {url: SERVER_URL, version: '2.0.0', crsCode: 'EPSG:4326', typeName};
+  const url = formatFeatureUrl({crs: WGS84, source}, {box: BOX, count: 1, startIndex: 0});
+  expect(getParameter(url, 'TYPENAMES')).toBe(typeName);
+});
+
 test('a layer name stays one parameter', () => {
   const source = {url: SERVER_URL, layerName: 'Дороги & FORMAT=x#'};
   expect(getParameter(formatMapUrl({crs: WGS84, source}, BOX), 'LAYERS')).toBe(source.layerName);

@@ -1,3 +1,4 @@
+import {startActiveTimeout} from '../model/activeTime';
 import {AppError, createCancellation, getErrorMessage} from '../model/errors/AppError';
 import {PAGE_READY} from '../model/protocol/messages';
 import {
@@ -31,7 +32,7 @@ interface ActiveRun extends RunListener {
   request: ScriptRequest;
   commits: ScriptCommit[];
   hasStarted: boolean;
-  timer?: ReturnType<typeof setTimeout>;
+  cancelTimeout?: () => void;
   resolve(result: RunResult): void;
 }
 
@@ -120,8 +121,8 @@ export class PythonClient {
 
   private setTimer(delayMs: number, error: AppError): void {
     if (this.activeRun) {
-      clearTimeout(this.activeRun.timer);
-      this.activeRun.timer = setTimeout(() => this.abort(error), delayMs);
+      this.activeRun.cancelTimeout?.();
+      this.activeRun.cancelTimeout = startActiveTimeout(() => this.abort(error), delayMs);
     }
   }
 
@@ -139,7 +140,7 @@ export class PythonClient {
   private finish(error: ScriptError | null, hasUncommittedChanges: boolean): void {
     const run = this.activeRun;
     this.activeRun = null;
-    clearTimeout(run?.timer);
+    run?.cancelTimeout?.();
     run?.resolve({commits: run.commits, error, hasUncommittedChanges});
   }
 }

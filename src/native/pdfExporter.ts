@@ -1,5 +1,6 @@
 import RNFS from 'react-native-fs';
 import {generatePDF} from 'react-native-html-to-pdf';
+import {startActiveTimeout} from '../model/activeTime';
 import type {PdfExporter} from '../services/output';
 import {fileSystem} from './fileSystem';
 
@@ -10,11 +11,11 @@ type PrintOptions = Parameters<PdfExporter['printToFile']>[0];
 
 function rejectAfterTimeout<Result>(conversion: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(
+    const cancelTimeout = startActiveTimeout(
       () => reject(new Error(`PDF conversion exceeded ${PDF_TIMEOUT_MS} ms`)),
       PDF_TIMEOUT_MS,
     );
-    conversion.then(resolve, reject).finally(() => clearTimeout(timer));
+    conversion.then(resolve, reject).finally(cancelTimeout);
   });
 }
 

@@ -1,4 +1,5 @@
 import axios, {isAxiosError} from 'axios';
+import {startActiveTimeout} from '../model/activeTime';
 import {createCancellation, type AppError} from '../model/errors/AppError';
 import {NETWORK_TIMEOUT_MS} from '../model/limits';
 import {MAX_REPLY_BYTES, MAX_REQUESTS_PER_SERVER} from '../model/online/limits';
@@ -40,7 +41,7 @@ async function sendNow({url, body, authorization, signal}: HttpRequest): Promise
     cancel();
   }
   // The timeout of axios covers the whole call on Android but only idle time on iOS.
-  const timer = setTimeout(
+  const cancelTimeout = startActiveTimeout(
     () => abort(createServerError('serverTimeout', host, {seconds: NETWORK_TIMEOUT_MS / 1000})),
     NETWORK_TIMEOUT_MS,
   );
@@ -67,7 +68,7 @@ async function sendNow({url, body, authorization, signal}: HttpRequest): Promise
     const isCutOff = hasReceivedBytes || (isAxiosError(error) && Boolean(error.response?.status));
     throw abortCause ?? createServerError(isCutOff ? 'replyCutOff' : 'serverUnreachable', host);
   } finally {
-    clearTimeout(timer);
+    cancelTimeout();
     signal?.removeEventListener('abort', cancel);
   }
 }

@@ -71,7 +71,7 @@ export class WorkspaceTransaction {
   }
 
   /** Removes the layer with its features, its files and the thematic maps made from it. */
-  async removeLayer(layerId: string): Promise<void> {
+  async removeLayer(layerId: string, {keepsTables = false} = {}): Promise<void> {
     const layer = getLayer(this.state.layers, layerId);
     for (const other of this.state.layers) {
       if (other.kind === 'thematic' && other.baseLayerId === layerId) {
@@ -81,7 +81,9 @@ export class WorkspaceTransaction {
     const layers = this.state.layers.filter(other => other !== layer);
     const mapProjection = layers.length > 0 ? this.state.mapProjection : null;
     this.state = {...this.state, layers, mapProjection};
-    await executeAll(this.sql, getDropFeatureTableSql(getFeatureTable(layerId)));
+    if (!keepsTables) {
+      await executeAll(this.sql, getDropFeatureTableSql(getFeatureTable(layerId)));
+    }
     await this.sql.execute('DELETE FROM documents WHERE id = ?', [layerId]);
     await this.trimChangeLog(layerId, this.state.revision);
     this.releasedPaths.push(getLayerDirectory(this.workspaceId, layerId));

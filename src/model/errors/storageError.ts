@@ -8,3 +8,8 @@ export function toStorageError(error: unknown): AppError {
   const detail = getErrorMessage(error);
   return new AppError('storageFailed', `storage operation failed: ${detail}`, {detail});
 }
+
+/** True when `error` is SQLITE_CORRUPT. The phone's library passes on only its message. */
+export function isDatabaseCorruption(error: unknown): boolean {
+  return getErrorMessage(error).includes('database disk image is malformed');
+}

@@ -1,3 +1,4 @@
+import {startActiveTimeout} from '../../model/activeTime';
 import {AppError} from '../../model/errors/AppError';
 import {SQL_TIMEOUT_MS} from '../../model/limits';
 
@@ -10,7 +11,7 @@ export async function runWithTimeout<Result>(
   run: (signal: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
   let isTimedOut = false;
-  const timer = setTimeout(() => {
+  const cancelTimeout = startActiveTimeout(() => {
     isTimedOut = true;
     controller.abort();
   }, SQL_TIMEOUT_MS);
@@ -23,6 +24,6 @@ export async function runWithTimeout<Result>(
         })
       : error;
   } finally {
-    clearTimeout(timer);
+    cancelTimeout();
   }
 }

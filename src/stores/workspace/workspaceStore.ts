@@ -2,6 +2,7 @@ import type {Change} from '../../model/changes/change';
 import {createId} from '../../model/createId';
 import {createVectorLayer} from '../../model/createLayer';
 import {AppError} from '../../model/errors/AppError';
+import {isDatabaseCorruption} from '../../model/errors/storageError';
 import {getLayer, type Layer} from '../../model/layer';
 import type {Crs} from '../../model/projections/crs';
 import type {LayerContent} from '../../model/protocol/import';
@@ -87,6 +88,13 @@ export const workspaceStore = defineWorkspaceStore<WorkspaceState & WorkspaceAct
       context.getState(snapshotStore).refreshStaleSnapshots();
     }
 
+    function commitRemoval(layerId: string, options: {keepsTables: boolean}): Promise<void> {
+      return repository.update(async transaction => {
+        await transaction.removeLayer(layerId, options);
+        await forgetLayerHistory(transaction, layerId);
+      });
+    }
+
     return {
       ...repository.state,
 
@@ -130,11 +138,17 @@ export const workspaceStore = defineWorkspaceStore<WorkspaceState & WorkspaceAct
           transaction.state = {...transaction.state, layers};
         }),
 
-      removeLayer: layerId =>
-        repository.update(async transaction => {
-          await transaction.removeLayer(layerId);
-          await forgetLayerHistory(transaction, layerId);
-        }),
+      async removeLayer(layerId) {
+        try {
+          await commitRemoval(layerId, {keepsTables: false});
+        } catch (error) {
+          if (!isDatabaseCorruption(error)) {
+            throw error;
+          }
+          // SQLite cannot drop a table whose pages are damaged.
+          await commitRemoval(layerId, {keepsTables: true});
+        }
+      },
 
       applyChanges: (changesOrBuilder, {expectedRevisions = {}, updateDocuments} = {}) =>
         edit(async transaction => {
