@@ -67,7 +67,6 @@ export const messages = {
     truncated: 'Earlier output is not shown.',
     noOutput: 'The script printed nothing.',
     goToLine: 'Line {{line}}',
-    failedAt: 'Error in line {{line}}',
     changesSaved: 'The changes are saved as one undo step.',
     changesDropped: 'Uncommitted changes were discarded. Call mensula.commit() to keep them.',
     emptyTitle: 'No script has run yet',

@@ -72,7 +72,6 @@ export const messages: Translation<typeof english.messages> = {
     truncated: 'Более ранний вывод не показан.',
     noOutput: 'Скрипт ничего не вывел.',
     goToLine: 'Строка {{line}}',
-    failedAt: 'Ошибка в строке {{line}}',
     changesSaved: 'Изменения сохранены как одно действие, которое можно отменить.',
     changesDropped:
       'Изменения без commit() отброшены. Чтобы сохранить их, вызовите mensula.commit().',
