@@ -12,6 +12,8 @@ export const DEMO_WORKSPACE_NAMES = {en: 'Town plan', ru: 'План города
 
 export const DEMO_THEME_NAMES = {en: 'Population', ru: 'Население'};
 
+export const DEMO_POPULATION_BREAKS = [0, 5, 15, 100, 400, 2100];
+
 /** The middle of the town, in UTM 37N. */
 export const DEMO_VIEW_BOUNDS: Bounds = [483350, 6104850, 484750, 6106850];
 

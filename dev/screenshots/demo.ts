@@ -7,6 +7,7 @@ import {loadDemoWorkspace} from '../preview/actions/workspace';
 import type {ScreenshotScenarios} from '../screenshotScenario';
 
 const STREET_VIEW = {centerX: 484_150, centerY: 6_106_100, scale: 1.1};
+const TOWN_VIEW = {centerX: 484_050, centerY: 6_105_850, scale: 3.6};
 const NEAR_WELLS_QUERY = `SELECT p.cad_num, p.pop, p.status
 FROM parcels p
 JOIN wells w
@@ -28,10 +29,10 @@ export const scenarios: ScreenshotScenarios = {
     await showLayers(app);
     await app.tap(app.getTranslator('common')('actionsFor', {name: 'parcels'}));
     await app.tap(shell('layers.table'));
+    await app.tap('pop');
+    await app.tap(app.getTranslator('table')('column.sortDescending'));
     await selectRows(app, [1, 2, 3, 4]);
     await app.tap(app.getTranslator('table')('selection.zoom'));
-    await app.waitForIdle();
-    await app.run(setMapView, {scale: STREET_VIEW.scale});
     await capture('table-demo');
 
     await showSql(app);
@@ -41,6 +42,7 @@ export const scenarios: ScreenshotScenarios = {
 
     await app.tap(shell('sections.table'));
     await app.tap(app.getTranslator('table')('selection.clear'));
+    await app.run(setMapView, TOWN_VIEW);
     await openReports(app);
     await createReport(app);
     await capture('reports-demo');

@@ -1,7 +1,7 @@
 import {getLanguage} from '../../../src/i18n/instance';
 import {getField} from '../../../src/model/changes/buildChanges';
 import {getVectorLayer, type Layer} from '../../../src/model/layer';
-import type {RangesTheme} from '../../../src/model/thematicLayer';
+import {createRangesTheme} from '../../../src/model/thematic/themeRules';
 import {thematicStore} from '../../../src/stores/cartography/thematicStore';
 import type {AppContext} from '../../../src/stores/context';
 import {mapViewStore} from '../../../src/stores/map/mapViewStore';
@@ -12,6 +12,7 @@ import {createProxy} from '../browser/createProxy';
 import {defineAction} from '../defineAction';
 import {
   DEMO_LAYERS,
+  DEMO_POPULATION_BREAKS,
   DEMO_THEME_NAMES,
   DEMO_VIEW_BOUNDS,
   DEMO_WORKSPACE_NAMES,
@@ -70,15 +71,10 @@ export const getLayers = defineAction(
 );
 
 async function addPopulationTheme(context: AppContext, baseLayerId: string): Promise<void> {
-  const {createTheme, classify, saveTheme} = context.getState(thematicStore);
+  const {saveTheme} = context.getState(thematicStore);
   const parcels = getVectorLayer(context.getState(workspaceStore).layers, baseLayerId);
-  const columns = [getField(parcels, 'pop').column];
-  const quantiles = (await createTheme(baseLayerId, 'ranges', columns)) as RangesTheme;
-  const theme = await classify(
-    baseLayerId,
-    {...quantiles, method: 'natural'},
-    quantiles.colors.length,
-  );
+  const ranges = createRangesTheme(getField(parcels, 'pop').column, DEMO_POPULATION_BREAKS);
+  const theme = {...ranges, method: 'manual' as const};
   await saveTheme({layerId: null, baseLayerId, name: DEMO_THEME_NAMES[getLanguage()], theme});
 }
 

@@ -7,6 +7,7 @@ import {Text} from '../../controls';
 import {SwatchView} from '../SwatchView';
 
 const SWATCH_SIZE = 16;
+const MIN_SHOWN_FRACTION = 0.01;
 
 interface LegendRowsProps {
   entries: LegendEntry[];
@@ -14,6 +15,12 @@ interface LegendRowsProps {
   counts?: number[];
   /** Makes each row a button that changes the entry's color. */
   onPressEntry?(index: number): void;
+}
+
+function formatShare(fraction: number): string {
+  return fraction > 0 && fraction < MIN_SHOWN_FRACTION
+    ? `<${formatPercent(MIN_SHOWN_FRACTION)}`
+    : formatPercent(fraction);
 }
 
 export function LegendRows({entries, counts, onPressEntry}: LegendRowsProps) {
@@ -40,7 +47,7 @@ export function LegendRows({entries, counts, onPressEntry}: LegendRowsProps) {
             </Text>
             {count !== undefined && (
               <Text variant={onPressEntry ? 'secondary' : 'caption'} color="textSecondary">
-                {formatNumber(count)} · {formatPercent(count / totalCount)}
+                {formatNumber(count)} · {formatShare(count / totalCount)}
               </Text>
             )}
           </>
