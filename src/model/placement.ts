@@ -1,4 +1,4 @@
-import type {Bounds} from './geometry';
+import {doBoundsIntersect, type Bounds} from './geometry';
 import type {Layer} from './layer';
 import {isFarOutsideAreaOfUse} from './projections/areaOfUse';
 import type {Crs} from './projections/crs';
@@ -14,17 +14,11 @@ export type PlacementDoubt =
   /** Away from the other layers, but on one of them with the axes swapped. */
   | 'onLayersIfSwapped';
 
-function intersects(first: Bounds, second: Bounds): boolean {
-  return (
-    first[0] <= second[2] && second[0] <= first[2] && first[1] <= second[3] && second[1] <= first[3]
-  );
-}
-
 function overlapsAnyLayer(crs: Crs, bounds: Bounds, layers: Layer[]): boolean {
   return layers.some(layer => {
     const transformed =
       canShareMap(crs, layer.crs) && createTransformer(crs, layer.crs).transformBounds(bounds);
-    return transformed && layer.bounds && intersects(transformed, layer.bounds);
+    return transformed && layer.bounds && doBoundsIntersect(transformed, layer.bounds);
   });
 }
 

@@ -1,12 +1,12 @@
 import {getExtentMeters, MAX_ZONE_EXTENT_METERS} from '../../model/analysis/workCrs';
 import type {AttributeValue} from '../../model/feature';
-import type {Bounds, Geometry} from '../../model/geometry';
+import {doBoundsIntersect, type Bounds, type Geometry} from '../../model/geometry';
 import {getGeometryBounds} from '../../model/geometryParts';
 import type {Crs} from '../../model/projections/crs';
 import {createTransformer, mapPositions} from '../../model/projections/transform';
 import {expandBoundsByMeters, PreparedGeometry, UnionBuilder} from '../geometry';
 import {isBeyondAntimeridian, LONGITUDE_SHIFTS} from '../geometry/antimeridian';
-import {doBoundsIntersect, padBounds} from '../geometry/bounds';
+import {padBounds} from '../geometry/bounds';
 import {GeometryStore} from '../store/GeometryStore';
 import type {AnalysisInput, AnalysisRun, ProgressRange} from './AnalysisRun';
 

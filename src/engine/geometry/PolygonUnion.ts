@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
-import type {Bounds} from '../../model/geometry';
-import {computePathBounds, doBoundsIntersect} from './bounds';
+import {doBoundsIntersect, type Bounds} from '../../model/geometry';
+import {computePathBounds} from './bounds';
 import {EdgeGraph, getRingWeight, isPositiveWinding, packRing} from './edgeGraph/EdgeGraph';
 import type {PolygonRings} from './parts';
 

@@ -1,7 +1,12 @@
-import type {Bounds, Geometry, Position} from '../../model/geometry';
+import {
+  doBoundsContain,
+  doBoundsIntersect,
+  type Bounds,
+  type Geometry,
+  type Position,
+} from '../../model/geometry';
 import {getGeometryBounds} from '../../model/geometryParts';
 import type {Crs} from '../../model/projections/crs';
-import {doBoundsContain, doBoundsIntersect} from './bounds';
 import {expandBoundsByMeters, isWithinDistance} from './distance';
 import {buildGeometry, countVertices, type GeometryParts, getParts, getPaths} from './parts';
 import {type PointLocation, PointLocator} from './PointLocator';

@@ -1,9 +1,8 @@
 /** A geometry in degrees may continue beyond ±180°, where others are stored a full turn away. */
-import type {Bounds, Geometry} from '../../model/geometry';
+import {doBoundsIntersect, type Bounds, type Geometry} from '../../model/geometry';
 import {getGeometryBounds} from '../../model/geometryParts';
 import {mapPositions} from '../../model/projections/transform';
 import {FULL_TURN_DEGREES, HALF_TURN_DEGREES} from '../../model/units';
-import {doBoundsIntersect} from './bounds';
 import {POLE_LATITUDE} from './longitudes';
 import {computeIntersection, computeUnion} from './overlay';
 import {extractDimension, getDimension} from './parts';

@@ -1,9 +1,8 @@
 import {booleanIntersects} from '@turf/boolean-intersects';
 import {booleanPointInPolygon} from '@turf/boolean-point-in-polygon';
 import RelateOp from 'jsts/org/locationtech/jts/operation/relate/RelateOp.js';
-import type {Geometry} from '../../model/geometry';
+import {doBoundsContain, doBoundsIntersect, type Geometry} from '../../model/geometry';
 import {getGeometryBounds} from '../../model/geometryParts';
-import {doBoundsContain, doBoundsIntersect} from './bounds';
 import {callJsts, convertToJsts} from './jsts';
 import {computeDifference, getValidMembers} from './overlay';
 import {buildGeometry, getDimension, getParts, removeRepeatedPositions} from './parts';

@@ -1,6 +1,6 @@
 import {EMPTY_DISPLAY_LIST, type DisplayList} from '../../model/displayList';
 import {AppError, serializeError, type SerializedError} from '../../model/errors/AppError';
-import type {Bounds} from '../../model/geometry';
+import {doBoundsContain, type Bounds} from '../../model/geometry';
 import {DEVICE_OFFLINE} from '../../model/online/problems';
 import type {OnlineFeatureLayer} from '../../model/onlineLayer';
 import {getViewBox, renderPages} from '../../model/protocol/online';
@@ -18,9 +18,7 @@ export function containsBox(outer: Bounds | null, inner: Bounds | null): boolean
   if (!outer || !inner) {
     return outer === null;
   }
-  return (
-    outer[0] <= inner[0] && outer[1] <= inner[1] && outer[2] >= inner[2] && outer[3] >= inner[3]
-  );
+  return doBoundsContain(outer, inner);
 }
 
 function describeTruncation(layer: OnlineFeatureLayer, coverage: Coverage): SerializedError | null {

@@ -1,6 +1,7 @@
 import Flatbush from 'flatbush';
 import {AppError} from '../../../model/errors/AppError';
-import {computePathBounds, doBoundsContain} from '../bounds';
+import {doBoundsContain} from '../../../model/geometry';
+import {computePathBounds} from '../bounds';
 import {computeSignedArea, type PolygonRings, type Ring} from '../parts';
 import {PointLocator} from '../PointLocator';
 

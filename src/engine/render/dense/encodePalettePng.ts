@@ -1,19 +1,11 @@
-import {deflateRuns} from './deflateRuns';
+import {buf as computeCrc32} from 'crc-32';
+import {compressZlib} from '../../raster/codecs/runLengthZlib';
 import type {PaletteImage} from './toPaletteImage';
 
 /** https://www.w3.org/TR/png-3/ */
 const SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 const COLOR_TYPE_PALETTE = 3;
 const CHUNK_OVERHEAD_BYTES = 12;
-const CRC_POLYNOMIAL = 0xedb88320;
-
-const CRC_TABLE = Int32Array.from({length: 256}, (_, byte) => {
-  let crc = byte;
-  for (let bit = 0; bit < 8; bit++) {
-    crc = crc & 1 ? CRC_POLYNOMIAL ^ (crc >>> 1) : crc >>> 1;
-  }
-  return crc;
-});
 
 /** Writes no color space chunk, so that Skia copies the pixels without converting them. */
 export function encodePalettePng(image: PaletteImage): Uint8Array {
@@ -26,7 +18,7 @@ export function encodePalettePng(image: PaletteImage): Uint8Array {
     ['IHDR', header],
     ['PLTE', Uint8Array.from(palette.flatMap(color => color.slice(0, 3)))],
     ['tRNS', Uint8Array.from(palette, color => color[3])],
-    ['IDAT', deflateRuns(packRows(image, bitDepth))],
+    ['IDAT', compressZlib(packRows(image, bitDepth))],
     ['IEND', new Uint8Array(0)],
   ]);
 }
@@ -62,16 +54,8 @@ function joinChunks(chunks: [type: string, data: Uint8Array][]): Uint8Array {
     view.setUint32(offset, data.length);
     bytes.set(new TextEncoder().encode(type), offset + 4);
     bytes.set(data, offset + 8);
-    view.setInt32(dataEnd, computeCrc(bytes.subarray(offset + 4, dataEnd)));
+    view.setInt32(dataEnd, computeCrc32(bytes.subarray(offset + 4, dataEnd)));
     offset += data.length + CHUNK_OVERHEAD_BYTES;
   }
   return bytes;
-}
-
-function computeCrc(bytes: Uint8Array): number {
-  let crc = -1;
-  for (let index = 0; index < bytes.length; index++) {
-    crc = CRC_TABLE[(crc ^ bytes[index]) & 0xff] ^ (crc >>> 8);
-  }
-  return ~crc;
 }
