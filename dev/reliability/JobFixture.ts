@@ -67,7 +67,10 @@ export class JobFixture {
     await this.app.start();
     const context = await this.app.context.getState(workspaceListStore).open(this.workspaceId);
     this.beforeWrite = beforeWrite;
-    const [outcome] = await Promise.allSettled([JOBS[jobName](context), onStart?.(context)]);
+    const [outcome] = await Promise.allSettled([
+      JOBS[jobName](context, this.app),
+      onStart?.(context),
+    ]);
     await this.app.stop();
     this.beforeWrite = null;
     return outcome.status === 'rejected' ? outcome.reason : null;

@@ -14,7 +14,7 @@ async function runJob([dataDirectory, workspaceId, jobName]: string[]): Promise<
   });
   const context = await app.context.getState(workspaceListStore).open(workspaceId);
   isJobStarted = true;
-  await JOBS[jobName](context);
+  await JOBS[jobName](context, app);
   report('confirmed');
   await app.close();
 }

@@ -5,13 +5,26 @@ import type {Layer, VectorLayer} from '../../src/model/layer';
 import {analysisStore} from '../../src/stores/analysis/analysisStore';
 import type {WorkspaceContext} from '../../src/stores/context';
 import {pyramidStore} from '../../src/stores/raster/pyramidStore';
+import {scriptRunStore} from '../../src/stores/scripts/scriptRunStore';
 import {sqlStore} from '../../src/stores/sql/sqlStore';
 import {workspaceListStore} from '../../src/stores/workspace/workspaceListStore';
 import {workspaceStore} from '../../src/stores/workspace/workspaceStore';
+import {createRequest, shareExport} from '../export/exportSteps';
 import {importFiles, listSiblings, type HeadlessApp} from '../headless';
+import {attachPython} from '../headless/attachPython';
+import {launchWebViewBrowser} from '../headless/headlessWebView';
 
 /** A piece of the user's work. It resolves once the app has confirmed it, or else rejects. */
-export type Job = (context: WorkspaceContext) => Promise<unknown>;
+export type Job = (context: WorkspaceContext, app: HeadlessApp) => Promise<unknown>;
+
+const SCRIPT_WITH_TWO_COMMITS = `import mensula
+for parcel in mensula.get_layer("parcels"):
+    parcel["status"] = "done"
+mensula.commit()
+marks = mensula.create_layer("marks", {"name": str}, projection=4326)
+marks.add({"type": "Point", "coordinates": [38.77, 55.1]}, {"name": "first"})
+mensula.commit()
+`;
 
 const importSample = (context: WorkspaceContext, fileName: string) =>
   importFiles(context, listSiblings(path.join(__dirname, '../sample-data', fileName)));
@@ -64,6 +77,22 @@ export const JOBS: Record<string, Job> = {
       throw deserializeError(run.error);
     }
   },
+
+  async scriptCommit(context) {
+    const browser = await launchWebViewBrowser();
+    await attachPython(browser, context);
+    const script = {id: 'reliability', name: 'Reliability', code: SCRIPT_WITH_TWO_COMMITS};
+    await context
+      .getState(scriptRunStore)
+      .runScript(script)
+      .finally(() => browser.close());
+    const error = context.getState(scriptRunStore).run?.error;
+    if (error) {
+      throw error.cause ? deserializeError(error.cause) : new Error(error.message);
+    }
+  },
+
+  export: (context, app) => shareExport(app, createRequest(getParcels(context), 'SHP')),
 
   async analysis(context) {
     const request = {

@@ -1,4 +1,5 @@
 import type {Sqlite3Static} from '@sqlite.org/sqlite-wasm';
+import {getActiveTimeMs} from '../../model/activeTime';
 import type {FeaturePatch} from '../../model/changes/buildChanges';
 import type {FeatureChange} from '../../model/changes/change';
 import {createVectorLayer} from '../../model/createLayer';
@@ -62,7 +63,7 @@ export class ScriptWorkspace {
   }
 
   createSqlEnvironment(): SqlEnvironment {
-    const timeoutMs = Math.min(SQL_TIMEOUT_MS, this.deadline - Date.now());
+    const timeoutMs = Math.min(SQL_TIMEOUT_MS, this.deadline - getActiveTimeMs());
     return createEnvironment(
       {workspace: this.read(), openAsset: this.files.openAsset},
       this.sqlite,

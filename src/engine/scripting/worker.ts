@@ -1,6 +1,7 @@
 /** Entry point of the sandboxed worker that runs Python. */
 import type {Sqlite3Static} from '@sqlite.org/sqlite-wasm';
 import type {PyodideAPI} from 'pyodide';
+import {getActiveTimeMs} from '../../model/activeTime';
 import {AppError, getErrorMessage, serializeError} from '../../model/errors/AppError';
 import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import type {PythonEvent, ScriptError, ScriptRequest} from '../../model/scripts/protocol';
@@ -46,7 +47,7 @@ function createInterruptBuffer(deadline: number, onPoll: () => void): Int32Array
   const buffer = {
     get 0() {
       onPoll();
-      return Date.now() > deadline ? SIGINT : 0;
+      return getActiveTimeMs() > deadline ? SIGINT : 0;
     },
     set 0(_signal) {},
   };
@@ -91,7 +92,7 @@ function runScript(
   files: FileAccess,
   send: (event: PythonEvent) => void,
 ): void {
-  const deadline = Date.now() + request.timeoutMs;
+  const deadline = getActiveTimeMs() + request.timeoutMs;
   const output = new OutputBuffer(send);
   const workspace = new ScriptWorkspace(sqlite, files, request, deadline);
   const hostCall = createHostCall(workspace, commit => send({type: 'commit', commit}));
@@ -106,7 +107,8 @@ function runScript(
     const failure: PythonFailure | null = JSON.parse(
       runner.run_script(request.code, hostCall, setInterruptible),
     );
-    const error = failure && explainFailure(failure, Date.now() > deadline, request.timeoutMs);
+    const error =
+      failure && explainFailure(failure, getActiveTimeMs() > deadline, request.timeoutMs);
     output.flush();
     // WebAssembly memory never shrinks, so an interpreter that has filled it is replaced.
     const needsRestart = failure?.type === 'MemoryError';

@@ -1,4 +1,5 @@
 import type {Database, Sqlite3Static} from '@sqlite.org/sqlite-wasm';
+import {getActiveTimeMs} from '../../model/activeTime';
 import {AppError} from '../../model/errors/AppError';
 import type {AttributeValue} from '../../model/feature';
 import {
@@ -91,7 +92,7 @@ export class StatementConnection {
   execute(prepared: PreparedStatement, parameters: SqlParameters, onRow: () => void): void {
     const {capi} = this.sqlite;
     const {deadline, timeoutMs} = this.environment;
-    const isTimedOut = () => Date.now() > deadline;
+    const isTimedOut = () => getActiveTimeMs() > deadline;
     this.bindParameters(prepared, parameters);
     capi.sqlite3_progress_handler(
       this.database,

@@ -1,4 +1,5 @@
 import type {Sqlite3Static} from '@sqlite.org/sqlite-wasm';
+import {getActiveTimeMs} from '../../model/activeTime';
 import {isVectorLayer} from '../../model/layer';
 import {SQL_TIMEOUT_MS} from '../../model/limits';
 import {loadSqlite} from '../database/sqlite';
@@ -11,7 +12,7 @@ export type SqlContext = Pick<EngineContext, 'workspace' | 'openAsset'>;
 export interface SqlEnvironment extends SqlContext, TableCatalog {
   sqlite: Sqlite3Static;
   timeoutMs: number;
-  /** Milliseconds since the epoch. */
+  /** On the clock of `getActiveTimeMs`. */
   deadline: number;
 }
 
@@ -25,7 +26,7 @@ export function createEnvironment(
     openAsset,
     sqlite,
     timeoutMs,
-    deadline: Date.now() + timeoutMs,
+    deadline: getActiveTimeMs() + timeoutMs,
     layers: workspace.layers.filter(isVectorLayer),
     getSelectedIds: layerId => workspace.getSelection(layerId),
   };
