@@ -26,10 +26,10 @@ test('Retry shows the screen again once the cause of a rendering error is gone',
   await app.waitFor('Actions: parks');
 });
 
-test('Back leaves a screen with a rendering error', async () => {
+test('Back leads from a section with a rendering error to the map', async () => {
   await causeRenderingError();
 
   await app.tap('Back');
 
-  await app.waitFor('Mensula');
+  await app.waitFor('Map canvas');
 });

@@ -40,13 +40,13 @@ export function PhoneLayout() {
             </MapAboveTable>
             {!isTableShown && !isToolShown && <MapStatusLine />}
           </View>
-          <RetainedView visible={section === 'layers'} style={styles.cover}>
+          <RetainedView visible={section === 'layers'} style={styles.cover} onBack={showMap}>
             <LayersSection onBack={showMap} />
           </RetainedView>
-          <RetainedView visible={section === 'sql'} style={styles.cover}>
+          <RetainedView visible={section === 'sql'} style={styles.cover} onBack={showMap}>
             <SqlSection docked={false} active={section === 'sql'} />
           </RetainedView>
-          <RetainedView visible={section === 'tools'} style={styles.cover}>
+          <RetainedView visible={section === 'tools'} style={styles.cover} onBack={showMap}>
             <ToolsSection onBack={showMap} />
           </RetainedView>
         </View>

@@ -5,11 +5,13 @@ import {ErrorBoundary} from '../controls';
 interface RetainedViewProps {
   visible: boolean;
   style?: StyleProp<ViewStyle>;
+  /** Offered when the children fail to render, since their own Back button is then gone. */
+  onBack?(): void;
   children: ReactNode;
 }
 
 /** Mounts its children when first visible, and keeps them and their state while hidden. */
-export function RetainedView({visible, style, children}: RetainedViewProps) {
+export function RetainedView({visible, style, onBack, children}: RetainedViewProps) {
   const [hasBeenVisible, setHasBeenVisible] = useState(visible);
   if (visible && !hasBeenVisible) {
     setHasBeenVisible(true);
@@ -19,7 +21,7 @@ export function RetainedView({visible, style, children}: RetainedViewProps) {
   }
   return (
     <View style={[style, !visible && styles.hidden]}>
-      <ErrorBoundary>{children}</ErrorBoundary>
+      <ErrorBoundary onBack={onBack}>{children}</ErrorBoundary>
     </View>
   );
 }
