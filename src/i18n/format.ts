@@ -68,10 +68,5 @@ export function formatRelativeDate(timestamp: number, now: number = Date.now()):
     : formatDate(timestamp);
 }
 
-/** Returns the name of a projection or catalogue entry in the current language. */
-export function getLocalizedName({name, nameRu}: {name: string; nameRu?: string}): string {
-  return getLanguage() === 'ru' && nameRu ? nameRu : name;
-}
-
 // Lets a message write `{{size, fileSize}}`.
 i18n.services.formatter?.add('fileSize', formatFileSize);

@@ -7,6 +7,5 @@ export {
   formatPercent,
   formatRelativeDate,
   formatTime,
-  getLocalizedName,
 } from './format';
 export {getLanguage, i18n, type Language} from './instance';

@@ -13,7 +13,7 @@ import {
   prepareIdentify,
 } from '../../model/protocol/editing';
 import {handle} from '../runtime/EngineContext';
-import {identify, prepareLayers, readFeatureDetails, readHits} from './identify';
+import {findFeatureHits, prepareLayers, readFeatureDetails, readHits} from './identify';
 import {readOutlines} from './outlines';
 import {reshapeFeatures} from './reshapeFeatures';
 import {selectInPolygon, selectUnselected} from './selectFeatures';
@@ -22,7 +22,9 @@ import {findNearestFeatureVertex, findSnap} from './snap';
 import {listVertexRows} from './vertexRows';
 
 export const editingHandlers = [
-  handle(identifyFeatures, ({layerId, ...probe}, context) => identify(context, probe, layerId)),
+  handle(identifyFeatures, ({layerId, ...probe}, context) =>
+    findFeatureHits(context, probe, layerId),
+  ),
   handle(prepareIdentify, ({scale}, context) => prepareLayers(context, scale)),
   handle(getFeatureTitles, ({layerId, featureIds}, context) =>
     readHits(context, layerId, featureIds),

@@ -72,7 +72,7 @@ function findTappedIds(features: ShownFeatures, mapProbe: MapProbe): number[] {
     .map(({index}) => store.featureIds[index]);
 }
 
-export async function identify(
+export async function findFeatureHits(
   context: EngineContext,
   probe: MapProbe,
   layerId: string | null,

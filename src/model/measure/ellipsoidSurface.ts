@@ -14,7 +14,7 @@ export function createEllipsoidSurface(crs: Crs): Surface {
   const toBase = createTransformer(crs, base);
   const fromBase = createTransformer(base, crs);
 
-  function accumulate(positions: Position[], isPolyline: boolean) {
+  function measurePath(positions: Position[], isPolyline: boolean) {
     const accumulator = geodesic.Polygon(isPolyline);
     for (const position of positions) {
       const [longitude, latitude] = toBase.transformPoint(position[0], position[1]);
@@ -25,8 +25,8 @@ export function createEllipsoidSurface(crs: Crs): Surface {
 
   return {
     method: 'ellipsoid',
-    getPathLength: path => accumulate(path, true).perimeter,
-    getRingArea: ring => Math.abs(accumulate(ring, false).area ?? NaN),
+    getPathLength: path => measurePath(path, true).perimeter,
+    getRingArea: ring => Math.abs(measurePath(ring, false).area ?? NaN),
     getAzimuth(from, to) {
       const [fromLongitude, fromLatitude] = toBase.transformPoint(from[0], from[1]);
       const [toLongitude, toLatitude] = toBase.transformPoint(to[0], to[1]);

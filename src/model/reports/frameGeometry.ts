@@ -45,7 +45,7 @@ interface Span {
 const getSpanX = ({x, width}: Box): Span => ({start: x, length: width});
 const getSpanY = ({y, height}: Box): Span => ({start: y, length: height});
 
-function clamp(value: number, min: number, max: number): number {
+function clampNumber(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(max, value));
 }
 
@@ -58,13 +58,13 @@ function shiftSpan({start, length}: Span, grip: AxisGrip, delta: number, pageLen
   const end = start + length;
   switch (grip) {
     case 'both':
-      return {start: clamp(start + delta, 0, pageLength - length), length};
+      return {start: clampNumber(start + delta, 0, pageLength - length), length};
     case 'start': {
-      const newStart = clamp(start + delta, 0, end - MIN_FRAME_SIZE_MM);
+      const newStart = clampNumber(start + delta, 0, end - MIN_FRAME_SIZE_MM);
       return {start: newStart, length: end - newStart};
     }
     case 'end':
-      return {start, length: clamp(length + delta, MIN_FRAME_SIZE_MM, pageLength - start)};
+      return {start, length: clampNumber(length + delta, MIN_FRAME_SIZE_MM, pageLength - start)};
     case 'none':
       return {start, length};
   }
@@ -115,11 +115,11 @@ export function dragBox(
 
 /** Returns the nearest box to `box` that lies on the page and has at least the minimum size. */
 export function constrainBox(box: Box, page: Box): Box {
-  const width = clamp(box.width, MIN_FRAME_SIZE_MM, page.width);
-  const height = clamp(box.height, MIN_FRAME_SIZE_MM, page.height);
+  const width = clampNumber(box.width, MIN_FRAME_SIZE_MM, page.width);
+  const height = clampNumber(box.height, MIN_FRAME_SIZE_MM, page.height);
   return {
-    x: clamp(box.x, 0, page.width - width),
-    y: clamp(box.y, 0, page.height - height),
+    x: clampNumber(box.x, 0, page.width - width),
+    y: clampNumber(box.y, 0, page.height - height),
     width,
     height,
   };

@@ -48,21 +48,6 @@ export function visitStations(
   }
 }
 
-export function getPathLength(shape: ScreenShape, pathIndex: number): number {
-  const {coordinates} = shape;
-  let length = 0;
-  for (
-    let index = shape.getPathStart(pathIndex);
-    index < shape.pathEnds[pathIndex] - 2;
-    index += 2
-  ) {
-    const deltaX = coordinates[index + 2] - coordinates[index];
-    const deltaY = coordinates[index + 3] - coordinates[index + 1];
-    length += Math.sqrt(deltaX * deltaX + deltaY * deltaY);
-  }
-  return length;
-}
-
 export function containsPoint(box: Bounds, x: number, y: number): boolean {
   return x >= box[0] && x <= box[2] && y >= box[1] && y <= box[3];
 }
