@@ -1,6 +1,5 @@
-import {getSignedArea} from '../../src/engine/formats/common/rings';
-import {getGeometryBounds} from '../../src/model/geometryParts';
-import {getPolygons} from '../../src/model/measure/geometryParts';
+import {computeSignedArea} from '../../src/engine/geometry/parts';
+import {getGeometryBounds, getPolygons} from '../../src/model/geometryParts';
 import {readFixture, readLayer} from './readLayers';
 
 const files = readFixture('dxf');
@@ -48,7 +47,7 @@ test('a spline passes through the apex of its parabola', async () => {
 
 test('a hatch has its island as a hole', async () => {
   const [rings] = getPolygons((await findFeature('HATCH')).geometry!);
-  expect(rings.map(ring => Math.abs(getSignedArea(ring)))).toEqual([
+  expect(rings.map(ring => Math.abs(computeSignedArea(ring)))).toEqual([
     100,
     expect.closeTo(Math.PI, 2),
   ]);

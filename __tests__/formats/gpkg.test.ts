@@ -1,5 +1,5 @@
-import {getSignedArea} from '../../src/engine/formats/common/rings';
-import {getPolygons} from '../../src/model/measure/geometryParts';
+import {computeSignedArea} from '../../src/engine/geometry/parts';
+import {getPolygons} from '../../src/model/geometryParts';
 import {readFixture, readLayers} from './readLayers';
 
 const files = readFixture('gpkg');
@@ -22,7 +22,7 @@ test('values have their types, and an integer keeps all 64 bits', async () => {
 
 test('a curve polygon of half a circle has its area', async () => {
   const [{geometry}] = (await readLayers(files))[1].features;
-  expect(Math.abs(getSignedArea(getPolygons(geometry!)[0][0]))).toBeCloseTo(50 * Math.PI, 1);
+  expect(Math.abs(computeSignedArea(getPolygons(geometry!)[0][0]))).toBeCloseTo(50 * Math.PI, 1);
 });
 
 test('a cut-off file is refused', async () => {

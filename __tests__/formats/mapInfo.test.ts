@@ -1,6 +1,6 @@
-import {getSignedArea} from '../../src/engine/formats/common/rings';
 import {createFeatureStyle} from '../../src/engine/formats/mapinfo/styleClauses';
-import {getPolygons} from '../../src/model/measure/geometryParts';
+import {computeSignedArea} from '../../src/engine/geometry/parts';
+import {getPolygons} from '../../src/model/geometryParts';
 import {omitFile, readFixture, readLayer} from './readLayers';
 
 const COORD_SYS =
@@ -47,7 +47,7 @@ describe.each(['mif', 'tab'])('the same table as %s', format => {
 
   test('has a region with a hole', async () => {
     const polygons = getPolygons((await readTable()).features[2].geometry!);
-    expect(polygons.map(rings => rings.map(ring => Math.abs(getSignedArea(ring))))).toEqual([
+    expect(polygons.map(rings => rings.map(ring => Math.abs(computeSignedArea(ring))))).toEqual([
       [10000, 400],
     ]);
   });
@@ -112,7 +112,7 @@ describe('MIF', () => {
     ['Ellipse 0 0 4 2', 2 * Math.PI],
   ])('%s has its area', async (object, area) => {
     const [{geometry}] = (await readLayer({'a.mif': MIF_HEADER + object})).features;
-    expect(getSignedArea(getPolygons(geometry!)[0][0])).toBeCloseTo(area, 2);
+    expect(computeSignedArea(getPolygons(geometry!)[0][0])).toBeCloseTo(area, 2);
   });
 
   test('Transform scales and moves coordinates', async () => {

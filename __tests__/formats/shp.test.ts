@@ -1,4 +1,4 @@
-import {getPolygons} from '../../src/model/measure/geometryParts';
+import {getPolygons} from '../../src/model/geometryParts';
 import {omitFile, readFixture, readLayer} from './readLayers';
 import {createDbf, createShapefile, createSquare} from './shapefileFixture';
 

@@ -1,11 +1,6 @@
 import type {AttributeValue, FieldDefinition} from '../../src/model/feature';
 import type {Bounds, Geometry, Position} from '../../src/model/geometry';
-import {
-  getLines,
-  getPathsBounds,
-  getPoints,
-  getPolygons,
-} from '../../src/model/measure/geometryParts';
+import {getLines, getPathsBounds, getPoints, getPolygons} from '../../src/model/geometryParts';
 import {isClose, TOLERANCES, type Mismatches} from './Mismatches';
 
 export interface ExpectedSample {

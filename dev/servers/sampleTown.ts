@@ -1,9 +1,9 @@
 // shpjs, which the format drivers import, reads the worker global as it loads.
+import {getGeometryBounds} from '../../src/model/geometryParts';
 import '../jest/workerGlobals';
 import proj4 from 'proj4';
 import type {VectorReader} from '../../src/engine/formats/driver';
 import {vectorDrivers} from '../../src/engine/formats/vectorDrivers';
-import {getParts, getPaths} from '../../src/engine/geometry/parts';
 import type {AttributeValue} from '../../src/model/feature';
 import type {Bounds, Geometry} from '../../src/model/geometry';
 import {mapPositions} from '../../src/model/projections/transform';
@@ -87,13 +87,6 @@ export interface TownFeature {
 
 const featuresByKey = new Map<string, Promise<TownFeature[]>>();
 
-function computeBounds(geometry: Geometry): Bounds {
-  const parts = getParts(geometry);
-  const positions = [...parts.points, ...getPaths(parts).flat()];
-  const [xValues, yValues] = [0, 1].map(axis => positions.map(position => position[axis]));
-  return [Math.min(...xValues), Math.min(...yValues), Math.max(...xValues), Math.max(...yValues)];
-}
-
 async function readFeatures(layer: TownLayer, epsg: number): Promise<TownFeature[]> {
   const files = createMemoryFileSet(readDirectoryFiles(SAMPLE_DATA_DIRECTORY, layer.name));
   const driver = vectorDrivers.find(candidate => candidate.identify(layer.file, files))!;
@@ -104,7 +97,7 @@ async function readFeatures(layer: TownLayer, epsg: number): Promise<TownFeature
     const properties = Object.fromEntries(
       reader.fields.map(({name}, column) => [name, feature.values[column]]),
     );
-    return {id: index + 1, geometry, bounds: computeBounds(geometry), properties};
+    return {id: index + 1, geometry, bounds: getGeometryBounds(geometry)!, properties};
   });
 }
 

@@ -3,7 +3,7 @@
 import type {AttributeValue, FieldDefinition} from '../../model/feature';
 import type {Geometry} from '../../model/geometry';
 import {WGS84} from '../../model/projections/crs';
-import {mapPositions} from '../../model/projections/transform';
+import {removeMeasures} from '../geometry/removeMeasures';
 import {encodeTextChunks} from './chunks';
 import type {ExportJob, ExportPlan} from './ExportJob';
 import {orientRings} from './orientRings';
@@ -18,12 +18,6 @@ export function planGeoJson(job: ExportJob): ExportPlan {
     passCount: 1,
     write: () => encodeTextChunks(writeGeoJson(job)),
   };
-}
-
-export function removeMeasures(geometry: Geometry): Geometry {
-  return geometry.hasM
-    ? {...mapPositions(geometry, position => position.slice(0, -1)), hasM: undefined}
-    : geometry;
 }
 
 function followRightHandRule(geometry: Geometry): Geometry {

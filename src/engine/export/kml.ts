@@ -3,9 +3,9 @@
 import type {FieldType} from '../../model/feature';
 import type {Geometry, Position} from '../../model/geometry';
 import type {FeatureStyle, Style} from '../../model/style';
+import {removeMeasures} from '../geometry/removeMeasures';
 import {encodeTextChunks} from './chunks';
 import type {ExportFeature, ExportJob, ExportPlan} from './ExportJob';
-import {removeMeasures} from './geoJson';
 import {orientRings} from './orientRings';
 import {warnIf} from './warnings';
 

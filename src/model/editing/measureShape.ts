@@ -1,5 +1,5 @@
 import type {Geometry} from '../geometry';
-import {getLines, getPolygons} from '../measure/geometryParts';
+import {getLines, getPolygons} from '../geometryParts';
 import {getMeasurer} from '../measure/measurer';
 import type {MeasureMethod} from '../measure/surface';
 import type {Crs} from '../projections/crs';

@@ -1,6 +1,6 @@
 import type {Bounds, Geometry, Position} from '../geometry';
+import {getLines, getPathsBounds, getPolygons} from '../geometryParts';
 import type {Crs} from '../projections/crs';
-import {getLines, getPathsBounds, getPolygons} from './geometryParts';
 import type {MeasureMethod} from './surface';
 import {createSurfaceSelector} from './surfaceSelector';
 

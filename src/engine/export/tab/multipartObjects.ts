@@ -1,5 +1,5 @@
 import type {Bounds, Position} from '../../../model/geometry';
-import {getPathsBounds} from '../../../model/measure/geometryParts';
+import {getPathsBounds} from '../../../model/geometryParts';
 import {
   MULTIPOINT_PADDING_BYTES,
   OBJECT_TYPE,

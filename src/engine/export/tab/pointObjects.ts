@@ -1,6 +1,6 @@
 import type {TextObject} from '../../../model/feature';
 import type {Bounds, Position} from '../../../model/geometry';
-import {getPathsBounds} from '../../../model/measure/geometryParts';
+import {getPathsBounds} from '../../../model/geometryParts';
 import {hasFlag} from '../../formats/common/binary';
 import {formatClause, parseClauseArguments} from '../../formats/mapinfo/styleClauses';
 import {FONT_FLAG, OBJECT_TYPE, TEXT_FLAG} from '../../formats/tab/mapLayout';

@@ -1,12 +1,8 @@
 import Flatbush from 'flatbush';
 
 import type {Bounds, Geometry, Position} from '../../../model/geometry';
-import {
-  getLines,
-  getPathsBounds,
-  getPoints,
-  getPolygons,
-} from '../../../model/measure/geometryParts';
+import {getLines, getPathsBounds, getPoints, getPolygons} from '../../../model/geometryParts';
+import {computeSignedArea} from '../../geometry/parts';
 
 type Ring = Position[];
 
@@ -52,17 +48,6 @@ export function createCollection(parts: (Geometry | null)[]): Geometry | null {
   return geometries.length === 0 ? null : {type: 'GeometryCollection', geometries};
 }
 
-/** Positive for a counterclockwise ring. */
-export function getSignedArea(ring: Ring): number {
-  let sum = 0;
-  for (let index = 1; index < ring.length; index++) {
-    const previous = ring[index - 1];
-    const current = ring[index];
-    sum += (previous[0] - current[0]) * (previous[1] + current[1] - 2 * ring[0][1]);
-  }
-  return sum / 2;
-}
-
 /**
  * Groups rings into polygons by containment, whatever their order: a ring is a hole of the
  * smallest ring around it, unless that one is a hole itself. No ring is dropped or reversed.
@@ -100,7 +85,7 @@ export function assemblePolygons(
 
 function measureRing(ring: Ring): MeasuredRing[] {
   const bounds = getPathsBounds([ring]);
-  return bounds ? [{ring: closeRing(ring), bounds, area: getSignedArea(ring)}] : [];
+  return bounds ? [{ring: closeRing(ring), bounds, area: computeSignedArea(ring)}] : [];
 }
 
 function createCandidateSearch(rings: MeasuredRing[]): (inner: MeasuredRing) => MeasuredRing[] {

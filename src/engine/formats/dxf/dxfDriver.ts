@@ -1,6 +1,6 @@
 import type {TextObject} from '../../../model/feature';
 import type {Geometry, Position} from '../../../model/geometry';
-import {getLines, getPoints, getPolygons} from '../../../model/measure/geometryParts';
+import {getLines, getPoints, getPolygons} from '../../../model/geometryParts';
 import {recordOmission} from '../../../model/omissions';
 import {mapPositions} from '../../../model/projections/transform';
 import {createNoFeaturesError, toFileError} from '../common/errors';

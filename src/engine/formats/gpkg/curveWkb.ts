@@ -1,5 +1,5 @@
 import type {Geometry, Position} from '../../../model/geometry';
-import {getLines} from '../../../model/measure/geometryParts';
+import {getLines} from '../../../model/geometryParts';
 import {
   ISO_Z_OFFSET,
   WKB_HEADER_SIZE,

@@ -1,13 +1,13 @@
 import type * as GeoJson from 'geojson';
 
 import type {Geometry, Position} from '../../../model/geometry';
+import {computeSignedArea} from '../../geometry/parts';
 import {
   assemblePolygons,
   closeRing,
   createLineGeometry,
   createPointGeometry,
   createPolygonGeometry,
-  getSignedArea,
 } from '../common/rings';
 import {
   M_TYPE_OFFSET,
@@ -161,7 +161,7 @@ function assembleShapeRings(rings: Position[][]): Position[][][] {
     return assemblePolygons(rings);
   }
   const largestArea = rings
-    .map(getSignedArea)
+    .map(computeSignedArea)
     .reduce((a, b) => (Math.abs(b) > Math.abs(a) ? b : a), 0);
   return assemblePolygons(rings, signedArea => signedArea > 0 || largestArea > 0);
 }

@@ -10,9 +10,9 @@ import {
 } from '../../../model/limits';
 import {getMeasurer} from '../../../model/measure/measurer';
 import type {Crs} from '../../../model/projections/crs';
-import {mapPositions} from '../../../model/projections/transform';
 import type {SqlFunctionName} from '../../../model/sql/functions';
 import * as kernel from '../../geometry';
+import {removeMeasures} from '../../geometry/removeMeasures';
 import {resolveCrs, type AssetReader} from '../../projections/resolveCrs';
 import {encodeGeometryValue, UNKNOWN_CRS} from '../geometryValue';
 import {overlayShapes} from '../overlayShapes';
@@ -158,9 +158,4 @@ export function createGeometryFunctions(assets: AssetReader): FunctionDefinition
     defineFunction('ST_SRID', [1], call => BigInt(call.getShape(0).crs.epsg ?? 0)),
     defineFunction('ST_GeometryType', [1], call => call.getShape(0).geometry.type.toUpperCase()),
   ];
-}
-
-/** GeoJSON has no M ordinate. */
-function removeMeasures({hasM, ...geometry}: Geometry): Geometry {
-  return hasM ? mapPositions(geometry, position => position.slice(0, -1)) : geometry;
 }
