@@ -18,6 +18,8 @@ export const theme = {
     sectionBar: 64,
     /** Forms, lists and sheets stop growing at this width. */
     maxContentWidth: 640,
+    /** A sheet beside the map. On a tablet it covers the rail and the layers. */
+    sideSheetWidth: 416,
   },
   shadows: {floating: '0 4px 14px rgba(4, 6, 10, 0.35)'},
   durations: {fastMs: 160, normalMs: 240},

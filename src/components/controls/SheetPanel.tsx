@@ -14,6 +14,7 @@ import {IconTile, type IconComponent} from './Icon';
 import {IconButton} from './IconButton';
 import {useOverlayProgress} from './Overlay';
 import {Text} from './Text';
+import {useIsWide} from './useIsTablet';
 import {useBottomInset, useIsCramped} from './useKeyboardVisible';
 
 const DISMISS_DISTANCE = 80;
@@ -27,7 +28,10 @@ export interface SheetPanelProps {
   actions?: ReactNode;
   /** Called by the close button, the backdrop, a swipe down and Back. */
   onClose(): void;
-  /** When false there is no backdrop, the sheet takes half the height at most, and the screen behind stays usable. */
+  /**
+   * When false there is no backdrop and the screen behind stays usable: the sheet takes half the
+   * height at most, or the left edge of a wide screen.
+   */
   modal?: boolean;
   /** By default the children scroll in a padded column. When false they lay themselves out. */
   scroll?: boolean;
@@ -57,6 +61,7 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isCramped = useIsCramped();
+  const isSideSheet = useIsWide() && !modal;
   const windowHeight = useWindowDimensions().height;
   const progress = useOverlayProgress();
   const panelHeight = useSharedValue(windowHeight);
@@ -99,7 +104,7 @@ export function SheetPanel({
           styles.panel,
           {paddingBottom: bottomInset},
           fullHeight && styles.fill,
-          !modal && {maxHeight: Math.max(windowHeight / 2, 260)},
+          isSideSheet ? styles.sideSheet : !modal && {maxHeight: Math.max(windowHeight / 2, 260)},
           slideStyle,
         ]}
       >
@@ -160,6 +165,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderBottomWidth: 0,
   },
+  sideSheet: {alignSelf: 'flex-start', maxWidth: theme.sizes.sideSheetWidth},
   fill: {flex: 1},
   hidden: {display: 'none'},
   shrink: {flexGrow: 0, flexShrink: 1},

@@ -34,7 +34,7 @@ function LayerImportProgress({layerId}: {layerId: string}) {
 
 function TableContent({layer}: {layer: VectorLayer}) {
   const {t} = useTranslation('table');
-  const {result, error, refresh} = useStore(tableStore, state => state);
+  const {result, error, isRefreshing, refresh} = useStore(tableStore, state => state);
   if (layer.state === 'loading' || layer.error || error) {
     return (
       <ScreenBody>
@@ -44,7 +44,7 @@ function TableContent({layer}: {layer: VectorLayer}) {
     );
   }
   if (result?.query.layerId !== layer.id) {
-    return <LoadingView />;
+    return isRefreshing ? null : <LoadingView />;
   }
   if (result.rowCount === 0) {
     const key = layer.featureCount === 0 ? 'noRows' : 'noMatches';

@@ -118,7 +118,7 @@ export const messages: Translation<typeof english.messages> = {
     title: 'Подписи',
     add: 'Подписать слой',
     expression: 'Выражение',
-    hint: 'Коснитесь поля, чтобы вставить его. Части соединяет ||.',
+    hint: 'Коснитесь поля, чтобы вставить его. Знак || соединяет части.',
     samples: 'Например: {{samples}}',
     placement: 'Положение',
     placements: {

@@ -11,7 +11,8 @@ import {mapSelectionStore} from '../../../stores/editing/mapSelectionStore';
 import {sketchStore} from '../../../stores/editing/sketchStore';
 import {mapViewStore} from '../../../stores/map/mapViewStore';
 import {workspaceStore} from '../../../stores/workspace/workspaceStore';
-import {useToast} from '../../controls';
+import {theme} from '../../../theme';
+import {useIsWide, useToast} from '../../controls';
 import type {MapTouch} from '../../map/useMapGestures';
 import type {ToolBehavior, ToolEnvironment} from './ToolBehavior';
 
@@ -40,16 +41,26 @@ export function useTapBehavior(
 ): ToolBehavior {
   const context = useWorkspaceContext();
   const toast = useToast();
-  const sheetHeight = useWindowDimensions().height / 2;
+  const isWide = useIsWide();
+  const windowSize = useWindowDimensions();
 
   usePreparedIdentify();
 
   function keepAboveSheet({screenPoint}: MapTouch): void {
     const geometry = camera.geometry.get();
-    const uncoveredHeight = geometry.height - sheetHeight;
+    const uncoveredHeight = geometry.height - windowSize.height / 2;
     if (uncoveredHeight >= MIN_UNCOVERED_HEIGHT_DP && screenPoint[1] > uncoveredHeight) {
       const deltaY = uncoveredHeight * UNCOVERED_TARGET_FRACTION - screenPoint[1];
       context.getState(mapViewStore).setView(panView(geometry, 0, deltaY));
+    }
+  }
+
+  function keepBesideSheet({screenPoint}: MapTouch): void {
+    const geometry = camera.geometry.get();
+    const coveredWidth = theme.sizes.sideSheetWidth - (windowSize.width - geometry.width);
+    if (screenPoint[0] < coveredWidth) {
+      const deltaX = (coveredWidth + geometry.width) / 2 - screenPoint[0];
+      context.getState(mapViewStore).setView(panView(geometry, deltaX, 0));
     }
   }
 
@@ -73,7 +84,8 @@ export function useTapBehavior(
     } else if (isMapInFront) {
       await context.getState(identifyStore).identify(probe);
       if (context.getState(identifyStore).result?.hits.length) {
-        keepAboveSheet(touch);
+        const keepUncovered = isWide ? keepBesideSheet : keepAboveSheet;
+        keepUncovered(touch);
       }
     } else {
       await context.getState(mapSelectionStore).selectAt(probe, {mode: 'replace', layerId: null});
