@@ -1,5 +1,5 @@
 import {importGeoJson, openHeadlessApp} from '../../dev/headless';
-import {assignFeatures, updateFeatures} from '../../src/model/changes/buildChanges';
+import {assignFeatures, deleteFeatures, updateFeatures} from '../../src/model/changes/buildChanges';
 import {createLayerBase} from '../../src/model/createLayer';
 import {
   findSnapPoint,
@@ -8,6 +8,8 @@ import {
   listVertices,
 } from '../../src/model/protocol/editing';
 import {getFeatures} from '../../src/model/protocol/features';
+import {createDefaultLabelRule} from '../../src/model/defaultStyle';
+import {styleStore} from '../../src/stores/cartography/styleStore';
 import {featureEditStore} from '../../src/stores/editing/featureEditStore';
 import {layerSchemaStore} from '../../src/stores/editing/layerSchemaStore';
 import {mapSelectionStore} from '../../src/stores/editing/mapSelectionStore';
@@ -337,6 +339,41 @@ describe('editing', () => {
   test('a renamed field keeps its values', async () => {
     await getState(layerSchemaStore).renameField(layerId, 'c1', 'Название');
     expect((await readDetails(1)).attributes).toEqual({Название: 'West', pop: 0});
+  });
+
+  describe('with a filter and labels', () => {
+    const getExpressions = () => [getLayer().filter, getLayer().labelRule?.expression];
+
+    beforeEach(async () => {
+      await getState(workspaceStore).updateLayer(layerId, {filter: 'pop > 0'});
+      await getState(styleStore).setLabelRule(
+        layerId,
+        createDefaultLabelRule('name || pop', 'center'),
+      );
+    });
+
+    test('a renamed field is renamed in both', async () => {
+      await getState(layerSchemaStore).renameField(layerId, 'c2', 'Жители');
+      expect(getExpressions()).toEqual(['Жители > 0', 'name || Жители']);
+    });
+
+    test('one undo takes back the rename in both', async () => {
+      await getState(layerSchemaStore).renameField(layerId, 'c2', 'Жители');
+      await getState(workspaceStore).undo();
+      expect(getExpressions()).toEqual(['pop > 0', 'name || pop']);
+    });
+
+    test('a deleted field removes only the expression that uses it', async () => {
+      await getState(layerSchemaStore).deleteField(layerId, 'c1');
+      expect(getExpressions()).toEqual(['pop > 0', undefined]);
+    });
+  });
+
+  test('a merge into a deleted feature is refused', async () => {
+    await getState(workspaceStore).applyChanges(deleteFeatures(getLayer(), [3]));
+    await expect(getState(featureEditStore).merge(layerId, [1, 2, 3], 3)).rejects.toMatchObject({
+      code: 'featureChanged',
+    });
   });
 
   test('undo brings back the values of a deleted field', async () => {

@@ -71,6 +71,9 @@ function buildMergeChanges(
   features: ShapedFeature[],
   keptId: number,
 ): Change[] {
+  if (!features.some(feature => feature.id === keptId)) {
+    throw createFeatureChangedError(layer);
+  }
   const geometries = features.map(feature => feature.geometry);
   if (new Set(geometries.map(getDimension)).size > 1) {
     throw new AppError('mixedGeometryKinds', `geometry kinds differ: layer=${layer.name}`);

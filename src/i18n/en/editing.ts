@@ -197,7 +197,8 @@ export const messages = {
     renameHint: 'Filters and labels that use the old name must be edited.',
     delete: 'Delete “{{name}}”',
     deleteTitle: 'Delete the field “{{name}}”?',
-    deleteMessage: 'Its values are removed from every feature. Undo brings them back.',
+    deleteMessage:
+      'Its values are removed from every feature, with any filter or labels that use it. Undo brings them back.',
   },
 };
 

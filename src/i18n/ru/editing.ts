@@ -207,7 +207,8 @@ export const messages: Translation<typeof english.messages> = {
     renameHint: 'Фильтры и подписи со старым именем нужно будет исправить.',
     delete: 'Удалить «{{name}}»',
     deleteTitle: 'Удалить поле «{{name}}»?',
-    deleteMessage: 'Его значения исчезнут у всех объектов. Отмена вернёт их.',
+    deleteMessage:
+      'Его значения исчезнут у всех объектов, как и фильтр и подписи по этому полю. Отмена вернёт их.',
   },
 };
 

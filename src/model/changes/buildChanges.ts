@@ -5,7 +5,7 @@ import {createEmptyExtent, extendExtent, type GeometryExtent} from '../geometryP
 import type {VectorLayer} from '../layer';
 import {encodeWkb} from '../wkb/encodeWkb';
 import {encodeHex} from '../wkb/hex';
-import type {AssignChange, Change, DeleteChange, RowsChange} from './change';
+import type {AssignChange, Change, DeleteChange, RowsChange, UndoableProperties} from './change';
 
 /** The parts of a feature to write. Absent parts and attributes are left as they are. */
 export type FeaturePatch = Partial<Omit<Feature, 'id'>>;
@@ -106,9 +106,13 @@ export function addFields(layer: VectorLayer, definitions: FieldDefinition[]): C
   return [{type: 'setProperties', layerId: layer.id, properties: appendFields(layer, definitions)}];
 }
 
-/** Renames, reorders or deletes fields. Each field must keep its `column` and `type`. */
-export function setFields(layer: VectorLayer, fields: Field[]): Change[] {
-  return [{type: 'setProperties', layerId: layer.id, properties: {fields}}];
+/** Each field must keep its `column` and `type`. `properties` change in the same step. */
+export function setFields(
+  layer: VectorLayer,
+  fields: Field[],
+  properties: UndoableProperties = {},
+): Change[] {
+  return [{type: 'setProperties', layerId: layer.id, properties: {...properties, fields}}];
 }
 
 /** Adds an empty layer made by `createVectorLayer`. */

@@ -44,7 +44,7 @@ export interface RestoreChange {
 export type FeatureChange = RowsChange | AssignChange | DeleteChange | RestoreChange;
 
 export type UndoableProperties = Partial<
-  Pick<VectorLayer, 'fields' | 'columnCount' | 'styles' | 'defaultStyle' | 'labelRule'>
+  Pick<VectorLayer, 'fields' | 'columnCount' | 'styles' | 'defaultStyle' | 'labelRule' | 'filter'>
 >;
 
 export type Change =

@@ -1,5 +1,6 @@
-import {addFields, addLayer, setFields} from '../../model/changes/buildChanges';
+import {addFields, addLayer} from '../../model/changes/buildChanges';
 import type {Change} from '../../model/changes/change';
+import {deleteField, renameField} from '../../model/changes/fieldChanges';
 import {createId} from '../../model/createId';
 import {createVectorLayer} from '../../model/createLayer';
 import type {Field, FieldDefinition} from '../../model/feature';
@@ -68,19 +69,7 @@ export const layerSchemaStore = defineWorkspaceStore<LayerSchemaState>((context,
     addField: (layerId, definition) => editLayer(layerId, layer => addFields(layer, [definition])),
 
     renameField: (layerId, column, name) =>
-      editLayer(layerId, layer =>
-        setFields(
-          layer,
-          layer.fields.map(field => (field.column === column ? {...field, name} : field)),
-        ),
-      ),
-
-    deleteField: (layerId, column) =>
-      editLayer(layerId, layer =>
-        setFields(
-          layer,
-          layer.fields.filter(field => field.column !== column),
-        ),
-      ),
+      editLayer(layerId, layer => renameField(layer, column, name)),
+    deleteField: (layerId, column) => editLayer(layerId, layer => deleteField(layer, column)),
   };
 });
