@@ -1,5 +1,5 @@
 import {AnalysisRun} from '../../src/engine/analysis/AnalysisRun';
-import {analyze} from '../../src/engine/analysis/analyze';
+import {analyzeFeatures} from '../../src/engine/analysis/analyze';
 import {bufferGeometry, formatWkt} from '../../src/engine/geometry';
 import {getGeometryBounds} from '../../src/model/geometryParts';
 import {mergeBounds} from '../../src/model/geometry';
@@ -35,7 +35,7 @@ function createInput(name, rows, crs = PLANE) {
 
 function runOperation(operation, input, other = null) {
   const run = new AnalysisRun(input.crs);
-  const output = analyze(run, operation, input, other);
+  const output = analyzeFeatures(run, operation, input, other);
   const features = [...output.features];
   const rows = features.map(({geometry, values}) => [measureArea(geometry), ...values]);
   return {fields: output.fields, features, rows, report: run.getReport()};

@@ -9,7 +9,7 @@ import {queryFeatures} from './spatialQuery';
  * Checks the parameters of `operation` and returns its lazy output. The Analysis screen and
  * scripts both call this. Read `run.getReport()` after iterating the features.
  */
-export function analyze(
+export function analyzeFeatures(
   run: AnalysisRun,
   operation: AnalysisOperation,
   input: AnalysisInput,

@@ -3,7 +3,7 @@ import type {SourceFeature} from '../formats/driver';
 import {writeLayerSnapshot} from '../import/writeLayerSnapshot';
 import {type EngineContext, handle, type Handler} from '../runtime/EngineContext';
 import {type AnalysisOutput, AnalysisRun} from './AnalysisRun';
-import {analyze} from './analyze';
+import {analyzeFeatures} from './analyze';
 import {findInputIds, getMapCrs, openInput} from './openInput';
 import {createPreview} from './preview';
 
@@ -45,7 +45,7 @@ export const analysisHandlers: Handler[] = [
     const run = new AnalysisRun(getMapCrs(context, input.layerId), fraction =>
       context.reportProgress(fraction * COMPUTE_SHARE),
     );
-    const output = analyze(run, operation, await open(input), other && (await open(other)));
+    const output = analyzeFeatures(run, operation, await open(input), other && (await open(other)));
     const content = await storeOutput(context, directory, output);
     return {content, report: run.getReport()};
   }),

@@ -8,7 +8,7 @@ import {countVertices} from '../geometry/parts';
 import type {EngineContext} from '../runtime/EngineContext';
 import type {GeometryStore} from '../store/GeometryStore';
 import {type AnalysisInput, AnalysisRun} from './AnalysisRun';
-import {analyze} from './analyze';
+import {analyzeFeatures} from './analyze';
 import {findInputIds, getMapCrs, openInput} from './openInput';
 
 interface SampleLimits {
@@ -70,7 +70,7 @@ export async function createPreview(
   }
 
   const run = new AnalysisRun(mapCrs);
-  const output = analyze(
+  const output = analyzeFeatures(
     run,
     operation,
     await openInput(context, input.layerId, sample.featureIds),

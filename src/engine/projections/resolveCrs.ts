@@ -9,8 +9,6 @@ import {readCoordSys} from './mapInfo/readCoordSys';
 import {parseProjString} from './projString';
 import {parseWkt} from './wkt/parseWkt';
 
-export type {AssetReader} from './catalog';
-
 /** Codes that Web Mercator had before it got its present one. */
 const WEB_MERCATOR_CODES = [3857, 3785, 900913, 102100, 102113];
 

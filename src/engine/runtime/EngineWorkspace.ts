@@ -1,5 +1,4 @@
 import type {Sqlite3Static} from '@sqlite.org/sqlite-wasm';
-import type {LoggedChange} from '../../model/changes/change';
 import type {Selection} from '../../model/feature';
 import {getLayer, getVectorLayer, type Layer, type VectorLayer} from '../../model/layer';
 import type {WorkspaceUpdate} from '../../model/protocol/messages';
@@ -56,10 +55,6 @@ export class EngineWorkspace {
   /** For SQL functions and Python, which cannot await. The layer must be ready. */
   getGeometryStoreSync(layerId: string, sqlite: Sqlite3Static): GeometryStore {
     return this.getData(layerId).getStore(sqlite);
-  }
-
-  getChanges(layerId: string): LoggedChange[] {
-    return this.getData(layerId).getChanges();
   }
 
   setPreloadedStore(layerId: string, store: GeometryStore): void {

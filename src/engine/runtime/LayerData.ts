@@ -43,11 +43,6 @@ export class LayerData {
     this.log.push(entry);
   }
 
-  /** The changes that must be replayed on the layer's snapshot. */
-  getChanges(): LoggedChange[] {
-    return this.log;
-  }
-
   getDatabase(sqlite: Sqlite3Static): LayerDatabase {
     return this.readStoredData(() => this.updateDatabase(sqlite));
   }

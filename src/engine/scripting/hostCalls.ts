@@ -7,7 +7,7 @@ import {isVectorLayer} from '../../model/layer';
 import {WGS84, type Crs} from '../../model/projections/crs';
 import type {ScriptCommit, ViewChange} from '../../model/scripts/protocol';
 import {AnalysisRun, type AnalysisOutput} from '../analysis/AnalysisRun';
-import {analyze} from '../analysis/analyze';
+import {analyzeFeatures} from '../analysis/analyze';
 import {createLayerInput} from '../analysis/layerInput';
 import {resolveCrs} from '../projections/resolveCrs';
 import {findMatchingIds} from '../sql/expressions';
@@ -201,7 +201,7 @@ function createHostFunctions(script: ScriptWorkspace, onCommit: (commit: ScriptC
       const run = new AnalysisRun(getMapCrs());
       const layerId = createFilledLayer(
         name,
-        analyze(run, operation, openInput(input), other && openInput(other)),
+        analyzeFeatures(run, operation, openInput(input), other && openInput(other)),
       );
       return {layerId, issues: run.getReport().issues};
     },

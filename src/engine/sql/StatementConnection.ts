@@ -8,7 +8,7 @@ import {
   getGeometryTable,
   SNAPSHOT_TABLE,
 } from '../../model/featureTable';
-import type {MeasureMethod} from '../../model/measure/measurer';
+import type {MeasureMethod} from '../../model/measure/surface';
 import {Statement as PreparedStatement} from '../database/Statement';
 import type {SqlEnvironment} from './environment';
 import {CallArguments} from './functions/arguments';

@@ -22,8 +22,6 @@ export interface StoreEntry {
  * the store under edits. A deleted feature, like one without geometry, has no parts.
  */
 export class GeometryStore extends PackedGeometries {
-  /** Increases with every edit, for caches of derived data. */
-  version = 0;
   /** By feature index; undefined is the default style. */
   styleIds: (string | undefined)[] = [];
   /** By feature index. */
@@ -128,7 +126,6 @@ export class GeometryStore extends PackedGeometries {
       forEachPart(geometry, (positions, kind) => this.appendPositions(positions, kind));
     }
     this.endFeature(index);
-    this.version++;
     if (this.spatialIndex && this.unindexed.add(index).size > MAX_UNINDEXED_COUNT) {
       this.spatialIndex = null;
       this.unindexed.clear();

@@ -4,8 +4,6 @@ import type {Crs} from '../projections/crs';
 import type {MeasureMethod} from './surface';
 import {createSurfaceSelector} from './surfaceSelector';
 
-export type {MeasureMethod} from './surface';
-
 export interface Measurement {
   /** Meters, square meters or degrees. */
   value: number;
