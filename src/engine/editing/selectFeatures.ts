@@ -1,18 +1,21 @@
-import {buildSketchGeometry} from '../../model/editing/tool';
 import type {Selection} from '../../model/feature';
-import type {Bounds, Geometry, Position} from '../../model/geometry';
-import {createTransformer, mapPositions} from '../../model/projections/transform';
-import {makeValid, PreparedGeometry} from '../geometry';
+import type {Position} from '../../model/geometry';
+import {createTransformer} from '../../model/projections/transform';
+import {computePathBounds} from '../geometry/bounds';
+import {listSegments} from '../geometry/SegmentIndex';
 import {createFeatureMask} from '../render/FeatureView';
 import {getVisibleFeatures} from '../render/layerData';
 import {wrapLongitude} from '../render/projection/searchBoxes';
 import type {EngineContext} from '../runtime/EngineContext';
-import type {GeometryStore} from '../store/GeometryStore';
 import {listLongitudeShifts} from './LayerProbe';
+import {meetsFeature} from './meetsFeature';
+import {placeBounds} from './placeBounds';
 import {loadShownFeatures, type ShownFeatures} from './shownFeatures';
 
 /** A side that is straight on the screen is a curve in another projection. */
 const STEPS_PER_SIDE = 32;
+/** A closed triangle. */
+const MIN_RING_LENGTH = 4;
 
 function densifyRing(vertices: Position[]): Position[] {
   return vertices.flatMap(([x, y], index) => {
@@ -24,7 +27,8 @@ function densifyRing(vertices: Position[]): Position[] {
   });
 }
 
-function convertPolygon(vertices: Position[], {projection, crs}: ShownFeatures): Geometry | null {
+/** Returns the closed ring in the layer's CRS, without vertices outside its domain. */
+function convertRing(vertices: Position[], {projection, crs}: ShownFeatures): Position[] {
   const {isIdentity, transformPoint} = createTransformer(projection.crs, crs);
   const layerVertices = (isIdentity ? vertices : densifyRing(vertices))
     .map(([x, y]) => transformPoint(x, y))
@@ -35,52 +39,47 @@ function convertPolygon(vertices: Position[], {projection, crs}: ShownFeatures):
       vertex[0] = wrapLongitude(vertex[0], layerVertices[previousIndex][0]);
     });
   }
-  const polygon = buildSketchGeometry({kind: 'polygon', vertices: layerVertices});
-  return polygon && makeValid(polygon);
-}
-
-/** One vertex decides for every feature but those whose bounds meet the boundary. */
-function isIntersecting(polygon: PreparedGeometry, store: GeometryStore, index: number): boolean {
-  store.loadVertices(index);
-  const offset = store.vertexStarts[store.partStarts[index]] * 2;
-  if (
-    polygon.locatePoint(store.coordinates[offset], store.coordinates[offset + 1]) !== 'exterior'
-  ) {
-    return true;
-  }
-  const {featureBounds} = store;
-  const bounds: Bounds = [
-    featureBounds[index * 4],
-    featureBounds[index * 4 + 1],
-    featureBounds[index * 4 + 2],
-    featureBounds[index * 4 + 3],
-  ];
-  const isNearBoundary = polygon.locator?.segments.search(bounds).length !== 0;
-  const geometry = isNearBoundary ? store.getGeometry(index) : null;
-  return geometry !== null && polygon.intersects(geometry);
+  return [...layerVertices, ...layerVertices.slice(0, 1)];
 }
 
 /** Scans the bounds of all features, which is faster than building an index for one search. */
-function findIntersectingIds({store, mask, crs}: ShownFeatures, polygon: Geometry): number[] {
+function findIdsInRing({store, mask}: ShownFeatures, ring: Position[]): number[] {
   const {count, featureBounds, featureIds} = store;
-  const foundIds = new Set<number>();
-  for (const shift of listLongitudeShifts(crs)) {
-    const prepared = new PreparedGeometry(mapPositions(polygon, ([x, y]) => [x + shift, y]));
-    const [minX, minY, maxX, maxY] = prepared.bounds ?? [NaN, NaN, NaN, NaN];
-    for (let index = 0; index < count; index++) {
+  const segments = listSegments([ring]);
+  const [minX, minY, maxX, maxY] = computePathBounds([ring]);
+  const foundIds: number[] = [];
+  for (let index = 0; index < count; index++) {
+    if (
+      featureBounds[index * 4] <= maxX &&
+      featureBounds[index * 4 + 1] <= maxY &&
+      featureBounds[index * 4 + 2] >= minX &&
+      featureBounds[index * 4 + 3] >= minY &&
+      (!mask || mask[index])
+    ) {
+      const placement = placeBounds(segments, featureBounds, index * 4);
       if (
-        featureBounds[index * 4] <= maxX &&
-        featureBounds[index * 4 + 1] <= maxY &&
-        featureBounds[index * 4 + 2] >= minX &&
-        featureBounds[index * 4 + 3] >= minY &&
-        (!mask || mask[index]) &&
-        isIntersecting(prepared, store, index)
+        placement === 'inside' ||
+        (placement === 'onBoundary' && meetsFeature(segments, store, index))
       ) {
-        foundIds.add(featureIds[index]);
+        foundIds.push(featureIds[index]);
       }
     }
   }
-  return [...foundIds];
+  return foundIds;
+}
+
+function findIntersectingIds(features: ShownFeatures, vertices: Position[]): number[] {
+  const ring = convertRing(vertices, features);
+  if (ring.length < MIN_RING_LENGTH) {
+    return [];
+  }
+  const idLists = listLongitudeShifts(features.crs).map(shift =>
+    findIdsInRing(
+      features,
+      ring.map(([x, y]) => [x + shift, y]),
+    ),
+  );
+  return idLists.length === 1 ? idLists[0] : [...new Set(idLists.flat())];
 }
 
 export async function selectInPolygon(
@@ -89,8 +88,7 @@ export async function selectInPolygon(
 ): Promise<Selection> {
   const selection: Selection = {};
   for (const features of await loadShownFeatures(context, scale, layerId)) {
-    const polygon = convertPolygon(vertices, features);
-    selection[features.layer.id] = polygon ? findIntersectingIds(features, polygon) : [];
+    selection[features.layer.id] = findIntersectingIds(features, vertices);
   }
   return selection;
 }
