@@ -1,4 +1,5 @@
 import {toSearchKey} from '../../src/storage/gazetteer/searchKey';
+import {ESTABLISHED_NAMES} from './establishedNames';
 
 /** Leaves out names in capitals, and Church Slavonic ones, which end in a hard sign. */
 const RUSSIAN_NAME_PATTERN = /^(?=.*[а-я])(?!.*ъ$)[А-ЯЁ][А-Яа-яЁё0-9 .-]*$/;
@@ -37,7 +38,8 @@ function computeEditDistance(first: string, second: string): number {
 
 /**
  * Returns the names in the Russian alphabet, the likeliest Russian one first. The source has no
- * language tags, so that is the one whose romanization is nearest to the place's main name.
+ * language tags, so that is an established name, or else the one whose romanization is nearest to
+ * the place's main name.
  */
 export function rankRussianNames(alternateNames: string[], mainName: string): string[] {
   const mainKey = dropFinalSoftSigns(mainName.split(/['’]/).map(toSearchKey).join('’'));
@@ -51,6 +53,7 @@ export function rankRussianNames(alternateNames: string[], mainName: string): st
     }))
     .sort(
       (first, second) =>
+        Number(ESTABLISHED_NAMES.has(second.name)) - Number(ESTABLISHED_NAMES.has(first.name)) ||
         first.distance - second.distance ||
         countRussianMarks(second.name) - countRussianMarks(first.name) ||
         first.name.length - second.name.length,
