@@ -29,6 +29,7 @@ export function listFramedLayers(layers: Layer[]): Layer[] {
   const preferences = [
     (layer: Layer) => layer.visible && layer.kind !== 'tiles' && layer.kind !== 'wms',
     (layer: Layer) => layer.kind !== 'tiles' && layer.kind !== 'wms',
+    (layer: Layer) => layer.kind !== 'tiles',
   ];
   return (
     preferences

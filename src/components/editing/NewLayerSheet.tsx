@@ -2,7 +2,7 @@ import LayersIcon from 'lucide-react-native/icons/layers';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {GeometryKind} from '../../model/geometry';
-import {WGS84} from '../../model/projections/crs';
+import {WEB_MERCATOR, WGS84} from '../../model/projections/crs';
 import {getCrsName} from '../../model/projections/displayName';
 import {isSameName} from '../../model/uniqueName';
 import {useStore} from '../../stores/context/useStore';
@@ -39,7 +39,8 @@ export function NewLayerSheet({onClose, onCreated}: NewLayerSheetProps) {
   const form: NewLayerForm = storedForm ?? {
     name: '',
     kind: 'point',
-    crs: mapCrs ?? WGS84,
+    // Web Mercator serves tiles, but its meters are of no use to a survey.
+    crs: mapCrs && mapCrs.id !== WEB_MERCATOR.id ? mapCrs : WGS84,
     fields: [{name: t('layer.defaultFieldName'), type: 'char', width: null}],
   };
   const name = form.name.trim();

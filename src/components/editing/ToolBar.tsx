@@ -39,7 +39,7 @@ function LocationButton() {
     }
     setShownView(null);
     const {longitude, latitude} = await locate();
-    context.getState(mapViewStore).panTo([longitude, latitude], WGS84);
+    context.getState(mapViewStore).zoomToPosition([longitude, latitude], WGS84);
     setShownView(context.getState(mapViewStore).view);
   }
 

@@ -2,6 +2,7 @@ import {AppError} from '../../model/errors/AppError';
 import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import {getNameKey} from '../../model/projections/projectionsFile';
 import {
+  findProjectionEntry,
   formatCrsTexts,
   isBundledProjectionName,
   listProjectionCategories,
@@ -15,6 +16,7 @@ import {readAllBytes} from '../io/ByteSource';
 import {handle} from '../runtime/EngineContext';
 import {getCatalog} from './catalog';
 import {getCatalogIndex, searchCatalog} from './catalogSearch';
+import {findMatchingEntry} from './findMatchingEntry';
 import {importProjections} from './importProjections';
 import {formatCoordSys} from './mapInfo/coordSys';
 import {createCoordSys} from './mapInfo/createCoordSys';
@@ -42,6 +44,10 @@ export const projectionsHandlers = [
   }),
 
   handle(resolveProjectionEntry, ({entry}, context) => resolveEntry(entry, getCatalog(context))),
+
+  handle(findProjectionEntry, ({crs, entries}, context) =>
+    findMatchingEntry(crs, entries, context),
+  ),
 
   handle(formatCrsTexts, ({crs}, context) => {
     const coordSys = createCoordSys(crs);

@@ -58,7 +58,7 @@ export function getMainGeometryKind({geometryKinds}: VectorLayer): GeometryKind 
  * A file with styles (TAB, MIF, KML, DXF) has one for each object, so the first stands for the
  * layer. Imported styles have serial numbers as ids, unlike those that the user makes.
  */
-function getTypicalStyle({defaultStyle, styles}: VectorLayer, kind: GeometryKind): Style {
+export function getTypicalStyle({defaultStyle, styles}: VectorLayer, kind: GeometryKind): Style {
   const [, firstStyle] =
     Object.entries(styles).find(([id, style]) => /^\d+$/.test(id) && style[MAIN_PARTS[kind]]) ?? [];
   return {...defaultStyle, ...firstStyle};

@@ -32,7 +32,8 @@ export function formatCoordinate(
   }
   if (crs.kind !== 'geographic') {
     const decimals = Math.max(0, Math.ceil(Math.log10(crs.metersPerUnit * CENTIMETERS_PER_METER)));
-    const [whole, fraction] = value.toFixed(decimals).split('.');
+    // Rounding first drops the sign of a value that rounds to zero.
+    const [whole, fraction] = Number(value.toFixed(decimals)).toFixed(decimals).split('.');
     return [whole.replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE), fraction].filter(Boolean).join('.');
   }
   return format === 'dd'

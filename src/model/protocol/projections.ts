@@ -58,6 +58,11 @@ export const resolveProjectionEntry = defineMethod<{entry: ProjectionEntry}, Crs
   'table',
 );
 
+export const findProjectionEntry = defineMethod<
+  {crs: Crs; entries: ProjectionEntry[]},
+  ProjectionEntry | null
+>('findProjectionEntry', 'table');
+
 export const formatCrsTexts = defineMethod<{crs: Crs}, CrsTexts>('formatCrsTexts', 'table');
 
 export const isBundledProjectionName = defineMethod<{name: string}, boolean>(

@@ -18,8 +18,10 @@ const DOCUMENT_KIND = 'mapView';
 const TYPICAL_PHONE_SIZE: Size = {width: 390, height: 600};
 /** Leaves a zoomed-to feature among its neighbors, clear of the controls over the map. */
 const FEATURE_PADDING_DP = 88;
-/** An empty map shows about a town. */
-const EMPTY_MAP_METERS_PER_DP = 10;
+/** The screen spans about a town. */
+const TOWN_METERS_PER_DP = 10;
+/** From here on the screen spans a continent. */
+const WORLD_VIEW_METERS_PER_DP = 10_000;
 const MOSCOW: Position = [37.6175, 55.752];
 
 interface StoredView {
@@ -45,6 +47,8 @@ interface MapViewState {
   /** Without `crs`, coordinates are in the map CRS. Nothing happens outside the map's domain. */
   zoomToBounds(bounds: Bounds, crs?: Crs, paddingDp?: number): void;
   panTo(position: Position, crs?: Crs): void;
+  /** Pans, and zooms in if the map shows more than a town. */
+  zoomToPosition(position: Position, crs: Crs): void;
   /** These report their own failures, and do nothing where there is no geometry. */
   zoomToLayer(layerId: string): Promise<void>;
   zoomToAll(): Promise<void>;
@@ -57,7 +61,7 @@ function createEmptyMapView({crs}: MapProjection): MapView {
     crs.kind === 'nonEarth'
       ? [0, 0]
       : createTransformer(WGS84, crs).transformPoint(MOSCOW[0], MOSCOW[1]);
-  return {centerX: x || 0, centerY: y || 0, scale: EMPTY_MAP_METERS_PER_DP / crs.metersPerUnit};
+  return {centerX: x || 0, centerY: y || 0, scale: TOWN_METERS_PER_DP / crs.metersPerUnit};
 }
 
 export const mapViewStore = defineWorkspaceStore<MapViewState>((context, set, get) => {
@@ -119,6 +123,13 @@ export const mapViewStore = defineWorkspaceStore<MapViewState>((context, set, ge
     }
   }
 
+  /** Tiles cover the world, so the first view of a map that has nothing else shows no place. */
+  function isWorldOfTiles(layers: Layer[]): boolean {
+    const metersPerUnit = repository.state.mapProjection?.crs.metersPerUnit ?? 1;
+    const metersPerDp = (get().view?.scale ?? 0) * metersPerUnit;
+    return layers.every(layer => layer.kind === 'tiles') && metersPerDp > WORLD_VIEW_METERS_PER_DP;
+  }
+
   async function restore(): Promise<void> {
     const stored = await documents.get<StoredView>(DOCUMENT_KIND, '');
     const isCurrent = stored !== null && stored.crsId === repository.state.mapProjection?.crs.id;
@@ -131,7 +142,10 @@ export const mapViewStore = defineWorkspaceStore<MapViewState>((context, set, ge
     if (mapProjection?.crs.id !== previous.mapProjection?.crs.id) {
       set({view: null, readoutCrs: null});
       frameNewMap().then(save);
-    } else if (isUnframed && layers.length > previous.layers.length) {
+    } else if (
+      layers.length > previous.layers.length &&
+      (isUnframed || isWorldOfTiles(previous.layers))
+    ) {
       get().zoomToAll();
     }
   });
@@ -173,6 +187,16 @@ export const mapViewStore = defineWorkspaceStore<MapViewState>((context, set, ge
       const bounds = toMapBounds([x, y, x, y], crs);
       if (view && bounds) {
         setView({centerX: bounds[0], centerY: bounds[1], scale: view.scale});
+      }
+    },
+
+    zoomToPosition([x, y], crs) {
+      const {view, setView} = get();
+      const {mapProjection} = repository.state;
+      const bounds = toMapBounds([x, y, x, y], crs);
+      if (view && bounds && mapProjection) {
+        const scale = Math.min(view.scale, TOWN_METERS_PER_DP / mapProjection.crs.metersPerUnit);
+        setView({centerX: bounds[0], centerY: bounds[1], scale});
       }
     },
 

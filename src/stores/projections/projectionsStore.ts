@@ -10,6 +10,7 @@ import {
 } from '../../model/projections/projectionsFile';
 import {filterByQuery, getSearchText} from '../../model/projections/searchProjections';
 import {
+  findProjectionEntry,
   formatCrsTexts,
   isBundledProjectionName,
   listProjectionCategories,
@@ -44,6 +45,8 @@ interface ProjectionsState {
   /** The user's projections come first; `limit` applies to the bundled ones. */
   search(query: ProjectionQuery, limit: number): Promise<SearchResult>;
   resolveEntry(entry: ProjectionEntry): Promise<Crs>;
+  /** Returns the user's projection that equals a file's system without an EPSG code, or else `crs`. */
+  matchUserCrs(crs: Crs): Promise<Crs>;
   getTexts(crs: Crs): Promise<CrsTexts>;
   /** Rejects a name that is malformed or taken. */
   checkName(name: string): Promise<void>;
@@ -133,6 +136,19 @@ export const projectionsStore = defineAppStore<ProjectionsState>((context, set, 
 
     resolveEntry: entry => engine.call(resolveProjectionEntry, {entry}),
     getTexts: crs => engine.call(formatCrsTexts, {crs}),
+
+    async matchUserCrs(crs) {
+      if (crs.epsg !== null || crs.kind !== 'projected') {
+        return crs;
+      }
+      const entries = parseEntries(await readUserProjections(files));
+      const isUserCrs = entries.some(({name}) => crs.id.startsWith(getUserCrsIdPrefix(name)));
+      if (isUserCrs || entries.length === 0) {
+        return crs;
+      }
+      const entry = await engine.call(findProjectionEntry, {crs, entries});
+      return entry ? {...(await get().resolveEntry(entry)), coordSys: crs.coordSys} : crs;
+    },
 
     async checkName(name) {
       if (!isValidProjectionName(name)) {

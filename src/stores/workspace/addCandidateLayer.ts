@@ -1,12 +1,16 @@
 import type {CallOptions} from '../../bridge/EngineClient';
 import {createId} from '../../model/createId';
 import {createLayerBase, createVectorLayer} from '../../model/createLayer';
-import type {Layer} from '../../model/layer';
+import type {Layer, VectorLayer} from '../../model/layer';
+import {getMainGeometryKind, getTypicalStyle} from '../../model/legend/legend';
 import type {Crs} from '../../model/projections/crs';
 import {preloadGeometry, type ImportCandidate} from '../../model/protocol/import';
 import {createRasterLayer} from '../../model/rasterLayer';
 import {getContentProperties} from '../../storage/layerContent';
 import type {WorkspaceContext} from '../context';
+import {projectionsStore} from '../projections/projectionsStore';
+
+const MAPINFO_FORMATS = ['TAB', 'MIF'];
 
 /** Lower ranks are drawn on top, since they hide less. */
 function getCoverageRank(layer: Layer): number {
@@ -20,6 +24,14 @@ function getCoverageRank(layer: Layer): number {
 function getInsertionIndex(layers: Layer[], layer: Layer): number {
   const index = layers.findIndex(other => getCoverageRank(other) >= getCoverageRank(layer));
   return index < 0 ? layers.length : index;
+}
+
+/** Every MapInfo object has its own style. New features get the one that the legend shows. */
+function adoptFileStyle(layer: VectorLayer): VectorLayer {
+  const {source} = layer;
+  return source.type === 'file' && MAPINFO_FORMATS.includes(source.format)
+    ? {...layer, defaultStyle: getTypicalStyle(layer, getMainGeometryKind(layer))}
+    : layer;
 }
 
 function insertLayer(
@@ -38,9 +50,10 @@ function insertLayer(
 export async function addCandidateLayer(
   context: WorkspaceContext,
   {name, source, raster}: ImportCandidate,
-  crs: Crs,
+  declaredCrs: Crs,
   options: CallOptions,
 ): Promise<Layer> {
+  const crs = await context.getState(projectionsStore).matchUserCrs(declaredCrs);
   if (raster) {
     return insertLayer(context, layers =>
       createRasterLayer(createLayerBase({name, crs}, layers), source, raster),
@@ -49,9 +62,11 @@ export async function addCandidateLayer(
   const id = createId();
   const summary = await context.engine.call(preloadGeometry, {layerId: id, source}, options);
   const layerOptions = {...summary, id, name, crs, source: {...source, encoding: summary.encoding}};
-  return insertLayer(context, layers => ({
-    ...createVectorLayer(layerOptions, layers),
-    ...getContentProperties(summary),
-    state: 'loading',
-  }));
+  return insertLayer(context, layers =>
+    adoptFileStyle({
+      ...createVectorLayer(layerOptions, layers),
+      ...getContentProperties(summary),
+      state: 'loading',
+    }),
+  );
 }
