@@ -130,6 +130,8 @@ export const scenarios: ScreenshotScenarios = {
     await app.waitFor(new RegExp(t('labels.samples', {samples: ''})));
     await capture('labels-filled');
     await app.tap(app.getTranslator('common')('save'));
+    await app.waitFor(t('labels.saved'));
+    await app.waitForAbsence(t('labels.saved'));
     if (app.options.device !== 'tablet') {
       await app.tap(app.getTranslator('shell')('sections.map'));
     }

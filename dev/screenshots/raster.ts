@@ -36,12 +36,12 @@ export const scenarios: ScreenshotScenarios = {
   async placement(app, capture) {
     const t = app.getTranslator('raster');
     await app.run(openSampleWorkspace, {datasets: ['parcels', 'river']});
-    await app.waitForIdle();
+    await capture('map-before-placement');
     // A picture of the map serves as the scanned plan.
-    const {width, height} = app.page.viewportSize()!;
+    const mapCenter = await app.getCenter(app.getTranslator('map')('canvas'));
     const clip = {
-      x: (width - SCAN_SIZE) / 2,
-      y: (height - SCAN_SIZE) / 2,
+      x: mapCenter.x - SCAN_SIZE / 2,
+      y: mapCenter.y - SCAN_SIZE / 2,
       width: SCAN_SIZE,
       height: SCAN_SIZE,
     };
