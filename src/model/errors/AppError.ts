@@ -26,7 +26,9 @@ export class AppError extends Error implements SerializedError {
 
 /** Returns the message of any thrown value; proj4, for one, throws plain strings. */
 export function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
+  // Errors of native modules are not always instances of this realm's `Error`.
+  const message = (error as Partial<Error> | null | undefined)?.message;
+  return typeof message === 'string' ? message : String(error);
 }
 
 /** Converts any thrown value to plain data. Other errors than `AppError` get code `unexpected`. */
