@@ -16,6 +16,7 @@ import {LayerDatabase} from '../database/LayerDatabase';
 import {loadSqlite} from '../database/sqlite';
 import type {Statement} from '../database/Statement';
 import type {SourceFeature} from '../formats/driver';
+import {releaseBytes} from '../io/releaseBytes';
 import type {EngineContext} from '../runtime/EngineContext';
 import {MAX_CHUNK_BYTES} from '../runtime/RequestServer';
 import {StyleRegistry} from './StyleRegistry';
@@ -130,6 +131,8 @@ export async function writeLayerSnapshot(
     for (const chunk of file.readChunks(MAX_CHUNK_BYTES)) {
       yield chunk;
       sentCount += (partCount * chunk.length) / file.size;
+      // `writeFile` has encoded a chunk before it asks for the next.
+      releaseBytes(chunk);
       reportProgress();
     }
   }
