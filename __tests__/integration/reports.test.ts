@@ -1,9 +1,11 @@
 import {writeFileSync} from 'node:fs';
 import {importGeoJson, openHeadlessApp, type HeadlessApp} from '../../dev/headless';
 import {A4_PORTRAIT, changeMap} from '../../dev/reports/reportSteps';
+import {createDefaultLabelRule} from '../../src/model/defaultStyle';
 import type {VectorLayer} from '../../src/model/layer';
 import {getNorthAngle} from '../../src/model/reports/mapExtent';
 import type {Report, ReportFrame, TableProps} from '../../src/model/reports/report';
+import {styleStore} from '../../src/stores/cartography/styleStore';
 import type {WorkspaceContext} from '../../src/stores/context';
 import {addTileLayer} from '../../src/stores/online/addOnlineLayers';
 import {createFrame} from '../../src/stores/reports/createFrames';
@@ -127,6 +129,20 @@ test('a layer outside its scale range at the printed scale is not in the legend'
 
   await updateLayer(wells.id, {scaleRange: wells.scaleRange});
   expect(texts).toEqual(['Legend']);
+});
+
+test.each([
+  {maxScale: 10_000, isPrinted: true},
+  {maxScale: 9_999, isPrinted: false},
+])('labels limited to 1:$maxScale are printed at 1:10,000: $isPrinted', async expected => {
+  const {setLabelRule} = context.getState(styleStore);
+  const rule = createDefaultLabelRule("'well'", 'above');
+  await setLabelRule(wells.id, {...rule, maxScale: expected.maxScale});
+
+  const texts = await listTexts(findFrame('map'));
+
+  await setLabelRule(wells.id, null);
+  expect(texts.includes('well')).toBe(expected.isPrinted);
 });
 
 test('a failing query is reported before anything is printed', async () => {

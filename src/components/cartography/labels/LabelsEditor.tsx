@@ -85,7 +85,9 @@ export function LabelsEditor({layer}: {layer: VectorLayer}) {
   }
 
   const problem = check.isCurrent && check.error ? describeError(check.error) : null;
-  const samples = check.value?.samples.slice(0, SAMPLE_COUNT).map(legendTexts.formatValue);
+  const samples = check.value?.samples
+    .slice(0, SAMPLE_COUNT)
+    .map(sample => legendTexts.formatValue(sample).replace(/\n/g, ' '));
   return (
     <EditorScreen
       title={t('labels.title')}
