@@ -81,7 +81,9 @@ export const scenarios: ScreenshotScenarios = {
     withServer(startSqlServer(), async ({url}) => {
       const shell = app.getTranslator('shell');
       await app.run(openSampleWorkspace, {datasets: ['wells']});
-      await app.tap(shell('sections.tools'));
+      if (app.options.device !== 'tablet') {
+        await app.tap(shell('sections.tools'));
+      }
       await app.tap(app.getTranslator('online')('connections.title'));
       await capture('connection-empty');
       await app.run(saveConnection, {name: 'Cadastre', url, ...TEST_LOGIN});

@@ -63,6 +63,8 @@ async function runScenario(
   const app = await AppDriver.create(browser, options);
   async function capture(name: string) {
     const filePath = path.join(outputDirectory, `${name}.png`);
+    // A screen that is still mounting is not busy yet.
+    await setTimeout(SETTLE_INTERVAL_MS);
     // A working state never becomes idle.
     if (!name.endsWith('-working')) {
       await app.waitForIdle(IDLE_TIMEOUT_MS);
