@@ -31,5 +31,5 @@ test('the demo workspace loads from its control', async () => {
   await page.locator('button[name=loadDemo]:enabled').waitFor();
 
   expect(await page.locator('output').innerText()).toBe('');
-  await page.frameLocator('iframe').getByText('8 layers', {exact: true}).last().waitFor();
+  await page.frameLocator('iframe').getByText('9 layers', {exact: true}).last().waitFor();
 });
