@@ -1,6 +1,6 @@
 import type {Bounds} from '../../src/model/geometry';
 import type {Layer} from '../../src/model/layer';
-import {findPlacementDoubt} from '../../src/model/placement';
+import {findPlacementWarning} from '../../src/model/placement';
 import {WGS84, type Crs} from '../../src/model/projections/crs';
 
 const UTM_37N: Crs = {
@@ -19,21 +19,23 @@ function createBounds(x: number, y: number): Bounds {
 }
 
 test('data inside the area of its projection is not questioned', () => {
-  expect(findPlacementDoubt(UTM_37N, createBounds(413_000, 6_180_000), [MOSCOW_LAYER])).toBeNull();
+  expect(
+    findPlacementWarning(UTM_37N, createBounds(413_000, 6_180_000), [MOSCOW_LAYER]),
+  ).toBeNull();
 });
 
 test('a northing in X suggests swapping', () => {
-  expect(findPlacementDoubt(UTM_37N, createBounds(6_180_000, 413_000), [])).toBe(
+  expect(findPlacementWarning(UTM_37N, createBounds(6_180_000, 413_000), [])).toBe(
     'insideAreaIfSwapped',
   );
 });
 
 test('meters taken for degrees suggest another projection', () => {
-  expect(findPlacementDoubt(WGS84, createBounds(413_000, 6_180_000), [])).toBe('outsideArea');
+  expect(findPlacementWarning(WGS84, createBounds(413_000, 6_180_000), [])).toBe('outsideArea');
 });
 
 test('swapped degrees are noticed by the layers that they miss', () => {
-  expect(findPlacementDoubt(WGS84, createBounds(55.7, 37.6), [MOSCOW_LAYER])).toBe(
+  expect(findPlacementWarning(WGS84, createBounds(55.7, 37.6), [MOSCOW_LAYER])).toBe(
     'onLayersIfSwapped',
   );
 });

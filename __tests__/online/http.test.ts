@@ -4,12 +4,12 @@ import {NETWORK_TIMEOUT_MS} from '../../src/model/limits';
 import {MAX_REQUESTS_PER_SERVER} from '../../src/model/online/limits';
 import {sendRequest} from '../../src/online/http';
 
-const neverAnswer = () => new Promise(() => {});
+const withholdReply = () => new Promise(() => {});
 
 let server;
 
 beforeEach(async () => {
-  server = await startLoopbackServer(neverAnswer);
+  server = await startLoopbackServer(withholdReply);
 });
 
 afterEach(() => {
@@ -50,7 +50,7 @@ test('a dropped connection is unreachable, and its error holds no credentials', 
 test('a reply shorter than its declared length is cut off', async () => {
   server.handler = (_request, response) => {
     response.writeHead(200, {'Content-Length': 100}).write('half', () => response.destroy());
-    return neverAnswer();
+    return withholdReply();
   };
   await expect(sendRequest({url: server.url})).rejects.toMatchObject({code: 'replyCutOff'});
 });

@@ -63,7 +63,7 @@ async function createTreeLayer(app: AppDriver): Promise<void> {
   await app.tap('Create');
 }
 
-async function surveyTrees(app: AppDriver): Promise<void> {
+async function addTreesFromLocation(app: AppDriver): Promise<void> {
   for (const [index, {name, height, longitude, latitude}] of TREES.entries()) {
     await app.setPosition({longitude, latitude, accuracyMeters: 3});
     await app.tap('Use my location');
@@ -120,7 +120,7 @@ test(
     await app.setOnline(false);
     await app.waitFor(OFFLINE_BANNER);
     await createTreeLayer(app);
-    await surveyTrees(app);
+    await addTreesFromLocation(app);
 
     await app.restart();
     await app.tap(/^Survey/);

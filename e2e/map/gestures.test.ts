@@ -5,7 +5,7 @@ import {openApp, waitUntil} from '../support';
 const CANVAS = 'Map canvas';
 /** `touch.drag` sends this many moves between two points. */
 const MOVES_PER_DRAG = 12;
-const QUIET_MS = 2000;
+const IDLE_DURATION_MS = 2000;
 
 /** Counts the commits of React DOM in `window.commitCount`, through the hook of React DevTools. */
 const COUNT_COMMITS_SCRIPT = `
@@ -48,12 +48,12 @@ async function getPannedDistance() {
 }
 
 /** Resolves once the page has had no long task for longer than the map's delayed work waits. */
-function waitForQuietPage() {
+function waitForIdlePage() {
   return app.page.evaluate(`new Promise(resolve => {
-    let timer = setTimeout(resolve, ${QUIET_MS});
+    let timer = setTimeout(resolve, ${IDLE_DURATION_MS});
     new PerformanceObserver(() => {
       clearTimeout(timer);
-      timer = setTimeout(resolve, ${QUIET_MS});
+      timer = setTimeout(resolve, ${IDLE_DURATION_MS});
     }).observe({type: 'longtask'});
   })`);
 }
@@ -74,7 +74,7 @@ test('spreading two fingers zooms in', async () => {
 
 test('a double tap zooms in twofold around the finger', async () => {
   // A late paint between the two taps would make them single ones.
-  await waitForQuietPage();
+  await waitForIdlePage();
 
   await app.touch.doubleTap(getBelowCenter(-100));
 

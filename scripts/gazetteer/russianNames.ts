@@ -8,7 +8,7 @@ const RUSSIAN_LETTERS = 'абвгдежзийклмнопрстуфхцчшщъ�
 const LATIN_LETTERS =
   'a,b,v,g,d,e,zh,z,i,y,k,l,m,n,o,p,r,s,t,u,f,kh,ts,ch,sh,shch,’,y,’,e,yu,ya'.split(',');
 
-export function romanize(name: string): string {
+export function transliterateName(name: string): string {
   return [...toSearchKey(name)]
     .map(letter => LATIN_LETTERS[RUSSIAN_LETTERS.indexOf(letter)] ?? letter)
     .join('');
@@ -49,7 +49,7 @@ export function rankRussianNames(alternateNames: string[], mainName: string): st
     .filter(name => RUSSIAN_NAME_PATTERN.test(name))
     .map(name => ({
       name,
-      distance: computeEditDistance(dropFinalSoftSigns(romanize(name)), mainKey),
+      distance: computeEditDistance(dropFinalSoftSigns(transliterateName(name)), mainKey),
     }))
     .sort(
       (first, second) =>

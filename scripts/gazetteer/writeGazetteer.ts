@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
 import {toSearchKey} from '../../src/storage/gazetteer/searchKey';
-import {rankRussianNames, romanize} from './russianNames';
+import {rankRussianNames, transliterateName} from './russianNames';
 
 /** Columns of a GeoNames dump: https://download.geonames.org/export/dump/readme.txt */
 const COLUMNS = {
@@ -39,7 +39,9 @@ function parsePlace(line: string): SourcePlace {
   const alternateNames = cells[COLUMNS.alternateNames].split(',');
   const russianNames = rankRussianNames(alternateNames, name);
   // Moskva for Moscow. The other Latin alternates are in every language, and would crowd the results.
-  const romanizedKeys = russianNames.map(russianName => toSearchKey(romanize(russianName)));
+  const romanizedKeys = russianNames.map(russianName =>
+    toSearchKey(transliterateName(russianName)),
+  );
   const romanizedNames = alternateNames.filter(other => romanizedKeys.includes(toSearchKey(other)));
   return {
     latinNames: [name, cells[COLUMNS.asciiName], ...romanizedNames],

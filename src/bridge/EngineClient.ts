@@ -113,8 +113,8 @@ export class EngineClient implements Engine {
     this.post(lane, PageSignal.start);
   }
 
-  forgetLayer(layerId: string): void {
-    this.lanes.forEach(lane => lane.forgetLayer(layerId));
+  invalidateLayer(layerId: string): void {
+    this.lanes.forEach(lane => lane.invalidateLayer(layerId));
   }
 
   setPage(page: WebViewHandle | null): void {

@@ -75,8 +75,8 @@ export class LaneClient {
     this.failRunning(error);
   }
 
-  forgetLayer(layerId: string): void {
-    this.sync.forgetLayer(layerId);
+  invalidateLayer(layerId: string): void {
+    this.sync.invalidateLayer(layerId);
   }
 
   receive(payload: string): void {

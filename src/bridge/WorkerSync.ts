@@ -19,7 +19,7 @@ export class WorkerSync {
   private selection: Selection = {};
   private revision = 0;
 
-  forgetLayer(layerId: string): void {
+  invalidateLayer(layerId: string): void {
     this.layersById.delete(layerId);
   }
 

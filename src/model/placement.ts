@@ -6,7 +6,7 @@ import {canShareMap} from './projections/mapProjection';
 import {createTransformer} from './projections/transform';
 
 /** Why the place where a new layer would land is suspect. */
-export type PlacementDoubt =
+export type PlacementWarning =
   /** Far outside the area of its projection, with either axis order. */
   | 'outsideArea'
   /** Far outside the area of its projection, but inside it with the axes swapped. */
@@ -22,11 +22,11 @@ function overlapsAnyLayer(crs: Crs, bounds: Bounds, layers: Layer[]): boolean {
   });
 }
 
-export function findPlacementDoubt(
+export function findPlacementWarning(
   crs: Crs,
   bounds: Bounds,
   layers: Layer[],
-): PlacementDoubt | null {
+): PlacementWarning | null {
   const swapped: Bounds = [bounds[1], bounds[0], bounds[3], bounds[2]];
   if (isFarOutsideAreaOfUse(crs, bounds)) {
     return isFarOutsideAreaOfUse(crs, swapped) ? 'outsideArea' : 'insideAreaIfSwapped';

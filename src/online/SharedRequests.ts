@@ -39,7 +39,7 @@ export class SharedRequests<Result> {
     start: (signal: AbortSignal) => Promise<Result>,
   ): SharedRequest<Result> {
     const controller = new AbortController();
-    const result = start(controller.signal).finally(() => this.forget(key, controller));
+    const result = start(controller.signal).finally(() => this.removeRequest(key, controller));
     const request = {result, controller, waiterCount: 0};
     this.requests.set(key, request);
     return request;
@@ -47,12 +47,12 @@ export class SharedRequests<Result> {
 
   private cancelIfUnclaimed(key: string, {controller, waiterCount}: SharedRequest<Result>): void {
     if (waiterCount === 0) {
-      this.forget(key, controller);
+      this.removeRequest(key, controller);
       controller.abort();
     }
   }
 
-  private forget(key: string, controller: AbortController): void {
+  private removeRequest(key: string, controller: AbortController): void {
     if (this.requests.get(key)?.controller === controller) {
       this.requests.delete(key);
     }

@@ -81,7 +81,7 @@ export async function revertStep(
 }
 
 /** Removes the layer's changes from every step. */
-export async function forgetLayerHistory(
+export async function deleteLayerHistory(
   transaction: WorkspaceTransaction,
   layerId: string,
 ): Promise<void> {

@@ -40,3 +40,4 @@ export {BackButtonContext, useBackHandler} from './useBackHandler';
 export {useDiscardGuard} from './useDiscardGuard';
 export {useIsTablet, useIsWide} from './useIsTablet';
 export {useBottomInset, useKeyboardVisible} from './useKeyboardVisible';
+export {useLatestResult, type LatestResult} from './useLatestResult';

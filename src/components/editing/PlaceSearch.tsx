@@ -15,8 +15,15 @@ import {useAppContext, useStore} from '../../stores/context/useStore';
 import {mapViewStore} from '../../stores/map/mapViewStore';
 import {settingsStore} from '../../stores/shell/settingsStore';
 import {theme} from '../../theme';
-import {ErrorCard, ListRow, SearchField, Text, useBackHandler, useToast} from '../controls';
-import {useLatestResult} from '../projections/useLatestResult';
+import {
+  ErrorCard,
+  ListRow,
+  SearchField,
+  Text,
+  useBackHandler,
+  useLatestResult,
+  useToast,
+} from '../controls';
 
 const SEARCH_DELAY_MS = 150;
 

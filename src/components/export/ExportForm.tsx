@@ -20,10 +20,10 @@ import {
   SegmentedTabs,
   Sheet,
   useAsyncAction,
+  useLatestResult,
   useToast,
 } from '../controls';
 import {ProjectionPicker} from '../projections/ProjectionPicker';
-import {useLatestResult} from '../projections/useLatestResult';
 import {ExportWarnings} from './ExportWarnings';
 
 const FORMATS = Object.keys(EXPORT_FORMATS) as ExportFormat[];

@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getLanguage} from '../../i18n';
-import {findPlacementDoubt} from '../../model/placement';
+import {findPlacementWarning} from '../../model/placement';
 import {WGS84} from '../../model/projections/crs';
 import {getCrsName, getShortCrsName} from '../../model/projections/displayName';
 import type {ImportCandidate} from '../../model/protocol/import';
@@ -46,8 +46,8 @@ export function AxisMappingStep({candidate, onAnswer}: AxisMappingStepProps) {
 
   const crs = chosenCrs ?? (preview?.hasGeographicNames ? WGS84 : null);
   const bounds = preview?.bounds;
-  const doubt = useMemo(
-    () => crs && bounds && findPlacementDoubt(crs, bounds, layers),
+  const warning = useMemo(
+    () => crs && bounds && findPlacementWarning(crs, bounds, layers),
     [crs, bounds, layers],
   );
   const geometryColumns = source.options.geometryColumns ?? preview?.geometryColumns ?? null;
@@ -70,10 +70,10 @@ export function AxisMappingStep({candidate, onAnswer}: AxisMappingStepProps) {
 
   async function addLayer() {
     const isConfirmed =
-      !doubt ||
+      !warning ||
       (await dialogs.confirm({
         title: t('axes.confirmTitle', {name: candidate.name}),
-        message: t(`axes.doubts.${doubt}`, {crsName}),
+        message: t(`axes.warnings.${warning}`, {crsName}),
         confirmLabel: t('axes.addAnyway'),
       }));
     if (isConfirmed) {
@@ -109,18 +109,18 @@ export function AxisMappingStep({candidate, onAnswer}: AxisMappingStepProps) {
           preview={preview}
           bounds={bounds}
           crs={crs}
-          isPlaced={!doubt || doubt === 'onLayersIfSwapped'}
+          isPlaced={!warning || warning === 'onLayersIfSwapped'}
         />
       )}
       <ProgressCard working={isLoading} label={t('axes.reading')} />
       <ErrorCard error={error} />
-      {doubt && (
+      {warning && (
         <Banner
           rounded
           icon={TriangleAlert}
-          message={t(`axes.doubts.${doubt}`, {crsName})}
+          message={t(`axes.warnings.${warning}`, {crsName})}
           action={
-            doubt === 'outsideArea' || isLoading
+            warning === 'outsideArea' || isLoading
               ? undefined
               : {label: t('axes.swapShort'), onPress: swapAxes}
           }

@@ -58,10 +58,10 @@ export function useRowDrag(rowCount: number, rowHeight: number): RowDrag {
     const {index, startScroll, translationY} = current;
     const rowTop = index * rowHeight - startScroll + translationY;
     const edgeDistance = translationY < 0 ? rowTop : viewportHeight.get() - rowTop - rowHeight;
-    const closeness = Math.min(1, 1 - edgeDistance / EDGE_ZONE_DP);
-    if (closeness > 0) {
+    const edgeProximity = Math.min(1, 1 - edgeDistance / EDGE_ZONE_DP);
+    if (edgeProximity > 0) {
       const elapsedMs = Math.min(MAX_FRAME_MS, timeSincePreviousFrame ?? 0);
-      const step = Math.sign(translationY) * closeness * MAX_SCROLL_DP_PER_MS * elapsedMs;
+      const step = Math.sign(translationY) * edgeProximity * MAX_SCROLL_DP_PER_MS * elapsedMs;
       scrollTo(scrollRef, 0, Math.max(0, scrollOffset.get() + step), false);
     }
   }, false);

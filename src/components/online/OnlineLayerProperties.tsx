@@ -21,7 +21,7 @@ import {OnlineLayerProblem} from './OnlineLayerStatus';
 import {TileOptions} from './TileOptions';
 
 /** Returns the titles and values of the rows that describe a source. */
-function useSourceFacts({source}: OnlineLayer): string[][] {
+function useSourceRows({source}: OnlineLayer): string[][] {
   const {t} = useTranslation('online');
   const {reportError} = useAppContext();
   const {connections, load} = useStore(connectionStore, state => state);
@@ -63,7 +63,7 @@ function ServerSection({layer}: {layer: OnlineLayer}) {
   const toast = useToast();
   const updateLayer = useStore(workspaceStore, state => state.updateLayer);
   const reload = useStore(onlineStatusStore, state => state.reload);
-  const facts = useSourceFacts(layer).filter(([, value]) => value !== '');
+  const sourceRows = useSourceRows(layer).filter(([, value]) => value !== '');
 
   function describeLimit(): string | undefined {
     if (!isOnlineFeatureLayer(layer)) {
@@ -83,7 +83,7 @@ function ServerSection({layer}: {layer: OnlineLayer}) {
     <>
       <OnlineLayerProblem layer={layer} />
       <ListGroup title={t('properties.server')} note={describeLimit()}>
-        {facts.map(([title, value]) => (
+        {sourceRows.map(([title, value]) => (
           <ListRow key={title} title={title} value={value} />
         ))}
         {layer.kind === 'wfs' && (

@@ -21,7 +21,7 @@ export function RecentSources({type, onSelect}: RecentSourcesProps) {
   const definitions = useStore(sourceStore, state => state.definitions).filter(
     other => other.type === type,
   );
-  const forget = useStore(sourceStore, state => state.forget);
+  const removeSource = useStore(sourceStore, state => state.removeSource);
   return (
     <ListGroup title={definitions.length > 0 ? t('sources.recent') : undefined}>
       {definitions.map(definition => (
@@ -39,7 +39,7 @@ export function RecentSources({type, onSelect}: RecentSourcesProps) {
                   icon: Trash,
                   label: t('sources.forget'),
                   destructive: true,
-                  onPress: () => forget(definition).catch(reportError),
+                  onPress: () => removeSource(definition).catch(reportError),
                 },
               ]}
             />

@@ -15,10 +15,10 @@ import {
   TextField,
   useAsyncAction,
   useDialogs,
+  useLatestResult,
 } from '../controls';
 import {SYNTAXES} from './DefinitionCard';
 import {TestPoint} from './TestPoint';
-import {useLatestResult} from './useLatestResult';
 
 const TYPING_DELAY_MS = 300;
 

@@ -8,8 +8,7 @@ import {getCrsName} from '../../model/projections/displayName';
 import {useStore} from '../../stores/context/useStore';
 import {projectionsStore, USER_CATEGORY} from '../../stores/projections/projectionsStore';
 import {theme} from '../../theme';
-import {ErrorCard, ListGroup, ListRow, LoadingView} from '../controls';
-import {useLatestResult} from './useLatestResult';
+import {ErrorCard, ListGroup, ListRow, LoadingView, useLatestResult} from '../controls';
 
 export interface OpenCategory {
   name: string;

@@ -16,11 +16,11 @@ import {
   Sheet,
   useAsyncAction,
   useDialogs,
+  useLatestResult,
   useToast,
 } from '../controls';
 import {DatumRows} from './DatumRows';
 import {DefinitionCard} from './DefinitionCard';
-import {useLatestResult} from './useLatestResult';
 
 interface ProjectionDetailsSheetProps {
   entry: ProjectionEntry;

@@ -9,9 +9,8 @@ import type {ProjectionQuery} from '../../model/protocol/projections';
 import {useStore} from '../../stores/context/useStore';
 import {projectionsStore} from '../../stores/projections/projectionsStore';
 import {theme} from '../../theme';
-import {EmptyState, ErrorCard, ListRow, LoadingView, Text} from '../controls';
+import {EmptyState, ErrorCard, ListRow, LoadingView, Text, useLatestResult} from '../controls';
 import {CardList} from './CardList';
-import {useLatestResult} from './useLatestResult';
 
 const PAGE_SIZE = 100;
 const TYPING_DELAY_MS = 80;

@@ -19,7 +19,7 @@ export function installOverlayVfs({capi, wasm, vfs: vfsApi}: Sqlite3Static): voi
   const getFile = (pointer: number) => openFiles.get(pointer) as OverlayFile;
   const getHeapRange = (pointer: number, length: number) =>
     wasm.heap8u().subarray(pointer, pointer + length);
-  const succeed = () => capi.SQLITE_OK;
+  const returnOk = () => capi.SQLITE_OK;
 
   const ioMethods = new capi.sqlite3_io_methods();
   Object.assign(ioMethods, {$iVersion: 1});
@@ -74,9 +74,9 @@ export function installOverlayVfs({capi, wasm, vfs: vfsApi}: Sqlite3Static): voi
           wasm.poke32(result, 1);
           return capi.SQLITE_OK;
         },
-        xSync: succeed,
-        xLock: succeed,
-        xUnlock: succeed,
+        xSync: returnOk,
+        xLock: returnOk,
+        xUnlock: returnOk,
         xFileControl: () => capi.SQLITE_NOTFOUND,
         xSectorSize: () => SECTOR_SIZE,
         xDeviceCharacteristics: () => 0,

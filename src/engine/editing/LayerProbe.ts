@@ -26,7 +26,7 @@ export interface Proximity {
 /** Layer units per dp along the two screen axes. */
 type Axes = [right: Point, up: Point];
 
-const NOWHERE: NearestPoint = {position: [NaN, NaN], distanceDp: Infinity};
+const NO_NEAREST_POINT: NearestPoint = {position: [NaN, NaN], distanceDp: Infinity};
 
 /** Longitudes are stored from -180 to 180 or from 0 to 360, and a view can be past either end. */
 export function listLongitudeShifts(crs: Crs): number[] {
@@ -67,7 +67,11 @@ export class LayerProbe {
 
   measureProximity(store: GeometryStore, index: number): Proximity {
     store.loadVertices(index);
-    const proximity: Proximity = {isInside: false, vertex: NOWHERE, edge: NOWHERE};
+    const proximity: Proximity = {
+      isInside: false,
+      vertex: NO_NEAREST_POINT,
+      edge: NO_NEAREST_POINT,
+    };
     for (let part = store.partStarts[index]; part < store.partEnds[index]; part++) {
       this.visitPart(store, part, proximity);
     }

@@ -37,8 +37,9 @@ export class OutputBuffer {
     const now = Date.now();
     if (now - this.intervalStart >= INTERVAL_MS) {
       // After a flood, one message in each interval is enough.
-      const isFlooding = this.messageCount >= MAX_MESSAGES_PER_INTERVAL && this.chunks.length > 0;
-      this.messageCount = isFlooding ? MAX_MESSAGES_PER_INTERVAL - 1 : 0;
+      const isRateLimited =
+        this.messageCount >= MAX_MESSAGES_PER_INTERVAL && this.chunks.length > 0;
+      this.messageCount = isRateLimited ? MAX_MESSAGES_PER_INTERVAL - 1 : 0;
       this.intervalStart = now;
     }
     if (this.messageCount < MAX_MESSAGES_PER_INTERVAL) {

@@ -18,11 +18,11 @@ function formatRectangle(element: XmlElement): string {
   );
   const rx = Math.min(givenRx || givenRy, width / 2);
   const ry = Math.min(givenRy || givenRx, height / 2);
-  const corner = (dx: number, dy: number) => (rx > 0 ? `a${rx} ${ry} 0 0 1 ${dx} ${dy}` : '');
+  const formatCorner = (dx: number, dy: number) => (rx > 0 ? `a${rx} ${ry} 0 0 1 ${dx} ${dy}` : '');
   const [innerWidth, innerHeight] = [width - 2 * rx, height - 2 * ry];
   return (
-    `M${x + rx} ${y}h${innerWidth}${corner(rx, ry)}v${innerHeight}${corner(-rx, ry)}` +
-    `h${-innerWidth}${corner(-rx, -ry)}v${-innerHeight}${corner(rx, -ry)}z`
+    `M${x + rx} ${y}h${innerWidth}${formatCorner(rx, ry)}v${innerHeight}${formatCorner(-rx, ry)}` +
+    `h${-innerWidth}${formatCorner(-rx, -ry)}v${-innerHeight}${formatCorner(rx, -ry)}z`
   );
 }
 

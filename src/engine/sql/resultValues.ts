@@ -77,15 +77,15 @@ export function inferField(
       const value = row[index];
       return value === null || test(value);
     });
-  const namesakes = sourceFields.filter(field => isSameName(field.name, name));
+  const sameNameFields = sourceFields.filter(field => isSameName(field.name, name));
   const hasValue = rows.some(row => row[index] !== null);
-  const isNamedLikeGeometry = namesakes.length === 0 && isGeometryColumnName(name);
+  const isNamedLikeGeometry = sameNameFields.length === 0 && isGeometryColumnName(name);
   if (hasValue ? isEveryValue(isGeometryValue) : isNamedLikeGeometry) {
     return null;
   }
   const candidates: FieldDefinition[] = [
     // A computed number may outgrow the width of its namesake.
-    ...namesakes.map(({type, width, dateKind}) => ({
+    ...sameNameFields.map(({type, width, dateKind}) => ({
       name,
       type,
       dateKind,

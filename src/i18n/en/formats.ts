@@ -23,7 +23,7 @@ export const messages = {
     swapShort: 'Swap',
     northingFirst: 'X is the northing',
     northingFirstHint: 'As surveyors write coordinates',
-    doubts: {
+    warnings: {
       outsideArea: 'The data lands far outside the area of {{crsName}}. Check the projection.',
       insideAreaIfSwapped:
         'The data lands far outside the area of {{crsName}}, but fits with the axes swapped.',

@@ -26,7 +26,7 @@ export const messages: Translation<typeof english.messages> = {
     swapShort: 'Поменять',
     northingFirst: 'Ось X направлена на север',
     northingFirstHint: 'Как принято в геодезии',
-    doubts: {
+    warnings: {
       outsideArea: 'Данные лежат далеко за пределами зоны {{crsName}}. Проверьте проекцию.',
       insideAreaIfSwapped:
         'Данные лежат далеко за пределами зоны {{crsName}}, но попадут в неё, если поменять оси.',

@@ -51,14 +51,14 @@ function measureScreenDistance(
 export function listVertexHandles(paths: VertexPath[], geometry: ScreenGeometry): VertexHandle[] {
   const center: Point = [geometry.width / 2, geometry.height / 2];
   const reach = Math.max(geometry.width, geometry.height);
-  const isRoomy = ({neighbors: [from, to]}: VertexHandle) =>
+  const hasMinLength = ({neighbors: [from, to]}: VertexHandle) =>
     measureScreenDistance(geometry, from, mapToScreen(geometry, to)) >= MIN_MIDPOINT_SIDE_DP;
   return paths
     .flatMap((path, pathIndex) =>
       path.vertices.flatMap((_, vertexIndex) => {
         const vertex = getVertexHandle(paths, {pathIndex, vertexIndex});
         const midpoint = getMidpointHandle(paths, {pathIndex, vertexIndex: vertexIndex + 1});
-        return isRoomy(midpoint) ? [vertex, midpoint] : [vertex];
+        return hasMinLength(midpoint) ? [vertex, midpoint] : [vertex];
       }),
     )
     .map(handle => ({handle, distance: measureScreenDistance(geometry, handle.position, center)}))

@@ -16,8 +16,8 @@ type Center = Pick<MapView, 'centerX' | 'centerY'>;
 /** Returns the part of a map frame that shows the map, in dp from the corner of the frame. */
 export function getMapBox(frame: ReportFrame<'map'>): Box {
   const box = {...convertBoxToDp(frame), x: 0, y: 0};
-  const hasRoom = Math.min(box.width, box.height) > 3 * GRID_MARGIN_DP;
-  return frame.props.hasGrid && hasRoom ? insetBox(box, GRID_MARGIN_DP) : box;
+  const fitsGridMargins = Math.min(box.width, box.height) > 3 * GRID_MARGIN_DP;
+  return frame.props.hasGrid && fitsGridMargins ? insetBox(box, GRID_MARGIN_DP) : box;
 }
 
 /**

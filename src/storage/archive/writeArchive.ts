@@ -9,7 +9,7 @@ import type {FileSystem} from '../../services/fileSystem';
 import type {SignCatalog} from '../../model/symbols';
 import type {StorageServices} from '../Catalog';
 import {Database} from '../Database';
-import {forgetLayerHistory} from '../history';
+import {deleteLayerHistory} from '../history';
 import {WORKSPACE_MIGRATIONS} from '../migrations';
 import {embedUsedCatalogs} from '../signCatalogs';
 import type {WorkspaceRepository} from '../WorkspaceRepository';
@@ -59,7 +59,7 @@ async function prepareDatabaseCopy(
       for (const {layerId} of await sql.execute<{layerId: string}>(
         'SELECT DISTINCT layer_id AS layerId FROM history',
       )) {
-        await forgetLayerHistory(transaction, layerId);
+        await deleteLayerHistory(transaction, layerId);
       }
       for (const table of ['layers', 'documents']) {
         for (const {row, json} of await sql.execute<{row: number; json: string}>(

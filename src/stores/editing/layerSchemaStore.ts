@@ -8,7 +8,7 @@ import type {GeometryKind} from '../../model/geometry';
 import {getVectorLayer, type VectorLayer} from '../../model/layer';
 import type {Crs} from '../../model/projections/crs';
 import {defineWorkspaceStore} from '../context';
-import {createLatestWriter} from '../sql/createLatestWriter';
+import {createLatestWriter} from '../createLatestWriter';
 import {workspaceStore} from '../workspace/workspaceStore';
 
 const FORM_KIND = 'newLayerForm';

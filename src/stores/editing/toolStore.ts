@@ -2,7 +2,7 @@ import {hasUnsavedInput, isDraft, type Draft, type Tool} from '../../model/editi
 import type {Documents} from '../../storage/Documents';
 import {defineWorkspaceStore} from '../context';
 import {layoutStore} from '../shell/layoutStore';
-import {createLatestWriter} from '../sql/createLatestWriter';
+import {createLatestWriter} from '../createLatestWriter';
 
 const DRAFT_KIND = 'mapDraft';
 const OPTIONS_KIND = 'mapToolOptions';

@@ -44,7 +44,7 @@ interface SourceState {
   drafts: Drafts;
   setDraft(patch: Partial<Drafts>): void;
   remember(definition: SourceDefinition): Promise<void>;
-  forget(definition: SourceDefinition): Promise<void>;
+  removeSource(definition: SourceDefinition): Promise<void>;
   /** Runs GetCapabilities, and remembers a server that answers. */
   connect(type: ServiceType, url: string, signal?: AbortSignal): Promise<Capabilities>;
   /** Resolves to null when the user cancels the picker. */
@@ -100,7 +100,7 @@ export const sourceStore = defineAppStore<SourceState>((context, set, get) => {
       await loadDefinitions();
     },
 
-    async forget(definition) {
+    async removeSource(definition) {
       await appDocuments.remove(DOCUMENT_KIND, getDocumentId(definition));
       await loadDefinitions();
     },

@@ -113,7 +113,10 @@ function drawTextContent(job: FrameJob, frame: ReportFrame<'title' | 'text'>): F
   return {parts: [sketch.toPart()], problems};
 }
 
-function drawMapAid(job: FrameJob, frame: ReportFrame<'scaleBar' | 'northArrow'>): FrameContent {
+function drawMapMarginalia(
+  job: FrameJob,
+  frame: ReportFrame<'scaleBar' | 'northArrow'>,
+): FrameContent {
   const map = describeMap(job, job.mainMap);
   if (!map) {
     return job.mainMap ? {parts: []} : createEmptyContent('noMap');
@@ -140,7 +143,7 @@ async function drawContent(job: FrameJob, frame: ReportFrame): Promise<FrameCont
       return drawTextContent(job, frame);
     case 'scaleBar':
     case 'northArrow':
-      return drawMapAid(job, frame);
+      return drawMapMarginalia(job, frame);
   }
 }
 

@@ -3,7 +3,7 @@ import {serializeError, type SerializedError} from '../../model/errors/AppError'
 import type {Script} from '../../model/scripts/script';
 import {getUniqueName} from '../../model/uniqueName';
 import {defineAppStore} from '../context';
-import {createLatestWriter} from '../sql/createLatestWriter';
+import {createLatestWriter} from '../createLatestWriter';
 import {pickScriptFiles, shareScriptFile} from './scriptFiles';
 
 const DOCUMENT_KIND = 'script';

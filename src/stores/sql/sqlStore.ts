@@ -8,7 +8,7 @@ import {mapViewStore} from '../map/mapViewStore';
 import {selectionStore} from '../workspace/selectionStore';
 import {workspaceStore} from '../workspace/workspaceStore';
 import {listConnectionTargets} from './connectionTargets';
-import {createLatestWriter} from './createLatestWriter';
+import {createLatestWriter} from '../createLatestWriter';
 import {createLocalTarget, LOCAL_TARGET_ID} from './localTarget';
 import type {QueryRows, QueryTarget, QueryUpdate} from './queryTarget';
 import {runWithTimeout} from './runWithTimeout';

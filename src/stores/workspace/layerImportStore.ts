@@ -4,7 +4,7 @@ import type {Field} from '../../model/feature';
 import {getVectorLayer, isVectorLayer, type VectorLayer} from '../../model/layer';
 import {buildSnapshot} from '../../model/protocol/import';
 import type {FileSource} from '../../model/source';
-import {forgetLayerHistory} from '../../storage/history';
+import {deleteLayerHistory} from '../../storage/history';
 import {storeLayerContent} from '../../storage/layerContent';
 import {defineWorkspaceStore} from '../context';
 import {workspaceStore} from './workspaceStore';
@@ -65,7 +65,7 @@ export const layerImportStore = defineWorkspaceStore<LayerImportState>((context,
         assertUnedited(layer, layer.state === 'ready' ? properties.fields : layer.fields);
         transaction.releaseSnapshot(layer);
         transaction.replaceLayer({...layer, ...properties, source});
-        await forgetLayerHistory(transaction, layerId);
+        await deleteLayerHistory(transaction, layerId);
       },
     );
   }

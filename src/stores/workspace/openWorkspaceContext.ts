@@ -59,7 +59,7 @@ function connectEngine(context: WorkspaceContext): void {
   repository.subscribe(({layers}, previousState) => {
     for (const {id} of previousState.layers) {
       if (!layers.some(layer => layer.id === id)) {
-        engineClient.forgetLayer(id);
+        engineClient.invalidateLayer(id);
       }
     }
   });

@@ -8,7 +8,7 @@ import type {Crs} from '../../model/projections/crs';
 import type {LayerContent} from '../../model/protocol/import';
 import type {DerivedSource} from '../../model/source';
 import {Documents} from '../../storage/Documents';
-import {applyChangeSet, forgetLayerHistory, revertStep} from '../../storage/history';
+import {applyChangeSet, deleteLayerHistory, revertStep} from '../../storage/history';
 import {storeLayerContent, type ContentBuilder} from '../../storage/layerContent';
 import type {WorkspaceState, WorkspaceTransaction} from '../../storage/WorkspaceTransaction';
 import {defineWorkspaceStore} from '../context';
@@ -91,7 +91,7 @@ export const workspaceStore = defineWorkspaceStore<WorkspaceState & WorkspaceAct
     function commitRemoval(layerId: string, options: {keepsTables: boolean}): Promise<void> {
       return repository.update(async transaction => {
         await transaction.removeLayer(layerId, options);
-        await forgetLayerHistory(transaction, layerId);
+        await deleteLayerHistory(transaction, layerId);
       });
     }
 

@@ -19,10 +19,10 @@ import {
   SwitchRow,
   Text,
   useDialogs,
+  useLatestResult,
   useToast,
 } from '../../controls';
 import type {MapTouch} from '../../map/useMapGestures';
-import {useLatestResult} from '../../projections/useLatestResult';
 import {LayerPreview} from '../LayerPreview';
 
 /** Of the window's height. */

@@ -18,8 +18,8 @@ import {
   SegmentedTabs,
   useAsyncAction,
   useDiscardGuard,
+  useLatestResult,
 } from '../../controls';
-import {useLatestResult} from '../../projections/useLatestResult';
 import {ExpressionField} from '../../sql/ExpressionField';
 import {useUndoToast} from '../../table/useUndoToast';
 import {EditorScreen} from '../EditorScreen';

@@ -3,7 +3,7 @@ import type {VectorLayer} from '../../../model/layer';
 import {countThemeClasses} from '../../../model/protocol/thematic';
 import type {Theme} from '../../../model/thematicLayer';
 import {useWorkspaceContext} from '../../../stores/context/useStore';
-import {useLatestResult} from '../../projections/useLatestResult';
+import {useLatestResult} from '../../controls';
 
 /**
  * Returns the feature count of each class, kept current under edits. Undefined for a theme without

@@ -3,7 +3,7 @@ import type {Bounds, Geometry} from '../../../model/geometry';
 import {getFeatures} from '../../../model/protocol/features';
 import {getDisplayBounds} from '../../../model/protocol/map';
 import {useWorkspaceContext} from '../../../stores/context/useStore';
-import {useLatestResult} from '../../projections/useLatestResult';
+import {useLatestResult} from '../../controls';
 
 /** The preview shows the style on this many of the selected features. */
 const MAX_SAMPLE_COUNT = 100;

@@ -5,8 +5,7 @@ import {countThemeDots, type NumericSummary} from '../../../model/protocol/thema
 import {findDotValueError, suggestDotValue} from '../../../model/thematic/themeRules';
 import type {DotDensityTheme, Theme} from '../../../model/thematicLayer';
 import {useWorkspaceContext} from '../../../stores/context/useStore';
-import {Button, ColorField, ErrorCard, NumberField, Slider} from '../../controls';
-import {useLatestResult} from '../../projections/useLatestResult';
+import {Button, ColorField, ErrorCard, NumberField, Slider, useLatestResult} from '../../controls';
 
 interface DotDensityFieldsProps {
   layerId: string;

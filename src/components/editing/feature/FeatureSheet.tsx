@@ -14,9 +14,17 @@ import {useStore, useWorkspaceContext} from '../../../stores/context/useStore';
 import {identifyStore} from '../../../stores/editing/identifyStore';
 import {toolLaunchStore} from '../../../stores/editing/toolLaunchStore';
 import {toolStore} from '../../../stores/editing/toolStore';
-import {ActionMenu, Button, ErrorCard, IconButton, ListGroup, ListRow, Sheet} from '../../controls';
+import {
+  ActionMenu,
+  Button,
+  ErrorCard,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Sheet,
+  useLatestResult,
+} from '../../controls';
 import {getLayerIcon} from '../../layers/layerIcon';
-import {useLatestResult} from '../../projections/useLatestResult';
 import {RasterCellList} from '../../raster/RasterCellList';
 import {FeatureSheetExtras} from '../FeatureSheetExtras';
 import {useDraftGuard} from '../useDraftGuard';

@@ -4,8 +4,15 @@ import {useTranslation} from 'react-i18next';
 import {getFeatureTitles} from '../../../model/protocol/editing';
 import {useStore, useWorkspaceContext} from '../../../stores/context/useStore';
 import {featureEditStore} from '../../../stores/editing/featureEditStore';
-import {Button, ErrorCard, ListGroup, LoadingView, Sheet, useAsyncAction} from '../../controls';
-import {useLatestResult} from '../../projections/useLatestResult';
+import {
+  Button,
+  ErrorCard,
+  ListGroup,
+  LoadingView,
+  Sheet,
+  useAsyncAction,
+  useLatestResult,
+} from '../../controls';
 import {useUndoToast} from '../../table/useUndoToast';
 import {HitRow} from './HitRow';
 

@@ -22,8 +22,8 @@ import {
   Sheet,
   Text,
   useAsyncAction,
+  useLatestResult,
 } from '../../controls';
-import {useLatestResult} from '../../projections/useLatestResult';
 import {formatLength} from '../measureText';
 
 const MAX_LISTED_VERTICES = 2000;

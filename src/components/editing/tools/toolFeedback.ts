@@ -13,7 +13,7 @@ import {featureEditStore} from '../../../stores/editing/featureEditStore';
 import {sketchStore} from '../../../stores/editing/sketchStore';
 import {toolStore} from '../../../stores/editing/toolStore';
 import {selectionStore} from '../../../stores/workspace/selectionStore';
-import {useLatestResult} from '../../projections/useLatestResult';
+import {useLatestResult} from '../../controls';
 import {useOutlines} from './useOutlines';
 
 // What the engine says about the active tool. A failure shows again when the user acts on it.

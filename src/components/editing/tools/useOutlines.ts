@@ -4,7 +4,7 @@ import type {Selection} from '../../../model/feature';
 import {getOutlines} from '../../../model/protocol/editing';
 import {useStore, useWorkspaceContext} from '../../../stores/context/useStore';
 import {workspaceStore} from '../../../stores/workspace/workspaceStore';
-import {useLatestResult} from '../../projections/useLatestResult';
+import {useLatestResult} from '../../controls';
 
 const NO_OUTLINES: VertexPath[][] = [];
 

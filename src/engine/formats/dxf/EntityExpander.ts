@@ -54,7 +54,7 @@ export class EntityExpander {
     });
   }
 
-  private spend(vertexCount: number): void {
+  private countVertices(vertexCount: number): void {
     this.entityBudget -= vertexCount;
     this.drawingBudget -= vertexCount;
     if (this.entityBudget < 0 || this.drawingBudget < 0) {
@@ -63,7 +63,7 @@ export class EntityExpander {
   }
 
   private expand(entity: DxfEntity, parent: Placement): DrawnItem[] {
-    this.spend(ENTITY_COST);
+    this.countVertices(ENTITY_COST);
     const ownLayer = entity.getText(GROUP.layer) || INHERITING_LAYER;
     const layer = ownLayer === INHERITING_LAYER ? parent.layer : ownLayer;
     const placement = {
@@ -93,7 +93,7 @@ export class EntityExpander {
     {transform, layer, color}: Placement,
   ): DrawnItem {
     const convert = (position: Position) => {
-      this.spend(1);
+      this.countVertices(1);
       const converted = transform(position);
       if (!converted.every(Number.isFinite)) {
         throw new RangeError(`a ${entity.type} has a coordinate that is not finite`);
@@ -130,7 +130,7 @@ export class EntityExpander {
     const cellCount = block
       ? columnCount * Math.max(1, insert.getNumber(INSERT_GROUP.rowCount))
       : 0;
-    this.spend(cellCount * ENTITY_COST);
+    this.countVertices(cellCount * ENTITY_COST);
     const cells = Array.from({length: cellCount}, (_, cell) =>
       block
         ? this.expandCell(

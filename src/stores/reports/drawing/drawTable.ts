@@ -8,7 +8,7 @@ import {createTextStyle, type Sketch} from './Sketch';
 const ROW_HEIGHT = 1.75;
 const CELL_PADDING = 0.75;
 /** Keeps rounding from truncating the text that a column was sized for. */
-const COLUMN_SLACK_DP = 0.1;
+const COLUMN_WIDTH_TOLERANCE_DP = 0.1;
 const RULE_WIDTH_DP = 0.6;
 
 export interface TableContent {
@@ -58,7 +58,7 @@ export function drawTable(sketch: Sketch, content: TableContent, fontSize: numbe
           ...rows.map(row => sketch.measure(row[index], cellStyle)),
         ) +
         2 * padding +
-        COLUMN_SLACK_DP,
+        COLUMN_WIDTH_TOLERANCE_DP,
     ),
     sketch.width,
   );
