@@ -1,3 +1,4 @@
+import type {FeatureIds} from './featureIds';
 import type {Geometry} from './geometry';
 
 export type FieldType = 'char' | 'int' | 'float' | 'date' | 'logical';
@@ -54,4 +55,4 @@ export interface Feature {
 }
 
 /** Selected feature ids by layer id. */
-export type Selection = Record<string, number[]>;
+export type Selection = Record<string, FeatureIds>;

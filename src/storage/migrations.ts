@@ -26,4 +26,6 @@ export const WORKSPACE_MIGRATIONS: Migrations = [
     'CREATE TABLE pending_paths (path TEXT PRIMARY KEY)',
     CREATE_DOCUMENTS,
   ],
+  // Feature ids in changes and documents may be bitsets, which a reader of format 1 would misread.
+  [],
 ];

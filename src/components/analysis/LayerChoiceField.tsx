@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {createLayerChoice} from '../../model/analysis/form';
+import {countIds} from '../../model/featureIds';
 import {isVectorLayer, type VectorLayer} from '../../model/layer';
 import {useStore} from '../../stores/context/useStore';
 import {selectionStore} from '../../stores/workspace/selectionStore';
@@ -20,7 +21,7 @@ export function LayerChoiceField({formKey, label, layer, error}: LayerChoiceFiel
   const {t} = useTranslation('analysis');
   const [form, updateForm] = useAnalysisForm();
   const layers = useStore(workspaceStore, state => state.layers);
-  const selectedCount = useStore(selectionStore, state => state.selection[layer.id]?.length ?? 0);
+  const selectedCount = useStore(selectionStore, state => countIds(state.selection[layer.id]));
   const options = layers.filter(isVectorLayer).map(option => ({
     value: option.id,
     label: option.name,

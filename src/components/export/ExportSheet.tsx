@@ -1,5 +1,6 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {countIds} from '../../model/featureIds';
 import type {VectorLayer} from '../../model/layer';
 import {EXPORT_FORMATS, type ExportFormat, type ExportSource} from '../../model/protocol/export';
 import {useStore} from '../../stores/context/useStore';
@@ -22,7 +23,7 @@ function getInitialFormat({source}: VectorLayer): ExportFormat {
 /** Exports a layer or its selection. It is open while it is mounted. */
 export function ExportSheet({layer, onClose}: ExportSheetProps) {
   const {t} = useTranslation('export');
-  const selectedCount = useStore(selectionStore, state => state.selection[layer.id]?.length ?? 0);
+  const selectedCount = useStore(selectionStore, state => countIds(state.selection[layer.id]));
   const [scope, setScope] = useState<'all' | 'selection'>('all');
   const selectionOnly = scope === 'selection' && selectedCount > 0;
   const source = useMemo<ExportSource>(

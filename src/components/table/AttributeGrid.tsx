@@ -1,6 +1,7 @@
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Field} from '../../model/feature';
+import {createIdTest} from '../../model/featureIds';
 import type {VectorLayer} from '../../model/layer';
 import {useStore, useWorkspaceContext} from '../../stores/context/useStore';
 import {mapViewStore} from '../../stores/map/mapViewStore';
@@ -25,7 +26,7 @@ export function AttributeGrid({layer, result}: {layer: VectorLayer; result: Tabl
   const {query, rowCount} = result;
 
   const selectedIds = useSelectedIds(layerId);
-  const selectedIdSet = useMemo(() => new Set(selectedIds), [selectedIds]);
+  const isSelected = useMemo(() => createIdTest(selectedIds), [selectedIds]);
   const columns = useMemo(() => fields.map(({name, type}) => ({title: name, type})), [fields]);
   const loadRows = useCallback(
     (offset: number, limit: number) =>
@@ -58,14 +59,14 @@ export function AttributeGrid({layer, result}: {layer: VectorLayer; result: Tabl
   );
   const pressCell = useCallback(
     (row: GridRow, columnIndex: number) => {
-      if (selectedIdSet.has(row.id)) {
+      if (isSelected(row.id)) {
         editCell(row, columnIndex);
       } else {
         toggleRow(row);
         context.getState(mapViewStore).zoomToFeatures(layerId, [row.id]);
       }
     },
-    [context, layerId, selectedIdSet, editCell, toggleRow],
+    [context, layerId, isSelected, editCell, toggleRow],
   );
 
   return (
@@ -83,7 +84,7 @@ export function AttributeGrid({layer, result}: {layer: VectorLayer; result: Tabl
             isDescending: query.sort.isDescending,
           }
         }
-        isRowSelected={row => selectedIdSet.has(row.id)}
+        isRowSelected={row => isSelected(row.id)}
         onHeaderPress={columnIndex => setMenuField(fields[columnIndex])}
         onToggleRow={toggleRow}
         onCellPress={pressCell}

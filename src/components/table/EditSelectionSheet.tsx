@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {parseAttribute} from '../../model/attributes/parseAttribute';
+import {countIds} from '../../model/featureIds';
 import type {VectorLayer} from '../../model/layer';
 import {useStore} from '../../stores/context/useStore';
 import {tableEditStore} from '../../stores/table/tableEditStore';
@@ -35,7 +36,7 @@ export function EditSelectionSheet({layer, onClose}: {layer: VectorLayer; onClos
   const field = layer.fields.find(candidate => candidate.column === column);
   const value = field && parseAttribute(field, text).value;
   const isComplete = mode === 'value' ? value !== undefined : expression.trim() !== '';
-  const count = selectedIds.length;
+  const count = countIds(selectedIds);
 
   const applying = useAsyncAction(async control => {
     if (!field || !isComplete) {

@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {countIds} from '../../model/featureIds';
 import type {VectorLayer} from '../../model/layer';
 import {useWorkspaceContext} from '../../stores/context/useStore';
 import {mapViewStore} from '../../stores/map/mapViewStore';
@@ -28,7 +29,7 @@ export function SelectionBar({layer}: {layer: VectorLayer}) {
   const [isWide, setWide] = useState(false);
   const selectedIds = useSelectedIds(layer.id);
   const [isEditing, setEditing] = useState(false);
-  const count = selectedIds.length;
+  const count = countIds(selectedIds);
   const isReadOnly = layer.state !== 'ready';
   if (count === 0) {
     return null;

@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {countIds} from '../../model/featureIds';
 import {isVectorLayer, type VectorLayer} from '../../model/layer';
 import {useStore} from '../../stores/context/useStore';
 import {tableStore} from '../../stores/table/tableStore';
@@ -19,7 +20,7 @@ import {useSelectedIds, useTableLayer} from './useTableLayer';
 function useRowSummary(layer: VectorLayer | undefined): string | undefined {
   const {t} = useTranslation('table');
   const result = useStore(tableStore, state => state.result);
-  const selectedCount = useSelectedIds(layer?.id).length;
+  const selectedCount = countIds(useSelectedIds(layer?.id));
   if (!layer) {
     return undefined;
   }

@@ -6,10 +6,10 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Share from 'lucide-react-native/icons/share';
 import {useTranslation} from 'react-i18next';
 import {parseDecimal} from '../../model/attributes/parseDecimal';
+import type {CombineMode} from '../../model/featureIds';
 import type {VectorLayer} from '../../model/layer';
 import {useStore} from '../../stores/context/useStore';
 import {tableStore} from '../../stores/table/tableStore';
-import type {SelectionMode} from '../../stores/workspace/selectionStore';
 import {ActionMenu, ListGroup, SwitchRow, useDialogs, useToast} from '../controls';
 import type {LayerSheetName} from '../layers/LayerSheet';
 
@@ -29,7 +29,7 @@ export function TableMenu({layer, onOpenSheet, onClose}: TableMenuProps) {
   );
   const rowCount = result?.rowCount ?? 0;
 
-  const selectMatchingRows = (mode: SelectionMode) =>
+  const selectMatchingRows = (mode: CombineMode) =>
     result && selectRows({...result.query, onlySelection: false}, mode).catch(toast.showError);
 
   function isRowNumber(text: string): boolean {

@@ -1,3 +1,4 @@
+import type {FeatureIds} from '../../model/featureIds';
 import type {VectorLayer} from '../../model/layer';
 import {useStore} from '../../stores/context/useStore';
 import {findTableLayer, tableStore} from '../../stores/table/tableStore';
@@ -11,6 +12,6 @@ export function useTableLayer(): VectorLayer | undefined {
   return findTableLayer(layers, layerId, Object.keys(selection));
 }
 
-export function useSelectedIds(layerId: string | undefined): number[] {
+export function useSelectedIds(layerId: string | undefined): FeatureIds {
   return useStore(selectionStore, state => state.selection[layerId ?? ''] ?? NO_SELECTION);
 }

@@ -1,6 +1,7 @@
 import {convertPaths} from '../../model/editing/convertPosition';
 import {listPaths, type VertexPath} from '../../model/editing/paths';
 import type {Selection} from '../../model/feature';
+import {listIds} from '../../model/featureIds';
 import {mergeAllBounds} from '../../model/mapBounds';
 import type {EngineContext} from '../runtime/EngineContext';
 import type {GeometryStore} from '../store/GeometryStore';
@@ -33,7 +34,7 @@ export async function readOutlines(
   for (const {id, crs} of workspace.layers.filter(layer => features[layer.id])) {
     const mapCrs = workspace.mapProjection?.crs ?? crs;
     const store = await workspace.getGeometryStore(id);
-    outlines.push(convertPaths(listOutlines(store, features[id]), crs, mapCrs));
+    outlines.push(convertPaths(listOutlines(store, listIds(features[id])), crs, mapCrs));
   }
   return outlines;
 }

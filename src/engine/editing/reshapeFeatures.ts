@@ -3,6 +3,7 @@ import type {Change} from '../../model/changes/change';
 import {applyVertexEdits, withOrdinatesOf} from '../../model/editing/vertexEdits';
 import {AppError} from '../../model/errors/AppError';
 import type {Feature} from '../../model/feature';
+import {listIds} from '../../model/featureIds';
 import type {Geometry, Position} from '../../model/geometry';
 import type {VectorLayer} from '../../model/layer';
 import {mapPositions} from '../../model/projections/transform';
@@ -132,7 +133,8 @@ async function buildChanges(
   layer: VectorLayer,
   reshape: Reshape,
 ): Promise<Change[]> {
-  const featureIds = reshape.type === 'vertices' ? [reshape.featureId] : reshape.featureIds;
+  const featureIds =
+    reshape.type === 'vertices' ? [reshape.featureId] : listIds(reshape.featureIds);
   const features = await readFeatures(context, layer, featureIds);
   if (features.length === 0) {
     throw createFeatureChangedError(layer);

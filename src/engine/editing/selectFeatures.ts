@@ -1,4 +1,5 @@
 import type {Selection} from '../../model/feature';
+import {packIds} from '../../model/featureIds';
 import type {Position} from '../../model/geometry';
 import {createTransformer} from '../../model/projections/transform';
 import {computePathBounds} from '../geometry/bounds';
@@ -88,7 +89,7 @@ export async function selectInPolygon(
 ): Promise<Selection> {
   const selection: Selection = {};
   for (const features of await loadShownFeatures(context, scale, layerId)) {
-    selection[features.layer.id] = findIntersectingIds(features, vertices);
+    selection[features.layer.id] = packIds(findIntersectingIds(features, vertices));
   }
   return selection;
 }
@@ -107,7 +108,7 @@ export async function selectUnselected(
       .filter(
         (_, index) => !isSelected[index] && !store.isDeleted(index) && (!mask || mask[index]),
       );
-    selection[layerId] = Array.from(unselectedIds);
+    selection[layerId] = packIds(Array.from(unselectedIds));
   }
   return selection;
 }

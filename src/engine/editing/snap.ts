@@ -1,4 +1,5 @@
 import type {Selection} from '../../model/feature';
+import {createIdTest, listIds, type FeatureIds} from '../../model/featureIds';
 import type {Position} from '../../model/geometry';
 import type {Crs} from '../../model/projections/crs';
 import {createTransformer} from '../../model/projections/transform';
@@ -15,13 +16,13 @@ type Candidate = NearestPoint & {kind: SnapPoint['kind']; features: ShownFeature
 function listCandidates(
   features: ShownFeatures,
   mapProbe: MapProbe,
-  excludedIds: Set<number>,
+  isExcluded: (featureId: number) => boolean,
 ): Candidate[] {
   const {store, mask, projection, crs} = features;
   return LayerProbe.create(mapProbe, projection, crs).flatMap(probe => {
     const indexes = store.search(probe.getBox(SNAP_RADIUS_DP));
     return (indexes.length > MAX_CANDIDATE_COUNT ? [] : indexes)
-      .filter(index => (!mask || mask[index]) && !excludedIds.has(store.featureIds[index]))
+      .filter(index => (!mask || mask[index]) && !isExcluded(store.featureIds[index]))
       .flatMap((index): Candidate[] => {
         const {vertex, edge} = probe.measureProximity(store, index);
         return [
@@ -37,7 +38,7 @@ export async function findSnap(
   {crs, excluded, ...probe}: MapProbe & {crs: Crs; excluded: Selection},
 ): Promise<SnapPoint | null> {
   const candidates = (await loadShownFeatures(context, probe.scale))
-    .flatMap(features => listCandidates(features, probe, new Set(excluded[features.layer.id])))
+    .flatMap(features => listCandidates(features, probe, createIdTest(excluded[features.layer.id])))
     .filter(({distanceDp}) => distanceDp <= SNAP_RADIUS_DP)
     .sort((first, second) => first.distanceDp - second.distanceDp);
   const nearest = candidates.find(({kind}) => kind === 'vertex') ?? candidates[0];
@@ -55,13 +56,15 @@ export async function findSnap(
 
 export async function findNearestFeatureVertex(
   {workspace}: EngineContext,
-  {layerId, featureIds, position}: {layerId: string; featureIds: number[]; position: Position},
+  {layerId, featureIds, position}: {layerId: string; featureIds: FeatureIds; position: Position},
 ): Promise<Position | null> {
   const store = await workspace.getGeometryStore(layerId);
   const {coordinates, vertexStarts} = store;
   let nearest: Position | null = null;
   let nearestDistance = Infinity;
-  for (const index of featureIds.map(id => store.indexOf(id)).filter(found => found >= 0)) {
+  for (const index of listIds(featureIds)
+    .map(id => store.indexOf(id))
+    .filter(found => found >= 0)) {
     store.loadVertices(index);
     const end = vertexStarts[store.partEnds[index]] * 2;
     for (let offset = vertexStarts[store.partStarts[index]] * 2; offset < end; offset += 2) {

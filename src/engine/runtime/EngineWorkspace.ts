@@ -1,5 +1,5 @@
 import type {Sqlite3Static} from '@sqlite.org/sqlite-wasm';
-import type {Selection} from '../../model/feature';
+import {listIds} from '../../model/featureIds';
 import {getLayer, getVectorLayer, type Layer, type VectorLayer} from '../../model/layer';
 import type {WorkspaceUpdate} from '../../model/protocol/messages';
 import type {MapProjection} from '../../model/workspace';
@@ -14,7 +14,7 @@ export class EngineWorkspace {
   /** Topmost first. An unchanged layer keeps its object identity between requests. */
   layers: Layer[] = [];
   mapProjection: MapProjection | null = null;
-  private selection: Selection = {};
+  private selection: Record<string, number[]> = {};
   private readonly dataByLayerId = new Map<string, LayerData>();
   /** Geometry of layers that are about to be added. */
   private readonly preloadedStores = new Map<string, GeometryStore>();
@@ -74,7 +74,9 @@ export class EngineWorkspace {
         delete this.selection[layerId];
       }
     }
-    Object.assign(this.selection, update.changedSelection);
+    for (const [layerId, featureIds] of Object.entries(update.changedSelection)) {
+      this.selection[layerId] = listIds(featureIds);
+    }
     for (const layer of update.changedLayers) {
       if (layer.kind === 'vector') {
         this.updateData(layer);

@@ -5,6 +5,7 @@ import type {FeatureChange} from '../../model/changes/change';
 import {createVectorLayer} from '../../model/createLayer';
 import {AppError} from '../../model/errors/AppError';
 import type {FieldDefinition, Selection} from '../../model/feature';
+import {packIds} from '../../model/featureIds';
 import {appendFields} from '../../model/featureTable';
 import {mergeBounds} from '../../model/geometry';
 import {assertLayerReady, type VectorLayer} from '../../model/layer';
@@ -136,7 +137,10 @@ export class ScriptWorkspace {
 
   changeView(viewChange: ViewChange): void {
     this.view = viewChange.type === 'view' ? viewChange.view : this.view;
-    this.uncommitted.viewChange = viewChange;
+    this.uncommitted.viewChange =
+      viewChange.type === 'zoom' && Array.isArray(viewChange.featureIds)
+        ? {...viewChange, featureIds: packIds(viewChange.featureIds)}
+        : viewChange;
   }
 
   hasUncommittedChanges(): boolean {
@@ -151,7 +155,7 @@ export class ScriptWorkspace {
     this.read();
     const commit = this.uncommitted;
     Object.keys(commit.selection).forEach(
-      layerId => (commit.selection[layerId] = this.getSelection(layerId)),
+      layerId => (commit.selection[layerId] = packIds(this.getSelection(layerId))),
     );
     this.uncommitted = {edits: [], selection: {}, viewChange: null};
     return commit;

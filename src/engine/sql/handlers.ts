@@ -1,5 +1,6 @@
 import {createId} from '../../model/createId';
 import {AppError} from '../../model/errors/AppError';
+import {packIds} from '../../model/featureIds';
 import * as protocol from '../../model/protocol/sql';
 import {writeLayerSnapshot} from '../import/writeLayerSnapshot';
 import {handle} from '../runtime/EngineContext';
@@ -68,7 +69,7 @@ export const sqlHandlers = [
   }),
 
   handle(protocol.getResultFeatureIds, ({resultId}) =>
-    [...new Set(getResult(resultId).rowFeatures?.featureIds)].filter(id => id !== null),
+    packIds([...new Set(getResult(resultId).rowFeatures?.featureIds)].filter(id => id !== null)),
   ),
 
   handle(protocol.saveResult, async ({resultId, directory}, context) => {

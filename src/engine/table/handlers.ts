@@ -1,3 +1,4 @@
+import {packIds} from '../../model/featureIds';
 import {
   countTableRows,
   getFieldStatistics,
@@ -49,7 +50,9 @@ export const tableHandlers: Handler[] = [
   handle(getTableRows, async ({query, offset, limit}, context) =>
     (await getView(context, query)).readRows(offset, limit),
   ),
-  handle(listTableRowIds, async (query, context) => (await getView(context, query)).listIds()),
+  handle(listTableRowIds, async (query, context) =>
+    packIds((await getView(context, query)).listIds()),
+  ),
   handle(getFieldStatistics, async ({query, column}, context) =>
     computeStatistics(await getView(context, query), column),
   ),

@@ -1,11 +1,19 @@
 import {AppError} from '../errors/AppError';
 import type {AttributeValue, Feature, Field, FieldDefinition} from '../feature';
+import {countIds, type FeatureIds} from '../featureIds';
 import {appendFields} from '../featureTable';
 import {createEmptyExtent, extendExtent, type GeometryExtent} from '../geometryParts';
 import type {VectorLayer} from '../layer';
 import {encodeWkb} from '../wkb/encodeWkb';
 import {encodeHex} from '../wkb/hex';
-import type {AssignChange, Change, DeleteChange, RowsChange, UndoableProperties} from './change';
+import type {
+  AssignChange,
+  Change,
+  ChangedIds,
+  DeleteChange,
+  RowsChange,
+  UndoableProperties,
+} from './change';
 
 /** The parts of a feature to write. Absent parts and attributes are left as they are. */
 export type FeaturePatch = Partial<Omit<Feature, 'id'>>;
@@ -88,18 +96,22 @@ export function updateFeatures(layer: VectorLayer, patches: IdentifiedPatch[]): 
   return buildRowsChanges('update', layer, patches);
 }
 
+function encodeIds(featureIds: FeatureIds): ChangedIds {
+  return {idsJson: JSON.stringify(featureIds), idCount: countIds(featureIds)};
+}
+
 /** Writes the same attributes, style or label override to all the features. */
 export function assignFeatures(
   layer: VectorLayer,
-  featureIds: number[],
+  featureIds: FeatureIds,
   patch: Omit<FeaturePatch, 'geometry'>,
 ): AssignChange[] {
   const values = encodePatch(layer, patch);
-  return [{type: 'assign', layerId: layer.id, idsJson: JSON.stringify(featureIds), values}];
+  return [{type: 'assign', layerId: layer.id, ...encodeIds(featureIds), values}];
 }
 
-export function deleteFeatures(layer: VectorLayer, featureIds: number[]): DeleteChange[] {
-  return [{type: 'delete', layerId: layer.id, idsJson: JSON.stringify(featureIds)}];
+export function deleteFeatures(layer: VectorLayer, featureIds: FeatureIds): DeleteChange[] {
+  return [{type: 'delete', layerId: layer.id, ...encodeIds(featureIds)}];
 }
 
 export function addFields(layer: VectorLayer, definitions: FieldDefinition[]): Change[] {

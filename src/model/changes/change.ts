@@ -15,18 +15,23 @@ export interface RowsChange {
   extent?: GeometryExtent;
 }
 
-/** Gives the features of the JSON array `idsJson` the same values, by column. */
-export interface AssignChange {
+export interface ChangedIds {
+  /** The JSON of a `FeatureIds`: a list or a bitset. */
+  idsJson: string;
+  /** May be absent for a list. */
+  idCount?: number;
+}
+
+/** Gives the features the same values, by column. */
+export interface AssignChange extends ChangedIds {
   type: 'assign';
   layerId: string;
-  idsJson: string;
   values: Record<string, AttributeValue>;
 }
 
-export interface DeleteChange {
+export interface DeleteChange extends ChangedIds {
   type: 'delete';
   layerId: string;
-  idsJson: string;
 }
 
 /**

@@ -1,4 +1,5 @@
 import type {AttributeValue} from '../feature';
+import {BITS_PER_WORD} from '../featureIds';
 import {getAttributeTable, getBaseTables, getGeometryTable} from '../featureTable';
 import type {AssignChange, FeatureChange, RestoreChange, RowsChange} from './change';
 
@@ -12,6 +13,18 @@ interface RowSource {
   from: string;
   parameters: AttributeValue[];
   getValue(column: string): string;
+}
+
+const BIT_INDEXES = Array.from({length: BITS_PER_WORD}, (_, index) => index);
+const BITSET_IDS_QUERY = `SELECT word.key * ${BITS_PER_WORD} + bit.value
+  FROM json_each(?, '$.words') AS word CROSS JOIN json_each('[${BIT_INDEXES.join()}]') AS bit
+  WHERE word.value <> 0 AND (word.value >> bit.value) & 1`;
+/** Six digits and a comma. */
+const LISTED_ID_LENGTH = 7;
+
+/** Returns a query for the ids, which takes `idsJson` as its parameter. */
+function getIdsQuery(idsJson: string): string {
+  return idsJson.startsWith('{') ? BITSET_IDS_QUERY : 'SELECT value FROM json_each(?)';
 }
 
 function decodeValue(column: string, expression: string): string {
@@ -44,7 +57,7 @@ export function getOperation(change: FeatureChange): 'insert' | 'update' | 'dele
 /** Returns a query for the feature ids that the change names. */
 export function getChangedIdsStatement(change: FeatureChange): SqlStatement {
   if ('idsJson' in change) {
-    return {sql: 'SELECT value FROM json_each(?)', parameters: [change.idsJson]};
+    return {sql: getIdsQuery(change.idsJson), parameters: [change.idsJson]};
   }
   const {from, parameters, getValue} = getRowSource(change);
   return {sql: `SELECT ${getValue('fid')} FROM ${from}`, parameters};
@@ -91,7 +104,7 @@ function getAssignStatements(table: string, {values, idsJson}: AssignChange): Sq
       sql: `UPDATE ${baseTable} SET ${columns
         .map(column => `${column} = ${decodeValue(column, '?')}`)
         .join()}
-            WHERE fid IN (SELECT value FROM json_each(?))`,
+            WHERE fid IN (${getIdsQuery(idsJson)})`,
       parameters: [...columns.map(column => values[column]), idsJson],
     }));
 }
@@ -100,7 +113,7 @@ function getAssignStatements(table: string, {values, idsJson}: AssignChange): Sq
 export function getChangeStatements(table: string, change: FeatureChange): SqlStatement[] {
   if (change.type === 'delete') {
     return getBaseTables(table).map(baseTable => ({
-      sql: `DELETE FROM ${baseTable} WHERE fid IN (SELECT value FROM json_each(?))`,
+      sql: `DELETE FROM ${baseTable} WHERE fid IN (${getIdsQuery(change.idsJson)})`,
       parameters: [change.idsJson],
     }));
   }
@@ -112,10 +125,15 @@ export function getChangeStatements(table: string, change: FeatureChange): SqlSt
     : getUpdateStatements(table, change);
 }
 
-/** Returns the length of the change's JSON data; a `restore` counts as too long to replay. */
+/**
+ * Returns the length of the change's JSON data, as a measure of the cost of replaying it. A bitset
+ * counts as the list that it stands for, and a `restore` as too long to replay.
+ */
 export function getChangeLength(change: FeatureChange): number {
   if (change.type === 'restore') {
     return Infinity;
   }
-  return ('idsJson' in change ? change.idsJson : change.rowsJson).length;
+  return 'idsJson' in change
+    ? Math.max(change.idsJson.length, (change.idCount ?? 0) * LISTED_ID_LENGTH)
+    : change.rowsJson.length;
 }

@@ -1,3 +1,4 @@
+import type {FeatureIds} from '../featureIds';
 import type {Geometry, GeometryKind, Position} from '../geometry';
 import type {Crs} from '../projections/crs';
 import type {VertexEdit, VertexReference} from './vertexEdits';
@@ -45,7 +46,7 @@ export interface DrawDraft extends Sketch {
 export interface CutDraft extends Sketch {
   type: 'hole' | 'split';
   layerId: string;
-  featureIds: number[];
+  featureIds: FeatureIds;
 }
 
 export interface VertexDraft {
@@ -61,7 +62,7 @@ export interface VertexDraft {
 export interface MoveDraft {
   type: 'move' | 'duplicate';
   layerId: string;
-  featureIds: number[];
+  featureIds: FeatureIds;
   crs: Crs;
   /** The vertex that follows the crosshair. */
   anchor: Position;

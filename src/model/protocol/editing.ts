@@ -3,6 +3,7 @@ import type {ShapeMeasures} from '../editing/measureShape';
 import type {VertexPath} from '../editing/paths';
 import type {VertexEdit} from '../editing/vertexEdits';
 import type {Feature, Selection} from '../feature';
+import type {FeatureIds} from '../featureIds';
 import type {Geometry, GeometryKind, Position} from '../geometry';
 import type {Crs} from '../projections/crs';
 import type {Point} from '../viewport';
@@ -89,7 +90,7 @@ export const getOutlines = defineMethod<{features: Selection}, VertexPath[][]>(
 
 /** Returns the vertex of the features that is nearest to `position`; both are in the layer CRS. */
 export const findNearestVertex = defineMethod<
-  {layerId: string; featureIds: number[]; position: Position},
+  {layerId: string; featureIds: FeatureIds; position: Position},
   Position | null
 >('findNearestVertex', 'view');
 
@@ -105,9 +106,9 @@ export const findShapeProblem = defineMethod<{geometry: Geometry}, ShapeProblem 
 
 /** Geometries and offsets are in the layer CRS. */
 export type Reshape =
-  | {type: 'hole' | 'split'; featureIds: number[]; cutter: Geometry}
-  | {type: 'move' | 'duplicate'; featureIds: number[]; from: Position; to: Position}
-  | {type: 'merge'; featureIds: number[]; keptFeatureId: number}
+  | {type: 'hole' | 'split'; featureIds: FeatureIds; cutter: Geometry}
+  | {type: 'move' | 'duplicate'; featureIds: FeatureIds; from: Position; to: Position}
+  | {type: 'merge'; featureIds: FeatureIds; keptFeatureId: number}
   | {
       type: 'vertices';
       featureId: number;

@@ -1,5 +1,6 @@
 import type {DisplayList} from '../displayList';
 import type {SerializedError} from '../errors/AppError';
+import type {FeatureIds} from '../featureIds';
 import type {Bounds, Geometry} from '../geometry';
 import type {VectorLayer} from '../layer';
 import type {Crs} from '../projections/crs';
@@ -68,6 +69,6 @@ export const renderLabels = defineMethod<
  * Features on both sides of the antimeridian get longitudes above 180, not the whole world.
  */
 export const getDisplayBounds = defineMethod<
-  {layerId: string; featureIds: number[] | null},
+  {layerId: string; featureIds: FeatureIds | null},
   Bounds | null
 >('getDisplayBounds', 'view');

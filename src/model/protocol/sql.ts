@@ -1,5 +1,6 @@
 import type {Change} from '../changes/change';
 import type {AttributeValue, FieldType} from '../feature';
+import type {FeatureIds} from '../featureIds';
 import type {MeasureMethod} from '../measure/surface';
 import type {Crs} from '../projections/crs';
 import type {LayerContent} from './import';
@@ -49,7 +50,7 @@ export const getResultRows = defineMethod<
 >('getResultRows', 'query');
 
 /** Returns the distinct features of `QueryResult.layerId` that the rows stand for. */
-export const getResultFeatureIds = defineMethod<{resultId: string}, number[]>(
+export const getResultFeatureIds = defineMethod<{resultId: string}, FeatureIds>(
   'getResultFeatureIds',
   'query',
 );

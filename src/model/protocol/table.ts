@@ -1,4 +1,5 @@
 import type {AttributeValue} from '../feature';
+import type {FeatureIds} from '../featureIds';
 import {defineMethod} from './method';
 
 /** Which rows of a layer the table shows, within the layer's filter, and in what order. */
@@ -43,7 +44,7 @@ export const getTableRows = defineMethod<
   TableRow[]
 >('getTableRows', 'table');
 
-export const listTableRowIds = defineMethod<TableQuery, number[]>('listTableRowIds', 'table');
+export const listTableRowIds = defineMethod<TableQuery, FeatureIds>('listTableRowIds', 'table');
 
 export const getFieldStatistics = defineMethod<
   {query: TableQuery; column: string},

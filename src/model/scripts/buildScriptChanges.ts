@@ -7,6 +7,7 @@ import type {Change, FeatureChange, RowsChange} from '../changes/change';
 import {createVectorLayer} from '../createLayer';
 import {AppError} from '../errors/AppError';
 import type {FieldDefinition} from '../feature';
+import {createBitset, type FeatureIds} from '../featureIds';
 import {appendFields} from '../featureTable';
 import {getVectorLayer, type Layer, type VectorLayer} from '../layer';
 import type {Crs} from '../projections/crs';
@@ -23,8 +24,16 @@ export function assertScriptData(condition: unknown, subject: string): asserts c
   }
 }
 
-export function isFeatureIdList(value: unknown): value is number[] {
-  return Array.isArray(value) && value.every(id => Number.isInteger(id) && id > 0);
+export function checkFeatureIds(ids: FeatureIds, subject: string): FeatureIds {
+  if (Array.isArray(ids)) {
+    assertScriptData(
+      ids.every(id => Number.isInteger(id) && id > 0),
+      subject,
+    );
+    return ids;
+  }
+  assertScriptData(Array.isArray(ids?.words) && ids.words.every(Number.isInteger), subject);
+  return createBitset(ids.words);
 }
 
 function checkField({name, type, width, dateKind}: FieldDefinition): FieldDefinition {

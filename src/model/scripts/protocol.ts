@@ -2,6 +2,7 @@
 import type {FeatureChange} from '../changes/change';
 import {serializeError, type SerializedError} from '../errors/AppError';
 import type {FieldDefinition, Selection} from '../feature';
+import type {FeatureIds} from '../featureIds';
 import type {WorkspaceUpdate} from '../protocol/messages';
 
 export const PYTHON_PAGE_NAME = 'python.html';
@@ -36,7 +37,7 @@ export type ScriptEdit =
 export type ViewChange =
   | {type: 'view'; view: ScriptView}
   /** Null `featureIds` stand for the whole layer. */
-  | {type: 'zoom'; layerId: string; featureIds: number[] | null};
+  | {type: 'zoom'; layerId: string; featureIds: FeatureIds | null};
 
 /** What a script did since its previous `commit()`. */
 export interface ScriptCommit {

@@ -2,6 +2,7 @@ import {assignFeatures} from '../../model/changes/buildChanges';
 import type {Change, UndoableProperties} from '../../model/changes/change';
 import {createId} from '../../model/createId';
 import type {LabelOverride} from '../../model/feature';
+import type {FeatureIds} from '../../model/featureIds';
 import type {GeometryKind} from '../../model/geometry';
 import {getVectorLayer, type VectorLayer} from '../../model/layer';
 import {getFeatureDetails, type FeatureReference} from '../../model/protocol/editing';
@@ -23,7 +24,11 @@ interface StyleActions {
   /** Features with their own style keep it, unless `replacesFeatureStyles` is set. */
   setDefaultStyle(layerId: string, style: Style, replacesFeatureStyles?: boolean): Promise<void>;
   /** Null returns the features to the layer default. */
-  setFeatureStyle(layerId: string, featureIds: number[], style: FeatureStyle | null): Promise<void>;
+  setFeatureStyle(
+    layerId: string,
+    featureIds: FeatureIds,
+    style: FeatureStyle | null,
+  ): Promise<void>;
   /** "Style as…": makes `source` the default style of the layer. */
   copyToDefaultStyle(source: StyleSource, layerId: string): Promise<void>;
   /** Rejects, naming the field or token, unless the expression is valid for the layer. */
@@ -35,7 +40,7 @@ function setProperties(layer: VectorLayer, properties: UndoableProperties): Chan
   return {type: 'setProperties', layerId: layer.id, properties};
 }
 
-function assignStyle(layer: VectorLayer, featureIds: number[], style: FeatureStyle): Change[] {
+function assignStyle(layer: VectorLayer, featureIds: FeatureIds, style: FeatureStyle): Change[] {
   const json = JSON.stringify(style);
   const styleId =
     Object.keys(layer.styles).find(id => JSON.stringify(layer.styles[id]) === json) ?? createId();

@@ -2,6 +2,7 @@ import type {Change} from '../../model/changes/change';
 import type {AttributeTexts, Draft, DrawDraft, MoveDraft} from '../../model/editing/tool';
 import {AppError} from '../../model/errors/AppError';
 import type {Selection} from '../../model/feature';
+import {combineIds, type FeatureIds} from '../../model/featureIds';
 import type {Position} from '../../model/geometry';
 import {getVectorLayer, type Layer} from '../../model/layer';
 import {
@@ -34,7 +35,7 @@ interface FeatureEditState {
   saveDraft(draft: Exclude<Draft, MoveDraft>): Promise<void>;
   /** `target` is the new position of the anchor, in the draft's CRS. */
   saveMove(draft: MoveDraft, target: Position): Promise<void>;
-  merge(layerId: string, featureIds: number[], keptFeatureId: number): Promise<void>;
+  merge(layerId: string, featureIds: FeatureIds, keptFeatureId: number): Promise<void>;
   /** Returns the attributes of the feature that was last drawn in the layer. */
   loadLastTexts(layerId: string): Promise<AttributeTexts | null>;
 }
@@ -71,7 +72,7 @@ export const featureEditStore = defineWorkspaceStore<FeatureEditState>((context,
     set({
       drawnFeatures: {
         ...drawnFeatures,
-        [layerId]: [...(drawnFeatures[layerId] ?? []), lastFeatureId],
+        [layerId]: combineIds(drawnFeatures[layerId] ?? [], [lastFeatureId], 'add'),
       },
     });
   }

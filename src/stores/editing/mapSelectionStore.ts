@@ -1,6 +1,7 @@
 import {listShownLayers} from '../../model/editing/shownLayers';
 import type {SelectTool} from '../../model/editing/tool';
 import type {Selection} from '../../model/feature';
+import {countIds, createIdTest} from '../../model/featureIds';
 import type {Position} from '../../model/geometry';
 import {getMapBounds, mergeAllBounds} from '../../model/mapBounds';
 import {
@@ -26,7 +27,7 @@ interface MapSelectionActions {
 }
 
 export function countSelected(selection: Selection): number {
-  return Object.values(selection).reduce((sum, featureIds) => sum + featureIds.length, 0);
+  return Object.values(selection).reduce((sum, featureIds) => sum + countIds(featureIds), 0);
 }
 
 export const mapSelectionStore = defineWorkspaceStore<MapSelectionActions>(context => {
@@ -57,7 +58,7 @@ export const mapSelectionStore = defineWorkspaceStore<MapSelectionActions>(conte
       const {selection} = getSelection();
       const hit =
         mode === 'remove'
-          ? hits.find(candidate => selection[candidate.layerId]?.includes(candidate.featureId))
+          ? hits.find(candidate => createIdTest(selection[candidate.layerId])(candidate.featureId))
           : hits[0];
       applySelection(hit ? {[hit.layerId]: [hit.featureId]} : {}, mode);
     },

@@ -2,6 +2,7 @@ import {convertPosition} from '../../model/editing/convertPosition';
 import {countPathVertices, listPaths} from '../../model/editing/paths';
 import type {CutDraft, MoveDraft} from '../../model/editing/tool';
 import {AppError} from '../../model/errors/AppError';
+import type {FeatureIds} from '../../model/featureIds';
 import type {GeometryKind} from '../../model/geometry';
 import {getVectorLayer} from '../../model/layer';
 import {findNearestVertex} from '../../model/protocol/editing';
@@ -22,10 +23,10 @@ interface ToolLaunchActions {
   startMeasuring(): void;
   /** Also shows the layer if it is hidden. */
   startDrawing(layerId: string, kind: GeometryKind): Promise<void>;
-  startCutting(type: CutDraft['type'], layerId: string, featureIds: number[]): void;
+  startCutting(type: CutDraft['type'], layerId: string, featureIds: FeatureIds): void;
   startVertexEditing(layerId: string, featureId: number): Promise<void>;
   /** Brings the nearest vertex of the features under the crosshair. */
-  startMoving(type: MoveDraft['type'], layerId: string, featureIds: number[]): Promise<void>;
+  startMoving(type: MoveDraft['type'], layerId: string, featureIds: FeatureIds): Promise<void>;
 }
 
 function createMissingGeometryError(layerName: string): AppError {

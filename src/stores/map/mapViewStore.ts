@@ -1,3 +1,4 @@
+import type {FeatureIds} from '../../model/featureIds';
 import type {Bounds, Position} from '../../model/geometry';
 import {getLayer, type Layer} from '../../model/layer';
 import {
@@ -52,8 +53,8 @@ interface MapViewState {
   /** These report their own failures, and do nothing where there is no geometry. */
   zoomToLayer(layerId: string): Promise<void>;
   zoomToAll(): Promise<void>;
-  zoomToFeatures(layerId: string, featureIds: number[]): Promise<void>;
-  panToFeatures(layerId: string, featureIds: number[]): Promise<void>;
+  zoomToFeatures(layerId: string, featureIds: FeatureIds): Promise<void>;
+  panToFeatures(layerId: string, featureIds: FeatureIds): Promise<void>;
 }
 
 function createEmptyMapView({crs}: MapProjection): MapView {
@@ -95,7 +96,10 @@ export const mapViewStore = defineWorkspaceStore<MapViewState>((context, set, ge
     return bounds && mapCrs ? getMapBounds(bounds, crs ?? mapCrs, mapCrs) : null;
   }
 
-  async function findBounds(layerId: string, featureIds: number[] | null): Promise<Bounds | null> {
+  async function findBounds(
+    layerId: string,
+    featureIds: FeatureIds | null,
+  ): Promise<Bounds | null> {
     const layer = getLayer(repository.state.layers, layerId);
     if (layer.kind === 'thematic') {
       return findBounds(layer.baseLayerId, featureIds);

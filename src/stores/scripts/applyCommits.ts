@@ -5,7 +5,7 @@ import {resolveCrsDeclarations} from '../../model/protocol/projections';
 import {
   assertScriptData,
   buildScriptChanges,
-  isFeatureIdList,
+  checkFeatureIds,
 } from '../../model/scripts/buildScriptChanges';
 import type {ScriptCommit, ScriptEdit, ViewChange} from '../../model/scripts/protocol';
 import {getScaleForDenominator, getScaleLimits} from '../../model/viewport';
@@ -54,8 +54,9 @@ async function applyViewChange(context: WorkspaceContext, change: ViewChange): P
   await map.restored;
   if (change.type === 'zoom') {
     const {layerId, featureIds} = change;
-    assertScriptData(featureIds === null || isFeatureIdList(featureIds), 'zoom target');
-    await (featureIds ? map.zoomToFeatures(layerId, featureIds) : map.zoomToLayer(layerId));
+    await (featureIds === null
+      ? map.zoomToLayer(layerId)
+      : map.zoomToFeatures(layerId, checkFeatureIds(featureIds, 'zoom target')));
   } else if (mapProjection) {
     const {x, y, scale: denominator} = change.view;
     assertScriptData([x, y, denominator].every(Number.isFinite), 'view');
@@ -72,8 +73,11 @@ export async function applyCommits(
   initialLayers: Layer[],
 ): Promise<void> {
   const edits = commits.flatMap(commit => commit.edits);
-  const selection = Object.assign({}, ...commits.map(commit => commit.selection));
-  assertScriptData(Object.values(selection).every(isFeatureIdList), 'selection');
+  const selection = Object.fromEntries(
+    commits
+      .flatMap(commit => Object.entries(commit.selection))
+      .map(([layerId, ids]) => [layerId, checkFeatureIds(ids, 'selection')]),
+  );
   if (edits.length > 0) {
     const systems = await listSystems(context, edits, initialLayers);
     await context.getState(workspaceStore).applyChanges(layers => {

@@ -1,5 +1,6 @@
 import type {CallOptions} from '../../bridge/EngineClient';
 import type {AttributeValue} from '../../model/feature';
+import type {FeatureIds} from '../../model/featureIds';
 import type {MeasureMethod} from '../../model/measure/surface';
 import type {Crs} from '../../model/projections/crs';
 import type {LayerContent} from '../../model/protocol/import';
@@ -16,7 +17,7 @@ export interface QueryRows {
   /** A geometry is given as its type, such as `POLYGON`. */
   loadRows(offset: number, limit: number): Promise<AttributeValue[][]>;
   /** Finds the map features behind the rows; null when there are none. */
-  findFeatures: (() => Promise<{layerId: string; featureIds: number[]}>) | null;
+  findFeatures: (() => Promise<{layerId: string; featureIds: FeatureIds}>) | null;
   /** Writes the rows as a layer's snapshot, for "Save as layer" and for export. */
   buildLayer(directory: string, options?: CallOptions): Promise<LayerContent>;
   /** Replaces the default of "Save as layer", which adds a layer of `buildLayer`. */

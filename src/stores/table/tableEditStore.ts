@@ -1,6 +1,7 @@
 import type {CallOptions} from '../../bridge/EngineClient';
 import {assignFeatures, deleteFeatures} from '../../model/changes/buildChanges';
 import type {AttributeValue} from '../../model/feature';
+import type {FeatureIds} from '../../model/featureIds';
 import {getVectorLayer} from '../../model/layer';
 import {buildExpressionChanges} from '../../model/protocol/sql';
 import {defineWorkspaceStore} from '../context';
@@ -10,7 +11,7 @@ import {workspaceStore} from '../workspace/workspaceStore';
 interface TableEditActions {
   assignValue(
     layerId: string,
-    featureIds: number[],
+    featureIds: FeatureIds,
     fieldName: string,
     value: AttributeValue,
   ): Promise<void>;
@@ -21,7 +22,7 @@ interface TableEditActions {
     expression: string,
     options?: CallOptions,
   ): Promise<void>;
-  deleteRows(layerId: string, featureIds: number[]): Promise<void>;
+  deleteRows(layerId: string, featureIds: FeatureIds): Promise<void>;
 }
 
 export const tableEditStore = defineWorkspaceStore<TableEditActions>(context => {

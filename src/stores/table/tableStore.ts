@@ -1,5 +1,6 @@
 import type {CallOptions} from '../../bridge/EngineClient';
 import {serializeError, type SerializedError} from '../../model/errors/AppError';
+import type {CombineMode} from '../../model/featureIds';
 import {isVectorLayer, type Layer, type VectorLayer} from '../../model/layer';
 import {
   countTableRows,
@@ -11,7 +12,7 @@ import {
   type TableRow,
 } from '../../model/protocol/table';
 import {defineWorkspaceStore} from '../context';
-import {selectionStore, type SelectionMode} from '../workspace/selectionStore';
+import {selectionStore} from '../workspace/selectionStore';
 
 type RowOptions = Omit<TableQuery, 'layerId'>;
 
@@ -44,7 +45,7 @@ interface TableState extends RowOptions {
   cancelRefresh(): void;
   loadRows(query: TableQuery, offset: number, limit: number): Promise<TableRow[]>;
   loadStatistics(query: TableQuery, column: string, options: CallOptions): Promise<FieldStatistics>;
-  selectRows(query: TableQuery, mode: SelectionMode): Promise<void>;
+  selectRows(query: TableQuery, mode: CombineMode): Promise<void>;
 }
 
 const DEFAULT_ROW_OPTIONS: RowOptions = {sort: null, searchText: '', onlySelection: false};

@@ -1,5 +1,6 @@
 import type {Change} from '../../model/changes/change';
 import type {Selection} from '../../model/feature';
+import {combineIds, countIds, type CombineMode, type FeatureIds} from '../../model/featureIds';
 import {defineWorkspaceStore} from '../context';
 
 const DOCUMENT_KIND = 'selection';
@@ -7,36 +8,16 @@ const DOCUMENT_KIND = 'selection';
 /** A stable value for selectors: `selection[layerId] ?? NO_SELECTION`. */
 export const NO_SELECTION: number[] = [];
 
-export type SelectionMode = 'replace' | 'add' | 'remove' | 'toggle';
-
 interface SelectionState {
   /** Only layers with selected features have an entry. */
   selection: Selection;
   /** Changes the selection of one layer and leaves the other layers' as it is. */
-  select(layerId: string, featureIds: number[], mode?: SelectionMode): void;
+  select(layerId: string, featureIds: FeatureIds, mode?: CombineMode): void;
   /** Replaces the selection of all layers. */
   setSelection(selection: Selection): void;
   clear(): void;
   deselectDeleted(changes: Change[]): void;
   restore(): Promise<void>;
-}
-
-function subtractIds(featureIds: number[], removedIds: number[]): number[] {
-  const removed = new Set(removedIds);
-  return featureIds.filter(featureId => !removed.has(featureId));
-}
-
-function combineIds(selectedIds: number[], featureIds: number[], mode: SelectionMode): number[] {
-  switch (mode) {
-    case 'replace':
-      return featureIds;
-    case 'add':
-      return selectedIds.concat(subtractIds(featureIds, selectedIds));
-    case 'remove':
-      return subtractIds(selectedIds, featureIds);
-    case 'toggle':
-      return subtractIds(selectedIds, featureIds).concat(subtractIds(featureIds, selectedIds));
-  }
 }
 
 export const selectionStore = defineWorkspaceStore<SelectionState>((context, set, get) => {
@@ -46,7 +27,7 @@ export const selectionStore = defineWorkspaceStore<SelectionState>((context, set
     const layerIds = repository.state.layers.map(layer => layer.id);
     return Object.fromEntries(
       Object.entries(selection).filter(
-        ([id, featureIds]) => featureIds.length > 0 && layerIds.includes(id),
+        ([id, featureIds]) => countIds(featureIds) > 0 && layerIds.includes(id),
       ),
     );
   }

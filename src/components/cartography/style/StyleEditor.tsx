@@ -1,6 +1,7 @@
 import Pipette from 'lucide-react-native/icons/pipette';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {countIds} from '../../../model/featureIds';
 import type {VectorLayer} from '../../../model/layer';
 import type {Style} from '../../../model/style';
 import {
@@ -44,7 +45,9 @@ export function StyleEditor({layer}: {layer: VectorLayer}) {
   const {value: sample, error: sampleError} = useSelectionSample(layer.id, selectedIds);
   const parts = listStyleParts(layer);
   const [part, setPart] = useState<StylePart>(parts[0]);
-  const [target, setTarget] = useState<StyleTarget>(selectedIds.length > 0 ? 'selection' : 'layer');
+  const [target, setTarget] = useState<StyleTarget>(
+    countIds(selectedIds) > 0 ? 'selection' : 'layer',
+  );
   const [draft, setDraft] = useState<Style | null>(null);
   const [replacesFeatureStyles, setReplacesFeatureStyles] = useState(false);
   const leave = useDiscardGuard(draft !== null || replacesFeatureStyles);
@@ -88,12 +91,15 @@ export function StyleEditor({layer}: {layer: VectorLayer}) {
   const controls = (
     <>
       <ErrorCard error={save.error ?? sampleError} />
-      {selectedIds.length > 0 && (
+      {countIds(selectedIds) > 0 && (
         <SegmentedTabs<StyleTarget>
           label={t('style.target')}
           options={[
             {value: 'layer', label: t('style.wholeLayer')},
-            {value: 'selection', label: t('style.selection', {selectedCount: selectedIds.length})},
+            {
+              value: 'selection',
+              label: t('style.selection', {selectedCount: countIds(selectedIds)}),
+            },
           ]}
           value={target}
           onChange={setTarget}

@@ -1,4 +1,5 @@
 import {useCallback} from 'react';
+import {countIds, listIds, type FeatureIds} from '../../../model/featureIds';
 import type {Bounds, Geometry} from '../../../model/geometry';
 import {getFeatures} from '../../../model/protocol/features';
 import {getDisplayBounds} from '../../../model/protocol/map';
@@ -16,13 +17,13 @@ interface SelectionSample {
   styleId: string | null;
 }
 
-export function useSelectionSample(layerId: string, selectedIds: number[]) {
+export function useSelectionSample(layerId: string, selectedIds: FeatureIds) {
   const {engine} = useWorkspaceContext();
   const loadSample = useCallback(async (): Promise<SelectionSample | null> => {
-    if (selectedIds.length === 0) {
+    if (countIds(selectedIds) === 0) {
       return null;
     }
-    const params = {layerId, featureIds: selectedIds.slice(0, MAX_SAMPLE_COUNT)};
+    const params = {layerId, featureIds: listIds(selectedIds, MAX_SAMPLE_COUNT)};
     const features = await engine.call(getFeatures, params);
     return {
       geometries: features.flatMap(({geometry}) => geometry ?? []),

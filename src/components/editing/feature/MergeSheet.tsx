@@ -1,6 +1,7 @@
 import Combine from 'lucide-react-native/icons/combine';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {countIds, listIds, type FeatureIds} from '../../../model/featureIds';
 import {getFeatureTitles} from '../../../model/protocol/editing';
 import {useStore, useWorkspaceContext} from '../../../stores/context/useStore';
 import {featureEditStore} from '../../../stores/editing/featureEditStore';
@@ -20,7 +21,7 @@ const MAX_OFFERED_FEATURES = 100;
 
 interface MergeSheetProps {
   layerId: string;
-  featureIds: number[];
+  featureIds: FeatureIds;
   onClose(): void;
 }
 
@@ -30,13 +31,13 @@ export function MergeSheet({layerId, featureIds, onClose}: MergeSheetProps) {
   const {engine} = useWorkspaceContext();
   const mergeFeatures = useStore(featureEditStore, state => state.merge);
   const showUndoToast = useUndoToast();
-  const [keptId, setKeptId] = useState(featureIds[0]);
+  const [keptId, setKeptId] = useState(() => listIds(featureIds, 1)[0]);
   const hits = useLatestResult(
     useCallback(
       () =>
         engine.call(getFeatureTitles, {
           layerId,
-          featureIds: featureIds.slice(0, MAX_OFFERED_FEATURES),
+          featureIds: listIds(featureIds, MAX_OFFERED_FEATURES),
         }),
       [engine, layerId, featureIds],
     ),
@@ -50,7 +51,7 @@ export function MergeSheet({layerId, featureIds, onClose}: MergeSheetProps) {
   return (
     <Sheet
       title={t('merge.title')}
-      subtitle={t('merge.subtitle', {count: featureIds.length})}
+      subtitle={t('merge.subtitle', {count: countIds(featureIds)})}
       icon={Combine}
       onClose={onClose}
       footer={

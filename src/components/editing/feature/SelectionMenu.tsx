@@ -3,6 +3,7 @@ import ScanSearch from 'lucide-react-native/icons/scan-search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {listEditableLayers} from '../../../model/editing/shownLayers';
+import {countIds} from '../../../model/featureIds';
 import {useStore} from '../../../stores/context/useStore';
 import {countSelected, mapSelectionStore} from '../../../stores/editing/mapSelectionStore';
 import {selectionStore} from '../../../stores/workspace/selectionStore';
@@ -36,7 +37,7 @@ export function SelectionMenu({onClose}: {onClose(): void}) {
               chevron
               icon={getLayerIcon(layer)}
               title={layer.name}
-              value={formatNumber(selection[layer.id].length)}
+              value={formatNumber(countIds(selection[layer.id]))}
               onPress={() => setSelection({[layer.id]: selection[layer.id]})}
             />
           ))}
@@ -63,7 +64,7 @@ export function SelectionMenu({onClose}: {onClose(): void}) {
       actions={[vertexAction, ...editActions, ...viewActions, deleteAction]}
       onClose={onClose}
     >
-      {featureIds.length > 1 && (
+      {countIds(featureIds) > 1 && (
         <ListGroup>
           <ListRow
             chevron

@@ -8,6 +8,7 @@ import SquareDot from 'lucide-react-native/icons/square-dot';
 import Table from 'lucide-react-native/icons/table';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
+import {countIds, listIds, type FeatureIds} from '../../../model/featureIds';
 import type {GeometryKind} from '../../../model/geometry';
 import {useWorkspaceContext} from '../../../stores/context/useStore';
 import {identifyStore} from '../../../stores/editing/identifyStore';
@@ -22,7 +23,7 @@ import {useDraftGuard} from '../useDraftGuard';
 
 interface FeatureTarget {
   layerId: string;
-  featureIds: number[];
+  featureIds: FeatureIds;
   geometryKinds: GeometryKind[];
 }
 
@@ -42,7 +43,7 @@ export function useFeatureActions() {
     async function deleteFeatures(): Promise<void> {
       await context.getState(tableEditStore).deleteRows(layerId, featureIds);
       closeSheet();
-      showUndoToast(t('saved.deleted', {count: featureIds.length}));
+      showUndoToast(t('saved.deleted', {count: countIds(featureIds)}));
     }
 
     function showTable(): void {
@@ -92,10 +93,10 @@ export function useFeatureActions() {
       destructive: true,
       onPress: () => deleteFeatures().catch(toast.showError),
     };
-    const vertexAction: MenuAction | false = featureIds.length === 1 && {
+    const vertexAction: MenuAction | false = countIds(featureIds) === 1 && {
       label: t('feature.editVerticesLabel'),
       icon: Spline,
-      onPress: () => guardDraft(() => startVertexEditing(layerId, featureIds[0])),
+      onPress: () => guardDraft(() => startVertexEditing(layerId, listIds(featureIds, 1)[0])),
     };
     return {viewActions, editActions, vertexAction, deleteAction};
   };

@@ -1,0 +1,74 @@
+import {importGeoJson, openHeadlessApp, type HeadlessApp} from '../../dev/headless';
+import {queryRows} from '../../dev/headless/queryRows';
+import {countIds, MAX_UNPACKED_ID_COUNT} from '../../src/model/featureIds';
+import type {WorkspaceContext} from '../../src/stores/context';
+import {mapSelectionStore} from '../../src/stores/editing/mapSelectionStore';
+import {tableEditStore} from '../../src/stores/table/tableEditStore';
+import {selectionStore} from '../../src/stores/workspace/selectionStore';
+import {workspaceStore} from '../../src/stores/workspace/workspaceStore';
+
+const UNSELECTED_IDS = [1, 32, 63];
+const SELECTED_COUNT = MAX_UNPACKED_ID_COUNT + 1;
+
+let app: HeadlessApp;
+let context: WorkspaceContext;
+let layerId: string;
+
+const getSelectedIds = () => context.getState(selectionStore).selection[layerId];
+
+async function queryIds(condition: string) {
+  return (await queryRows(context, `SELECT fid FROM wells WHERE ${condition}`)).flat();
+}
+
+beforeAll(async () => {
+  app = await openHeadlessApp();
+  context = await app.createWorkspace();
+  const features = Array.from({length: SELECTED_COUNT + UNSELECTED_IDS.length}, () => ({
+    geometry: {type: 'Point' as const, coordinates: [38, 55]},
+    properties: {status: 'new'},
+  }));
+  layerId = (await importGeoJson(context, 'wells', features)).id;
+});
+
+beforeEach(async () => {
+  context.getState(selectionStore).select(layerId, UNSELECTED_IDS);
+  await context.getState(mapSelectionStore).invert(layerId);
+});
+
+afterEach(() => context.getState(workspaceStore).undo());
+
+afterAll(() => app.close());
+
+test('a large selection reaches the app as a bitset', () => {
+  expect(getSelectedIds()).toEqual({count: SELECTED_COUNT, words: expect.any(Array)});
+});
+
+test('inverting a bitset gives the other features', async () => {
+  await context.getState(mapSelectionStore).invert(layerId);
+
+  expect(getSelectedIds()).toEqual(UNSELECTED_IDS);
+});
+
+test('a bitset is restored from storage', async () => {
+  await context.getState(selectionStore).restore();
+
+  expect(countIds(getSelectedIds())).toBe(SELECTED_COUNT);
+});
+
+test('assigning to a bitset changes exactly its features', async () => {
+  await context.getState(tableEditStore).assignValue(layerId, getSelectedIds(), 'status', 'old');
+
+  expect(await queryIds("status = 'new'")).toEqual(UNSELECTED_IDS);
+});
+
+test('deleting a bitset leaves the other features', async () => {
+  await context.getState(tableEditStore).deleteRows(layerId, getSelectedIds());
+
+  expect(await queryIds('true')).toEqual(UNSELECTED_IDS);
+});
+
+test('deleting a bitset deselects it', async () => {
+  await context.getState(tableEditStore).deleteRows(layerId, getSelectedIds());
+
+  expect(getSelectedIds()).toBeUndefined();
+});
