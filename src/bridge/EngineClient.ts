@@ -11,6 +11,8 @@ export interface CallOptions {
   /** Aborting rejects the call with code `cancelled`. */
   signal?: AbortSignal;
   onProgress?: (fraction: number) => void;
+  /** Gets what the handler passes to `sendPart`, whose type the method documents. */
+  onPart?(part: unknown): void;
 }
 
 export interface Engine {
@@ -64,7 +66,7 @@ export class EngineClient implements Engine {
   call<Params, Result>(
     method: Method<Params, Result>,
     params: Params,
-    {signal, onProgress}: CallOptions = {},
+    {signal, onProgress, onPart}: CallOptions = {},
   ): Promise<Result> {
     if (signal?.aborted) {
       return Promise.reject(createCancellation());
@@ -78,6 +80,7 @@ export class EngineClient implements Engine {
         method: method.name,
         params,
         onProgress,
+        onPart,
         resolve,
         reject,
       };

@@ -15,6 +15,7 @@ export interface Request {
   method: string;
   params: unknown;
   onProgress?: (fraction: number) => void;
+  onPart?(part: unknown): void;
   resolve(result: unknown): void;
   reject(error: AppError): void;
 }
@@ -92,6 +93,8 @@ export class LaneClient {
     }
     if (message.type === 'progress') {
       request.onProgress?.(message.fraction);
+    } else if (message.type === 'part') {
+      request.onPart?.(message.part);
     } else if (message.type === 'chunk') {
       const {id, path, base64} = message;
       this.fileWrite = this.fileWrite.then(() => this.writeChunk(id, path, base64));

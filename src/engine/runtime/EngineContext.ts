@@ -17,6 +17,8 @@ export interface EngineContext extends FileAccess {
   workspace: EngineWorkspace;
   /** Takes 0 to 1. It is throttled, so it may be called for every feature. */
   reportProgress(fraction: number): void;
+  /** Sends a part of the result ahead of the rest, so that the app can start on it. */
+  sendPart(part: unknown): void;
   /**
    * Has the app append the chunks to `path`, whose directory must exist, waiting for each write.
    * Resolves to the number of bytes written.

@@ -65,6 +65,7 @@ export class RequestServer {
           this.send({type: 'progress', id, fraction: Math.min(fraction, 1)});
         }
       },
+      sendPart: part => this.send({type: 'part', id, part}),
       writeFile: (path, chunks) => this.writeFile(id, path, chunks),
       transferStore: (layerId, store) => {
         const buffers = store.getBuffers();

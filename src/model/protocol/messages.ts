@@ -25,6 +25,7 @@ export type MessageFromWorker =
   | {type: 'result'; id: number; result: unknown}
   | {type: 'error'; id: number; error: SerializedError}
   | {type: 'progress'; id: number; fraction: number}
+  | {type: 'part'; id: number; part: unknown}
   | {type: 'chunk'; id: number; path: string; base64: string};
 
 /**
