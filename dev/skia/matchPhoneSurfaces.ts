@@ -35,19 +35,9 @@ function premultiplyDecodedImages(canvasKit: CanvasKit): void {
   };
 }
 
-/** `Skia.Surface.Make` returns a premultiplied surface on a phone. */
+/** On a phone, `Skia.Surface.Make` returns a premultiplied surface whose snapshot is not a copy. */
 function premultiplySurfaces(canvasKit: CanvasKit): void {
-  canvasKit.MakeSurface = (width, height) => {
-    const pixels = canvasKit.Malloc(Uint8Array, width * height * BYTES_PER_PIXEL);
-    const imageInfo = createImageInfo(canvasKit, width, height);
-    const surface = canvasKit.MakeRasterDirectSurface(imageInfo, pixels, width * BYTES_PER_PIXEL);
-    if (surface) {
-      surface.getCanvas().clear(canvasKit.TRANSPARENT);
-      surface.dispose = () => {
-        surface.delete();
-        canvasKit.Free(pixels);
-      };
-    }
-    return surface;
-  };
+  const prototypeSurface = canvasKit.MakeSurface(1, 1)!;
+  canvasKit.MakeSurface = (width, height) =>
+    prototypeSurface.makeSurface(createImageInfo(canvasKit, width, height));
 }

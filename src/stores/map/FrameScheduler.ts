@@ -1,9 +1,9 @@
 import {EMPTY_DISPLAY_LIST} from '../../model/displayList';
-import type {DisplayList} from '../../model/displayList';
+import type {DisplayList, ImageItem} from '../../model/displayList';
 import {isCancellation, serializeError} from '../../model/errors/AppError';
 import type {SerializedError} from '../../model/errors/AppError';
 import type {Viewport} from '../../model/viewport';
-import type {Frame, FrameSource} from './frameSource';
+import type {EarlyImage, Frame, FrameSource} from './frameSource';
 
 /** The second request keeps the worker busy while the first result crosses the bridge. */
 const MAX_REQUESTS_PER_QUEUE = 2;
@@ -33,7 +33,10 @@ export class FrameScheduler {
   private viewport: Viewport | null = null;
   private publishTimer: ReturnType<typeof setTimeout> | null = null;
 
-  constructor(private readonly onFrames: (frameSet: FrameSet) => void) {}
+  constructor(
+    private readonly onFrames: (frameSet: FrameSet) => void,
+    private readonly onEarlyImage?: (image: EarlyImage) => void,
+  ) {}
 
   /** `sources` is bottom first. `viewport` is compared by identity. */
   update(sources: FrameSource[], viewport: Viewport): void {
@@ -120,6 +123,12 @@ export class FrameScheduler {
         this.schedulePublishing();
       }
     };
+    let earlyImageCount = 0;
+    const paintAhead = (item: ImageItem) => {
+      if (!signal.aborted) {
+        this.onEarlyImage?.({sourceId: state.source.id, viewport, item, index: earlyImageCount++});
+      }
+    };
     let displayList = EMPTY_DISPLAY_LIST;
     let error: SerializedError | null = null;
     try {
@@ -128,6 +137,7 @@ export class FrameScheduler {
         medium: 'screen',
         signal,
         showPartialFrame,
+        paintAhead,
       });
     } catch (cause) {
       error = isCancellation(cause) ? null : serializeError(cause);

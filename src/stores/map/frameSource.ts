@@ -1,4 +1,4 @@
-import type {DisplayList} from '../../model/displayList';
+import type {DisplayList, ImageItem} from '../../model/displayList';
 import type {RenderTarget} from '../../model/protocol/map';
 import type {Viewport} from '../../model/viewport';
 
@@ -7,6 +7,20 @@ export interface FrameRequest extends RenderTarget {
   signal: AbortSignal;
   /** Shows what there is so far, such as the cached tiles, while the rest is awaited. */
   showPartialFrame(displayList: DisplayList): void;
+  /**
+   * Takes the frame's first items in order, as they arrive, so that they are painted while the rest
+   * is awaited. The frame must start with these same objects.
+   */
+  paintAhead?(item: ImageItem): void;
+}
+
+/** An item of `FrameRequest.paintAhead`. */
+export interface EarlyImage {
+  sourceId: string;
+  viewport: Viewport;
+  item: ImageItem;
+  /** In the items of its frame. */
+  index: number;
 }
 
 /** Something that a map draws: a layer, the labels of all layers, the selection or a preview. */

@@ -28,7 +28,10 @@ interface SceneListener {
 
 /** Schedules the frames of some sources and paints them, skipping those that are overtaken. */
 class SheetPipeline {
-  readonly scheduler = new FrameScheduler(frameSet => this.enqueue(frameSet));
+  readonly scheduler = new FrameScheduler(
+    frameSet => this.enqueue(frameSet),
+    image => this.painter.paintAhead(image),
+  );
   readonly painter: SheetPainter;
   private waitingFrameSet: FrameSet | null = null;
   isPainting = false;
@@ -71,6 +74,9 @@ class SheetPipeline {
       }
     }
     this.isPainting = false;
+    if (this.scheduler.isComplete()) {
+      this.painter.discardDrafts();
+    }
   }
 }
 

@@ -9,6 +9,7 @@ import type {
   SkCanvas,
   Skia,
   SkPaint,
+  SkSurface,
   SkTypeface,
   StrokeCap,
   StrokeJoin,
@@ -48,14 +49,32 @@ interface Disposable {
 
 /** A long task on the app thread would delay taps, so painting pauses after this long. */
 const MAX_SLICE_MS = 12;
+/** A drawing call cannot pause, so one that covers a whole surface is split into bands. */
+const MAX_BAND_PIXEL_COUNT = 60_000;
+
+/** Returns a transparent surface, with its sides rounded to whole pixels. */
+export function createSurface(skia: SkiaApi, width: number, height: number): SkSurface {
+  const surface = skia.Surface.Make(
+    Math.max(1, Math.round(width)),
+    Math.max(1, Math.round(height)),
+  );
+  if (!surface) {
+    throw new Error(`cannot create surface: width=${width}, height=${height}`);
+  }
+  return surface;
+}
 
 /** A canvas whose units are dp, and the Skia objects that were created to draw on it. */
 export class PaintContext {
   readonly skia: SkiaApi;
   private readonly ownedObjects: Disposable[] = [];
-  private sliceStart = Date.now();
 
-  constructor(readonly graphics: Graphics, readonly canvas: SkCanvas, readonly pixelRatio: number) {
+  constructor(
+    readonly graphics: Graphics,
+    readonly canvas: SkCanvas,
+    readonly pixelRatio: number,
+    private sliceStart = Date.now(),
+  ) {
     this.skia = graphics.skia;
   }
 
@@ -81,11 +100,34 @@ export class PaintContext {
   /** Calls `draw` for each value, letting other tasks run in between. */
   async drawEach<Value>(values: Value[], draw: (value: Value) => void): Promise<void> {
     for (const value of values) {
-      draw(value);
       if (this.isSliceOver()) {
         await this.startNextSlice();
       }
+      draw(value);
     }
+  }
+
+  /** Calls `draw` once for each horizontal band of an area of pixels, clipped to that band. */
+  drawInBands(width: number, height: number, draw: () => void): Promise<void> {
+    const {canvas, skia} = this;
+    const bandHeight = Math.ceil(MAX_BAND_PIXEL_COUNT / width);
+    const tops = Array.from(
+      {length: Math.ceil(height / bandHeight)},
+      (_, index) => index * bandHeight,
+    );
+    return this.drawEach(tops, top => {
+      canvas.save();
+      canvas.clipRect(skia.XYWHRect(0, top, width, bandHeight), CLIP_INSIDE, false);
+      draw();
+      canvas.restore();
+    });
+  }
+
+  /** Returns the paint of an image or a saved layer. */
+  createOpacityPaint(opacity: number): SkPaint {
+    const paint = this.own(this.skia.Paint());
+    paint.setAlphaf(opacity);
+    return paint;
   }
 
   createFillPaint(color: string, opacity = 1): SkPaint {

@@ -1,10 +1,10 @@
 import type {SkImage} from '@shopify/react-native-skia';
 
 import type {Viewport} from '../../../model/viewport';
-import type {Frame} from '../../../stores/map/frameSource';
-import {PaintContext} from './PaintContext';
+import type {EarlyImage, Frame} from '../../../stores/map/frameSource';
+import {FrameDraft} from './FrameDraft';
 import type {Graphics} from './PaintContext';
-import {paintDisplayList} from './paintDisplayList';
+import {SheetSurface} from './SheetSurface';
 
 /** Beyond this many sheets, frames of different groups share one, to bound memory. */
 const MAX_GROUPED_SHEET_COUNT = 6;
@@ -20,6 +20,7 @@ export interface Sheet {
 export class SheetPainter {
   /** Bottom first. */
   sheets: Sheet[] = [];
+  private readonly draftsBySourceId = new Map<string, FrameDraft>();
 
   constructor(private readonly graphics: Graphics) {}
 
@@ -37,7 +38,22 @@ export class SheetPainter {
     this.replaceSheets(sheets);
   }
 
+  /** Starts on a frame that a later call of `paint` will get. It may be called at any time. */
+  paintAhead({sourceId, viewport, item, index}: EarlyImage): void {
+    if (index === 0) {
+      this.draftsBySourceId.get(sourceId)?.dispose();
+      this.draftsBySourceId.set(sourceId, new FrameDraft(this.graphics, viewport));
+    }
+    this.draftsBySourceId.get(sourceId)?.add(item);
+  }
+
+  discardDrafts(): void {
+    this.draftsBySourceId.forEach(draft => draft.dispose());
+    this.draftsBySourceId.clear();
+  }
+
   dispose(): void {
+    this.discardDrafts();
     this.replaceSheets([]);
   }
 
@@ -48,29 +64,67 @@ export class SheetPainter {
 
   /** `base` already holds the first of `frames`. */
   private async paintSheet(frames: Frame[], base: Sheet | undefined): Promise<Sheet> {
-    const {viewport} = frames[0];
-    const {pixelRatio} = viewport;
-    const [width, height] = [viewport.width, viewport.height].map(side =>
-      Math.max(1, Math.round(side * pixelRatio)),
-    );
-    const surface = this.graphics.skia.Surface.Make(width, height);
-    if (!surface) {
-      throw new Error(`cannot create surface: width=${width}, height=${height}`);
-    }
-    const context = new PaintContext(this.graphics, surface.getCanvas(), pixelRatio);
+    const [firstFrame] = frames;
+    const {viewport} = firstFrame;
+    const isStartedByFrame = !base && firstFrame.opacity === 1;
+    const surface = isStartedByFrame
+      ? await this.paintAlone(firstFrame)
+      : new SheetSurface(this.graphics, viewport);
     try {
       if (base) {
-        context.canvas.drawImage(base.image, 0, 0);
+        await surface.paintImage(base.image, 1);
       }
-      context.canvas.scale(pixelRatio, pixelRatio);
-      for (const frame of frames.slice(base?.frames.length)) {
-        await paintDisplayList(context, frame.displayList, frame.opacity, frame === frames[0]);
+      for (const frame of frames.slice(isStartedByFrame ? 1 : base?.frames.length)) {
+        await this.paintOver(surface, frame);
       }
-      return {viewport, frames, image: surface.makeImageSnapshot()};
+      return {viewport, frames, image: surface.createImage()};
     } finally {
-      context.release();
       surface.dispose();
     }
+  }
+
+  /** A translucent frame is blended as a whole, so that its items do not show through each other. */
+  private async paintOver(surface: SheetSurface, frame: Frame): Promise<void> {
+    if (frame.opacity === 1 && !this.findDraft(frame)) {
+      await surface.paintItems(frame.displayList.items, frame.displayList.signs);
+      return;
+    }
+    const frameSurface = await this.paintAlone(frame);
+    const image = frameSurface.createImage();
+    frameSurface.dispose();
+    await surface.paintImage(image, frame.opacity).finally(() => image.dispose());
+  }
+
+  /** Returns a surface with the items of `frame`, at full opacity. The caller must dispose it. */
+  private async paintAlone(frame: Frame): Promise<SheetSurface> {
+    const {items, signs} = frame.displayList;
+    const draft = await this.takeDraft(frame);
+    const surface = draft?.surface ?? new SheetSurface(this.graphics, frame.viewport);
+    try {
+      await surface.paintItems(items.slice(draft?.items.length), signs);
+      return surface;
+    } catch (error) {
+      surface.dispose();
+      throw error;
+    }
+  }
+
+  private findDraft(frame: Frame): [sourceId: string, draft: FrameDraft] | undefined {
+    return [...this.draftsBySourceId].find(([, draft]) => draft.isPrefixOf(frame));
+  }
+
+  private async takeDraft(frame: Frame): Promise<FrameDraft | null> {
+    const entry = this.findDraft(frame);
+    if (!entry) {
+      return null;
+    }
+    const [sourceId, draft] = entry;
+    this.draftsBySourceId.delete(sourceId);
+    if (await draft.waitForPainting()) {
+      return draft;
+    }
+    draft.dispose();
+    return null;
   }
 }
 

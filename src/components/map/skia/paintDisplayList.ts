@@ -11,34 +11,26 @@ import type {PaintContext} from './PaintContext';
 import {paintPaths} from './paintPaths';
 import {paintMarkers} from './paintSigns';
 
-const UNKNOWN_BOUNDS = [-Infinity, -Infinity, Infinity, Infinity];
-
 /** Draws the items as one group, so that overlapping ones do not show through each other. */
 export async function paintDisplayList(
   context: PaintContext,
   {items, signs}: DisplayList,
   opacity: number,
-  isCanvasEmpty = false,
 ): Promise<void> {
   const {canvas} = context;
   if (opacity < 1) {
-    canvas.saveLayer(context.createFillPaint('#000000', opacity));
+    canvas.saveLayer(context.createOpacityPaint(opacity));
   } else {
     canvas.save();
   }
-  // Nothing is drawn from this pixel row down.
-  let firstEmptyRow = isCanvasEmpty ? -Infinity : Infinity;
   for (const item of items) {
-    const [, top, , bottom] =
-      item.type === 'image' ? getPixelBounds(item, context.pixelRatio) : UNKNOWN_BOUNDS;
-    await paintItem(context, item, signs, top >= firstEmptyRow);
-    firstEmptyRow = Math.max(firstEmptyRow, bottom);
-    context.release();
+    await paintItem(context, item, signs, false);
   }
   canvas.restore();
 }
 
-function paintItem(
+/** `isAreaEmpty` is true when nothing has been drawn where the item lies. */
+export async function paintItem(
   context: PaintContext,
   item: DisplayItem,
   signs: DisplayList['signs'],
@@ -46,14 +38,19 @@ function paintItem(
 ): Promise<void> {
   switch (item.type) {
     case 'path':
-      return paintPaths(context, item, signs);
+      await paintPaths(context, item, signs);
+      break;
     case 'markers':
-      return paintMarkers(context, item, signs?.[item.code]);
+      await paintMarkers(context, item, signs?.[item.code]);
+      break;
     case 'text':
-      return paintText(context, item);
+      await paintText(context, item);
+      break;
     case 'image':
-      return context.drawEach([item], () => drawImage(context, item, isAreaEmpty));
+      await context.drawEach([item], () => drawImage(context, item, isAreaEmpty));
+      break;
   }
+  context.release();
 }
 
 async function paintText(context: PaintContext, {style, runs}: TextItem): Promise<void> {
@@ -78,7 +75,7 @@ async function paintText(context: PaintContext, {style, runs}: TextItem): Promis
 }
 
 /** On whole pixels, an image of the canvas's resolution is copied instead of resampled. */
-function getPixelBounds({x, y, width, height}: ImageItem, pixelRatio: number): number[] {
+export function getPixelBounds({x, y, width, height}: ImageItem, pixelRatio: number): number[] {
   return [x, y, x + width, y + height].map(coordinate => Math.round(coordinate * pixelRatio));
 }
 
