@@ -1,10 +1,13 @@
+import {splitIntoBands} from '../../src/engine/render/dense/bands';
 import {DensePainter} from '../../src/engine/render/dense/DensePainter';
 import {FeatureView} from '../../src/engine/render/FeatureView';
 import {getStyleReach} from '../../src/engine/render/Painter';
 import {paintVectorLayer} from '../../src/engine/render/paintVectorLayer';
 import {PathPainter} from '../../src/engine/render/paths/PathPainter';
+import {createRandom} from '../../src/model/createRandom';
 import {
   BLACK,
+  BLUE,
   createBox,
   createBoxRing,
   createFeatures,
@@ -49,7 +52,7 @@ const ZIGZAG = createLine([-20, 10], [30.2, 80.3], [55.5, 20.1], [130, 60]);
 test('a dense frame in bands has the pixels of one image', async () => {
   const painter = paintWith(DensePainter, [TRIANGLE], createStyle({fill: {opacity: 0.5}}));
 
-  const banded = await drawItems(painter.finish(5000));
+  const banded = await drawItems([...painter.encodeImages(5000)]);
 
   expect(Buffer.compare(banded.rgba, (await drawItems(painter.finish())).rgba)).toBe(0);
 });
@@ -90,6 +93,58 @@ test('a polygon smaller than a pixel stays visible', async () => {
   const image = await drawWith(DensePainter, [createBox(50.05, 50.05, 50.1, 50.1)], createStyle());
 
   expect(image.getColor(50, 50)).not.toBe(WHITE);
+});
+
+describe('a view of several bands', () => {
+  const viewport = {...VIEWPORT, pixelRatio: 12};
+  const random = createRandom(1);
+  const geometries = Array.from({length: 7000}, (_, index) => {
+    const [x, y] = [random() * 100, random() * 100];
+    return index % 2 ? createBox(x, y, x + 0.7, y + 0.9) : createLine([x, y], [x + 1, y + 2]);
+  });
+  const style = createStyle({
+    fill: {color: BLUE},
+    outline: {width: 0.1},
+    line: {width: 0.2},
+    symbol: {size: 1},
+  });
+  const layer = {defaultStyle: style, styles: {}};
+
+  test('is split when its features are small', () => {
+    const view = new FeatureView(createFeatures(geometries), viewport, 0);
+
+    expect(splitIntoBands(view, 600_000).map(band => band.top)).toEqual([0, 500, 1000]);
+  });
+
+  test('is not split when its features reach every band', () => {
+    const view = new FeatureView(createFeatures([createLine([50, 0], [50, 100])]), viewport, 0);
+
+    expect(splitIntoBands(view, 600_000)).toMatchObject([{top: 0, height: 1200}]);
+  });
+
+  test('has the pixels of a view that is painted at once', async () => {
+    const painter = new DensePainter(viewport, getStyleReach(style));
+    const view = new FeatureView(createFeatures(geometries), viewport, getStyleReach(style));
+    view.indexes.forEach(index => view.emitFeature(index, painter, style, painter.tolerance));
+    const expectedImage = await drawItems(painter.finish(), {viewport});
+
+    const items = paintVectorLayer({...TARGET, viewport}, createFeatures(geometries), layer);
+
+    expect(compareImages(await drawItems(items, {viewport}), expectedImage)).toBe(0);
+  });
+
+  test('sends the images that it would otherwise return', () => {
+    const features = createFeatures(geometries);
+    const sentImages = [];
+    const sendImage = image => sentImages.push(image);
+
+    const items = paintVectorLayer({...TARGET, viewport, sendImage}, features, layer);
+
+    expect([items, sentImages]).toEqual([
+      [],
+      paintVectorLayer({...TARGET, viewport}, features, layer),
+    ]);
+  });
 });
 
 describe('a layer of 10,000 squares', () => {

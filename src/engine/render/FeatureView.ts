@@ -1,11 +1,14 @@
 import type {Bounds} from '../../model/geometry';
 import {PartKind} from '../../model/geometryParts';
 import type {Crs} from '../../model/projections/crs';
-import type {Point, Viewport} from '../../model/viewport';
+import {screenToMap, type Point, type Viewport} from '../../model/viewport';
 import type {GeometryStore} from '../store/GeometryStore';
+import {getFeatureAnchor} from './featureAnchor';
 import type {ShapeSink} from './Painter';
 import {ScreenProjector} from './projection/ScreenProjector';
+import {getSearchBoxes} from './projection/searchBoxes';
 import {ScreenShape} from './shapes/ScreenShape';
+import {thinShape} from './shapes/thinShape';
 
 /** How far a vertex may be from its true position. The margin covers the map's distortion. */
 const MAX_VERTEX_ERROR_DP = 0.02;
@@ -29,12 +32,27 @@ export class FeatureView {
   private readonly maxVertexError: number;
 
   /** Features within `marginDp` of the viewport are included. */
-  constructor({store, crs, mask}: FeatureSet, readonly viewport: Viewport, marginDp: number) {
+  constructor(
+    private readonly features: FeatureSet,
+    readonly viewport: Viewport,
+    private readonly marginDp: number,
+  ) {
+    const {store, crs, mask} = features;
     this.store = store;
     const metersPerDp = viewport.scale * viewport.projection.crs.metersPerUnit;
     this.maxVertexError = (MAX_VERTEX_ERROR_DP * metersPerDp) / crs.metersPerUnit;
     this.projector = new ScreenProjector(crs, viewport, marginDp);
     this.indexes = findFeatures(store, this.projector.searchBoxes, mask);
+  }
+
+  /** Returns the features that may reach the rows from `topDp` to `bottomDp`, in drawing order. */
+  findFeaturesInRows(topDp: number, bottomDp: number): Uint32Array {
+    const {viewport, marginDp} = this;
+    const {store, crs, mask} = this.features;
+    const [minX, maxY] = screenToMap(viewport, [-marginDp, topDp - marginDp]);
+    const [maxX, minY] = screenToMap(viewport, [viewport.width + marginDp, bottomDp + marginDp]);
+    const boxes = getSearchBoxes([minX, minY, maxX, maxY], viewport.projection.crs, crs);
+    return findFeatures(store, boxes, mask);
   }
 
   /** Passes each polygon, line and point of a feature to `sink`, in screen coordinates. */
@@ -61,15 +79,9 @@ export class FeatureView {
       shape.clear();
       do {
         const start = vertexStarts[part] * 2;
-        projector.appendPath(
-          shape,
-          coordinates,
-          start,
-          vertexStarts[++part] * 2,
-          tolerance,
-          isRing,
-        );
+        projector.appendPath(shape, coordinates, start, vertexStarts[++part] * 2, isRing);
       } while (part < endPart && partKinds[part] === PartKind.hole);
+      thinShape(shape, tolerance);
       shape.updateBounds();
       if (isRing) {
         sink.addPolygon(shape, context);
@@ -77,6 +89,12 @@ export class FeatureView {
         sink.addLine(shape, context);
       }
     }
+  }
+
+  /** Returns where the label or chart of a feature belongs, in the layer CRS. */
+  getAnchor(index: number): Point {
+    this.store.loadVertices(index, this.maxVertexError);
+    return getFeatureAnchor(this.store, index);
   }
 
   /** Returns the screen position of a point in the layer CRS; NaN outside the map's domain. */

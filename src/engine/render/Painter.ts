@@ -1,5 +1,6 @@
-import type {DisplayItem} from '../../model/displayList';
+import type {DisplayItem, ImageItem} from '../../model/displayList';
 import type {Bounds} from '../../model/geometry';
+import type {RenderTarget} from '../../model/protocol/map';
 import type {Style, StrokeStyle} from '../../model/style';
 import type {Size} from '../../model/viewport';
 import type {ScreenShape} from './shapes/ScreenShape';
@@ -13,9 +14,15 @@ export interface ShapeSink<Context> {
 
 /** Turns styled shapes into display items. Shapes with equal styles must share one object. */
 export interface Painter extends ShapeSink<Style> {
-  /** Vertices closer than this many dp to their predecessor need not be passed. */
+  /** Vertices within about this many dp of a straight run need not be passed. */
   readonly tolerance: number;
   finish(): DisplayItem[];
+}
+
+/** A `RenderTarget` as the painting functions take it. */
+export interface PaintTarget extends RenderTarget {
+  /** Takes each image of a dense frame as soon as it is done. Such an image is not returned. */
+  sendImage?(image: ImageItem): void;
 }
 
 /** Returns the viewport rectangle in dp, widened on each side by `margin`. */

@@ -15,7 +15,6 @@ const POLE_PRECISION = 0.02;
  * halfway along its longest line, or at its first point. It does not depend on the view.
  */
 export function getFeatureAnchor(store: PackedGeometries, index: number): Point {
-  store.loadVertices(index, Infinity);
   const firstPart = store.partStarts[index];
   const endPart = store.partEnds[index];
   const shell = findLargestPart(store, firstPart, endPart, PartKind.shell, part =>

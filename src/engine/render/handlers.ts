@@ -1,5 +1,6 @@
 import type {DisplayItem} from '../../model/displayList';
 import {serializeError} from '../../model/errors/AppError';
+import {listIds} from '../../model/featureIds';
 import {FONT_METRICS_ASSET_NAME} from '../../model/mapFonts';
 import type {FontMetrics} from '../../model/mapFonts';
 import {
@@ -62,7 +63,8 @@ export const renderHandlers: Handler[] = [
 
   handle(renderVectorLayer, async (params, context) => {
     const layer = resolveLayer(context, params.layer);
-    return {items: paintVectorLayer(params, await getVisibleFeatures(context, layer), layer)};
+    const features = await getVisibleFeatures(context, layer);
+    return {items: paintVectorLayer({...params, sendImage: context.sendPart}, features, layer)};
   }),
 
   handle(renderTheme, async (params, context) => {
@@ -73,8 +75,9 @@ export const renderHandlers: Handler[] = [
         getColumnValues(context, layer, features.store, column),
       ),
     );
+    const target = {...params, sendImage: context.sendPart};
     return {
-      items: paintTheme(params, features, params.theme, {baseStyle: layer.defaultStyle, columns}),
+      items: paintTheme(target, features, params.theme, {baseStyle: layer.defaultStyle, columns}),
     };
   }),
 
@@ -113,6 +116,8 @@ export const renderHandlers: Handler[] = [
   }),
 
   handle(getDisplayBounds, async ({layerId, featureIds}, context) =>
-    computeDisplayBounds(await getFeaturesById(context, layerId, featureIds)),
+    computeDisplayBounds(
+      await getFeaturesById(context, layerId, featureIds && listIds(featureIds)),
+    ),
   ),
 ];

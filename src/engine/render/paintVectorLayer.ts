@@ -1,14 +1,14 @@
 import type {DisplayItem} from '../../model/displayList';
 import type {VectorLayer} from '../../model/layer';
-import type {RenderTarget} from '../../model/protocol/map';
 import type {Style} from '../../model/style';
 import type {FeatureSet} from './FeatureView';
 import {paintFeatures} from './paintFeatures';
+import type {PaintTarget} from './Painter';
 import {paintTextObjects} from './paintTextObjects';
 
 /** Draws each feature in its own style or the layer default, with text objects on top. */
 export function paintVectorLayer(
-  target: RenderTarget,
+  target: PaintTarget,
   features: FeatureSet,
   {defaultStyle, styles}: Pick<VectorLayer, 'defaultStyle' | 'styles'>,
 ): DisplayItem[] {

@@ -23,6 +23,7 @@ export interface LayerReference {
   overrides: Partial<Pick<VectorLayer, (typeof APPEARANCE_KEYS)[number]>>;
 }
 
+/** The images of a dense frame arrive as parts, and belong beneath the items of the result. */
 export const renderVectorLayer = defineMethod<RenderTarget & {layer: LayerReference}, DisplayList>(
   'renderVectorLayer',
   'view',
@@ -31,6 +32,7 @@ export const renderVectorLayer = defineMethod<RenderTarget & {layer: LayerRefere
 /** Has an idle worker compile its drawing loops, which speeds up its first dense frame. */
 export const prepareRenderer = defineMethod<null, null>('prepareRenderer', 'view');
 
+/** Sends parts as `renderVectorLayer` does. */
 export const renderTheme = defineMethod<
   RenderTarget & {layer: LayerReference; theme: Theme},
   DisplayList

@@ -10,10 +10,9 @@ const END_OF_BLOCK = 256;
 const FIRST_LENGTH_SYMBOL = 257;
 const SYMBOL_COUNT = 286;
 const MAX_CODE_BIT_COUNT = 15;
-/** Shorter runs cost more than their literals. */
+/** Two words. Shorter runs cost more than their literals. */
 const MIN_RUN_LENGTH = 8;
 const MAX_RUN_LENGTH = 257;
-const TOKEN_COUNT = END_OF_BLOCK + MAX_RUN_LENGTH + 1;
 const BIT_COUNT_WIDTH = 5;
 const CODE_LENGTH_ORDER = [16, 17, 18, 0, 8, 7, 9, 6, 10, 5, 11, 4, 12, 3, 13, 2, 14, 1, 15];
 /** Bounds the zlib header, the code table and the checksum. */
@@ -27,7 +26,11 @@ class BitWriter {
   private buffer = 0;
   private bitCount = 0;
 
-  constructor(readonly bytes: Uint8Array) {}
+  private readonly view: DataView;
+
+  constructor(readonly bytes: Uint8Array) {
+    this.view = new DataView(bytes.buffer);
+  }
 
   /** Writes up to 16 bits, least significant first. */
   writeBits(value: number, bitCount: number): void {
@@ -36,12 +39,12 @@ class BitWriter {
     this.flushBytes();
   }
 
-  /** Stores a whole word for each token and keeps its complete bytes, which needs no branch. */
-  writeTokens(tokens: Uint16Array, tokenCodes: Int32Array): void {
-    const view = new DataView(this.bytes.buffer);
+  /** Stores a whole word for each literal and keeps its complete bytes, which needs no branch. */
+  writeLiterals(source: Uint8Array, start: number, end: number, packedCodes: Int32Array): void {
+    const {view} = this;
     let {buffer, bitCount, length} = this;
-    for (let index = 0; index < tokens.length; index++) {
-      const code = tokenCodes[tokens[index]];
+    for (let index = start; index < end; index++) {
+      const code = packedCodes[source[index]];
       buffer |= (code >> BIT_COUNT_WIDTH) << bitCount;
       bitCount += code & ((1 << BIT_COUNT_WIDTH) - 1);
       view.setInt32(length, buffer, true);
@@ -49,7 +52,9 @@ class BitWriter {
       buffer >>= bitCount & ~7;
       bitCount &= 7;
     }
-    Object.assign(this, {buffer, bitCount, length});
+    this.buffer = buffer;
+    this.bitCount = bitCount;
+    this.length = length;
   }
 
   alignToByte(): void {
@@ -65,37 +70,39 @@ class BitWriter {
   }
 }
 
-/** A token below 256 is a literal; a larger one is 256 plus the length of a run. */
-function tokenize(bytes: Uint8Array): Uint16Array {
-  const tokens = new Uint16Array(bytes.length);
-  let count = 0;
-  for (let offset = 0; offset < bytes.length; ) {
-    const byte = bytes[offset++];
-    tokens[count++] = byte;
-    const lastOfShortestRun = offset + MIN_RUN_LENGTH - 1;
-    // Several bytes are compared at once, since a single one matches too often to be predicted.
-    if (
-      lastOfShortestRun < bytes.length &&
-      ((bytes[offset] ^ byte) | (bytes[offset + 1] ^ byte) | (bytes[lastOfShortestRun] ^ byte)) ===
-        0
-    ) {
-      const limit = Math.min(bytes.length, offset + MAX_RUN_LENGTH);
-      let end = offset;
+/** Bytes that repeat the one before `start`. */
+interface Run {
+  start: number;
+  end: number;
+}
+
+/** Compares words at steps of `MIN_RUN_LENGTH`, so it may miss a run of under twice that length. */
+function findRuns(bytes: Uint8Array): Run[] {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const runs: Run[] = [];
+  for (let start = 1; start + MIN_RUN_LENGTH <= bytes.length; ) {
+    const byte = bytes[start - 1];
+    const word = Math.imul(byte, 0x01010101);
+    let end = start + MIN_RUN_LENGTH;
+    if (((view.getInt32(start, true) ^ word) | (view.getInt32(start + 4, true) ^ word)) === 0) {
+      const previousEnd = runs.length > 0 ? runs[runs.length - 1].end : 1;
+      while (start > previousEnd && bytes[start - 2] === byte) {
+        start--;
+      }
+      const limit = Math.min(bytes.length, start + MAX_RUN_LENGTH);
       while (end < limit && bytes[end] === byte) {
         end++;
       }
-      if (end > lastOfShortestRun) {
-        tokens[count++] = END_OF_BLOCK + end - offset;
-        offset = end;
-      }
+      runs.push({start, end});
     }
+    start = end;
   }
-  return tokens.subarray(0, count);
+  return runs;
 }
 
 /** Each four length symbols, from the ninth on, take one more extra bit. */
-function getRunCode(token: number): {symbol: number; extraBitCount: number; extraBits: number} {
-  const excess = token - END_OF_BLOCK - 3;
+function getRunCode({start, end}: Run): {symbol: number; extraBitCount: number; extraBits: number} {
+  const excess = end - start - 3;
   const extraBitCount = Math.max(0, 29 - Math.clz32(excess));
   return {
     symbol: FIRST_LENGTH_SYMBOL + 4 * extraBitCount + (excess >> extraBitCount),
@@ -104,31 +111,47 @@ function getRunCode(token: number): {symbol: number; extraBitCount: number; extr
   };
 }
 
-function countSymbols(tokens: Uint16Array): Uint32Array {
-  const tokenCounts = new Uint32Array(TOKEN_COUNT);
-  for (let index = 0; index < tokens.length; index++) {
-    tokenCounts[tokens[index]]++;
+function countLiterals(bytes: Uint8Array, start: number, end: number, counts: Uint32Array): void {
+  for (let index = start; index < end; index++) {
+    counts[bytes[index]]++;
   }
+}
+
+function countSymbols(bytes: Uint8Array, runs: Run[]): Uint32Array {
   const counts = new Uint32Array(SYMBOL_COUNT);
-  counts.set(tokenCounts.subarray(0, END_OF_BLOCK));
-  counts[END_OF_BLOCK] = 1;
-  for (let token = END_OF_BLOCK + MIN_RUN_LENGTH; token < TOKEN_COUNT; token++) {
-    counts[getRunCode(token).symbol] += tokenCounts[token];
+  let offset = 0;
+  for (const run of runs) {
+    countLiterals(bytes, offset, run.start, counts);
+    counts[getRunCode(run).symbol]++;
+    offset = run.end;
   }
+  countLiterals(bytes, offset, bytes.length, counts);
+  counts[END_OF_BLOCK] = 1;
   return counts;
 }
 
-/** Returns the bits of each token, shifted left by `BIT_COUNT_WIDTH`, plus their count. */
-function createTokenCodes(codes: Uint16Array, lengths: Uint8Array): Int32Array {
-  return Int32Array.from({length: TOKEN_COUNT}, (_, token) => {
-    if (token < END_OF_BLOCK + MIN_RUN_LENGTH) {
-      return (codes[token] << BIT_COUNT_WIDTH) | lengths[token];
-    }
-    const {symbol, extraBits, extraBitCount} = getRunCode(token);
-    const bits = codes[symbol] | (extraBits << lengths[symbol]);
+function writeSymbols(
+  writer: BitWriter,
+  bytes: Uint8Array,
+  runs: Run[],
+  lengths: Uint8Array,
+): void {
+  const codes = assignCanonicalCodes(lengths);
+  const packedCodes = Int32Array.from(
+    codes,
+    (code, symbol) => (code << BIT_COUNT_WIDTH) | lengths[symbol],
+  );
+  let offset = 0;
+  for (const run of runs) {
+    const {symbol, extraBits, extraBitCount} = getRunCode(run);
+    writer.writeLiterals(bytes, offset, run.start, packedCodes);
+    writer.writeBits(codes[symbol], lengths[symbol]);
     // The further bit, a zero, is the code of distance 1.
-    return (bits << BIT_COUNT_WIDTH) | (lengths[symbol] + extraBitCount + 1);
-  });
+    writer.writeBits(extraBits, extraBitCount + 1);
+    offset = run.end;
+  }
+  writer.writeLiterals(bytes, offset, bytes.length, packedCodes);
+  writer.writeBits(codes[END_OF_BLOCK], lengths[END_OF_BLOCK]);
 }
 
 /** Builds a Huffman tree, and flattens the counts until it is shallow enough. */
@@ -207,18 +230,16 @@ function computeAdlerChecksum(bytes: Uint8Array): number[] {
 
 /** @param bytes At least one byte. */
 export function compressZlib(bytes: Uint8Array): Uint8Array {
-  const tokens = tokenize(bytes);
-  const lengths = computeCodeLengths(countSymbols(tokens));
-  const codes = assignCanonicalCodes(lengths);
+  const runs = findRuns(bytes);
+  const lengths = computeCodeLengths(countSymbols(bytes, runs));
   const writer = new BitWriter(new Uint8Array(2 * bytes.length + MAX_OVERHEAD_BYTES));
   ZLIB_HEADER.forEach(byte => writer.writeBits(byte, 8));
   writeBlockHeader(writer, lengths);
-  writer.writeTokens(tokens, createTokenCodes(codes, lengths));
-  writer.writeBits(codes[END_OF_BLOCK], lengths[END_OF_BLOCK]);
+  writeSymbols(writer, bytes, runs, lengths);
   writer.alignToByte();
   computeAdlerChecksum(bytes).forEach(byte => writer.writeBits(byte, 8));
   writer.alignToByte();
   const compressed = writer.bytes.slice(0, writer.length);
-  [tokens, writer.bytes].forEach(releaseBytes);
+  releaseBytes(writer.bytes);
   return compressed;
 }

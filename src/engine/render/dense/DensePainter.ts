@@ -1,4 +1,4 @@
-import type {DisplayItem} from '../../../model/displayList';
+import type {ImageItem} from '../../../model/displayList';
 import type {Bounds} from '../../../model/geometry';
 import type {StrokeStyle, Style, SymbolStyle} from '../../../model/style';
 import type {Viewport} from '../../../model/viewport';
@@ -8,6 +8,7 @@ import type {Painter} from '../Painter';
 import {clipLines, clipPolygon} from '../shapes/clipShape';
 import type {ScreenShape} from '../shapes/ScreenShape';
 import {containsPoint} from '../shapes/walkPaths';
+import {getAllRows} from './bands';
 import {DiscStamp} from './DiscStamp';
 import {encodePalettePng} from './encodePalettePng';
 import {fillPolygon} from './fillPolygon';
@@ -15,8 +16,7 @@ import {AREA_SHIFT, blendInk, FULL_COVERAGE, INK_SHIFT, PixelSurface} from './Pi
 import {strokePaths} from './strokePaths';
 import {toPaletteImage, type PixelWindow} from './toPaletteImage';
 
-/** Measured as the sum of the steps along both axes. */
-const TOLERANCE_PIXELS = 1.5;
+const TOLERANCE_PIXELS = 0.4;
 const MAX_REACH_DP = 32;
 /** An outline is thinned to this fraction of a small polygon, so that the fill still shows. */
 const MAX_OUTLINE_FRACTION = 1 / 12;
@@ -59,6 +59,8 @@ export class DensePainter implements Painter {
   private readonly pixelRatio: number;
   /** Pixels around the viewport, which spare every drawing loop its bounds checks. */
   private readonly padding: number;
+  /** The row of the surface at which the viewport starts. */
+  private readonly originY: number;
   private readonly maxPenWidth: number;
   private readonly box: Bounds;
   private readonly paintedBounds = Float64Array.of(Infinity, Infinity, -Infinity, -Infinity);
@@ -68,17 +70,17 @@ export class DensePainter implements Painter {
   /** For each pixel, the disc ink last drawn in the thinning cell that starts there. */
   private discInks: Uint8Array | null = null;
 
-  constructor({width, height, pixelRatio}: Viewport, reach: number) {
+  /** Paints only `rows` of the viewport. */
+  constructor(viewport: Viewport, reach: number, rows = getAllRows(viewport)) {
+    const {pixelRatio} = viewport;
     const reachPixels = Math.ceil(Math.min(reach, MAX_REACH_DP) * pixelRatio) + 1;
     this.tolerance = TOLERANCE_PIXELS / pixelRatio;
     this.pixelRatio = pixelRatio;
     this.maxPenWidth = 2 * reachPixels;
     this.padding = 3 * reachPixels + 2;
-    const [columnCount, rowCount] = [
-      Math.round(width * pixelRatio),
-      Math.round(height * pixelRatio),
-    ];
-    this.surface = new PixelSurface(columnCount + 2 * this.padding, rowCount + 2 * this.padding);
+    this.originY = this.padding - rows.top;
+    const columnCount = Math.round(viewport.width * pixelRatio);
+    this.surface = new PixelSurface(columnCount + 2 * this.padding, rows.height + 2 * this.padding);
     const inset = this.padding - reachPixels;
     this.box = [inset, inset, this.surface.width - inset, this.surface.height - inset];
   }
@@ -93,7 +95,7 @@ export class DensePainter implements Painter {
       // With the outline's ink already set, drawing the outline only adds coverage.
       fillPolygon(this.surface, shape, areaBits | (outlinePens[0]?.inkBits ?? 0));
     }
-    const maxWidth = Math.max(1, shape.getExtent() * MAX_OUTLINE_FRACTION);
+    const maxWidth = Math.max(1, screenShape.getExtent() * MAX_OUTLINE_FRACTION);
     for (const {inkBits, width} of outlinePens) {
       this.stroke(shape, true, Math.min(width, maxWidth), inkBits);
     }
@@ -111,7 +113,7 @@ export class DensePainter implements Painter {
 
   addPoint(screenX: number, screenY: number, style: Style): void {
     const x = screenX * this.pixelRatio + this.padding;
-    const y = screenY * this.pixelRatio + this.padding;
+    const y = screenY * this.pixelRatio + this.originY;
     if (!containsPoint(this.box, x, y)) {
       return;
     }
@@ -124,8 +126,12 @@ export class DensePainter implements Painter {
     }
   }
 
-  /** Returns horizontal bands of about `maxImagePixelCount` pixels, topmost first. */
-  finish(maxImagePixelCount = Infinity): DisplayItem[] {
+  finish(): ImageItem[] {
+    return [...this.encodeImages(Infinity)];
+  }
+
+  /** Yields horizontal strips of about `maxPixelCount` pixels, topmost first. */
+  *encodeImages(maxPixelCount: number): Generator<ImageItem> {
     const {surface, padding, paintedBounds, maxPenWidth} = this;
     const left = Math.max(padding, Math.floor(paintedBounds[0] - maxPenWidth));
     const top = Math.max(padding, Math.floor(paintedBounds[1] - maxPenWidth));
@@ -133,28 +139,25 @@ export class DensePainter implements Painter {
       Math.min(surface.width - padding, Math.ceil(paintedBounds[2] + maxPenWidth)) - left;
     const height =
       Math.min(surface.height - padding, Math.ceil(paintedBounds[3] + maxPenWidth)) - top;
-    if (!(width > 0 && height > 0)) {
-      return [];
-    }
-    const bandHeight = Math.min(height, Math.ceil(maxImagePixelCount / width));
-    return Array.from({length: Math.ceil(height / bandHeight)}, (_, index) =>
-      this.encodeImage({
+    const stripHeight = Math.min(height, Math.ceil(maxPixelCount / width));
+    for (let row = 0; width > 0 && row < height; row += stripHeight) {
+      yield this.encodeImage({
         left,
-        top: top + index * bandHeight,
+        top: top + row,
         width,
-        height: Math.min(bandHeight, height - index * bandHeight),
-      }),
-    );
+        height: Math.min(stripHeight, height - row),
+      });
+    }
   }
 
-  private encodeImage(window: PixelWindow): DisplayItem {
-    const {padding, pixelRatio} = this;
+  private encodeImage(window: PixelWindow): ImageItem {
+    const {padding, originY, pixelRatio} = this;
     return {
       type: 'image',
       mimeType: 'image/png',
       base64: encodeBase64(encodePalettePng(toPaletteImage(this.surface, window))),
       x: (window.left - padding) / pixelRatio,
-      y: (window.top - padding) / pixelRatio,
+      y: (window.top - originY) / pixelRatio,
       width: window.width / pixelRatio,
       height: window.height / pixelRatio,
     };
@@ -163,13 +166,8 @@ export class DensePainter implements Painter {
   /** Converts `shape` from dp to surface pixels and clips it. Returns null when nothing is left. */
   private toPixels(shape: ScreenShape, clip: typeof clipPolygon): ScreenShape | null {
     const {coordinates, coordinateCount, bounds} = shape;
-    const {pixelRatio, padding} = this;
-    for (let index = 0; index < coordinateCount; index++) {
-      coordinates[index] = coordinates[index] * pixelRatio + padding;
-    }
-    for (let index = 0; index < 4; index++) {
-      bounds[index] = bounds[index] * pixelRatio + padding;
-    }
+    this.convertToPixels(coordinates, coordinateCount);
+    this.convertToPixels(bounds, bounds.length);
     const clipped = shape.intersects(this.box) ? clip(shape, this.box) : null;
     if (!clipped || clipped.pathCount === 0) {
       return null;
@@ -181,6 +179,14 @@ export class DensePainter implements Painter {
       clipped.bounds[3],
     );
     return clipped;
+  }
+
+  private convertToPixels(coordinates: Float64Array, count: number): void {
+    const {pixelRatio, padding, originY} = this;
+    for (let index = 0; index < count; index += 2) {
+      coordinates[index] = coordinates[index] * pixelRatio + padding;
+      coordinates[index + 1] = coordinates[index + 1] * pixelRatio + originY;
+    }
   }
 
   private stroke(shape: ScreenShape, isClosed: boolean, width: number, inkBits: number): void {
@@ -207,8 +213,9 @@ export class DensePainter implements Painter {
     }
     this.discInks ??= new Uint8Array(this.surface.pixels.length);
     const cellSize = Math.round(width * DISC_CELL_FRACTION);
-    const index =
-      ((y | 0) - ((y | 0) % cellSize)) * this.surface.width + (x | 0) - ((x | 0) % cellSize);
+    // Cells count from the top of the viewport, so that neighboring bands keep the same discs.
+    const cellTop = Math.floor((y - this.originY) / cellSize) * cellSize + this.originY;
+    const index = cellTop * this.surface.width + (x | 0) - ((x | 0) % cellSize);
     const isFree = this.discInks[index] !== inkBits >> INK_SHIFT;
     this.discInks[index] = inkBits >> INK_SHIFT;
     return isFree;

@@ -2,7 +2,6 @@ import type {FontMetrics} from '../../../model/mapFonts';
 import {PartKind} from '../../../model/geometryParts';
 import type {LabelRule, Style} from '../../../model/style';
 import type {Point} from '../../../model/viewport';
-import {getFeatureAnchor} from '../featureAnchor';
 import type {FeatureView} from '../FeatureView';
 import {getOuterStrokeWidth, getScreenBox} from '../Painter';
 import type {ScreenShape} from '../shapes/ScreenShape';
@@ -72,7 +71,7 @@ function listPointCandidates(
 ): LabelCandidate[] {
   const {store} = view;
   const position = store.labelOverrides.get(index)?.position;
-  const anchor = view.projectPoint(...(position ?? getFeatureAnchor(store, index)));
+  const anchor = view.projectPoint(...(position ?? view.getAnchor(index)));
   if (!containsPoint(getScreenBox(view.viewport, LABEL_MARGIN_DP), ...anchor)) {
     return [];
   }

@@ -14,6 +14,8 @@ import {PathBatches} from './PathBatches';
 import {formatLines, formatPolygon} from './pathData';
 
 const TOLERANCE_PIXELS = 0.4;
+/** Thinning only spares `simplifyShape` the densest vertices, so it may add little error. */
+const THINNING_TOLERANCE_PIXELS = 0.1;
 const MIN_MARKER_INTERVAL_DP = 2;
 const MARKER_COST_IN_VERTICES = 12;
 /** A multiple of every whole tile size up to 16, and of most larger ones. */
@@ -31,7 +33,7 @@ export class PathPainter implements Painter {
 
   /** `reach` is the largest `getStyleReach` of the styles that will be passed. */
   constructor(private readonly viewport: Viewport, reach: number) {
-    this.tolerance = TOLERANCE_PIXELS / viewport.pixelRatio;
+    this.tolerance = THINNING_TOLERANCE_PIXELS / viewport.pixelRatio;
     this.box = getScreenBox(viewport, reach + 1);
     this.polygons = new PathBatches(viewport);
     this.lines = new PathBatches(viewport);
@@ -79,7 +81,10 @@ export class PathPainter implements Painter {
 
   private simplify(shape: ScreenShape): ScreenShape {
     // A feature of about a pixel would collapse, although it must stay visible.
-    simplifyShape(shape, Math.min(this.tolerance, shape.getExtent() / 8));
+    simplifyShape(
+      shape,
+      Math.min(TOLERANCE_PIXELS / this.viewport.pixelRatio, shape.getExtent() / 8),
+    );
     this.elementCount += shape.coordinateCount / 2;
     return shape;
   }

@@ -32,24 +32,51 @@ export class InterpolationGrid {
 
   /** Writes the projected X and Y to `target`. */
   project(x: number, y: number, target: Float64Array): void {
-    const column = (x - this.minX) * this.cellsPerUnitX;
-    const row = (y - this.minY) * this.cellsPerUnitY;
-    if (column >= 0 && column < CELLS_PER_SIDE && row >= 0 && row < CELLS_PER_SIDE) {
-      const cell = (row | 0) * CELLS_PER_SIDE + (column | 0);
-      if ((this.states[cell] || this.fitCell(column | 0, row | 0)) === CellState.smooth) {
-        this.interpolate(cell, column - (column | 0), row - (row | 0), target);
-        return;
-      }
+    target[0] = x;
+    target[1] = y;
+    if (!this.interpolatePath(target, 0, 2, target, 0)) {
+      target.set(this.projectExactly(x, y));
     }
-    target.set(this.projectExactly(x, y));
   }
 
-  private interpolate(cell: number, u: number, v: number, target: Float64Array): void {
+  /**
+   * Projects `source[start]` to `source[end - 1]` into `target` from `offset` on. Returns false
+   * when a vertex needs the exact function.
+   */
+  interpolatePath(
+    source: Float64Array,
+    start: number,
+    end: number,
+    target: Float64Array,
+    offset: number,
+  ): boolean {
+    for (let index = start; index < end; index += 2) {
+      const column = (source[index] - this.minX) * this.cellsPerUnitX;
+      const row = (source[index + 1] - this.minY) * this.cellsPerUnitY;
+      if (!(column >= 0 && column < CELLS_PER_SIDE && row >= 0 && row < CELLS_PER_SIDE)) {
+        return false;
+      }
+      const cell = (row | 0) * CELLS_PER_SIDE + (column | 0);
+      if ((this.states[cell] || this.fitCell(column | 0, row | 0)) !== CellState.smooth) {
+        return false;
+      }
+      this.interpolate(
+        cell,
+        column - (column | 0),
+        row - (row | 0),
+        target,
+        offset + index - start,
+      );
+    }
+    return true;
+  }
+
+  private interpolate(cell: number, u: number, v: number, target: Float64Array, index = 0): void {
     const terms = this.coefficients;
     const offset = cell * COEFFICIENT_COUNT;
-    target[0] =
+    target[index] =
       terms[offset] + terms[offset + 1] * u + (terms[offset + 2] + terms[offset + 3] * u) * v;
-    target[1] =
+    target[index + 1] =
       terms[offset + 4] + terms[offset + 5] * u + (terms[offset + 6] + terms[offset + 7] * u) * v;
   }
 

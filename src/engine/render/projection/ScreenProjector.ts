@@ -63,22 +63,18 @@ export class ScreenProjector {
     }
   }
 
-  /**
-   * Adds `source[start]` to `source[end - 1]` as a path, without the vertices that are within
-   * `tolerance` dp of their predecessor.
-   */
+  /** Adds `source[start]` to `source[end - 1]` as a path. */
   appendPath(
     shape: ScreenShape,
     source: Float64Array,
     start: number,
     end: number,
-    tolerance: number,
     isRing: boolean,
   ): void {
-    if (this.grid || this.isGeographic) {
-      this.appendCurvedPath(shape, source, start, end, tolerance, isRing);
-    } else {
-      this.appendLinearPath(shape, source, start, end, tolerance);
+    if (!this.grid && !this.isGeographic) {
+      this.appendLinearPath(shape, source, start, end);
+    } else if (!this.tryAppendSmoothPath(shape, source, start, end)) {
+      this.appendCurvedPath(shape, source, start, end, isRing);
     }
     shape.endPath();
   }
@@ -89,23 +85,44 @@ export class ScreenProjector {
     source: Float64Array,
     start: number,
     end: number,
-    tolerance: number,
   ): void {
     const {scaleX, scaleY, offsetX, offsetY} = this;
     shape.reserve(end - start);
     const target = shape.coordinates;
     let count = shape.coordinateCount;
-    let previousX = Infinity;
-    let previousY = Infinity;
     for (let index = start; index < end; index += 2) {
-      const x = source[index] * scaleX + offsetX;
-      const y = source[index + 1] * scaleY + offsetY;
-      if (Math.abs(x - previousX) + Math.abs(y - previousY) > tolerance || index === end - 2) {
-        target[count++] = previousX = x;
-        target[count++] = previousY = y;
-      }
+      target[count++] = source[index] * scaleX + offsetX;
+      target[count++] = source[index + 1] * scaleY + offsetY;
     }
     shape.coordinateCount = count;
+  }
+
+  /**
+   * The fast path for a reprojected path whose vertices can all be interpolated, and whose segments
+   * are too short to cross a seam. Returns false, and adds nothing, for any other path.
+   */
+  private tryAppendSmoothPath(
+    shape: ScreenShape,
+    source: Float64Array,
+    start: number,
+    end: number,
+  ): boolean {
+    shape.reserve(end - start);
+    const {coordinates, coordinateCount} = shape;
+    if (!this.grid?.interpolatePath(source, start, end, coordinates, coordinateCount)) {
+      return false;
+    }
+    const newCount = coordinateCount + end - start;
+    for (let index = coordinateCount + 2; index < newCount; index += 2) {
+      const step =
+        Math.abs(coordinates[index] - coordinates[index - 2]) +
+        Math.abs(coordinates[index + 1] - coordinates[index - 1]);
+      if (step > MIN_SEAM_LENGTH_DP) {
+        return false;
+      }
+    }
+    shape.coordinateCount = newCount;
+    return true;
   }
 
   private appendCurvedPath(
@@ -113,7 +130,6 @@ export class ScreenProjector {
     source: Float64Array,
     start: number,
     end: number,
-    tolerance: number,
     isRing: boolean,
   ): void {
     const {point} = this;
@@ -140,7 +156,7 @@ export class ScreenProjector {
           shape.endPath();
         }
         previousX = previousY = Infinity;
-      } else if (step > tolerance || index === end - 2) {
+      } else {
         if (this.grid && step > MIN_SEAM_LENGTH_DP && step < Infinity) {
           this.splitAtSeam(
             shape,

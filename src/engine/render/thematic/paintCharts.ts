@@ -8,7 +8,6 @@ import {
 } from '../../../model/thematicLayer';
 import type {BarsTheme, PiesTheme} from '../../../model/thematicLayer';
 import type {Point} from '../../../model/viewport';
-import {getFeatureAnchor} from '../featureAnchor';
 import {FeatureView} from '../FeatureView';
 import type {FeatureSet} from '../FeatureView';
 import {getScreenBox} from '../Painter';
@@ -109,7 +108,7 @@ function listCharts(
   const box = getScreenBox(viewport, reach);
   return thinFeatures(view, MAX_UNTHINNED_COUNT, Math.max(MIN_THINNING_CELL_DP, size * 0.75))
     .map(index => ({
-      anchor: view.projectPoint(...getFeatureAnchor(view.store, index)),
+      anchor: view.projectPoint(...view.getAnchor(index)),
       values: columns.map(values => toNumber(values[index])),
     }))
     .filter(({anchor}) => containsPoint(box, ...anchor));

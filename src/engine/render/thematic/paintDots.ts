@@ -1,13 +1,13 @@
 import type {DisplayItem} from '../../../model/displayList';
 import {AppError} from '../../../model/errors/AppError';
 import type {AttributeValue} from '../../../model/feature';
-import type {RenderTarget} from '../../../model/protocol/map';
 import type {Style} from '../../../model/style';
 import {getDotCount, MAX_DOT_COUNT} from '../../../model/thematicLayer';
 import type {DotDensityTheme} from '../../../model/thematicLayer';
 import {FeatureView} from '../FeatureView';
 import type {FeatureSet} from '../FeatureView';
 import {runPainter} from '../paintFeatures';
+import type {PaintTarget} from '../Painter';
 import {scatterDots} from './scatterDots';
 import {toNumber} from './themeData';
 import type {ThemeData} from './themeData';
@@ -19,7 +19,7 @@ const dotCaches = new WeakMap<
 >();
 
 export function paintDots(
-  target: RenderTarget,
+  target: PaintTarget,
   features: FeatureSet,
   {dotValue, color, size}: DotDensityTheme,
   {baseStyle, columns: [values]}: ThemeData,

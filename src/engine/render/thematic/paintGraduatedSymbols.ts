@@ -1,5 +1,4 @@
 import type {DisplayItem} from '../../../model/displayList';
-import type {RenderTarget} from '../../../model/protocol/map';
 import type {Style} from '../../../model/style';
 import {
   getGraduatedSize,
@@ -7,10 +6,10 @@ import {
   THEME_OUTLINE_COLOR,
 } from '../../../model/thematicLayer';
 import type {SymbolsTheme} from '../../../model/thematicLayer';
-import {getFeatureAnchor} from '../featureAnchor';
 import {FeatureView} from '../FeatureView';
 import type {FeatureSet} from '../FeatureView';
 import {runPainter} from '../paintFeatures';
+import type {PaintTarget} from '../Painter';
 import {toNumber} from './themeData';
 import type {ThemeData} from './themeData';
 
@@ -18,7 +17,7 @@ import type {ThemeData} from './themeData';
 const SIZE_STEPS_PER_DP = 2;
 
 export function paintGraduatedSymbols(
-  target: RenderTarget,
+  target: PaintTarget,
   features: FeatureSet,
   theme: SymbolsTheme,
   {baseStyle, columns: [values]}: ThemeData,
@@ -52,7 +51,7 @@ export function paintGraduatedSymbols(
         },
       };
       for (const index of indexes) {
-        painter.addPoint(...view.projectPoint(...getFeatureAnchor(view.store, index)), style);
+        painter.addPoint(...view.projectPoint(...view.getAnchor(index)), style);
       }
     }
   });

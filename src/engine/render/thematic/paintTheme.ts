@@ -1,11 +1,11 @@
 import type {DisplayItem} from '../../../model/displayList';
 import type {AttributeValue} from '../../../model/feature';
-import type {RenderTarget} from '../../../model/protocol/map';
 import type {Style} from '../../../model/style';
 import {createClassStyle, getClassIndex} from '../../../model/thematicLayer';
 import type {IndividualTheme, RangesTheme, Theme} from '../../../model/thematicLayer';
 import type {FeatureSet} from '../FeatureView';
 import {paintFeatures} from '../paintFeatures';
+import type {PaintTarget} from '../Painter';
 import type {Styling} from '../paintFeatures';
 import {paintBars, paintPies} from './paintCharts';
 import {paintDots} from './paintDots';
@@ -14,7 +14,7 @@ import {toNumber} from './themeData';
 import type {ThemeData} from './themeData';
 
 export function paintTheme(
-  target: RenderTarget,
+  target: PaintTarget,
   features: FeatureSet,
   theme: Theme,
   data: ThemeData,

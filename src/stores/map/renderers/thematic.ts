@@ -3,6 +3,7 @@ import {isVectorLayer, type Layer, type VectorLayer} from '../../../model/layer'
 import {renderTheme} from '../../../model/protocol/map';
 import type {ThematicLayer} from '../../../model/thematicLayer';
 import type {LayerRenderer} from './LayerRenderer';
+import {requestFeatureFrame} from './requestFeatureFrame';
 import {createLayerReference, listFeatureDependencies} from './vector';
 
 function findBaseLayer({baseLayerId}: ThematicLayer, layers: Layer[]): VectorLayer | undefined {
@@ -21,7 +22,8 @@ export const thematicRenderer: LayerRenderer<ThematicLayer> = {
     ];
   },
 
-  async render(layer, {context, layers, viewport, medium, signal}) {
+  async render(layer, request) {
+    const {context, layers, viewport, medium} = request;
     const baseLayer = findBaseLayer(layer, [...layers, ...context.repository.state.layers]);
     if (baseLayer?.state !== 'ready') {
       return EMPTY_DISPLAY_LIST;
@@ -32,6 +34,6 @@ export const thematicRenderer: LayerRenderer<ThematicLayer> = {
       layer: createLayerReference(context, baseLayer),
       theme: layer.theme,
     };
-    return context.engine.call(renderTheme, params, {signal});
+    return requestFeatureFrame(request, renderTheme, params);
   },
 };

@@ -2,6 +2,7 @@ import {getVectorLayer, type VectorLayer} from '../../../model/layer';
 import {APPEARANCE_KEYS, renderVectorLayer, type LayerReference} from '../../../model/protocol/map';
 import type {WorkspaceContext} from '../../context';
 import type {LayerRenderer} from './LayerRenderer';
+import {requestFeatureFrame} from './requestFeatureFrame';
 
 /** The engine has the stored layer, so only what a preview has changed crosses the bridge. */
 export function createLayerReference(
@@ -24,10 +25,9 @@ export function listFeatureDependencies(layer: VectorLayer): unknown[] {
 export const vectorRenderer: LayerRenderer<VectorLayer> = {
   queue: 'view',
   listDependencies: layer => [...listFeatureDependencies(layer), layer.styles],
-  render: (layer, {context, viewport, medium, signal}) =>
-    context.engine.call(
-      renderVectorLayer,
-      {viewport, medium, layer: createLayerReference(context, layer)},
-      {signal},
-    ),
+  render(layer, request) {
+    const {context, viewport, medium} = request;
+    const params = {viewport, medium, layer: createLayerReference(context, layer)};
+    return requestFeatureFrame(request, renderVectorLayer, params);
+  },
 };
