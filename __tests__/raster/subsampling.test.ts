@@ -1,5 +1,7 @@
+import {halveRows} from '../../src/engine/raster/pyramid/halveRows';
 import {readWindow} from '../../src/engine/raster/readWindow';
-import {openFiles} from './rasterFixtures';
+import {createSamples} from '../../src/engine/raster/samples';
+import {openFiles, readPixels} from './rasterFixtures';
 
 test.each(['deflate.tif', 'floatPredictor.tif', 'noiseLzw.tif'])(
   'the subsampled blocks of %s equal its whole blocks, subsampled',
@@ -17,3 +19,25 @@ test.each(['deflate.tif', 'floatPredictor.tif', 'noiseLzw.tif'])(
     );
   },
 );
+
+test.each([
+  ['deflate.tif', null],
+  ['deflate.tif', 15],
+  ['noiseLzw.tif', null],
+])('the halved blocks of %s with no-data %s equal the raster, halved', async (fileName, noData) => {
+  const reader = await openFiles(fileName);
+  const {bandCount, dataType, colorModel, hasAlpha, levels} = reader;
+  const rules = {bandCount, dataType, colorModel, hasAlpha, noData};
+  const size = {width: Math.ceil(reader.width / 2), height: Math.ceil(reader.height / 2)};
+  const expected = createSamples(dataType, size.width * size.height * bandCount);
+  halveRows(Uint8Array.from(await readPixels(reader)), reader, rules, expected);
+
+  const halvedLevel = {
+    ...size,
+    blockWidth: levels[0].blockWidth / 2,
+    blockHeight: levels[0].blockHeight / 2,
+    readBlock: (column, row) => levels[0].readHalvedBlock(column, row, rules),
+  };
+
+  expect(await readPixels(reader, halvedLevel)).toEqual([...expected]);
+});

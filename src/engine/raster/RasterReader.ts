@@ -41,7 +41,17 @@ export interface RasterLevel extends RasterSize {
     blockRow: number,
     sampling: BlockSampling,
   ): Promise<Samples>;
+  /**
+   * A fast path for pyramids, for blocks of an even width and height: equals `halveBlock` of
+   * `readBlock`, but only the result leaves the codec worker.
+   */
+  readHalvedBlock?(blockColumn: number, blockRow: number, rules: AveragingRules): Promise<Samples>;
 }
+
+export type AveragingRules = Pick<
+  RasterReader,
+  'bandCount' | 'dataType' | 'colorModel' | 'hasAlpha' | 'noData'
+>;
 
 export interface PaletteEntry {
   value: number;

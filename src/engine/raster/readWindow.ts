@@ -6,8 +6,9 @@ import {createSamples} from './samples';
 import {subsampleBlock} from './subsampleBlock';
 
 const MAX_CACHED_BYTES = 96 * BYTES_PER_MEGABYTE;
-/** Blocks that are decoded at the same time. */
-const CONCURRENT_BLOCK_COUNT = 32;
+/** Enough blocks are decoded at a time to keep the codec workers busy while the file is read. */
+const MAX_CONCURRENT_BLOCK_COUNT = 1024;
+const MAX_CONCURRENT_BYTES = 48 * BYTES_PER_MEGABYTE;
 
 export interface PixelWindow extends RasterSize {
   left: number;
@@ -139,8 +140,9 @@ export async function readWindow(
   }
   const blockBytes = level.blockWidth * level.blockHeight * bandCount * output.BYTES_PER_ELEMENT;
   const concurrency = Math.min(
-    CONCURRENT_BLOCK_COUNT,
-    Math.ceil(MAX_CACHED_BYTES / blockBytes / 2),
+    blockCount,
+    MAX_CONCURRENT_BLOCK_COUNT,
+    Math.ceil(MAX_CONCURRENT_BYTES / blockBytes),
   );
   await Promise.all(Array.from({length: concurrency}, copyRemainingBlocks));
   return output;

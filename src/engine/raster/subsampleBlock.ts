@@ -10,12 +10,12 @@ export function subsampleBlock(
   {columns, rows}: BlockSampling,
 ): Samples {
   const samples = createSamples(dataType, columns.length * rows.length * bandCount);
-  let index = 0;
-  for (const row of rows) {
-    for (let cell = 0; cell < columns.length; cell++) {
-      const start = (row * blockWidth + columns[cell]) * bandCount;
-      for (let band = 0; band < bandCount; band++) {
-        samples[index++] = block[start + band];
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
+    for (let band = 0; band < bandCount; band++) {
+      const rowStart = rows[rowIndex] * blockWidth * bandCount + band;
+      let index = rowIndex * columns.length * bandCount + band;
+      for (let cell = 0; cell < columns.length; cell++, index += bandCount) {
+        samples[index] = block[rowStart + columns[cell] * bandCount];
       }
     }
   }

@@ -1,12 +1,14 @@
-import {releaseBytes} from '../../io/releaseBytes';
+import {BYTES_PER_MEGABYTE} from '../../../model/limits';
+import type {RasterSize} from '../../../model/raster/geoTransform';
+import {inflateZlib} from '../../raster/codecs/inflate';
 import {decodeLzw} from '../../raster/codecs/lzw';
 import {
   undoDifferencing,
   undoFloatPredictor,
   undoWideDifferencing,
 } from '../../raster/codecs/predictor';
-import {decompressZlib} from '../../raster/codecs/zlib';
-import type {BlockSampling, Samples} from '../../raster/RasterReader';
+import {halveBlock} from '../../raster/pyramid/halveRows';
+import type {AveragingRules, BlockSampling, Samples} from '../../raster/RasterReader';
 import {
   createSamples,
   decodeSamples,
@@ -22,6 +24,9 @@ export const PREDICTOR = {none: 1, differencing: 2, floatingPoint: 3};
 /** What the codec workers decode. */
 export const POOLED_COMPRESSIONS = [COMPRESSION.lzw, COMPRESSION.deflate, COMPRESSION.oldDeflate];
 const PREDICTED_COMPRESSIONS = [...POOLED_COMPRESSIONS, COMPRESSION.zstd];
+const MAX_SCRATCH_BYTES = 4 * BYTES_PER_MEGABYTE;
+
+let scratchBytes = new Uint8Array(0);
 
 function unpackRows(bytes: Uint8Array, layout: TiffLayout, rowCount: number): Samples {
   const rowLength = layout.blockWidth * layout.bandsPerBlock;
@@ -86,42 +91,60 @@ interface BlockOptions {
   rowCount: number;
 }
 
-/** Takes LZW or Deflate. geotiff's own decoders are 12 to 20 times slower than GDAL's. */
-async function decompressBlock(
+/** Returns bytes that the next call overwrites. Allocating them would take a fifth of a decode. */
+function getScratchBytes(length: number): Uint8Array {
+  if (length > MAX_SCRATCH_BYTES) {
+    return new Uint8Array(length);
+  }
+  if (scratchBytes.length < length) {
+    scratchBytes = new Uint8Array(length);
+  }
+  return scratchBytes.subarray(0, length);
+}
+
+/** Fills `output` from LZW or Deflate. geotiff's own decoders are 12 to 20 times slower than GDAL's. */
+function decompressBlock(bytes: Uint8Array, layout: TiffLayout, output: Uint8Array): Uint8Array {
+  const decompress = layout.compression === COMPRESSION.lzw ? decodeLzw : inflateZlib;
+  assertBlockLength(decompress(bytes, output), output.length);
+  return output;
+}
+
+export function decodeCompressedBlock(
   bytes: Uint8Array,
   {layout, rowCount}: BlockOptions,
-): Promise<Uint8Array> {
-  const length = getRowBytes(layout) * rowCount;
-  return layout.compression === COMPRESSION.lzw
-    ? decodeLzw(bytes, length)
-    : decompressZlib(bytes, length);
+): Samples {
+  const stored = decompressBlock(bytes, layout, new Uint8Array(getRowBytes(layout) * rowCount));
+  return decodeStoredBlock(stored, layout, rowCount);
 }
 
-export async function decodeCompressedBlock(
+/**
+ * Decompresses as far as the last row of `sampling`, and converts only its rows, which is possible
+ * since predictors work row by row.
+ */
+export function subsampleCompressedBlock(
   bytes: Uint8Array,
-  options: BlockOptions,
-): Promise<Samples> {
-  return decodeStoredBlock(await decompressBlock(bytes, options), options.layout, options.rowCount);
-}
-
-/** Converts only the rows of `sampling`, which is possible since predictors work row by row. */
-export async function subsampleCompressedBlock(
-  bytes: Uint8Array,
-  options: BlockOptions & {sampling: BlockSampling},
-): Promise<Samples> {
-  const {layout, rowCount, sampling} = options;
+  {layout, sampling}: {layout: TiffLayout; sampling: BlockSampling},
+): Samples {
+  const {columns, rows} = sampling;
   const rowBytes = getRowBytes(layout);
-  const stored = await decompressBlock(bytes, options);
-  assertBlockLength(stored, rowBytes * rowCount);
-  sampling.rows.forEach((row, index) =>
+  const length = (rows[rows.length - 1] + 1) * rowBytes;
+  const stored = decompressBlock(bytes, layout, getScratchBytes(length));
+  rows.forEach((row, index) =>
     stored.copyWithin(index * rowBytes, row * rowBytes, (row + 1) * rowBytes),
   );
-  const samples = subsampleBlock(
-    decodeStoredBlock(stored, layout, sampling.rows.length),
+  return subsampleBlock(
+    decodeStoredBlock(stored, layout, rows.length),
     layout.blockWidth,
     {bandCount: layout.bandsPerBlock, dataType: layout.dataType},
-    {columns: sampling.columns, rows: sampling.rows.map((_row, index) => index)},
+    {columns, rows: rows.map((_row, index) => index)},
   );
-  releaseBytes(stored);
-  return samples;
+}
+
+/** Returns rows of half of `layout.blockWidth` pixels, which must be even. */
+export function halveCompressedBlock(
+  bytes: Uint8Array,
+  {layout, rowCount, size, rules}: BlockOptions & {size: RasterSize; rules: AveragingRules},
+): Samples {
+  const stored = decompressBlock(bytes, layout, getScratchBytes(getRowBytes(layout) * rowCount));
+  return halveBlock(decodeStoredBlock(stored, layout, size.height), layout.blockWidth, size, rules);
 }

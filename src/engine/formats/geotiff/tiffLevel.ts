@@ -2,7 +2,8 @@ import type {GeoTIFFImage} from 'geotiff';
 
 import type {ByteSource} from '../../io/ByteSource';
 import {runCodecTask} from '../../raster/pool/codecPool';
-import type {BlockSampling, RasterLevel, Samples} from '../../raster/RasterReader';
+import {halveBlock} from '../../raster/pyramid/halveRows';
+import type {AveragingRules, BlockSampling, RasterLevel, Samples} from '../../raster/RasterReader';
 import {createSamples, interleaveBands} from '../../raster/samples';
 import {readExactly} from '../common/binary';
 import {createDamagedError, createTruncatedError} from '../common/errors';
@@ -103,6 +104,15 @@ export async function createTiffLevel(
   }
   const decodeBlock = await createBlockDecoder(image, layout);
 
+  function countRows(row: number): number {
+    return image.isTiled ? blockHeight : Math.min(blockHeight, height - row * blockHeight);
+  }
+
+  function readStoredBytes(index: number): Uint8Array {
+    const stored = readExactly(source, offsets[index], byteCounts[index]);
+    return layout.hasReversedBits ? stored.map(reverseBits) : stored;
+  }
+
   async function readPlane(
     index: number,
     rowCount: number,
@@ -114,10 +124,9 @@ export async function createTiffLevel(
         : blockWidth * rowCount;
       return createSamples(dataType, pixelCount * bandsPerBlock).fill(noData ?? 0);
     }
-    const stored = readExactly(source, offsets[index], byteCounts[index]);
-    const bytes = layout.hasReversedBits ? stored.map(reverseBits) : stored;
+    const bytes = readStoredBytes(index);
     return sampling
-      ? runCodecTask('subsampleCompressedBlock', bytes, {layout, rowCount, sampling})
+      ? runCodecTask('subsampleCompressedBlock', bytes, {layout, sampling})
       : decodeBlock(bytes, rowCount);
   }
 
@@ -126,18 +135,43 @@ export async function createTiffLevel(
     row: number,
     sampling?: BlockSampling,
   ): Promise<Samples> {
-    const rowCount = image.isTiled
-      ? blockHeight
-      : Math.min(blockHeight, height - row * blockHeight);
     const planes = Array.from({length: planeCount}, (_, plane) =>
-      readPlane(plane * blocksPerPlane + row * columnCount + column, rowCount, sampling),
+      readPlane(plane * blocksPerPlane + row * columnCount + column, countRows(row), sampling),
     );
     const samples = interleaveBands(await Promise.all(planes), dataType);
     return layout.photometric === PHOTOMETRIC.cmyk ? convertCmykToRgba(samples) : samples;
   }
 
-  const readSubsampledBlock = POOLED_COMPRESSIONS.includes(layout.compression)
-    ? readBlock
-    : undefined;
-  return {width, height, blockWidth, blockHeight, readBlock, readSubsampledBlock};
+  async function readHalvedBlock(
+    column: number,
+    row: number,
+    rules: AveragingRules,
+  ): Promise<Samples> {
+    const index = row * columnCount + column;
+    const size = {
+      width: Math.min(blockWidth, width - column * blockWidth),
+      height: Math.min(blockHeight, height - row * blockHeight),
+    };
+    if (byteCounts[index] === 0) {
+      return halveBlock(await readBlock(column, row), blockWidth, size, rules);
+    }
+    const options = {layout, rowCount: countRows(row), size, rules};
+    return runCodecTask('halveCompressedBlock', readStoredBytes(index), options);
+  }
+
+  const isPooled = POOLED_COMPRESSIONS.includes(layout.compression);
+  const isHalvable =
+    blockWidth % 2 === 0 &&
+    blockHeight % 2 === 0 &&
+    planeCount === 1 &&
+    layout.photometric !== PHOTOMETRIC.cmyk;
+  return {
+    width,
+    height,
+    blockWidth,
+    blockHeight,
+    readBlock,
+    readSubsampledBlock: isPooled ? readBlock : undefined,
+    readHalvedBlock: isPooled && isHalvable ? readHalvedBlock : undefined,
+  };
 }

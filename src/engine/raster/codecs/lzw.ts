@@ -9,9 +9,9 @@ const TABLE_SIZE = 1 << MAX_CODE_BIT_COUNT;
 const stringOffsets = new Int32Array(TABLE_SIZE);
 const stringLengths = new Int32Array(TABLE_SIZE);
 
-/** Decodes the LZW of TIFF 6.0, section 13. Returns at most `maxLength` bytes. */
-export function decodeLzw(input: Uint8Array, maxLength: number): Uint8Array {
-  const output = new Uint8Array(maxLength);
+/** Decodes the LZW of TIFF 6.0, section 13. Returns the part of `output` that it fills. */
+export function decodeLzw(input: Uint8Array, output: Uint8Array): Uint8Array {
+  const maxLength = output.length;
   let inputOffset = 0;
   let outputOffset = 0;
   let buffer = 0;

@@ -1,26 +1,54 @@
+import {getErrorMessage} from '../../../model/errors/AppError';
 import {readAllBytes} from '../../io/ByteSource';
 import {CODEC_WORKER_ASSET_NAME, getRasterAssets} from '../rasterAssets';
+import {concatenateBytes} from '../samples';
 import {executeCodecTask} from './codecTasks';
 import type {
   CodecOptions,
+  CodecOutcome,
   CodecRequest,
   CodecResponse,
   CodecResult,
+  CodecTask,
   CodecTaskName,
 } from './codecTasks';
 
 const MAX_WORKER_COUNT = 4;
 /** Idle workers end after this time, and give their memory back. */
 const IDLE_TIMEOUT_MS = 20_000;
-/** Less input is done sooner than it is posted. */
+/** A message costs as much as decoding 10 KB, so tasks are posted in batches. */
+const MAX_BATCH_BYTES = 384 * 1024;
+const MAX_BATCH_TASK_COUNT = 16;
+/** A batch with less input is done sooner than a worker starts. */
 const MIN_POOLED_BYTES = 2048;
+
+interface QueuedTask {
+  task: CodecTask;
+  resolve(outcome: CodecOutcome | Promise<CodecOutcome>): void;
+}
 
 let scriptUrl: string | undefined;
 let lastRequestId = 0;
 const workers = new Set<CodecWorker>();
+const queue: QueuedTask[] = [];
+
+function createRequest(tasks: CodecTask[]): CodecRequest {
+  const buffer = concatenateBytes(tasks.map(task => task.bytes));
+  let offset = 0;
+  return {
+    id: ++lastRequestId,
+    tasks: tasks.map(task => {
+      const bytes = buffer.subarray(offset, offset + task.bytes.length);
+      offset += bytes.length;
+      return {...task, bytes};
+    }),
+    buffer,
+  };
+}
 
 class CodecWorker {
-  readonly pendingRequests = new Map<number, (response: CodecResponse) => void>();
+  /** By request id, the `resolve` of each task. */
+  readonly pendingBatches = new Map<number, QueuedTask['resolve'][]>();
   private readonly worker: Worker;
   private idleTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -38,20 +66,20 @@ class CodecWorker {
     };
   }
 
-  send(request: CodecRequest): Promise<CodecResponse> {
-    if (this.pendingRequests.size === 0) {
-      clearTimeout(this.idleTimer);
-    }
-    return new Promise(resolve => {
-      this.pendingRequests.set(request.id, resolve);
-      this.worker.postMessage(request, [request.bytes.buffer as ArrayBuffer]);
-    });
+  send(batch: QueuedTask[]): void {
+    clearTimeout(this.idleTimer);
+    const request = createRequest(batch.map(({task}) => task));
+    this.worker.postMessage(request, [request.buffer.buffer as ArrayBuffer]);
+    this.pendingBatches.set(
+      request.id,
+      batch.map(({resolve}) => resolve),
+    );
   }
 
-  private receive(response: CodecResponse): void {
-    this.pendingRequests.get(response.id)?.(response);
-    this.pendingRequests.delete(response.id);
-    if (this.pendingRequests.size === 0) {
+  private receive({id, outcomes}: CodecResponse): void {
+    this.pendingBatches.get(id)?.forEach((resolve, index) => resolve(outcomes[index]));
+    this.pendingBatches.delete(id);
+    if (this.pendingBatches.size === 0) {
       this.idleTimer = setTimeout(() => this.stop('a codec worker was idle'), IDLE_TIMEOUT_MS);
     }
   }
@@ -59,16 +87,16 @@ class CodecWorker {
   private stop(errorMessage: string): void {
     workers.delete(this);
     this.worker.terminate();
-    this.pendingRequests.forEach((resolve, id) => resolve({id, errorMessage}));
+    [...this.pendingBatches.values()].flat().forEach(resolve => resolve({errorMessage}));
   }
 }
 
 function chooseWorker(): CodecWorker {
   const [leastBusy] = [...workers].sort(
-    (first, second) => first.pendingRequests.size - second.pendingRequests.size,
+    (first, second) => first.pendingBatches.size - second.pendingBatches.size,
   );
   const isFull = workers.size >= Math.min(MAX_WORKER_COUNT, navigator.hardwareConcurrency);
-  if (leastBusy && (isFull || leastBusy.pendingRequests.size === 0)) {
+  if (leastBusy && (isFull || leastBusy.pendingBatches.size === 0)) {
     return leastBusy;
   }
   const worker = new CodecWorker();
@@ -76,19 +104,42 @@ function chooseWorker(): CodecWorker {
   return worker;
 }
 
-/** Runs a task on a copy of `bytes`, in parallel with others where there are web workers. */
+function countBytes(batch: QueuedTask[]): number {
+  return batch.reduce((sum, {task}) => sum + task.bytes.length, 0);
+}
+
+function flushQueue(): void {
+  const batch = queue.splice(0);
+  if (typeof Worker === 'undefined' || countBytes(batch) < MIN_POOLED_BYTES) {
+    batch.forEach(({task, resolve}) => resolve(executeCodecTask(task)));
+    return;
+  }
+  try {
+    chooseWorker().send(batch);
+  } catch (error) {
+    batch.forEach(({resolve}) => resolve({errorMessage: getErrorMessage(error)}));
+  }
+}
+
+/**
+ * Runs a task, in parallel with others where there are web workers. `bytes` must stay as they are
+ * until it has ended.
+ */
 export async function runCodecTask<Name extends CodecTaskName>(
   name: Name,
   bytes: Uint8Array,
   options: CodecOptions<Name>,
 ): Promise<CodecResult<Name>> {
-  const request = {id: ++lastRequestId, name, bytes: new Uint8Array(bytes), options};
-  if (typeof Worker === 'undefined' || bytes.length < MIN_POOLED_BYTES) {
-    return (await executeCodecTask(request)) as CodecResult<Name>;
+  const outcome = await new Promise<CodecOutcome>(resolve => {
+    queue.push({task: {name, bytes, options}, resolve});
+    if (queue.length >= MAX_BATCH_TASK_COUNT || countBytes(queue) >= MAX_BATCH_BYTES) {
+      flushQueue();
+    } else if (queue.length === 1) {
+      queueMicrotask(flushQueue);
+    }
+  });
+  if ('errorMessage' in outcome) {
+    throw new Error(outcome.errorMessage);
   }
-  const response = await chooseWorker().send(request);
-  if ('errorMessage' in response) {
-    throw new Error(response.errorMessage);
-  }
-  return response.result as CodecResult<Name>;
+  return outcome.result as CodecResult<Name>;
 }

@@ -1,10 +1,16 @@
-import {decodeCompressedBlock, subsampleCompressedBlock} from '../../formats/geotiff/blockSamples';
+import {getErrorMessage} from '../../../model/errors/AppError';
+import {
+  decodeCompressedBlock,
+  halveCompressedBlock,
+  subsampleCompressedBlock,
+} from '../../formats/geotiff/blockSamples';
 import {decodeTile, encodeTile} from '../pyramid/tileCodec';
 
 /** The work that codec workers take: bytes and plain options in, a new typed array out. */
 export const CODEC_TASKS = {
   decodeCompressedBlock,
   subsampleCompressedBlock,
+  halveCompressedBlock,
   decodeTile,
   encodeTile,
 };
@@ -15,21 +21,31 @@ export type CodecResult<Name extends CodecTaskName> = Awaited<
   ReturnType<(typeof CODEC_TASKS)[Name]>
 >;
 
-export interface CodecRequest {
-  id: number;
+export interface CodecTask {
   name: CodecTaskName;
   bytes: Uint8Array;
   options: unknown;
 }
 
-export type CodecResponse =
-  | {id: number; result: ArrayBufferView}
-  | {id: number; errorMessage: string};
+/** A batch of tasks. Their bytes are views of `buffer`. */
+export interface CodecRequest {
+  id: number;
+  tasks: CodecTask[];
+  buffer: Uint8Array;
+}
 
-export function executeCodecTask({
-  name,
-  bytes,
-  options,
-}: Omit<CodecRequest, 'id'>): Promise<ArrayBufferView> {
-  return CODEC_TASKS[name](bytes, options as never);
+export type CodecOutcome = {result: ArrayBufferView} | {errorMessage: string};
+
+export interface CodecResponse {
+  id: number;
+  /** In the order of the request's tasks. */
+  outcomes: CodecOutcome[];
+}
+
+export async function executeCodecTask({name, bytes, options}: CodecTask): Promise<CodecOutcome> {
+  try {
+    return {result: await CODEC_TASKS[name](bytes, options as never)};
+  } catch (error) {
+    return {errorMessage: getErrorMessage(error)};
+  }
 }

@@ -1,17 +1,13 @@
 /** Entry point of a codec worker. */
-import {getErrorMessage} from '../../../model/errors/AppError';
 import {releaseBytes} from '../../io/releaseBytes';
 import {executeCodecTask, type CodecRequest, type CodecResponse} from './codecTasks';
 
-function respond(response: CodecResponse, transfer: Transferable[] = []): void {
+self.onmessage = async ({data: {id, tasks, buffer}}: MessageEvent<CodecRequest>) => {
+  const outcomes = await Promise.all(tasks.map(executeCodecTask));
+  const response: CodecResponse = {id, outcomes};
+  const transfer = outcomes.flatMap(outcome =>
+    'result' in outcome ? [outcome.result.buffer as ArrayBuffer] : [],
+  );
   self.postMessage(response, {transfer});
-}
-
-self.onmessage = ({data: request}: MessageEvent<CodecRequest>) => {
-  executeCodecTask(request)
-    .then(
-      result => respond({id: request.id, result}, [result.buffer as ArrayBuffer]),
-      error => respond({id: request.id, errorMessage: getErrorMessage(error)}),
-    )
-    .finally(() => releaseBytes(request.bytes));
+  releaseBytes(buffer);
 };

@@ -1,7 +1,7 @@
 import {listPyramidLevels} from '../../../model/raster/pyramidLevels';
 import {releaseBytes} from '../../io/releaseBytes';
 import {runCodecTask} from '../pool/codecPool';
-import type {RasterReader, Samples} from '../RasterReader';
+import type {RasterLevel, RasterReader, Samples} from '../RasterReader';
 import {concatenateBytes, createSamples, getSampleBytes} from '../samples';
 import {scanRaster} from '../scanRaster';
 import {halveRows} from './halveRows';
@@ -23,7 +23,8 @@ interface PendingTileRow {
 }
 
 function extractTile(
-  {rows, width}: LevelBuffer,
+  rows: Samples,
+  width: number,
   left: number,
   rowCount: number,
   {bandCount, dataType}: RasterReader,
@@ -35,6 +36,24 @@ function extractTile(
     tile.set(rows.subarray(start, start + length), row * TILE_PIXELS * bandCount);
   }
   return tile;
+}
+
+/** Returns the raster at half its size, or null when its format has no `readHalvedBlock`. */
+function createHalvedReader(reader: RasterReader): RasterReader | null {
+  const {bandCount, dataType, colorModel, hasAlpha, noData} = reader;
+  const {blockWidth, blockHeight, readHalvedBlock} = reader.levels[0];
+  if (!readHalvedBlock) {
+    return null;
+  }
+  const rules = {bandCount, dataType, colorModel, hasAlpha, noData};
+  const size = {width: Math.ceil(reader.width / 2), height: Math.ceil(reader.height / 2)};
+  const level: RasterLevel = {
+    ...size,
+    blockWidth: blockWidth / 2,
+    blockHeight: blockHeight / 2,
+    readBlock: (column, row) => readHalvedBlock(column, row, rules),
+  };
+  return {...reader, ...size, levels: [level]};
 }
 
 /** Yields the bytes of a pyramid file, reading the raster once from top to bottom. */
@@ -53,13 +72,13 @@ export async function* generatePyramid(
 
   const pendingRows: PendingTileRow[] = [];
 
-  function startEncoding(level: LevelBuffer, rowCount: number): void {
+  function startEncoding(level: LevelBuffer, rows: Samples, rowCount: number): void {
     const tiles = Promise.all(
       Array.from({length: Math.ceil(level.width / TILE_PIXELS)}, (_, column) => {
-        const bytes = getSampleBytes(extractTile(level, column * TILE_PIXELS, rowCount, reader));
-        const tile = runCodecTask('encodeTile', bytes, getPixelBytes(reader));
-        releaseBytes(bytes);
-        return tile;
+        const tile = extractTile(rows, level.width, column * TILE_PIXELS, rowCount, reader);
+        return runCodecTask('encodeTile', getSampleBytes(tile), getPixelBytes(reader)).finally(() =>
+          releaseBytes(tile),
+        );
       }),
     );
     // A failure is thrown when the row's turn comes, and is not an unhandled rejection till then.
@@ -78,11 +97,16 @@ export async function* generatePyramid(
     return bytes;
   }
 
-  for await (const strip of scanRaster(reader, TILE_PIXELS, reportProgress)) {
-    let size = {width: reader.width, height: strip.rowCount};
+  const halvedReader = levels.length > 0 ? createHalvedReader(reader) : null;
+  const scannedReader = halvedReader ?? reader;
+  for await (const strip of scanRaster(scannedReader, TILE_PIXELS, reportProgress)) {
+    let size = {width: scannedReader.width, height: strip.rowCount};
     let rows = strip.samples;
+    if (halvedReader) {
+      startEncoding(levels[0], rows, size.height);
+    }
     // A level passes its rows on to the next one each time it completes a row of tiles.
-    for (const level of levels) {
+    for (const level of levels.slice(halvedReader ? 1 : 0)) {
       const bufferedRowCount = level.receivedRowCount % TILE_PIXELS;
       halveRows(
         rows,
@@ -95,7 +119,7 @@ export async function* generatePyramid(
       if (size.height < TILE_PIXELS && level.receivedRowCount < level.height) {
         break;
       }
-      startEncoding(level, size.height);
+      startEncoding(level, level.rows, size.height);
       rows = level.rows;
     }
     // The newest row is encoded while the others are written and the next strip is reduced.

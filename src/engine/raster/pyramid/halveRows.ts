@@ -1,11 +1,6 @@
 import type {RasterSize} from '../../../model/raster/geoTransform';
-import type {RasterReader, Samples} from '../RasterReader';
-import {getStoredNoData} from '../samples';
-
-export type AveragingRules = Pick<
-  RasterReader,
-  'bandCount' | 'dataType' | 'colorModel' | 'hasAlpha' | 'noData'
->;
+import type {AveragingRules, Samples} from '../RasterReader';
+import {createSamples, getStoredNoData} from '../samples';
 
 /** Offsets of the pixel on the right and the one below. They are 0 at an odd edge. */
 type Reducer = (samples: Samples, from: number, right: number, below: number) => number;
@@ -98,4 +93,27 @@ export function halveRows(
       }
     }
   }
+}
+
+/**
+ * Halves a block of an even `blockWidth`, and overwrites it.
+ * @param size The part of the block that is inside the raster.
+ */
+export function halveBlock(
+  block: Samples,
+  blockWidth: number,
+  {width, height}: RasterSize,
+  rules: AveragingRules,
+): Samples {
+  const {bandCount, dataType} = rules;
+  if (width % 2 === 1) {
+    // The last column is averaged with itself, not with the padding beside it.
+    for (let row = 0; row < height; row++) {
+      const end = (row * blockWidth + width) * bandCount;
+      block.copyWithin(end, end - bandCount, end);
+    }
+  }
+  const output = createSamples(dataType, (blockWidth / 2) * Math.ceil(height / 2) * bandCount);
+  halveRows(block, {width: blockWidth, height}, rules, output);
+  return output;
 }
