@@ -179,6 +179,44 @@ mensula.commit()`;
     expect(getWorkspace().layers.map(layer => layer.fields.length)).toEqual([2]);
   });
 
+  /** 6 MB of rows, which is more than the app holds as text. */
+  const LARGE_INSERT = `notes = mensula.create_layer("notes")
+notes.add_field("body", str)
+for index in range(60):
+    notes.add({"type": "Point", "coordinates": [index, 1]}, {"body": "x" * 100_000})
+`;
+
+  test('a large insert is saved whole', async () => {
+    await run(`${LARGE_INSERT}mensula.commit()`);
+    expect(await select('SELECT count(*), sum(length(body)), sum(ST_X(geom)) FROM notes')).toEqual([
+      [60, 6_000_000, 1770],
+    ]);
+  });
+
+  test('a large insert gives its layer the bounds of all features', async () => {
+    await run(`${LARGE_INSERT}mensula.commit()`);
+    expect(getWorkspace().layers[0].bounds).toEqual([0, 1, 59, 1]);
+  });
+
+  test('of two large updates of a feature, the later one is saved', async () => {
+    await run(`${LARGE_INSERT}for letter in "yz":
+    for feature_id in range(1, 23):
+        notes.update(feature_id, {"body": letter * 100_000})
+mensula.commit()`);
+    expect(await select("SELECT count(*) FROM notes WHERE substr(body, 1, 1) = 'z'")).toEqual([
+      [22],
+    ]);
+  });
+
+  test('a large insert leaves no staging table', async () => {
+    await run(`${LARGE_INSERT}mensula.commit()`);
+    expect(
+      await context.repository.database.execute(
+        "SELECT name FROM sqlite_master WHERE name GLOB 'staging_*'",
+      ),
+    ).toEqual([]);
+  });
+
   test('a committed selection is shared with the app', async () => {
     await run('wells.select(wells.filter("depth > 10"))\nmensula.commit()');
     expect(await select('SELECT fid FROM Selection')).toEqual([[2], [3]]);

@@ -6,6 +6,7 @@ import {
   type OutputChunk,
   type PythonEvent,
   type ScriptCommit,
+  type ScriptEdit,
   type ScriptError,
   type ScriptRequest,
 } from '../model/scripts/protocol';
@@ -19,6 +20,8 @@ const TIMEOUT_GRACE_MS = 1000;
 export interface RunListener {
   onStart(): void;
   onOutput(chunks: OutputChunk[], hasGap: boolean): void;
+  onEdit(edit: ScriptEdit): void;
+  onCommit(): void;
 }
 
 export interface RunResult {
@@ -100,7 +103,10 @@ export class PythonClient {
       run.onStart();
     } else if (event.type === 'output') {
       run.onOutput(event.chunks, event.hasGap);
+    } else if (event.type === 'edit') {
+      run.onEdit(event.edit);
     } else if (event.type === 'commit') {
+      run.onCommit();
       run.commits.push(event.commit);
     } else if (event.type === 'finished') {
       const {error, hasUncommittedChanges, needsRestart} = event;

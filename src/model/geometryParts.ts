@@ -1,4 +1,10 @@
-import type {Bounds, Geometry, GeometryKind, Position} from './geometry';
+import {
+  mergeBounds,
+  type Bounds,
+  type Geometry,
+  type GeometryKind,
+  type Position,
+} from './geometry';
 
 /** What a run of positions is. A hole belongs to the closest shell before it. */
 export const PartKind = {point: 0, line: 1, shell: 2, hole: 3} as const;
@@ -69,6 +75,13 @@ export function extendExtent(extent: GeometryExtent, geometry: Geometry): void {
 
 export function createEmptyExtent(): GeometryExtent {
   return {bounds: null, geometryKinds: []};
+}
+
+export function mergeExtents(first: GeometryExtent, second = createEmptyExtent()): GeometryExtent {
+  return {
+    bounds: mergeBounds(first.bounds, second.bounds),
+    geometryKinds: [...new Set([...first.geometryKinds, ...second.geometryKinds])],
+  };
 }
 
 /** Returns null for an empty geometry. */

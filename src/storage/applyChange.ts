@@ -1,7 +1,7 @@
 import type {Change, FeatureChange, UndoableProperties} from '../model/changes/change';
 import {getChangeStatements, getOperation} from '../model/changes/changeSql';
 import {getAddColumnsSql, getCreateFeatureTableSql} from '../model/featureTable';
-import {mergeBounds} from '../model/geometry';
+import {mergeExtents} from '../model/geometryParts';
 import {assertLayerReady} from '../model/layer';
 import {getUniqueName} from '../model/uniqueName';
 import {executeAll, selectValue} from './Database';
@@ -29,8 +29,7 @@ async function applyFeatureChange(
     layer.lastFeatureId = Math.max(layer.lastFeatureId, lastId ?? 0);
   }
   if ('extent' in change && change.extent) {
-    layer.bounds = mergeBounds(layer.bounds, change.extent.bounds);
-    layer.geometryKinds = [...new Set([...layer.geometryKinds, ...change.extent.geometryKinds])];
+    Object.assign(layer, mergeExtents(layer, change.extent));
   }
 
   const revision = transaction.state.revision + 1;

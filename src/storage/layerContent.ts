@@ -18,7 +18,8 @@ import {executeWithSnapshot, writeSnapshotFile} from './snapshots';
 import type {WorkspaceRepository} from './WorkspaceRepository';
 import {getFeatureTable, type WorkspaceTransaction} from './WorkspaceTransaction';
 
-const STAGING_PREFIX = 'staging_';
+/** Tables with this prefix are dropped when the workspace opens. */
+export const STAGING_PREFIX = 'staging_';
 
 /** Has the engine write features into `directory`, with `writeLayerSnapshot`. */
 export type ContentBuilder<Content extends LayerContent = LayerContent> = (

@@ -7,7 +7,7 @@ import {AppError} from '../../model/errors/AppError';
 import type {FieldDefinition, Selection} from '../../model/feature';
 import {packIds} from '../../model/featureIds';
 import {appendFields} from '../../model/featureTable';
-import {mergeBounds} from '../../model/geometry';
+import {mergeExtents} from '../../model/geometryParts';
 import {assertLayerReady, type VectorLayer} from '../../model/layer';
 import {BYTES_PER_MEGABYTE, SQL_TIMEOUT_MS} from '../../model/limits';
 import type {Crs} from '../../model/projections/crs';
@@ -20,13 +20,21 @@ import type {
 } from '../../model/scripts/protocol';
 import {MAX_SCRIPT_EDIT_BYTES} from '../../model/scripts/script';
 import type {LayerDatabase} from '../database/LayerDatabase';
+import type {SourceFeature} from '../formats/driver';
 import type {FileAccess} from '../runtime/EngineContext';
 import {EngineWorkspace} from '../runtime/EngineWorkspace';
 import {createEnvironment, type SqlEnvironment} from '../sql/environment';
 import {findMatchingIds} from '../sql/expressions';
-import {PendingEdits} from './PendingEdits';
+import {batchInserts, PendingEdits} from './PendingEdits';
 
-const MAX_PENDING_EDIT_COUNT = 20_000;
+type UncommittedChanges = ScriptCommit & {edits: ScriptEdit[]};
+
+function countRowBytes(changes: FeatureChange[]): number {
+  return changes.reduce(
+    (sum, change) => sum + ('rowsJson' in change ? change.rowsJson.length : 0),
+    0,
+  );
+}
 
 /** A script's private copy of the workspace. It sees its own edits, and records them for `commit`. */
 export class ScriptWorkspace {
@@ -34,7 +42,7 @@ export class ScriptWorkspace {
   private readonly workspace: EngineWorkspace;
   private readonly pendingEdits = new Map<string, PendingEdits>();
   private readonly featureIdsByLayerId = new Map<string, Set<number>>();
-  private uncommitted: ScriptCommit = {edits: [], selection: {}, viewChange: null};
+  private uncommitted: UncommittedChanges = {edits: [], selection: {}, viewChange: null};
   private editByteCount = 0;
 
   constructor(
@@ -72,12 +80,28 @@ export class ScriptWorkspace {
     );
   }
 
-  createLayer(name: string, crs: Crs, fields: FieldDefinition[]): VectorLayer {
+  /** All features are encoded first, so that a failure leaves no partial layer. */
+  createLayer(
+    name: string,
+    crs: Crs,
+    fields: FieldDefinition[],
+    features: Iterable<SourceFeature> = [],
+  ): VectorLayer {
     const source = {type: 'derived', origin: 'script'} as const;
     const layer = createVectorLayer(
       {name, crs, source, fields, geometryKinds: []},
       this.workspace.layers,
     );
+    const changes: FeatureChange[] = [];
+    let featureCount = 0;
+    let byteCount = 0;
+    for (const edits of batchInserts(layer, features)) {
+      const batchChanges = edits.buildChanges({...layer, lastFeatureId: featureCount});
+      byteCount += countRowBytes(batchChanges);
+      this.assertEditBytesFit(byteCount);
+      changes.push(...batchChanges);
+      featureCount += edits.inserts.length;
+    }
     this.recordEdit({
       type: 'createLayer',
       layerId: layer.id,
@@ -85,7 +109,7 @@ export class ScriptWorkspace {
       crs: {id: crs.id, epsg: crs.epsg},
       fields,
     });
-    this.replaceLayer(layer);
+    this.applyChanges({...layer, featureCount, lastFeatureId: featureCount}, changes);
     return layer;
   }
 
@@ -98,8 +122,9 @@ export class ScriptWorkspace {
 
   /** Returns the id of the new feature. */
   addFeature(layerId: string, patch: FeaturePatch): number {
-    const {inserts} = this.getPendingEdits(layerId);
-    const featureId = this.getLayerSchema(layerId).lastFeatureId + inserts.push(patch);
+    const edits = this.getPendingEdits(layerId);
+    edits.insert(patch);
+    const featureId = this.getLayerSchema(layerId).lastFeatureId + edits.inserts.length;
     this.featureIdsByLayerId.get(layerId)?.add(featureId);
     return featureId;
   }
@@ -151,7 +176,7 @@ export class ScriptWorkspace {
     );
   }
 
-  takeCommit(): ScriptCommit {
+  takeCommit(): UncommittedChanges {
     this.read();
     const commit = this.uncommitted;
     Object.keys(commit.selection).forEach(
@@ -195,7 +220,7 @@ export class ScriptWorkspace {
 
   private getPendingEdits(layerId: string): PendingEdits {
     assertLayerReady(this.getLayerSchema(layerId));
-    if ((this.pendingEdits.get(layerId)?.inserts.length ?? 0) >= MAX_PENDING_EDIT_COUNT) {
+    if (this.pendingEdits.get(layerId)?.isFull()) {
       this.flushEdits(layerId);
     }
     const edits = this.pendingEdits.get(layerId) ?? new PendingEdits();
@@ -215,23 +240,19 @@ export class ScriptWorkspace {
   }
 
   private applyChanges(layer: VectorLayer, changes: FeatureChange[]): void {
-    this.reserveEditBytes(
-      changes.reduce((sum, change) => sum + ('rowsJson' in change ? change.rowsJson.length : 0), 0),
-    );
+    this.assertEditBytesFit(countRowBytes(changes));
+    this.editByteCount += countRowBytes(changes);
     const updatedLayer = {...layer, revision: layer.revision + 1};
     for (const change of changes) {
       this.recordEdit(change);
       if ('extent' in change && change.extent) {
-        updatedLayer.bounds = mergeBounds(updatedLayer.bounds, change.extent.bounds);
-        updatedLayer.geometryKinds = [
-          ...new Set([...updatedLayer.geometryKinds, ...change.extent.geometryKinds]),
-        ];
+        Object.assign(updatedLayer, mergeExtents(updatedLayer, change.extent));
       }
     }
     this.replaceLayer(updatedLayer, changes);
   }
 
-  private reserveEditBytes(byteCount: number): void {
+  private assertEditBytesFit(byteCount: number): void {
     if (this.editByteCount + byteCount > MAX_SCRIPT_EDIT_BYTES) {
       throw new AppError(
         'scriptChangesTooLarge',
@@ -241,7 +262,6 @@ export class ScriptWorkspace {
         },
       );
     }
-    this.editByteCount += byteCount;
   }
 
   private recordEdit(edit: ScriptEdit): void {

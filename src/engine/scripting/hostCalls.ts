@@ -5,7 +5,7 @@ import {AppError, serializeError} from '../../model/errors/AppError';
 import type {AttributeValue, FieldDefinition} from '../../model/feature';
 import {isVectorLayer} from '../../model/layer';
 import {WGS84, type Crs} from '../../model/projections/crs';
-import type {ScriptCommit, ViewChange} from '../../model/scripts/protocol';
+import type {PythonEvent, ViewChange} from '../../model/scripts/protocol';
 import {AnalysisRun, type AnalysisOutput} from '../analysis/AnalysisRun';
 import {analyzeFeatures} from '../analysis/analyze';
 import {createLayerInput} from '../analysis/layerInput';
@@ -30,7 +30,7 @@ type ScriptParameters = ScriptParameter[] | Record<string, ScriptParameter>;
 /** Null `featureIds` stand for the whole layer. */
 type LayerSubset = {layerId: string; featureIds: number[] | null};
 
-function createHostFunctions(script: ScriptWorkspace, onCommit: (commit: ScriptCommit) => void) {
+function createHostFunctions(script: ScriptWorkspace, send: (event: PythonEvent) => void) {
   const getMapCrs = () =>
     script.read().mapProjection?.crs ?? script.read().layers.at(-1)?.crs ?? WGS84;
 
@@ -71,16 +71,7 @@ function createHostFunctions(script: ScriptWorkspace, onCommit: (commit: ScriptC
   }
 
   function createFilledLayer(name: string, {crs, fields, features}: AnalysisOutput): string {
-    // All features are computed first, so that a failure leaves no partial layer.
-    const allFeatures = [...features];
-    const layer = script.createLayer(name, crs, fields);
-    for (const {geometry, values} of allFeatures) {
-      const attributes = Object.fromEntries(
-        layer.fields.map((field, index) => [field.name, values[index] ?? null]),
-      );
-      script.addFeature(layer.id, {geometry, attributes});
-    }
-    return layer.id;
+    return script.createLayer(name, crs, fields, features).id;
   }
 
   return {
@@ -208,15 +199,19 @@ function createHostFunctions(script: ScriptWorkspace, onCommit: (commit: ScriptC
 
     getView: () => script.view,
     changeView: (viewChange: ViewChange) => script.changeView(viewChange),
-    commit: () => onCommit(script.takeCommit()),
+    commit() {
+      const {edits, ...commit} = script.takeCommit();
+      edits.forEach(edit => send({type: 'edit', edit}));
+      send({type: 'commit', commit});
+    },
   };
 }
 
 /** Returns the one function that Python gets. It answers `{result}` or `{error}`. */
-export function createHostCall(script: ScriptWorkspace, onCommit: (commit: ScriptCommit) => void) {
+export function createHostCall(script: ScriptWorkspace, send: (event: PythonEvent) => void) {
   const functions: Record<string, (...values: never[]) => unknown> = createHostFunctions(
     script,
-    onCommit,
+    send,
   );
   return (functionName: string, argumentsJson: string): string => {
     try {

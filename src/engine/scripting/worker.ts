@@ -95,7 +95,7 @@ function runScript(
   const deadline = getActiveTimeMs() + request.timeoutMs;
   const output = new OutputBuffer(send);
   const workspace = new ScriptWorkspace(sqlite, files, request, deadline);
-  const hostCall = createHostCall(workspace, commit => send({type: 'commit', commit}));
+  const hostCall = createHostCall(workspace, send);
   const runner = pyodide.pyimport('mensula._runner');
   send({type: 'started'});
   redirectOutput(pyodide, output);

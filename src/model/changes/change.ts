@@ -35,7 +35,7 @@ export interface DeleteChange extends ChangedIds {
 }
 
 /**
- * The inverse of a change too large for JSON: inserts or updates rows from a table of the app's
+ * A change too large for JSON, mostly an inverse: inserts or updates rows from a table of the app's
  * database. The engine cannot replay it and asks for a new snapshot instead.
  */
 export interface RestoreChange {
@@ -44,6 +44,7 @@ export interface RestoreChange {
   operation: RowsChange['type'];
   columns: string[];
   backupTable: string;
+  extent?: GeometryExtent;
 }
 
 export type FeatureChange = RowsChange | AssignChange | DeleteChange | RestoreChange;

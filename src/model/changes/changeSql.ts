@@ -63,6 +63,15 @@ export function getChangedIdsStatement(change: FeatureChange): SqlStatement {
   return {sql: `SELECT ${getValue('fid')} FROM ${from}`, parameters};
 }
 
+/** Returns a query for `fid` and the change's columns. */
+export function getSelectRowsStatement(change: RowsChange): SqlStatement {
+  const {from, parameters, getValue} = getRowSource(change);
+  return {
+    sql: `SELECT ${['fid', ...change.columns].map(getValue).join()} FROM ${from}`,
+    parameters,
+  };
+}
+
 /** Sorts columns by the base table that holds them. */
 function splitColumns(table: string, columns: string[]): {baseTable: string; columns: string[]}[] {
   return [

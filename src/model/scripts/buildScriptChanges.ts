@@ -71,7 +71,11 @@ function checkExtent(extent: RowsChange['extent']): RowsChange['extent'] {
 }
 
 /** The JSON texts are bound as parameters, so they need no check. */
-function checkFeatureChange(layer: VectorLayer, change: FeatureChange): FeatureChange {
+function checkFeatureChange(
+  layer: VectorLayer,
+  change: FeatureChange,
+  stagedTable: string | undefined,
+): FeatureChange {
   const layerId = layer.id;
   if (change.type === 'delete') {
     return {type: 'delete', layerId, idsJson: String(change.idsJson)};
@@ -81,20 +85,25 @@ function checkFeatureChange(layer: VectorLayer, change: FeatureChange): FeatureC
     return {type: 'assign', layerId, idsJson: String(change.idsJson), values: change.values};
   }
   assertScriptData(change.type === 'insert' || change.type === 'update', 'change type');
-  return {
-    type: change.type,
+  const target = {
     layerId,
     columns: checkColumns(layer, change.columns),
-    rowsJson: String(change.rowsJson),
     extent: checkExtent(change.extent),
   };
+  return stagedTable
+    ? {...target, type: 'restore', operation: change.type, backupTable: stagedTable}
+    : {...target, type: change.type, rowsJson: String(change.rowsJson)};
 }
 
-/** @param systems The systems that a new layer may have. */
+/**
+ * @param systems The systems that a new layer may have.
+ * @param stagedTables For an edit whose rows the app has staged, their table.
+ */
 export function buildScriptChanges(
   edits: ScriptEdit[],
   initialLayers: Layer[],
   systems: Crs[],
+  stagedTables = new Map<ScriptEdit, string>(),
 ): Change[] {
   let layers = initialLayers;
   return edits.flatMap((edit): Change[] => {
@@ -123,6 +132,6 @@ export function buildScriptChanges(
       );
       return addFields(layer, fields);
     }
-    return [checkFeatureChange(layer, edit)];
+    return [checkFeatureChange(layer, edit, stagedTables.get(edit))];
   });
 }

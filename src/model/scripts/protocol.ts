@@ -39,9 +39,8 @@ export type ViewChange =
   /** Null `featureIds` stand for the whole layer. */
   | {type: 'zoom'; layerId: string; featureIds: FeatureIds | null};
 
-/** What a script did since its previous `commit()`. */
+/** What a script did since its previous `commit()`, besides its edits. */
 export interface ScriptCommit {
-  edits: ScriptEdit[];
   /** Only the layers whose selection was set. */
   selection: Selection;
   viewChange: ViewChange | null;
@@ -72,6 +71,8 @@ export type PythonEvent =
   | {type: 'started'}
   /** With `hasGap`, output before these chunks was dropped. */
   | {type: 'output'; chunks: OutputChunk[]; hasGap: boolean}
+  /** It counts once a `commit` follows. Each edit is a message, so that none is large. */
+  | {type: 'edit'; edit: ScriptEdit}
   | {type: 'commit'; commit: ScriptCommit}
   | {
       type: 'finished';

@@ -13,6 +13,7 @@ import type {WorkspaceContext} from '../context';
 import {mapViewStore} from '../map/mapViewStore';
 import {selectionStore} from '../workspace/selectionStore';
 import {workspaceStore} from '../workspace/workspaceStore';
+import type {ReceivedEdits} from './ReceivedEdits';
 
 /** Returns every system that a new layer of the script can have. */
 async function listSystems(
@@ -70,19 +71,21 @@ async function applyViewChange(context: WorkspaceContext, change: ViewChange): P
 export async function applyCommits(
   context: WorkspaceContext,
   commits: ScriptCommit[],
+  receivedEdits: ReceivedEdits,
   initialLayers: Layer[],
 ): Promise<void> {
-  const edits = commits.flatMap(commit => commit.edits);
+  const {committed: edits, stagedTables} = receivedEdits;
   const selection = Object.fromEntries(
     commits
       .flatMap(commit => Object.entries(commit.selection))
       .map(([layerId, ids]) => [layerId, checkFeatureIds(ids, 'selection')]),
   );
   if (edits.length > 0) {
+    await receivedEdits.waitUntilStaged();
     const systems = await listSystems(context, edits, initialLayers);
     await context.getState(workspaceStore).applyChanges(layers => {
       assertLayersUnchanged(edits, initialLayers, layers);
-      return buildScriptChanges(edits, layers, systems);
+      return buildScriptChanges(edits, layers, systems, stagedTables);
     });
   }
   if (Object.keys(selection).length > 0) {

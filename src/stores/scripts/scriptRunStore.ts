@@ -13,6 +13,7 @@ import {selectionStore} from '../workspace/selectionStore';
 import {snapshotStore} from '../workspace/snapshotStore';
 import {applyCommits} from './applyCommits';
 import {pythonStore} from './pythonStore';
+import {ReceivedEdits} from './ReceivedEdits';
 import {scriptListStore} from './scriptListStore';
 
 export interface ScriptRun {
@@ -67,7 +68,11 @@ export const scriptRunStore = defineWorkspaceStore<ScriptRunState>((context, set
   context.closeSignal.addEventListener('abort', () => get().stop());
   let startTime = 0;
 
-  async function execute({name, code}: ScriptRun['script'], timeoutMs: number): Promise<RunResult> {
+  async function execute(
+    {name, code}: ScriptRun['script'],
+    timeoutMs: number,
+    edits: ReceivedEdits,
+  ): Promise<RunResult> {
     await context.getState(mapViewStore).restored;
     await context.getState(snapshotStore).absorbOversizedChanges();
     const request = createRequest(context, code, timeoutMs);
@@ -78,6 +83,8 @@ export const scriptRunStore = defineWorkspaceStore<ScriptRunState>((context, set
       },
       onOutput: (chunks, hasGap) =>
         updateRun({output: appendOutput(get().run?.output ?? EMPTY_OUTPUT, chunks, hasGap)}),
+      onEdit: edit => edits.add(edit),
+      onCommit: () => edits.commit(),
     });
     if (result.commits.length === 0) {
       return result;
@@ -87,7 +94,7 @@ export const scriptRunStore = defineWorkspaceStore<ScriptRunState>((context, set
       if (context.closeSignal.aborted) {
         throw createWorkspaceClosedError(name);
       }
-      await applyCommits(context, result.commits, request.workspace.changedLayers);
+      await applyCommits(context, result.commits, edits, request.workspace.changedLayers);
       return result;
     } catch (error) {
       if (context.closeSignal.aborted) {
@@ -118,16 +125,20 @@ export const scriptRunStore = defineWorkspaceStore<ScriptRunState>((context, set
       });
       startTime = Date.now();
       const releasePage = holdPage();
-      const {commits, error, hasUncommittedChanges} = await execute(script, timeoutMs).finally(
-        releasePage,
-      );
+      const edits = new ReceivedEdits(context.repository.database);
+      const {commits, error, hasUncommittedChanges} = await execute(
+        script,
+        timeoutMs,
+        edits,
+      ).finally(releasePage);
+      await edits.dropStagedTables().catch(context.reportError);
       const isStopped = error?.cause?.code === 'cancelled';
       const lastRunStatus = error ? 'error' : 'ok';
       updateRun({
         status: isStopped ? 'stopped' : lastRunStatus,
         error: isStopped ? null : error,
         durationMs: Date.now() - startTime,
-        hasSavedChanges: commits.some(commit => commit.edits.length > 0),
+        hasSavedChanges: commits.length > 0 && edits.committed.length > 0,
         hasDroppedChanges: hasUncommittedChanges,
       });
       if (!isStopped) {
