@@ -1,17 +1,34 @@
-import {checkMutation, readDatasets} from '../../dev/formats/checkMutation';
-import {readFixture} from './readLayers';
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+import {checkArchiveMutations} from '../../dev/mutation/checkArchiveMutations';
+import {checkMutations} from '../../dev/mutation/checkMutation';
+import {readInput} from '../../dev/mutation/readInput';
+import {getSampleSeeds, listSeeds, TARGETS} from '../../dev/mutation/targets';
+import {assets} from '../raster/rasterFixtures';
 
-const INPUT_COUNT = 150;
+const SEEDS = listSeeds(1, 48);
+const NODE_TARGETS = Object.entries(TARGETS).filter(([, target]) => !target.needsBrowser);
 
-test.each(['shp', 'tab', 'mif', 'geojson', 'gpkg', 'kml', 'gpx', 'dxf', 'csv'])(
-  'a damaged %s gives a whole layer or an error that names the file',
-  async format => {
-    const files = readFixture(format);
-    const original = await readDatasets(files);
-    const problems: (string | null)[] = [];
-    for (let seed = 1; seed <= INPUT_COUNT; seed++) {
-      problems.push(await checkMutation(files, original, seed));
+function readSample({directory, fileNames}) {
+  return Object.fromEntries(
+    fileNames.map(name => [name, new Uint8Array(readFileSync(path.join(directory, name)))]),
+  );
+}
+
+test.each(NODE_TARGETS)(
+  'a damaged %s is read whole or gives an error that names it',
+  async (_, target) => {
+    for (const sample of target.samples) {
+      const subject = {
+        files: readSample(sample),
+        hasEndMark: target.hasEndMark,
+        read: files => readInput(target.kind, files, assets),
+      };
+      expect(await checkMutations(subject, getSampleSeeds(target, sample, SEEDS))).toEqual([]);
     }
-    expect(problems.filter(Boolean)).toEqual([]);
   },
 );
+
+test('a damaged workspace archive is imported whole or gives an error that names it', async () => {
+  expect(await checkArchiveMutations(listSeeds(1, 10))).toEqual([]);
+});

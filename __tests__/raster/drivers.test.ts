@@ -17,6 +17,8 @@ const LOSSLESS_FIXTURES = [
   ['bigEndian.tif', 1],
   ['floatPredictor.tif', 1],
   ['planar.tif', 3],
+  ['zstd.tif', 1],
+  ['lerc.tif', 1],
   ['sixteenBit.png', 3],
   ['bitmap.bmp', 3],
   ['tiledRgba.jp2', 4],
@@ -64,6 +66,17 @@ describe('pixels', () => {
     expect(await readPixels(await openFiles(name))).toEqual(
       createPattern(1).map(value => Number(value >= 100)),
     );
+  });
+
+  test('the masked cells of a LERC grid are NaN', async () => {
+    const expectedValues = createPattern(1).map(value => (value < 100 ? value : NaN));
+    expect(await readPixels(await openFiles('lercMask.tif'))).toEqual(expectedValues);
+  });
+
+  test('the mask of a LERC image is its alpha band', async () => {
+    const pixels = await readPixels(await openFiles('lercAlpha.tif'));
+    const expectedAlphas = createPattern(1).map(value => (value < 100 ? 255 : 0));
+    expect(pixels.filter((_, index) => index % 4 === 3)).toEqual(expectedAlphas);
   });
 
   test('an LZW strip that uses all 4,096 codes is decoded', async () => {

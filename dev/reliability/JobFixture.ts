@@ -21,6 +21,8 @@ export interface Reference {
 export class JobFixture {
   workspaceId = '';
   dataBefore = '';
+  /** For the temporary files of killed processes, which also share the compiler's cache there. */
+  readonly childDirectory = mkdtempSync(path.join(os.tmpdir(), 'mensula-crash-'));
   /** Called ahead of each write of a job. */
   private beforeWrite: ((description: string) => void) | null = null;
   private readonly backupDirectory = mkdtempSync(path.join(os.tmpdir(), 'mensula-backup-'));
@@ -41,6 +43,7 @@ export class JobFixture {
     await this.app.start();
     await this.app.close();
     rmSync(this.backupDirectory, {recursive: true});
+    rmSync(this.childDirectory, {recursive: true, force: true});
   }
 
   restoreData(): void {

@@ -1,7 +1,5 @@
 import {fork} from 'node:child_process';
 import {once} from 'node:events';
-import {mkdtempSync, rmSync} from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import {createInterface} from 'node:readline';
 import type {Readable} from 'node:stream';
@@ -29,14 +27,12 @@ export async function checkCrash(
   writeIndex: number,
 ): Promise<void> {
   fixture.restoreData();
-  // The killed process cannot remove its own temporary files.
-  const temporaryDirectory = mkdtempSync(path.join(os.tmpdir(), 'mensula-crash-'));
   const child = fork(
     path.join(__dirname, 'crashChild.ts'),
     [fixture.app.dataDirectory, fixture.workspaceId, jobName],
     {
       stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
-      env: {...process.env, TMPDIR: temporaryDirectory},
+      env: {...process.env, TMPDIR: fixture.childDirectory},
     },
   );
   const exit = once(child, 'exit');
@@ -53,7 +49,6 @@ export async function checkCrash(
     throw new Error(`the job failed by itself: exitCode=${exitCode}`);
   }
   await assertAllOrNothing(fixture, jobName, isConfirmed);
-  rmSync(temporaryDirectory, {recursive: true, force: true});
 }
 
 /** Fails write number `writeIndex` of the job and every later one, as a full disk would. */

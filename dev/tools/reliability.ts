@@ -8,6 +8,7 @@ import {JobFixture} from '../reliability/JobFixture';
 import {JOBS} from '../reliability/jobs';
 
 const MAX_KILL_DELAY_MS = 600;
+const PROGRESS_INTERVAL_CHECKS = 20;
 
 async function runChecks(): Promise<void> {
   const {values} = parseArgs({
@@ -32,6 +33,9 @@ async function runChecks(): Promise<void> {
     } catch (error) {
       failedCount++;
       console.log(`${check.name} of ${jobName} at ${position}: ${getErrorMessage(error)}`);
+    }
+    if ((passedCount + failedCount) % PROGRESS_INTERVAL_CHECKS === 0) {
+      console.log(`${passedCount} passed, ${failedCount} failed so far`);
     }
   }
 
@@ -62,6 +66,7 @@ async function runChecks(): Promise<void> {
       for (let writeIndex = 0; writeIndex < (await countWrites(jobName)); writeIndex++) {
         await runCheck(checkFullDisk, jobName, writeIndex);
       }
+      console.log(`${jobName}: each of ${await countWrites(jobName)} writes was failed`);
     }
   } else {
     await runRandomChecks(checkFullDisk, Number(values['full-disk']), countWrites);

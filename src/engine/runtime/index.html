@@ -2,7 +2,7 @@
 <html>
   <head>
     <meta charset="utf-8" />
-    <!-- The ZSTD decoder of geotiff fetches its WebAssembly from a data: URL. -->
+    <!-- The ZSTD decoder fetches its WebAssembly from a data: URL. -->
     <meta
       http-equiv="Content-Security-Policy"
       content="default-src 'none'; script-src 'self' 'wasm-unsafe-eval' 'unsafe-eval' file: blob:; worker-src blob:; connect-src 'self' file: blob: data:; form-action 'none'; base-uri 'none'"

@@ -1,4 +1,4 @@
-import {AppError} from '../errors/AppError';
+import {AppError, getErrorMessage} from '../errors/AppError';
 import type {TileSource} from '../onlineLayer';
 import {MAX_TILE_ZOOM} from './limits';
 import {findTemplateProblem} from './tileTemplate';
@@ -60,13 +60,21 @@ export function createSourceFileError(fileName: string, detail: string): AppErro
   });
 }
 
+function parseJson(json: string, fileName: string) {
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    throw createSourceFileError(fileName, getErrorMessage(error));
+  }
+}
+
 /** Validates the content of a definition file that should be of `type`. */
 export function parseSourceDefinition(
   type: SourceDefinition['type'],
   json: string,
   fileName: string,
 ): SourceDefinition {
-  const content = JSON.parse(json);
+  const content = parseJson(json, fileName);
   const definition = content?.type === type ? readDefinition(type, content) : null;
   if (!definition) {
     throw createSourceFileError(fileName, `expectedType=${type}`);

@@ -1,12 +1,14 @@
 import {getDecoder, type GeoTIFFImage} from 'geotiff';
 
 import {decodeCcitt, type CcittScheme} from '../../raster/codecs/ccitt';
-import {decodeImage, extractBands} from '../../raster/codecs/platformImage';
+import {assertImageSize, decodeImage, extractBands} from '../../raster/codecs/platformImage';
+import {decompressZstd} from '../../raster/codecs/zstd';
 import {runCodecTask} from '../../raster/pool/codecPool';
 import type {Samples} from '../../raster/RasterReader';
 import {decodeStoredBlock, POOLED_COMPRESSIONS, PREDICTOR} from './blockSamples';
+import {decodeLercBlock} from './lercBlock';
 import {loadNumbers} from './tiffImages';
-import {COMPRESSION, PHOTOMETRIC, type TiffLayout} from './tiffLayout';
+import {COMPRESSION, getRowBytes, PHOTOMETRIC, type TiffLayout} from './tiffLayout';
 
 const GROUP_3_TWO_DIMENSIONAL_FLAG = 1;
 const T4_OPTIONS_TAG = 292;
@@ -46,10 +48,14 @@ async function createLibraryDecompressor(
     bitsPerSample: layout.bitCount,
     predictor: PREDICTOR.none,
     JPEGTables: await image.fileDirectory.loadValue('JPEGTables'),
-    LercParameters: await image.fileDirectory.loadValue('LercParameters'),
   };
   const decoder = await getDecoder(layout.compression, parameters);
-  return async bytes => new Uint8Array(await decoder.decode(new Uint8Array(bytes).buffer));
+  return async bytes => {
+    if (layout.compression === COMPRESSION.jpeg) {
+      assertImageSize(bytes, {width: parameters.tileWidth, height: parameters.tileHeight});
+    }
+    return new Uint8Array(await decoder.decode(new Uint8Array(bytes).buffer));
+  };
 }
 
 async function createPictureDecoder(
@@ -109,6 +115,16 @@ export async function createBlockDecoder(
   }
   if (POOLED_COMPRESSIONS.includes(compression)) {
     return (bytes, rowCount) => runCodecTask('decodeCompressedBlock', bytes, {layout, rowCount});
+  }
+  if (compression === COMPRESSION.zstd) {
+    // Some writers fill the last strip to the height of the others.
+    const maxLength = getRowBytes(layout) * image.getTileHeight();
+    return async (bytes, rowCount) =>
+      decodeStoredBlock(await decompressZstd(bytes, maxLength), layout, rowCount);
+  }
+  if (compression === COMPRESSION.lerc) {
+    const [, addedCompression = 0] = await loadNumbers(image, 'LercParameters');
+    return (bytes, rowCount) => decodeLercBlock(bytes, layout, rowCount, addedCompression);
   }
   const decompress = await createLibraryDecompressor(image, layout);
   return async (bytes, rowCount) => decodeStoredBlock(await decompress(bytes), layout, rowCount);

@@ -1,6 +1,10 @@
+import {imageDimensionsFromData} from 'image-dimensions';
 import type {RasterSize} from '../../../model/raster/geoTransform';
+import {concatenateBytes} from '../samples';
 
 export const RGBA_BAND_COUNT = 4;
+/** A tile of any larger size is damaged, unless its container declares that size too. */
+const MAX_TILE_PIXEL_COUNT = 4096 * 4096;
 
 /** Rows of straight (not premultiplied) RGBA, from the top. */
 export interface RgbaImage extends RasterSize {
@@ -40,9 +44,23 @@ export function readBitmap(
   return {width, height, pixels: sharedContext.getImageData(0, 0, width, height).data};
 }
 
-/** Decodes an image, cropped or padded to `size` when that is given. */
+/** Throws for an image that declares an implausible size, which a decoder would allocate. */
+export function assertImageSize(bytes: Uint8Array, expectedSize?: RasterSize): void {
+  const size = imageDimensionsFromData(bytes);
+  if (!size) {
+    throw new Error('a tile is not a PNG, JPEG, WebP or GIF image');
+  }
+  const expectedPixelCount = expectedSize ? expectedSize.width * expectedSize.height : 0;
+  if (size.width * size.height > Math.max(MAX_TILE_PIXEL_COUNT, 2 * expectedPixelCount)) {
+    throw new Error(`a tile is too large: width=${size.width}, height=${size.height}`);
+  }
+}
+
+/** Decodes a tile, cropped or padded to `size` when that is given. */
 export async function decodeImage(parts: Uint8Array[], size?: RasterSize): Promise<RgbaImage> {
-  const bitmap = await decodeBitmap(parts);
+  const bytes = concatenateBytes(parts);
+  assertImageSize(bytes, size);
+  const bitmap = await decodeBitmap([bytes]);
   try {
     return readBitmap(bitmap, 0, 0, size ?? bitmap);
   } finally {

@@ -1,7 +1,10 @@
-/** Seeded damage to the files of a dataset. */
+/** Seeded damage to the files of an input. */
+import {createRandom} from '../../src/model/createRandom';
+
+export type Files = Record<string, Uint8Array>;
 
 export interface Mutation {
-  files: Record<string, Uint8Array>;
+  files: Files;
   isTruncation: boolean;
   description: string;
 }
@@ -13,17 +16,8 @@ const NUMBER_TEXTS = ['0', '-1', '99999', '2147483647', '1e308', '1e999', 'NaN',
 const HEADER_BYTES = 512;
 const MAX_RUN_BYTES = 64;
 
+/** Returns an integer from 0 to `limit - 1`. */
 type Random = (limit: number) => number;
-
-/** Returns integers below a limit, from the Park-Miller generator. */
-function createRandom(seed: number): Random {
-  const modulus = 2147483647;
-  let state = (seed % (modulus - 1)) + 1;
-  const next = () => (state = (state * 48271) % modulus);
-  // Consecutive seeds give related first values.
-  Array.from({length: 8}, next);
-  return limit => next() % Math.max(1, limit);
-}
 
 function splice(
   bytes: Uint8Array,
@@ -31,13 +25,12 @@ function splice(
   removedCount: number,
   inserted: ArrayLike<number>,
 ): Uint8Array {
-  return new Uint8Array(
-    Buffer.concat([
-      bytes.subarray(0, offset),
-      Uint8Array.from(inserted),
-      bytes.subarray(offset + removedCount),
-    ]),
-  );
+  const tail = bytes.subarray(offset + removedCount);
+  const result = new Uint8Array(offset + inserted.length + tail.length);
+  result.set(bytes.subarray(0, offset));
+  result.set(inserted, offset);
+  result.set(tail, offset + inserted.length);
+  return result;
 }
 
 const DAMAGES: Record<string, (bytes: Uint8Array, offset: number, random: Random) => Uint8Array> = {
@@ -52,10 +45,15 @@ const DAMAGES: Record<string, (bytes: Uint8Array, offset: number, random: Random
   },
   replaceNumberText(bytes, offset, random) {
     const match = /[\d.]+/.exec(
-      Buffer.from(bytes.subarray(offset, offset + HEADER_BYTES)).toString('latin1'),
+      String.fromCharCode(...bytes.subarray(offset, offset + HEADER_BYTES)),
     );
     const text = NUMBER_TEXTS[random(NUMBER_TEXTS.length)];
-    return splice(bytes, offset + (match?.index ?? 0), match?.[0].length ?? 0, Buffer.from(text));
+    return splice(
+      bytes,
+      offset + (match?.index ?? 0),
+      match?.[0].length ?? 0,
+      new TextEncoder().encode(text),
+    );
   },
   removeRun: (bytes, offset, random) => splice(bytes, offset, 1 + random(MAX_RUN_BYTES), []),
   repeatRun: (bytes, offset, random) =>
@@ -63,8 +61,9 @@ const DAMAGES: Record<string, (bytes: Uint8Array, offset: number, random: Random
 };
 
 /** Damages one file. Equal seeds give equal results. */
-export function mutateFiles(files: Record<string, Uint8Array>, seed: number): Mutation {
-  const random = createRandom(seed);
+export function damageFiles(files: Files, seed: number): Mutation {
+  const getFraction = createRandom(seed);
+  const random: Random = limit => Math.floor(getFraction() * limit);
   const names = Object.keys(files).sort();
   const name = names[random(names.length)];
   const [damage, apply] = Object.entries(DAMAGES)[random(Object.keys(DAMAGES).length)];
