@@ -4,9 +4,9 @@ import {PROJECT_DIRECTORY} from '../../dev/projectPaths';
 import {tabDriver} from '../../src/engine/formats/tab/tabDriver';
 import {GeometryStore} from '../../src/engine/store/GeometryStore';
 
-function storeFeatures(features) {
+function storeFeatures(readFeatures) {
   const store = new GeometryStore();
-  return Array.from(features, (feature, index) => {
+  return Array.from(readFeatures(store), (feature, index) => {
     store.setFeature(index + 1, feature);
     return [store.getGeometry(index), feature.style];
   });
@@ -18,8 +18,8 @@ test.each(['districts', 'parks', 'river', 'streets'])(
     const files = readDirectoryFiles(path.join(PROJECT_DIRECTORY, 'dev/sample-data'), `${name}.`);
     const [reader] = await tabDriver.open(`${name}.tab`, createMemoryFileSet(files), {});
 
-    const packed = storeFeatures(reader.packed.readFeatures());
+    const packed = storeFeatures(reader.readPackedFeatures);
 
-    expect(packed).toEqual(storeFeatures(reader.readFeatures({withAttributes: false})));
+    expect(packed).toEqual(storeFeatures(() => reader.readFeatures({withAttributes: false})));
   },
 );

@@ -5,6 +5,7 @@ import type {ReadOptions} from '../../model/source';
 import type {FeatureStyle} from '../../model/style';
 import type {ByteSource} from '../io/ByteSource';
 import type {RasterReader} from '../raster/RasterReader';
+import type {GeometryStore} from '../store/GeometryStore';
 import type {PackedPart} from '../store/PackedGeometries';
 
 /** The files of one pick, with archives expanded to `<archive name>/<member path>`. */
@@ -42,13 +43,11 @@ export interface VectorReader extends ReaderBase {
   estimatedCount: number;
   /** Yields the same features in the same order on every call. Throws for a damaged file. */
   readFeatures(options: {withAttributes: boolean}): Iterable<SourceFeature>;
-  /** A faster way to the same XY geometry, without attributes, for the first frame. */
-  packed?: {
-    /** The room to reserve; the store grows when it is exceeded. */
-    maxVertexCount: number;
-    /** The bytes of a packed part are valid until the next feature is read. */
-    readFeatures(): Iterable<SourceFeature<Geometry | PackedPart | null>>;
-  };
+  /**
+   * A faster way to the same XY geometry, without attributes, for the first frame. It makes room in
+   * the empty `store`, to which each feature must be added before the next is read.
+   */
+  readPackedFeatures?(store: GeometryStore): Iterable<SourceFeature<Geometry | PackedPart | null>>;
 }
 
 export type LayerReader = VectorReader | (ReaderBase & RasterReader);

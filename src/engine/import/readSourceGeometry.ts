@@ -19,8 +19,8 @@ export async function readSourceGeometry(
   const store = createGeometryStore(source.files.reduce((sum, {size}) => sum + size, 0));
   const registry = new StyleRegistry();
   await readDataset(source.entry, () => {
-    store.reserveVertices(reader.packed?.maxVertexCount ?? 0);
-    const features = reader.packed?.readFeatures() ?? reader.readFeatures({withAttributes: false});
+    const features =
+      reader.readPackedFeatures?.(store) ?? reader.readFeatures({withAttributes: false});
     for (const {geometry, style, textObject} of features) {
       store.setFeature(store.count + 1, {
         geometry,

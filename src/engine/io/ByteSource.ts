@@ -8,6 +8,11 @@ export interface ByteSource {
    * The result may be a view of a shared buffer: do not modify or transfer it.
    */
   readRange(offset: number, length: number): Uint8Array;
+  /**
+   * Returns all bytes in a new buffer that the caller owns, in about half the time of a scan by
+   * ranges. A file that is too large to hold in memory does not have it.
+   */
+  readCopy?(): Uint8Array;
 }
 
 export function createMemorySource(name: string, bytes: Uint8Array): ByteSource {

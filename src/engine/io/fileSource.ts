@@ -64,27 +64,34 @@ function openSegmentedFile(file: StoredFile, segmentSize: number, dataUrl: URL):
 function openWholeFile(file: StoredFile, dataUrl: URL): ByteSource {
   let blob: Blob | undefined;
   let latestRead = {start: 0, bytes: new Uint8Array(0)};
-  return createBlockSource({
+
+  function readBytes(start: number, length: number): Uint8Array<ArrayBuffer> {
+    blob ??= loadUrl(resolvePath(file.path, dataUrl), 'blob', file.name) as Blob;
+    assertSize(file.name, blob.size, file.size);
+    return new Uint8Array(
+      new FileReaderSync().readAsArrayBuffer(blob.slice(start, start + length)),
+    );
+  }
+
+  const blockSource = createBlockSource({
     name: file.name,
     size: file.size,
     blockSize: READ_AHEAD_BYTES,
     cachedBlockCount: CACHED_BYTES / READ_AHEAD_BYTES,
     readBlock(index) {
-      blob ??= loadUrl(resolvePath(file.path, dataUrl), 'blob', file.name) as Blob;
-      assertSize(file.name, blob.size, file.size);
       const start = index * READ_AHEAD_BYTES;
       const latestEnd = latestRead.start + latestRead.bytes.length;
       if (start < latestRead.start || start >= latestEnd) {
         // Each read is a round trip to another process, so a sequential scan reads ever more.
         const scanLength = start === latestEnd ? 2 * latestRead.bytes.length : 0;
         const length = Math.min(MAX_READ_AHEAD_BYTES, Math.max(READ_AHEAD_BYTES, scanLength));
-        const buffer = new FileReaderSync().readAsArrayBuffer(blob.slice(start, start + length));
-        latestRead = {start, bytes: new Uint8Array(buffer)};
+        latestRead = {start, bytes: readBytes(start, length)};
       }
       const offset = start - latestRead.start;
       return latestRead.bytes.subarray(offset, offset + READ_AHEAD_BYTES);
     },
   });
+  return {...blockSource, readCopy: () => readBytes(0, file.size)};
 }
 
 /** Opens a file of the data directory at `dataUrl`. Nothing is loaded before the first read. */

@@ -1,9 +1,9 @@
-import type {Bounds} from '../../model/geometry';
 import {PartKind} from '../../model/geometryParts';
 import type {Crs} from '../../model/projections/crs';
 import {screenToMap, type Point, type Viewport} from '../../model/viewport';
 import type {GeometryStore} from '../store/GeometryStore';
 import {getFeatureAnchor} from './featureAnchor';
+import {filterFeaturesByBounds} from './filterFeaturesByBounds';
 import type {ShapeSink} from './Painter';
 import {ScreenProjector} from './projection/ScreenProjector';
 import {getSearchBoxes} from './projection/searchBoxes';
@@ -42,17 +42,21 @@ export class FeatureView {
     const metersPerDp = viewport.scale * viewport.projection.crs.metersPerUnit;
     this.maxVertexError = (MAX_VERTEX_ERROR_DP * metersPerDp) / crs.metersPerUnit;
     this.projector = new ScreenProjector(crs, viewport, marginDp);
-    this.indexes = findFeatures(store, this.projector.searchBoxes, mask);
+    this.indexes = filterFeaturesByBounds(
+      store,
+      listIndexes(store.count, mask),
+      this.projector.searchBoxes,
+    );
   }
 
   /** Returns the features that may reach the rows from `topDp` to `bottomDp`, in drawing order. */
   findFeaturesInRows(topDp: number, bottomDp: number): Uint32Array {
     const {viewport, marginDp} = this;
-    const {store, crs, mask} = this.features;
+    const {crs} = this.features;
     const [minX, maxY] = screenToMap(viewport, [-marginDp, topDp - marginDp]);
     const [maxX, minY] = screenToMap(viewport, [viewport.width + marginDp, bottomDp + marginDp]);
     const boxes = getSearchBoxes([minX, minY, maxX, maxY], viewport.projection.crs, crs);
-    return findFeatures(store, boxes, mask);
+    return filterFeaturesByBounds(this.store, this.indexes, boxes);
   }
 
   /** Passes each polygon, line and point of a feature to `sink`, in screen coordinates. */
@@ -105,37 +109,15 @@ export class FeatureView {
   }
 }
 
-/**
- * Scans the bounds of all features. That takes a few milliseconds per million, keeps the drawing
- * order, and spares the first frame of a layer the building of its spatial index.
- */
-function findFeatures(store: GeometryStore, boxes: Bounds[], mask: Uint8Array | null): Uint32Array {
-  const {count, featureBounds} = store;
-  const isFound = new Uint8Array(count);
-  let foundCount = 0;
-  for (const [minX, minY, maxX, maxY] of boxes) {
-    for (let index = 0, offset = 0; index < count; index++, offset += 4) {
-      if (
-        featureBounds[offset + 1] <= maxY &&
-        featureBounds[offset + 3] >= minY &&
-        featureBounds[offset] <= maxX &&
-        featureBounds[offset + 2] >= minX &&
-        featureBounds[offset] < Infinity &&
-        !isFound[index] &&
-        (!mask || mask[index])
-      ) {
-        isFound[index] = 1;
-        foundCount++;
-      }
+function listIndexes(count: number, mask: Uint8Array | null): Uint32Array {
+  const indexes = new Uint32Array(count);
+  let length = 0;
+  for (let index = 0; index < count; index++) {
+    if (!mask || mask[index]) {
+      indexes[length++] = index;
     }
   }
-  const indexes = new Uint32Array(foundCount);
-  for (let index = 0, position = 0; position < foundCount; index++) {
-    if (isFound[index]) {
-      indexes[position++] = index;
-    }
-  }
-  return indexes;
+  return indexes.subarray(0, length);
 }
 
 /** Returns the `FeatureSet.mask` that includes the existing features among `featureIds`. */

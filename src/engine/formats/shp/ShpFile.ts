@@ -3,6 +3,8 @@ import {parseShp} from 'shpjs';
 import {getErrorMessage} from '../../../model/errors/AppError';
 import type {Geometry} from '../../../model/geometry';
 import type {ByteSource} from '../../io/ByteSource';
+import type {GeometryStore} from '../../store/GeometryStore';
+import {loadFileInPlace} from '../../store/loadFileInPlace';
 import type {PackedPart} from '../../store/PackedGeometries';
 import {createDataView, readExactly} from '../common/binary';
 import {createDamagedError, createRecordError, createTruncatedError} from '../common/errors';
@@ -21,6 +23,7 @@ import {
   SHP_HEADER,
   SHP_PARTS,
   SHP_RECORD_HEADER,
+  XY_BYTES,
 } from './shpLayout';
 
 /** Small slices let parsed positions die young, which keeps garbage collection cheap. */
@@ -60,36 +63,48 @@ export class ShpFile {
 
   /** Yields the geometries of all records, a slice at a time. */
   *readSlices(): Generator<(Geometry | null)[]> {
-    for (const slice of this.splitRecords()) {
+    for (const slice of this.splitRecords(this.shp)) {
       yield this.parseRecords(slice);
     }
   }
 
   /** Like `readSlices`, but leaves the coordinates of simple records as bytes. */
-  *readPackedSlices(): Generator<(Geometry | PackedPart | null)[]> {
-    for (const slice of this.splitRecords()) {
-      yield packRecords(slice.bytes, slice.records, this.shapeType) ?? this.parseRecords(slice);
+  *readPackedSlices(store: GeometryStore): Generator<(Geometry | PackedPart | null)[]> {
+    const {code} = this.shapeType;
+    const isMostlyVertices = code === SHAPE_TYPE.polygon || code === SHAPE_TYPE.polyline;
+    const shp = isMostlyVertices ? loadFileInPlace(this.shp, store) : this.shp;
+    store.reserveVertices(Math.floor(shp.size / XY_BYTES));
+    for (const slice of this.splitRecords(shp)) {
+      const parts = packRecords(slice.bytes, slice.records, this.shapeType);
+      yield parts.includes(null) ? this.readMixedSlice(slice) : parts;
     }
   }
 
-  private *splitRecords(): Generator<RecordSlice> {
+  /** Copies the slice, since a parsed ring may gain a vertex and so overwrite a slice in place. */
+  private readMixedSlice(slice: RecordSlice): (Geometry | PackedPart | null)[] {
+    return packRecords(slice.bytes.slice(), slice.records, this.shapeType).map(
+      (part, index) => part ?? this.parseRecords(extractRecord(slice, index))[0],
+    );
+  }
+
+  private *splitRecords(shp: ByteSource): Generator<RecordSlice> {
     const indexLength = this.recordCount * SHP_RECORD_HEADER.size;
     const index = createDataView(readExactly(this.shx, SHP_HEADER.size, indexLength));
     for (let firstIndex = 0; firstIndex < this.recordCount; ) {
-      const slice = this.readSlice(index, firstIndex);
+      const slice = this.readSlice(shp, index, firstIndex);
       firstIndex += slice.records.length;
       yield slice;
     }
   }
 
   /** Reads the records from `firstIndex` on, as long as they follow each other in the file. */
-  private readSlice(index: DataView, firstIndex: number): RecordSlice {
+  private readSlice(shp: ByteSource, index: DataView, firstIndex: number): RecordSlice {
     const getOffset = (at: number) => index.getUint32(at * SHP_RECORD_HEADER.size) * BYTES_PER_WORD;
     const offset = getOffset(firstIndex);
     if (offset === 0) {
       return {bytes: new Uint8Array(0), records: [null], firstIndex};
     }
-    const slice = this.readSliceBytes(offset);
+    const slice = readSliceBytes(shp, offset);
     const view = createDataView(slice);
     const records: (ShapeRecord | null)[] = [];
     let cursor = 0;
@@ -111,15 +126,6 @@ export class ShpFile {
       cursor = end;
     }
     return {bytes: slice.subarray(0, cursor), records, firstIndex};
-  }
-
-  /** Returns at least the whole record at `offset`. */
-  private readSliceBytes(offset: number): Uint8Array {
-    const recordHeader = createDataView(readExactly(this.shp, offset, SHP_RECORD_HEADER.size));
-    const contentLength = recordHeader.getUint32(SHP_RECORD_HEADER.contentLength) * BYTES_PER_WORD;
-    const preferredLength = Math.min(SLICE_BYTES, this.shp.size - offset);
-    const length = Math.max(SHP_RECORD_HEADER.size + contentLength, preferredLength);
-    return readExactly(this.shp, offset, length);
   }
 
   private parseRecords({bytes: slice, records, firstIndex}: RecordSlice): (Geometry | null)[] {
@@ -160,6 +166,33 @@ export class ShpFile {
     }
     return copy.buffer;
   }
+}
+
+/** Returns at least the whole record at `offset`. */
+function readSliceBytes(shp: ByteSource, offset: number): Uint8Array {
+  const recordHeader = createDataView(readExactly(shp, offset, SHP_RECORD_HEADER.size));
+  const contentLength = recordHeader.getUint32(SHP_RECORD_HEADER.contentLength) * BYTES_PER_WORD;
+  const preferredLength = Math.min(SLICE_BYTES, shp.size - offset);
+  const length = Math.max(SHP_RECORD_HEADER.size + contentLength, preferredLength);
+  return readExactly(shp, offset, length);
+}
+
+/** Returns a slice of only the record at `index`. */
+function extractRecord({bytes, records, firstIndex}: RecordSlice, index: number): RecordSlice {
+  const record = records[index];
+  const offset = (record?.start ?? 0) - SHP_RECORD_HEADER.size;
+  return {
+    bytes: bytes.subarray(offset, record?.end),
+    records: [
+      record && {
+        ...record,
+        start: record.start - offset,
+        end: record.end - offset,
+        pointsOffset: record.pointsOffset - offset,
+      },
+    ],
+    firstIndex: firstIndex + index,
+  };
 }
 
 function removePatchTypes(slice: Uint8Array, record: ShapeRecord): void {

@@ -101,10 +101,14 @@ export function measureRecord(
 }
 
 function assertFiniteCoordinates(view: DataView, {pointsOffset, pointCount}: ShapeRecord): void {
-  for (let index = 0; index < 2 * pointCount; index++) {
-    if (!Number.isFinite(view.getFloat64(pointsOffset + index * 8, true))) {
-      throw new RangeError('a coordinate is not a finite number');
-    }
+  const end = pointsOffset + pointCount * XY_BYTES;
+  let sum = 0;
+  for (let offset = pointsOffset; offset < end; offset += XY_BYTES) {
+    // Zero times a finite number is zero, and times any other is NaN.
+    sum += 0 * view.getFloat64(offset, true) + 0 * view.getFloat64(offset + XY_BYTES / 2, true);
+  }
+  if (Number.isNaN(sum)) {
+    throw new RangeError('a coordinate is not a finite number');
   }
 }
 
@@ -130,7 +134,8 @@ export function completeGeometry(
   type: ShapeType,
 ): Geometry | null {
   const paths = getPaths(parsed);
-  if (record.pointCount === 0 || isEmptyPoint(parsed)) {
+  const isEmptyPoint = parsed.type === 'Point' && parsed.coordinates.some(isEmptyOrdinate);
+  if (record.pointCount === 0 || isEmptyPoint) {
     return null;
   }
   const hasM = type.code > Z_TYPE_OFFSET && appendZAndM(paths, view, record, type);
@@ -148,11 +153,8 @@ export function completeGeometry(
 }
 
 /** ArcGIS writes an empty point as NaN or as the lowest double. */
-function isEmptyPoint(parsed: GeoJson.Geometry): boolean {
-  return (
-    parsed.type === 'Point' &&
-    !parsed.coordinates.every(ordinate => Math.abs(ordinate) < -MIN_MEASURE)
-  );
+export function isEmptyOrdinate(ordinate: number): boolean {
+  return !(Math.abs(ordinate) < -MIN_MEASURE);
 }
 
 /** Outer rings run clockwise. Where the largest ring does not, only containment tells the holes. */

@@ -16,7 +16,6 @@ import {detectDbfEncoding, openDbfTable, type AttributeTable} from '../dbf/dbfTa
 import {openMemoFile} from '../dbf/memoFile';
 import type {FileSet, FormatDriver, SourceFeature} from '../driver';
 import {ShpFile} from './ShpFile';
-import {XY_BYTES} from './shpLayout';
 
 const FORMAT = 'SHP';
 const REQUIRED_EXTENSIONS = ['.shp', '.shx', '.dbf'];
@@ -63,10 +62,7 @@ export const shpDriver: FormatDriver = {
         estimatedCount: shapes.recordCount,
         readFeatures: ({withAttributes}) =>
           readFeatures(shapes.readSlices(), table, withAttributes),
-        packed: {
-          maxVertexCount: Math.floor(shp.size / XY_BYTES),
-          readFeatures: () => readFeatures(shapes.readPackedSlices(), table, false),
-        },
+        readPackedFeatures: store => readFeatures(shapes.readPackedSlices(store), table, false),
       },
     ];
   },

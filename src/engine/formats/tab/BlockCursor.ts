@@ -93,7 +93,7 @@ export class BlockCursor {
 
   readInt16(): number {
     if (this.position + 2 > this.end) {
-      return createDataView(this.readBytes(2)).getInt16(0, true);
+      return ((this.readUint8() | (this.readUint8() << 8)) << 16) >> 16;
     }
     this.position += 2;
     return this.page.getInt16(this.position - 2, true);
@@ -101,7 +101,7 @@ export class BlockCursor {
 
   readInt32(): number {
     if (this.position + 4 > this.end) {
-      return createDataView(this.readBytes(4)).getInt32(0, true);
+      return (this.readInt16() & 0xffff) | (this.readInt16() << 16);
     }
     this.position += 4;
     return this.page.getInt32(this.position - 4, true);

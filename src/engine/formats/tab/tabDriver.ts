@@ -1,5 +1,5 @@
 import {BYTES_PER_MEGABYTE} from '../../../model/limits';
-import type {ByteSource} from '../../io/ByteSource';
+import {createMemorySource, type ByteSource} from '../../io/ByteSource';
 import {createDataView, readExactly} from '../common/binary';
 import {createTextDecoder, decodeAscii, decodeText, detectEncoding} from '../common/encoding';
 import {
@@ -58,7 +58,8 @@ export const tabDriver: FormatDriver = {
     const table = openTabAttributes(dataFile, fields, header, encoding);
     const mapHeader = readMapHeader(map);
     const styles = new StyleCache();
-    const openMapFile = () => new MapFile(map, mapHeader, createTextDecoder(encoding));
+    const openMapFile = (source: ByteSource) =>
+      new MapFile(source, mapHeader, createTextDecoder(encoding));
     return [
       {
         kind: 'vector',
@@ -74,15 +75,15 @@ export const tabDriver: FormatDriver = {
         encoding,
         estimatedCount: table.recordCount,
         readFeatures: ({withAttributes}) => {
-          const mapFile = openMapFile();
+          const mapFile = openMapFile(map);
           return readFeatures(mapFile.readObject.bind(mapFile), id, table, styles, withAttributes);
         },
-        packed: {
-          maxVertexCount: Math.floor(map.size / UNCOMPRESSED_POSITION_BYTES),
-          readFeatures() {
-            const mapFile = openMapFile();
-            return readFeatures(mapFile.readPackedObject.bind(mapFile), id, table, styles, false);
-          },
+        readPackedFeatures(store) {
+          store.reserveVertices(Math.floor(map.size / UNCOMPRESSED_POSITION_BYTES));
+          const mapFile = openMapFile(
+            map.readCopy ? createMemorySource(map.name, map.readCopy()) : map,
+          );
+          return readFeatures(mapFile.readPackedObject.bind(mapFile), id, table, styles, false);
         },
       },
     ];

@@ -4,9 +4,6 @@ import type {FeatureView} from '../FeatureView';
 /** A feature is projected once for each band that it reaches, which long lines make too costly. */
 const MAX_REPEATED_VERTEX_FRACTION = 0.3;
 
-/** Each band scans the bounds of all features. Past this, that costs more than bands save. */
-const MAX_SCANNED_FEATURE_COUNT = 250_000;
-
 /** Whole rows of the viewport, in pixels. */
 export interface PixelRows {
   top: number;
@@ -25,13 +22,13 @@ export function getAllRows({height, pixelRatio}: Viewport): PixelRows {
 /**
  * Splits a view into bands of about `maxPixelCount` pixels, topmost first. A band fits the
  * processor's cache, and crosses the bridge while the next one is painted. Returns a single band
- * where splitting would cost more than that saves.
+ * when many vertices belong to features that reach several.
  */
 export function splitIntoBands(view: FeatureView, maxPixelCount: number): Band[] {
   const {width, pixelRatio} = view.viewport;
   const wholeView = {...getAllRows(view.viewport), indexes: view.indexes};
   const bandHeight = Math.ceil(maxPixelCount / Math.round(width * pixelRatio));
-  if (bandHeight >= wholeView.height || view.store.count > MAX_SCANNED_FEATURE_COUNT) {
+  if (bandHeight >= wholeView.height) {
     return [wholeView];
   }
   const bands: Band[] = [];
