@@ -1,8 +1,10 @@
 import Flatbush from 'flatbush';
 import {doBoundsIntersect, type Bounds} from '../../model/geometry';
+import {mergeAllBounds} from '../../model/mapBounds';
 import {computePathBounds} from './bounds';
+import {assemblePolygons} from './edgeGraph/assemblePolygons';
 import {EdgeGraph, getRingWeight, isPositiveWinding, packRing} from './edgeGraph/EdgeGraph';
-import type {PolygonRings} from './parts';
+import type {PolygonRings, Ring} from './parts';
 
 /** So few polygons go into one graph however much they overlap. */
 const MAX_DENSE_BATCH_SIZE = 16;
@@ -60,20 +62,49 @@ export class PolygonUnion {
       cluster.length > MAX_DENSE_BATCH_SIZE && isDense(cluster)
         ? Math.max(MAX_DENSE_BATCH_SIZE, Math.ceil(cluster.length / 4))
         : MAX_SPARSE_BATCH_SIZE;
-    const graph = new EdgeGraph();
     if (cluster.length > batchSize) {
-      for (const batch of splitSpatially(cluster, batchSize)) {
-        graph.addPolygons(this.mergeAll(batch, onProgress), 1);
-      }
-    } else {
-      for (const {rings} of cluster) {
-        rings.forEach(({coordinates, weight}) => graph.addCoordinates(coordinates, weight));
-      }
-      this.mergedCount += cluster.length;
-      onProgress(this.mergedCount / (this.polygons.length || 1));
+      return this.mergeBatches(splitSpatially(cluster, batchSize), onProgress);
     }
+    const graph = new EdgeGraph();
+    for (const {rings} of cluster) {
+      rings.forEach(({coordinates, weight}) => graph.addCoordinates(coordinates, weight));
+    }
+    this.mergedCount += cluster.length;
+    onProgress(this.mergedCount / (this.polygons.length || 1));
     return graph.buildPolygons(isPositiveWinding).polygons;
   }
+
+  /**
+   * Fast path, "finished rings": a ring of one batch's union that no other batch reaches stays out
+   * of the last graph. Parcels whose edges do not match leave five such holes each.
+   */
+  private mergeBatches(
+    batches: PackedPolygon[][],
+    onProgress: (fraction: number) => void,
+  ): PolygonRings[] {
+    const batchIndex = new Flatbush(batches.length);
+    batches.forEach(batch => batchIndex.add(...computeBatchBounds(batch)));
+    batchIndex.finish();
+    const graph = new EdgeGraph();
+    const finishedRings: Ring[] = [];
+    for (const batch of batches) {
+      for (const ring of this.mergeAll(batch, onProgress).flat()) {
+        // Every ring is within the bounds of its own batch.
+        if (batchIndex.search(...computePathBounds([ring])).length > 1) {
+          graph.addRing(ring, 1);
+        } else {
+          finishedRings.push(ring);
+        }
+      }
+    }
+    return assemblePolygons(
+      graph.buildPolygons(isPositiveWinding).polygons.flat().concat(finishedRings),
+    );
+  }
+}
+
+function computeBatchBounds(polygons: PackedPolygon[]): Bounds {
+  return mergeAllBounds(polygons.map(({bounds}) => bounds)) as Bounds;
 }
 
 function isDense(polygons: PackedPolygon[]): boolean {

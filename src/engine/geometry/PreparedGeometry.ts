@@ -11,6 +11,7 @@ import {expandBoundsByMeters, isWithinDistance} from './distance';
 import {buildGeometry, countVertices, type GeometryParts, getParts, getPaths} from './parts';
 import {type PointLocation, PointLocator} from './PointLocator';
 import {type SpatialPredicate, testPredicate} from './predicates';
+import {RingIndex} from './RingIndex';
 import {listSegments, SegmentIndex} from './SegmentIndex';
 import {classifyContact, getSegmentBounds, type SegmentContact} from './segments';
 
@@ -34,6 +35,7 @@ export class PreparedGeometry {
   /** Null unless the geometry is a polygon or a multipolygon. */
   readonly locator: PointLocator | null;
   private lineIndex: SegmentIndex | null = null;
+  private ringIndex: RingIndex | null = null;
 
   constructor(readonly geometry: Geometry) {
     this.bounds = getGeometryBounds(geometry);
@@ -41,6 +43,10 @@ export class PreparedGeometry {
     this.vertexCount = countVertices(geometry);
     const isPolygonal = geometry.type === 'Polygon' || geometry.type === 'MultiPolygon';
     this.locator = isPolygonal ? new PointLocator(getPaths(this.parts)) : null;
+  }
+
+  getRingIndex(): RingIndex {
+    return (this.ringIndex ??= new RingIndex(this.parts.polygons));
   }
 
   locatePoint(x: number, y: number): PointLocation {
@@ -142,7 +148,8 @@ export class PreparedGeometry {
 
   /** Whether a ring of this polygon lies in the polygons of `otherParts`, which it does not meet. */
   private hasRingInside(otherParts: GeometryParts, otherBounds: Bounds): boolean {
-    const vertices = getPaths(this.parts)
+    const vertices = this.getRingIndex()
+      .findRings(otherBounds)
       .map(ring => ring[0])
       .filter(([x, y]) => doBoundsContain(otherBounds, [x, y, x, y]));
     return (

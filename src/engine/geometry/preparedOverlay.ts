@@ -1,12 +1,11 @@
-import type {Bounds, Geometry, Position} from '../../model/geometry';
+import type {Geometry, Position} from '../../model/geometry';
 import {computePathBounds} from './bounds';
 import {cutPath} from './cutPath';
-import {EdgeGraph, getRingWeight} from './edgeGraph/EdgeGraph';
+import {EdgeGraph} from './edgeGraph/EdgeGraph';
 import {computeDifference, computeIntersection, overlayMembers} from './overlay';
 import {buildGeometry, extractDimension, getDimension, getParts, type PolygonRings} from './parts';
 import type {PointLocator} from './PointLocator';
 import type {Placement, PreparedGeometry} from './PreparedGeometry';
-import {reduceRingToBounds} from './reduceRing';
 
 type ClipOperation = 'intersection' | 'difference';
 
@@ -92,23 +91,10 @@ function clipWithEdgeGraph(
 ) {
   const graph = new EdgeGraph();
   graph.addPolygons(subject, SUBJECT_WEIGHT);
-  addReducedMask(graph, mask, computePathBounds(subject.map(([shell]) => shell)));
+  const bounds = computePathBounds(subject.map(([shell]) => shell));
+  for (const {ring, weight} of mask.getRingIndex().reduceRings(bounds)) {
+    graph.addRing(ring, weight);
+  }
   const keptWinding = operation === 'intersection' ? SUBJECT_WEIGHT + 1 : SUBJECT_WEIGHT;
   return graph.buildPolygons(winding => winding === keptWinding);
-}
-
-const ringWeightsByMask = new WeakMap<PreparedGeometry, number[][]>();
-
-function addReducedMask(graph: EdgeGraph, mask: PreparedGeometry, bounds: Bounds): void {
-  const {polygons} = mask.parts;
-  // A reduced ring can have either orientation, so the weights come from the whole rings.
-  const ringWeights =
-    ringWeightsByMask.get(mask) ??
-    polygons.map(rings => rings.map((ring, ringIndex) => getRingWeight(ring, ringIndex === 0)));
-  ringWeightsByMask.set(mask, ringWeights);
-  polygons.forEach((rings, polygonIndex) =>
-    rings.forEach((ring, ringIndex) =>
-      graph.addRing(reduceRingToBounds(ring, bounds), ringWeights[polygonIndex][ringIndex]),
-    ),
-  );
 }

@@ -2,6 +2,7 @@ import IsValidOp from 'jsts/org/locationtech/jts/operation/valid/IsValidOp.js';
 import TopologyValidationError from 'jsts/org/locationtech/jts/operation/valid/TopologyValidationError.js';
 import type {Geometry, Position} from '../../model/geometry';
 import {EdgeGraph, isPositiveWinding, overlayWithEdgeGraph} from './edgeGraph/EdgeGraph';
+import {isOwnUnion} from './isOwnUnion';
 import {callJsts, convertToJsts} from './jsts';
 import {restoreOrdinates} from './ordinates';
 import {
@@ -44,6 +45,8 @@ const REASONS_BY_JSTS_TYPE: Record<number, ValidityReason> = {
 };
 
 const MIN_RING_LENGTH = 4;
+/** Up to this many rings go straight to jsts. */
+const MAX_JSTS_RING_COUNT = 32;
 
 const isFinitePosition = (position: Position) =>
   Number.isFinite(position[0]) && Number.isFinite(position[1]);
@@ -78,6 +81,9 @@ function findPolygonProblem(polygons: PolygonRings[]): ValidityProblem | null {
     }
   }
   if (polygons.length === 1 && polygons[0].length === 1 && isSimpleRing(polygons[0][0])) {
+    return null;
+  }
+  if (polygons.flat().length > MAX_JSTS_RING_COUNT && isOwnUnion(polygons)) {
     return null;
   }
   return callJsts(() => {

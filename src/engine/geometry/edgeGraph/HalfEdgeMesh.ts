@@ -1,6 +1,7 @@
 import type {Ring} from '../parts';
 import {getSide} from '../segments';
 import {NO_INDEX} from './edges';
+import {findNearestCrossing, listCrossings} from './leftwardRay';
 import type {NodedEdges} from './noding';
 import type {VertexTable} from './VertexTable';
 
@@ -8,6 +9,17 @@ import type {VertexTable} from './VertexTable';
 const getTwin = (halfEdge: number) => halfEdge ^ 1;
 const getEdge = (halfEdge: number) => halfEdge >> 1;
 const isForward = (halfEdge: number) => (halfEdge & 1) === 0;
+
+/** With more components, rays across the whole graph would take most of the time. */
+const MAX_FULL_RAY_COMPONENT_COUNT = 32;
+/** Relative to the largest ordinate. */
+const RELATIVE_CROSSING_TOLERANCE = 1e-13;
+
+/** A connected part of the graph. */
+interface Component {
+  halfEdges: number[];
+  leftmost: number;
+}
 
 /** The faces of noded edges, each with its winding number. A half-edge has its face on the left. */
 export class HalfEdgeMesh {
@@ -25,11 +37,13 @@ export class HalfEdgeMesh {
     this.windings = new Array<number>(this.halfEdgeCount).fill(0);
     this.linkHalfEdges();
     const isLabeled = new Array<boolean>(this.halfEdgeCount).fill(false);
+    const components: Component[] = [];
     for (let halfEdge = 0; halfEdge < this.halfEdgeCount; halfEdge += 2) {
       if (!isLabeled[halfEdge]) {
-        this.labelComponent(halfEdge, isLabeled);
+        components.push(this.labelComponent(halfEdge, isLabeled));
       }
     }
+    this.correctWindings(components);
   }
 
   /** Returns simple rings around the selected faces: shells counterclockwise, holes clockwise. */
@@ -120,8 +134,8 @@ export class HalfEdgeMesh {
     }
   }
 
-  /** Propagates winding numbers through the connected component of `seed`. */
-  private labelComponent(seed: number, isLabeled: boolean[]): void {
+  /** Propagates winding numbers, relative to that of `seed`, through its connected component. */
+  private labelComponent(seed: number, isLabeled: boolean[]): Component {
     const {successors, windings} = this;
     const {weights} = this.noded.edges;
     const {xs} = this.vertices;
@@ -146,26 +160,52 @@ export class HalfEdgeMesh {
         component.push(twin);
       }
     }
-    // The numbers so far are relative to the seed. The outer face fixes them.
-    const correction = this.computeWindingLeftOf(leftmost) - windings[this.lastOutgoing[leftmost]];
-    for (const halfEdge of component) {
-      windings[halfEdge] += correction;
+    return {halfEdges: component, leftmost};
+  }
+
+  /**
+   * Makes the winding numbers absolute, from that of the face around each component.
+   *
+   * Fast path, "nearest crossing": from left to right, that face is already labeled at the nearest
+   * edge on the left.
+   */
+  private correctWindings(components: Component[]): void {
+    const {windings} = this;
+    const {xs, ys, magnitude} = this.vertices;
+    components.sort((first, second) => xs[first.leftmost] - xs[second.leftmost]);
+    const search = components.length > MAX_FULL_RAY_COMPONENT_COUNT && {
+      minX: xs[components[0].leftmost],
+      initialReach: this.computeMeanEdgeWidth(),
+      tolerance: magnitude * RELATIVE_CROSSING_TOLERANCE,
+    };
+    for (const {halfEdges, leftmost} of components) {
+      const nearest =
+        search && findNearestCrossing(this.noded.index, xs[leftmost], ys[leftmost], search);
+      const outerWinding = nearest
+        ? windings[nearest.edge * 2 + (nearest.isDownward ? 0 : 1)]
+        : this.computeWindingLeftOf(leftmost);
+      const correction = outerWinding - windings[this.lastOutgoing[leftmost]];
+      for (const halfEdge of halfEdges) {
+        windings[halfEdge] += correction;
+      }
     }
+  }
+
+  /** It is above 0, since edges that are all vertical cancel. */
+  private computeMeanEdgeWidth(): number {
+    const {starts, ends} = this.noded.edges;
+    const {xs} = this.vertices;
+    return (
+      starts.reduce((sum, start, edge) => sum + Math.abs(xs[ends[edge]] - xs[start]), 0) /
+      starts.length
+    );
   }
 
   private computeWindingLeftOf(vertex: number): number {
     const {edges, index} = this.noded;
-    const x = this.vertices.xs[vertex];
-    const y = this.vertices.ys[vertex];
-    let winding = 0;
-    for (const edge of index.search([-Infinity, y, x, y])) {
-      const isStartAbove = index.coordinates[edge * 4 + 1] > y;
-      const isEndAbove = index.coordinates[edge * 4 + 3] > y;
-      const direction = isStartAbove ? 1 : -1;
-      if (isStartAbove !== isEndAbove && getSide(index.coordinates, edge, x, y) === direction) {
-        winding += direction * edges.weights[edge];
-      }
-    }
-    return winding;
+    return listCrossings(index, this.vertices.xs[vertex], this.vertices.ys[vertex]).reduce(
+      (winding, {edge, isDownward}) => winding + (isDownward ? 1 : -1) * edges.weights[edge],
+      0,
+    );
   }
 }
