@@ -3,8 +3,8 @@ import {importGeoJson} from '../../dev/headless/importFiles';
 import {BYTES_PER_MEGABYTE} from '../../src/model/limits';
 import {getFeatures} from '../../src/model/protocol/features';
 
-/** More text than one part of a snapshot holds. */
-const FEATURES = Array.from({length: 20}, (_, index) => ({
+/** Enough text for three parts of a snapshot. */
+const FEATURES = Array.from({length: 15}, (_, index) => ({
   geometry: {type: 'Point', coordinates: [index, 0]},
   properties: {text: String(index).padEnd(BYTES_PER_MEGABYTE, '.')},
 }));
@@ -44,4 +44,21 @@ test('a failed write of an earlier part adds no layer', async () => {
   await expect(importGeoJson(context, 'large', FEATURES)).rejects.toThrow('write failed');
 
   expect(context.repository.state.layers).toEqual([]);
+});
+
+test('a failure after some parts were stored leaves no table behind', async () => {
+  const {files} = app.services;
+  const appendBase64 = files.appendBase64.bind(files);
+  jest
+    .spyOn(files, 'appendBase64')
+    .mockImplementation((path, base64) =>
+      path.endsWith('part-2.sqlite')
+        ? Promise.reject(new Error('write failed'))
+        : appendBase64(path, base64),
+    );
+
+  await expect(importGeoJson(context, 'large', FEATURES)).rejects.toThrow('write failed');
+
+  const query = "SELECT name FROM sqlite_master WHERE name GLOB 'staging_*'";
+  expect(await context.repository.database.execute(query)).toEqual([]);
 });

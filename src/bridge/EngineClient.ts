@@ -120,6 +120,11 @@ export class EngineClient implements Engine {
     this.lanes.forEach(lane => lane.invalidateLayer(layerId));
   }
 
+  /** Frees the memory of a worker that has no request. Its next request starts another. */
+  stopIdleLane(lane: Lane): void {
+    this.getLane(lane).stopIfIdle();
+  }
+
   setPage(page: WebViewHandle | null): void {
     this.page = page;
   }

@@ -1,5 +1,5 @@
 import {AppError, deserializeError, serializeError} from '../model/errors/AppError';
-import {PageSignal, type MessageFromWorker, type MessageToWorker} from '../model/protocol/messages';
+import {PageSignal, parseWorkerMessage, type MessageToWorker} from '../model/protocol/messages';
 import type {Lane} from '../model/protocol/method';
 import {toStorageError} from '../model/errors/storageError';
 import type {FileSystem} from '../services/fileSystem';
@@ -80,13 +80,19 @@ export class LaneClient {
     this.sync.invalidateLayer(layerId);
   }
 
+  stopIfIdle(): void {
+    if (this.running.size + this.queue.length === 0) {
+      this.stopWorker();
+    }
+  }
+
   receive(payload: string): void {
     if (payload === PageSignal.crashed) {
       this.failRunning(new AppError('engineStopped', `engine worker failed: lane=${this.lane}`));
       this.dispatch();
       return;
     }
-    const message: MessageFromWorker = JSON.parse(payload);
+    const message = parseWorkerMessage(payload);
     const request = this.running.get(message.id);
     if (!request) {
       return;

@@ -2,28 +2,28 @@ import {createId} from '../model/createId';
 import {
   createTableShape,
   getBaseTables,
-  getCopyFeaturesSql,
-  getCreateBaseTablesSql,
   getCreateViewSql,
   getDropFeatureTableSql,
-  SNAPSHOT_TABLE,
 } from '../model/featureTable';
 import type {VectorLayer} from '../model/layer';
 import {getSnapshotDirectory} from '../model/paths';
-import type {LayerContent, LayerSummary} from '../model/protocol/import';
-import type {StoredFile} from '../model/source';
+import type {LayerContent, LayerSummary, SnapshotPart} from '../model/protocol/import';
 import {executeAll, type SqlExecutor} from './Database';
+import {PartMerger} from './PartMerger';
 import {splitLargeFile} from './segmentedFiles';
-import {executeWithSnapshot, writeSnapshotFile} from './snapshots';
 import type {WorkspaceRepository} from './WorkspaceRepository';
 import {getFeatureTable, type WorkspaceTransaction} from './WorkspaceTransaction';
 
 /** Tables with this prefix are dropped when the workspace opens. */
 export const STAGING_PREFIX = 'staging_';
 
-/** Has the engine write features into `directory`, with `writeLayerSnapshot`. */
+/**
+ * Has the engine write features into `directory`, with `writeLayerSnapshot`. Passing `onPart` to the
+ * engine call lets each part be stored while the next is on its way.
+ */
 export type ContentBuilder<Content extends LayerContent = LayerContent> = (
   directory: string,
+  options: {onPart(part: SnapshotPart): void},
 ) => Promise<Content>;
 
 /** The properties of a layer that follow from its features. */
@@ -48,27 +48,6 @@ export async function dropStagingTables(sql: SqlExecutor): Promise<void> {
     sql,
     tables.map(({name}) => `DROP TABLE ${name}`),
   );
-}
-
-/** Copies the parts into `table`, and returns one snapshot file that holds them all. */
-async function copyParts(
-  {database, files}: WorkspaceRepository,
-  content: LayerContent,
-  table: string,
-  directory: string,
-): Promise<StoredFile> {
-  const shape = createTableShape(content.fields);
-  await executeAll(database, getCreateBaseTablesSql(table, shape));
-  for (const part of content.parts) {
-    const copy = getCopyFeaturesSql(`snapshot.${SNAPSHOT_TABLE}`, `main.${table}`);
-    await database.runExclusively(sql => executeWithSnapshot(sql, files, part.path, copy));
-    if (content.parts.length > 1) {
-      await files.remove(part.path);
-    }
-  }
-  return content.parts.length === 1
-    ? content.parts[0]
-    : database.runExclusively(sql => writeSnapshotFile(sql, files, directory, table, shape));
 }
 
 function getReplaceTableSql(stagingTable: string, table: string): string[] {
@@ -99,9 +78,10 @@ export function storeLayerContent<Content extends LayerContent>(
   const directory = getSnapshotDirectory(repository.workspaceId, snapshotId);
   const stagingTable = STAGING_PREFIX + snapshotId;
   return repository.withPendingDirectory(directory, async () => {
-    const content = await build(directory);
+    const merger = new PartMerger(repository, stagingTable);
     try {
-      const wholeFile = await copyParts(repository, content, stagingTable, directory);
+      const content = await build(directory, {onPart: part => merger.add(part)});
+      const wholeFile = await merger.finish(content);
       const snapshot = {file: await splitLargeFile(repository.files, wholeFile), revision: 0};
       await repository.update(async transaction => {
         await saveLayer(transaction, {...getContentProperties(content), snapshot, state: 'ready'});
@@ -113,6 +93,7 @@ export function storeLayerContent<Content extends LayerContent>(
       });
       return content;
     } catch (error) {
+      await merger.waitUntilIdle();
       // If this fails too, the next opening drops the table.
       await Promise.allSettled([
         executeAll(repository.database, getDropFeatureTableSql(stagingTable)),

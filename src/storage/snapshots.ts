@@ -23,23 +23,23 @@ const SNAPSHOT_PAGE_SIZE = 16384;
 const MAX_LOGGED_CHANGE_COUNT = 300;
 const MAX_LOGGED_CHARACTER_COUNT = 2 * BYTES_PER_MEGABYTE;
 
-/** Runs the statements with the file at `path` attached as schema `snapshot`. */
-export async function executeWithSnapshot(
+/** Calls `run` with the file at `path` attached as schema `snapshot`. */
+export async function withAttachedSnapshot(
   sql: SqlExecutor,
   files: FileSystem,
   path: string,
-  statements: string[],
+  run: () => Promise<void>,
 ): Promise<void> {
   await sql.execute('ATTACH ? AS snapshot', [files.getAbsolutePath(path)]);
   try {
-    await executeAll(sql, statements);
+    await run();
   } finally {
     await sql.execute('DETACH snapshot');
   }
 }
 
 /** Copies `table` into a new file in `directory`, within SQLite. */
-export async function writeSnapshotFile(
+async function writeSnapshotFile(
   sql: SqlExecutor,
   files: FileSystem,
   directory: string,
@@ -47,13 +47,15 @@ export async function writeSnapshotFile(
   shape: TableShape,
 ): Promise<StoredFile> {
   const path = `${directory}/${SNAPSHOT_NAME}`;
-  await executeWithSnapshot(sql, files, path, [
-    `PRAGMA snapshot.page_size = ${SNAPSHOT_PAGE_SIZE}`,
-    // The file counts only once the workspace refers to it, so it needs no journal.
-    'PRAGMA snapshot.journal_mode = OFF',
-    ...getCreateFeatureTableSql(SNAPSHOT_TABLE, shape, 'snapshot'),
-    ...getCopyFeaturesSql(`main.${table}`, `snapshot.${SNAPSHOT_TABLE}`),
-  ]);
+  await withAttachedSnapshot(sql, files, path, () =>
+    executeAll(sql, [
+      `PRAGMA snapshot.page_size = ${SNAPSHOT_PAGE_SIZE}`,
+      // The file counts only once the workspace refers to it, so it needs no journal.
+      'PRAGMA snapshot.journal_mode = OFF',
+      ...getCreateFeatureTableSql(SNAPSHOT_TABLE, shape, 'snapshot'),
+      ...getCopyFeaturesSql(`main.${table}`, `snapshot.${SNAPSHOT_TABLE}`),
+    ]),
+  );
   return {name: SNAPSHOT_NAME, path, size: await files.getSize(path)};
 }
 

@@ -31,7 +31,7 @@ function storeOutput(
       context.reportProgress(storedCount / featureCount);
     }
   };
-  return writeLayerSnapshot({writeFile: context.writeFile, reportProgress}, directory, {
+  return writeLayerSnapshot({...context, reportProgress}, directory, {
     fields,
     features: countFeatures(),
     estimatedCount: 1,

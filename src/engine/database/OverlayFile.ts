@@ -2,6 +2,11 @@ import type {ByteSource} from '../io/ByteSource';
 import {releaseBytes} from '../io/releaseBytes';
 
 const BLOCK_SIZE = 16384;
+/** Enough for a part of a snapshot, so that writing a layer of any size allocates no more. */
+const MAX_SPARE_BLOCK_COUNT = 512;
+
+/** The blocks of closed files. See `releaseBytes` for why reusing them is better than freeing. */
+const spareBlocks: Uint8Array[] = [];
 
 /** A writable file over read-only bytes. Written blocks stay in memory. */
 export class OverlayFile {
@@ -28,7 +33,7 @@ export class OverlayFile {
     forEachBlock(offset, bytes.length, (blockIndex, blockOffset, start, length) => {
       let block = this.blocks.get(blockIndex);
       if (!block) {
-        block = new Uint8Array(BLOCK_SIZE);
+        block = spareBlocks.pop() ?? new Uint8Array(BLOCK_SIZE);
         this.read(block, blockIndex * BLOCK_SIZE);
         this.blocks.set(blockIndex, block);
       }
@@ -39,13 +44,21 @@ export class OverlayFile {
 
   /** Frees the written blocks. */
   close(): void {
-    this.blocks.forEach(releaseBytes);
+    for (const block of this.blocks.values()) {
+      if (spareBlocks.length < MAX_SPARE_BLOCK_COUNT) {
+        spareBlocks.push(block);
+      } else {
+        releaseBytes(block);
+      }
+    }
     this.blocks.clear();
   }
 
+  /** Each chunk is valid until the next is requested. */
   *readChunks(chunkSize: number): Generator<Uint8Array> {
+    const buffer = new Uint8Array(Math.min(chunkSize, this.size));
     for (let offset = 0; offset < this.size; offset += chunkSize) {
-      const chunk = new Uint8Array(Math.min(chunkSize, this.size - offset));
+      const chunk = buffer.subarray(0, this.size - offset);
       this.read(chunk, offset);
       yield chunk;
     }

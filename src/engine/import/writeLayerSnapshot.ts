@@ -9,20 +9,19 @@ import {
 } from '../../model/featureTable';
 import {createEmptyExtent, extendExtent} from '../../model/geometryParts';
 import {BYTES_PER_MEGABYTE} from '../../model/limits';
-import type {LayerContent} from '../../model/protocol/import';
+import type {LayerContent, SnapshotPart} from '../../model/protocol/import';
 import type {StoredFile} from '../../model/source';
 import {WkbEncoder} from '../../model/wkb/encodeWkb';
 import {LayerDatabase} from '../database/LayerDatabase';
 import {loadSqlite} from '../database/sqlite';
 import type {Statement} from '../database/Statement';
 import type {SourceFeature} from '../formats/driver';
-import {releaseBytes} from '../io/releaseBytes';
 import type {EngineContext} from '../runtime/EngineContext';
-import {MAX_CHUNK_BYTES} from '../runtime/RequestServer';
+import {MAX_CHUNK_BYTES} from '../runtime/FileWriter';
 import {StyleRegistry} from './StyleRegistry';
 
 /** A larger layer is written as several parts, each built in memory while the last is sent. */
-const MAX_PART_BYTES = 16 * BYTES_PER_MEGABYTE;
+const MAX_PART_BYTES = 4 * BYTES_PER_MEGABYTE;
 /** Of the progress, the share of building the parts; the rest is sending them. */
 const BUILD_SHARE = 0.5;
 /** While a part is being sent, building pauses this often to receive the app's acknowledgements. */
@@ -103,7 +102,7 @@ class PartBuilder {
  * The app passes the result to `workspaceStore.addDerivedLayer`.
  */
 export async function writeLayerSnapshot(
-  context: Pick<EngineContext, 'writeFile' | 'reportProgress'>,
+  context: Pick<EngineContext, 'writeFile' | 'sendPart' | 'reportProgress'>,
   directory: string,
   {fields, features, estimatedCount}: SnapshotInput,
 ): Promise<LayerContent> {
@@ -111,14 +110,14 @@ export async function writeLayerSnapshot(
   const shape = createTableShape(fields);
   const registry = new StyleRegistry();
   const extent = createEmptyExtent();
-  const parts: StoredFile[] = [];
+  const partWrites: Promise<StoredFile>[] = [];
   const createBuilder = () => new PartBuilder(new LayerDatabase(sqlite, null, shape), shape);
   let builder = createBuilder();
   let featureCount = 0;
   let sentCount = 0;
   let sliceStart = 0;
+  let pendingWriteCount = 0;
   let sending: Promise<void> = Promise.resolve();
-  let isSending = false;
 
   function reportProgress(): void {
     if (estimatedCount) {
@@ -127,28 +126,37 @@ export async function writeLayerSnapshot(
     }
   }
 
-  function* readPartChunks({file}: LayerDatabase, partCount: number): Generator<Uint8Array> {
-    for (const chunk of file.readChunks(MAX_CHUNK_BYTES)) {
-      yield chunk;
-      sentCount += (partCount * chunk.length) / file.size;
-      // `writeFile` has encoded a chunk before it asks for the next.
-      releaseBytes(chunk);
-      reportProgress();
+  async function writePart(part: PartBuilder, onLastChunk: () => void): Promise<StoredFile> {
+    const name = `part-${partWrites.length}.sqlite`;
+    const path = `${directory}/${name}`;
+    const partFeatureCount = featureCount - sentCount;
+    function* readChunks({file}: LayerDatabase): Generator<Uint8Array> {
+      for (const chunk of file.readChunks(MAX_CHUNK_BYTES)) {
+        yield chunk;
+        sentCount += (partFeatureCount * chunk.length) / file.size;
+        reportProgress();
+      }
+      onLastChunk();
+    }
+    pendingWriteCount++;
+    try {
+      part.commit();
+      const file = {name, path, size: await context.writeFile(path, readChunks(part.database))};
+      context.sendPart({file, fields} satisfies SnapshotPart);
+      return file;
+    } finally {
+      pendingWriteCount--;
+      part.close();
     }
   }
 
-  async function sendPart(part: PartBuilder): Promise<void> {
-    const name = `part-${parts.length}.sqlite`;
-    const path = `${directory}/${name}`;
-    isSending = true;
-    try {
-      part.commit();
-      const chunks = readPartChunks(part.database, featureCount - sentCount);
-      parts.push({name, path, size: await context.writeFile(path, chunks)});
-    } finally {
-      isSending = false;
-      part.close();
-    }
+  /** Resolves when the last chunk has been sent, so that the next part keeps the bridge busy. */
+  function sendPart(part: PartBuilder): Promise<void> {
+    return new Promise((resolve, reject) => {
+      const write = writePart(part, resolve);
+      partWrites.push(write);
+      write.catch(reject);
+    });
   }
 
   try {
@@ -168,7 +176,7 @@ export async function writeLayerSnapshot(
       if (featureCount % PROGRESS_INTERVAL_FEATURES === 0) {
         reportProgress();
       }
-      if (isSending && Date.now() - sliceStart > BUILD_SLICE_MS) {
+      if (pendingWriteCount > 0 && Date.now() - sliceStart > BUILD_SLICE_MS) {
         await new Promise(resolve => setTimeout(resolve, 0));
         sliceStart = Date.now();
       }
@@ -177,9 +185,10 @@ export async function writeLayerSnapshot(
   } catch (error) {
     builder.close();
     // The app deletes the directory once it has the error.
-    await Promise.allSettled([sending]);
+    await Promise.allSettled(partWrites);
     throw error;
   }
   await sendPart(builder);
+  const parts = await Promise.all(partWrites);
   return {...extent, fields, featureCount, styles: registry.styles, parts};
 }

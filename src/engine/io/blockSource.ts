@@ -7,7 +7,7 @@ interface BlockSourceOptions {
   blockSize: number;
   cachedBlockCount: number;
   readBlock(blockIndex: number): Uint8Array;
-  /** With true, a block is freed when it leaves the cache, so every range is a copy. */
+  /** With true, blocks are freed and their bytes kept in reused buffers, so every range is a copy. */
   releasesBlocks?: boolean;
 }
 
@@ -18,20 +18,30 @@ export function createBlockSource(options: BlockSourceOptions): ByteSource {
   let lastIndex = -1;
   let lastBlock: Uint8Array = new Uint8Array(0);
 
+  function evictOldestBlock(): Uint8Array {
+    // A Map iterates in insertion order, so its first key is the least recently used.
+    const [[oldestIndex, oldestBlock]] = blocks;
+    blocks.delete(oldestIndex);
+    return oldestBlock;
+  }
+
+  function loadBlock(blockIndex: number): Uint8Array {
+    const block = readBlock(blockIndex);
+    const evictedBlock = blocks.size >= cachedBlockCount ? evictOldestBlock() : null;
+    if (!releasesBlocks || evictedBlock?.length !== block.length) {
+      return block;
+    }
+    evictedBlock.set(block);
+    releaseBytes(block);
+    return evictedBlock;
+  }
+
   function getBlock(blockIndex: number): Uint8Array {
     if (blockIndex !== lastIndex) {
-      lastBlock = blocks.get(blockIndex) ?? readBlock(blockIndex);
+      lastBlock = blocks.get(blockIndex) ?? loadBlock(blockIndex);
       lastIndex = blockIndex;
-      // A Map iterates in insertion order, so its first key is the least recently used.
       blocks.delete(blockIndex);
       blocks.set(blockIndex, lastBlock);
-      if (blocks.size > cachedBlockCount) {
-        const [[oldestIndex, oldestBlock]] = blocks;
-        blocks.delete(oldestIndex);
-        if (releasesBlocks) {
-          releaseBytes(oldestBlock);
-        }
-      }
     }
     return lastBlock;
   }

@@ -6,7 +6,6 @@ import {LayerDatabase} from '../database/LayerDatabase';
 import {loadSqlite} from '../database/sqlite';
 import {readSourceGeometry} from '../import/readSourceGeometry';
 import {CompactGeometryStore} from '../store/CompactGeometryStore';
-import type {StoreUse} from '../store/createStore';
 import type {GeometryStore} from '../store/GeometryStore';
 import {affectsGeometryStore, loadGeometryStore, refreshGeometryStore} from '../store/loadStore';
 import type {FileAccess} from './EngineContext';
@@ -58,11 +57,11 @@ export class LayerData {
     if (this.store && !needsDatabase && this.getChangesForStore().length === 0) {
       return this.store;
     }
-    return this.getStore(await loadSqlite(), 'drawing');
+    return this.getStore(await loadSqlite());
   }
 
-  getStore(sqlite: Sqlite3Static, use: StoreUse = 'searching'): GeometryStore {
-    return this.readStoredData(() => this.updateStore(this.updateDatabase(sqlite), use));
+  getStore(sqlite: Sqlite3Static): GeometryStore {
+    return this.readStoredData(() => this.updateStore(this.updateDatabase(sqlite)));
   }
 
   close(): void {
@@ -93,13 +92,13 @@ export class LayerData {
     return this.database;
   }
 
-  private updateStore(database: LayerDatabase, use: StoreUse): GeometryStore {
+  private updateStore(database: LayerDatabase): GeometryStore {
     if (this.store) {
       for (const {change} of this.getChangesForStore()) {
         refreshGeometryStore(this.store, database, change);
       }
     }
-    this.store ??= loadGeometryStore(database, use);
+    this.store ??= loadGeometryStore(database);
     if (this.store instanceof CompactGeometryStore) {
       this.store.readExactGeometry = featureId =>
         this.getDatabase(database.sqlite).readGeometry(featureId);

@@ -1,25 +1,23 @@
-import {deserializeError, serializeError, type SerializedError} from '../../model/errors/AppError';
-import type {MessageFromWorker, MessageToWorker} from '../../model/protocol/messages';
-import {encodeBase64} from '../io/encodeBase64';
+import {serializeError} from '../../model/errors/AppError';
+import {
+  formatWorkerMessage,
+  type MessageFromWorker,
+  type MessageToWorker,
+} from '../../model/protocol/messages';
 import type {EngineContext, FileAccess, Handler} from './EngineContext';
 import {EngineWorkspace} from './EngineWorkspace';
+import {FileWriter} from './FileWriter';
 import type {WorkerMessage} from './workerMessages';
 
 const PROGRESS_INTERVAL_MS = 100;
-/** Its base64 text is 1 MiB. */
-export const MAX_CHUNK_BYTES = 768 * 1024;
-/** One crosses the bridge while the app writes the other. More would delay the map's frames. */
-const MAX_PENDING_CHUNK_COUNT = 2;
 
-type ChunkCallback = (error: SerializedError | null) => void;
 type PostMessage = (message: WorkerMessage, transfer?: ArrayBuffer[]) => void;
 
 /** Answers the app's requests in one worker. */
 export class RequestServer {
   readonly workspace: EngineWorkspace;
   private readonly handlersByName: Map<string, Handler>;
-  /** By request id: what to call when the app has written each of its chunks, oldest first. */
-  private readonly chunkCallbacks = new Map<number, ChunkCallback[]>();
+  private readonly writersByRequestId = new Map<number, FileWriter>();
 
   constructor(
     handlers: Handler[],
@@ -32,7 +30,7 @@ export class RequestServer {
 
   receive(message: MessageToWorker): void {
     if (message.type === 'chunkWritten') {
-      this.chunkCallbacks.get(message.id)?.shift()?.(message.error);
+      this.writersByRequestId.get(message.id)?.acknowledgeChunk(message.error);
     } else {
       // A failed update is left uncaught: the page then replaces this worker.
       this.workspace.applyUpdate(message.update);
@@ -50,12 +48,16 @@ export class RequestServer {
     } catch (error) {
       this.send({type: 'error', id, error: serializeError(error)});
     } finally {
-      this.chunkCallbacks.delete(id);
+      this.writersByRequestId.delete(id);
     }
   }
 
   private createContext(id: number): EngineContext {
     let lastProgressTime = Date.now();
+    const writer = new FileWriter((path, bytes) =>
+      this.postMessage({type: 'chunk', id, path, bytes}, [bytes.buffer as ArrayBuffer]),
+    );
+    this.writersByRequestId.set(id, writer);
     return {
       ...this.files,
       workspace: this.workspace,
@@ -66,7 +68,7 @@ export class RequestServer {
         }
       },
       sendPart: part => this.send({type: 'part', id, part}),
-      writeFile: (path, chunks) => this.writeFile(id, path, chunks),
+      writeFile: (path, chunks) => writer.writeFile(path, chunks),
       transferStore: (layerId, store) => {
         const buffers = store.getBuffers();
         this.postMessage({type: 'store', layerId, store, buffers}, buffers);
@@ -74,45 +76,7 @@ export class RequestServer {
     };
   }
 
-  /** Prepares each chunk while the previous ones are being written. */
-  private async writeFile(
-    id: number,
-    path: string,
-    chunks: Iterable<Uint8Array> | AsyncIterable<Uint8Array>,
-  ): Promise<number> {
-    let size = 0;
-    const pendingWrites: Promise<SerializedError | null>[] = [];
-    const waitForWrites = async (remainingCount: number) => {
-      while (pendingWrites.length > remainingCount) {
-        const error = await pendingWrites.shift();
-        if (error) {
-          throw deserializeError(error);
-        }
-      }
-    };
-    for await (const chunk of chunks) {
-      for (let offset = 0; offset < chunk.length; offset += MAX_CHUNK_BYTES) {
-        const base64 = encodeBase64(chunk.subarray(offset, offset + MAX_CHUNK_BYTES));
-        await waitForWrites(MAX_PENDING_CHUNK_COUNT - 1);
-        pendingWrites.push(this.sendChunk(id, path, base64));
-      }
-      size += chunk.length;
-    }
-    if (size === 0) {
-      pendingWrites.push(this.sendChunk(id, path, ''));
-    }
-    await waitForWrites(0);
-    return size;
-  }
-
-  private sendChunk(id: number, path: string, base64: string): Promise<SerializedError | null> {
-    return new Promise(resolve => {
-      this.chunkCallbacks.set(id, [...(this.chunkCallbacks.get(id) ?? []), resolve]);
-      this.send({type: 'chunk', id, path, base64});
-    });
-  }
-
   private send(message: MessageFromWorker): void {
-    this.postMessage(JSON.stringify(message));
+    this.postMessage(formatWorkerMessage(message));
   }
 }

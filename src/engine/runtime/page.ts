@@ -1,17 +1,33 @@
 /** Entry point of the engine page. It relays messages between the app and a worker per lane. */
-import {createEnvelope, PAGE_READY, PageSignal, parseEnvelope} from '../../model/protocol/messages';
+import {
+  createEnvelope,
+  formatWorkerMessage,
+  PAGE_READY,
+  PageSignal,
+  parseEnvelope,
+} from '../../model/protocol/messages';
 import type {Lane} from '../../model/protocol/method';
-import type {WorkerMessage, WorkerSetup} from './workerMessages';
+import {encodeBase64} from '../io/encodeBase64';
+import {releaseBytes} from '../io/releaseBytes';
+import type {ChunkTransfer, WorkerMessage, WorkerSetup} from './workerMessages';
 
 declare const ReactNativeWebView: {postMessage(message: string): void};
 
 const workers = new Map<Lane, Worker>();
+
+function relayChunk(lane: Lane, {bytes, ...chunk}: ChunkTransfer): void {
+  const payload = formatWorkerMessage({...chunk, base64: encodeBase64(bytes)});
+  releaseBytes(bytes);
+  ReactNativeWebView.postMessage(createEnvelope(lane, payload));
+}
 
 function startWorker(lane: Lane, scriptUrl: string): Worker {
   const worker = new Worker(scriptUrl, {name: lane});
   worker.onmessage = ({data}: MessageEvent<WorkerMessage>) => {
     if (typeof data === 'string') {
       ReactNativeWebView.postMessage(createEnvelope(lane, data));
+    } else if (data.type === 'chunk') {
+      relayChunk(lane, data);
     } else if (data.type === 'store') {
       getWorker('view', scriptUrl).postMessage(data, data.buffers);
     }

@@ -5,7 +5,8 @@ import {readAllBytes} from '../io/ByteSource';
 import {loadFile, openStoredFile} from '../io/fileSource';
 import {provideRasterAssets} from '../raster/rasterAssets';
 import {getCatalog} from '../projections/catalog';
-import {reviveGeometryStore} from '../store/createStore';
+import {createGeometryStore, reviveGeometryStore} from '../store/createStore';
+import {provideStoreFactory} from '../store/loadStore';
 import type {FileAccess} from './EngineContext';
 import {RequestServer} from './RequestServer';
 import type {WorkerMessage} from './workerMessages';
@@ -22,6 +23,9 @@ function createServer(pageUrl: string): RequestServer {
   };
   provideSqliteBinary(() => readAllBytes(files.openAsset('sqlite3.wasm')));
   provideRasterAssets(files);
+  if (self.name === 'view') {
+    provideStoreFactory(createGeometryStore);
+  }
   if (self.name === 'open') {
     // This worker starts while the user is picking a file, whose CRS it will have to identify.
     getCatalog(files);
@@ -38,7 +42,7 @@ self.onmessage = ({data}: MessageEvent<WorkerMessage>) => {
     server.receive(JSON.parse(data));
   } else if (data.type === 'setup') {
     server = createServer(data.pageUrl);
-  } else {
+  } else if (data.type === 'store') {
     server.workspace.setPreloadedStore(data.layerId, reviveGeometryStore(data.store));
   }
 };

@@ -14,5 +14,13 @@ export interface StoreTransfer {
   buffers: ArrayBuffer[];
 }
 
+/** Bytes for the app to append to a file. The page encodes them, so the worker makes no garbage. */
+export interface ChunkTransfer {
+  type: 'chunk';
+  id: number;
+  path: string;
+  bytes: Uint8Array;
+}
+
 /** A string is the JSON of a message from or to the app. */
-export type WorkerMessage = string | WorkerSetup | StoreTransfer;
+export type WorkerMessage = string | WorkerSetup | StoreTransfer | ChunkTransfer;

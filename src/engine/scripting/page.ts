@@ -41,18 +41,33 @@ async function loadStoredFile({path, size, segmentSize}: StoredFile): Promise<Bl
   const paths = segmentSize
     ? Array.from({length: Math.ceil(size / segmentSize)}, (_, index) => getSegmentPath(path, index))
     : [path];
-  return new Blob(await Promise.all(paths.map(part => loadBlob(DATA_DIRECTORY_FROM_PAGE + part))));
+  // In turn, because WebKit holds each response in this process until it becomes a Blob.
+  const parts: Blob[] = [];
+  for (const partPath of paths) {
+    parts.push(await loadBlob(DATA_DIRECTORY_FROM_PAGE + partPath));
+  }
+  return new Blob(parts);
 }
+
+/** The snapshots of the latest run, by path. A snapshot never changes, so it is loaded once. */
+let loadedSnapshots = new Map<string, Blob>();
 
 /** A snapshot that cannot be read is left out, so that only a script that uses its layer fails. */
 async function loadSnapshots({workspace}: ScriptRequest): Promise<Map<string, Blob>> {
-  const files = workspace.changedLayers
-    .filter(isVectorLayer)
-    .flatMap(layer => layer.snapshot?.file ?? []);
-  const results = await Promise.allSettled(
-    files.map(async file => [file.path, await loadStoredFile(file)] as const),
-  );
-  return new Map(results.flatMap(result => (result.status === 'fulfilled' ? [result.value] : [])));
+  const snapshots = new Map<string, Blob>();
+  for (const {snapshot} of workspace.changedLayers.filter(isVectorLayer)) {
+    if (snapshot) {
+      const {file} = snapshot;
+      const [result] = await Promise.allSettled([
+        loadedSnapshots.get(file.path) ?? loadStoredFile(file),
+      ]);
+      if (result.status === 'fulfilled') {
+        snapshots.set(file.path, result.value);
+      }
+    }
+  }
+  loadedSnapshots = snapshots;
+  return snapshots;
 }
 
 async function startSandbox(): Promise<MessagePort> {

@@ -23,6 +23,10 @@ export class CompactGeometryStore extends GeometryStore {
     super();
   }
 
+  override hasExactVertices(): boolean {
+    return this.readExactGeometry !== null;
+  }
+
   override getBuffers(): ArrayBuffer[] {
     return [...super.getBuffers(), this.steps.buffer, this.stepStarts.buffer];
   }
@@ -50,10 +54,8 @@ export class CompactGeometryStore extends GeometryStore {
     for (let part = this.partStarts[index]; part <= this.partEnds[index]; part++) {
       this.vertexStarts[part] = stepStarts[part] - firstVertex;
     }
-    const needsExactGeometry = this.keepsSteps
-      ? Math.max(stepX, stepY) > maxError
-      : this.countVertices(index) > 0;
-    if (this.readExactGeometry && needsExactGeometry) {
+    const stepSize = Math.max(stepX, stepY);
+    if (this.readExactGeometry && stepSize > (this.keepsSteps ? maxError : 0)) {
       this.loadWkb(this.readExactGeometry(this.featureIds[index]));
       return;
     }
@@ -61,8 +63,9 @@ export class CompactGeometryStore extends GeometryStore {
     const {coordinates} = this;
     const end = this.countVertices(index) * 2;
     for (let offset = 0; offset < end; offset += 2) {
-      coordinates[offset] = minX + steps[firstVertex * 2 + offset] * stepX;
-      coordinates[offset + 1] = minY + steps[firstVertex * 2 + offset + 1] * stepY;
+      // A point is its own bounds, and needs no steps.
+      coordinates[offset] = stepX ? minX + steps[firstVertex * 2 + offset] * stepX : minX;
+      coordinates[offset + 1] = stepY ? minY + steps[firstVertex * 2 + offset + 1] * stepY : minY;
     }
   }
 

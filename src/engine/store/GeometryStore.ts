@@ -41,6 +41,11 @@ export class GeometryStore extends PackedGeometries {
     return this.isDeleted(index) ? -1 : index;
   }
 
+  /** False while `loadVertices` can give only approximate positions, which must not be stored. */
+  hasExactVertices(): boolean {
+    return true;
+  }
+
   isDeleted(index: number): boolean {
     return this.deletedIndexes.has(index);
   }

@@ -6,16 +6,17 @@ import {BYTES_PER_VERTEX} from './PackedGeometries';
 /** Several workers may each hold a store of the layer. */
 const MAX_EXACT_LAYER_BYTES = 160 * BYTES_PER_MEGABYTE;
 
-/** Either store serves both uses; the use decides what a large one keeps in memory. */
-export type StoreUse = 'drawing' | 'searching';
-
 /** Returns an empty store that suits a layer whose files take `byteCount` bytes. */
-export function createGeometryStore(byteCount: number, use: StoreUse = 'drawing'): GeometryStore {
+export type StoreFactory = (byteCount: number) => GeometryStore;
+
+/** For a worker that does not draw. Of a large layer it keeps only what a search needs. */
+export function createSearchStore(byteCount: number): GeometryStore {
+  return byteCount <= MAX_EXACT_LAYER_BYTES ? new GeometryStore() : new CompactGeometryStore(false);
+}
+
+export function createGeometryStore(byteCount: number): GeometryStore {
   if (byteCount <= MAX_EXACT_LAYER_BYTES) {
     return new GeometryStore();
-  }
-  if (use === 'searching') {
-    return new CompactGeometryStore(false);
   }
   const store = new CompactGeometryStore();
   // Capacity that is never written takes no memory, whereas growing would leave a copy behind.

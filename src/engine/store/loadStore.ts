@@ -3,10 +3,17 @@ import {getChangedIdsStatement} from '../../model/changes/changeSql';
 import {SNAPSHOT_TABLE, SYSTEM_COLUMNS} from '../../model/featureTable';
 import {readJsonColumn, type LayerDatabase} from '../database/LayerDatabase';
 import type {Statement} from '../database/Statement';
-import {createGeometryStore, type StoreUse} from './createStore';
+import {createSearchStore, type StoreFactory} from './createStore';
 import type {GeometryStore} from './GeometryStore';
 
 const STORE_COLUMNS = SYSTEM_COLUMNS.join(', ');
+
+let createStore: StoreFactory = createSearchStore;
+
+/** Chooses the stores that this worker loads from snapshots. */
+export function provideStoreFactory(factory: StoreFactory): void {
+  createStore = factory;
+}
 
 /** Copies a row of `fid` and the system columns into the store. */
 function copyRow(statement: Statement, store: GeometryStore): void {
@@ -19,8 +26,8 @@ function copyRow(statement: Statement, store: GeometryStore): void {
   });
 }
 
-export function loadGeometryStore(database: LayerDatabase, use: StoreUse): GeometryStore {
-  const store = createGeometryStore(database.file.size, use);
+export function loadGeometryStore(database: LayerDatabase): GeometryStore {
+  const store = createStore(database.file.size);
   const statement = database.prepare(`SELECT fid, ${STORE_COLUMNS} FROM ${SNAPSHOT_TABLE}`);
   try {
     while (statement.step()) {

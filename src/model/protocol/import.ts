@@ -39,6 +39,12 @@ export interface LayerContent extends LayerSummary {
   parts: StoredFile[];
 }
 
+/** What a handler that returns `LayerContent` sends ahead, once each of its `parts` is written. */
+export interface SnapshotPart {
+  file: StoredFile;
+  fields: FieldDefinition[];
+}
+
 /** Finds the datasets among the copies of picked files. */
 export const inspectFiles = defineMethod<{directory: string; files: StoredFile[]}, Inspection>(
   'inspectFiles',

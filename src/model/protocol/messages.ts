@@ -28,8 +28,28 @@ export type MessageFromWorker =
   | {type: 'part'; id: number; part: unknown}
   | {type: 'chunk'; id: number; path: string; base64: string};
 
+const CHUNK_PREFIX = 'chunk ';
+
+/** Returns JSON, except that a chunk's base64 follows on a line of its own and is never parsed. */
+export function formatWorkerMessage(message: MessageFromWorker): string {
+  if (message.type !== 'chunk') {
+    return JSON.stringify(message);
+  }
+  const {base64, ...header} = message;
+  return `${CHUNK_PREFIX}${JSON.stringify(header)}\n${base64}`;
+}
+
+export function parseWorkerMessage(payload: string): MessageFromWorker {
+  if (!payload.startsWith(CHUNK_PREFIX)) {
+    return JSON.parse(payload);
+  }
+  const headerEnd = payload.indexOf('\n');
+  const header = JSON.parse(payload.slice(CHUNK_PREFIX.length, headerEnd));
+  return {...header, base64: payload.slice(headerEnd + 1)};
+}
+
 /**
- * The page relays `<lane> <payload>` strings without parsing them. A payload is the JSON of a
+ * The page relays `<lane> <payload>` strings without parsing them. A payload is the text of a
  * message above or one of these words.
  */
 export const PageSignal = {

@@ -49,11 +49,11 @@ export const analysisStore = defineWorkspaceStore<AnalysisState>((context, set, 
       name,
       crs: getOutputCrs(request.operation, mapProjection?.crs ?? input.crs, input, other),
       origin: 'analysis',
-      async build(directory) {
+      async build(directory, {onPart}) {
         const {content, report} = await context.engine.call(
           runAnalysis,
           {...request, directory},
-          {signal, onProgress: progress => set({progress})},
+          {signal, onPart, onProgress: progress => set({progress})},
         );
         set({report});
         if (content.featureCount === 0) {

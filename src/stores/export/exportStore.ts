@@ -28,7 +28,10 @@ interface ExportState {
     options?: CallOptions,
   ): Promise<string | null>;
   /** Writes the rows of a query for an `ExportSource`. They last until `signal` aborts. */
-  stageContent(build: QueryContentBuilder, options: Required<CallOptions>): Promise<LayerContent>;
+  stageContent(
+    build: QueryContentBuilder,
+    options: CallOptions & {signal: AbortSignal},
+  ): Promise<LayerContent>;
   shareVertices(layerId: string, featureId: number): Promise<void>;
 }
 

@@ -2,6 +2,7 @@ import type {CallOptions} from '../../bridge/EngineClient';
 import {AppError, isCancellation} from '../../model/errors/AppError';
 import type {Field} from '../../model/feature';
 import {getVectorLayer, isVectorLayer, type VectorLayer} from '../../model/layer';
+import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import {buildSnapshot} from '../../model/protocol/import';
 import type {FileSource} from '../../model/source';
 import {deleteLayerHistory} from '../../storage/history';
@@ -12,6 +13,8 @@ import {workspaceStore} from './workspaceStore';
 /** The first frame of a larger layer takes about `FIRST_FRAME_MS`, and an import would slow it. */
 const MAX_UNDELAYED_FEATURE_COUNT = 50_000;
 const FIRST_FRAME_MS = 250;
+/** After reading a larger source, the `open` worker holds memory that the import needs. */
+const MAX_SMALL_SOURCE_BYTES = 32 * BYTES_PER_MEGABYTE;
 
 interface LayerImportState {
   /** From 0 to 1, for each layer whose rows are being stored. Removing the layer cancels it. */
@@ -56,10 +59,14 @@ export const layerImportStore = defineWorkspaceStore<LayerImportState>((context,
     source: FileSource,
     options?: CallOptions,
   ): Promise<void> {
+    if (source.files.reduce((sum, {size}) => sum + size, 0) > MAX_SMALL_SOURCE_BYTES) {
+      context.engineClient.stopIdleLane('open');
+    }
     await storeLayerContent(
       repository,
       layerId,
-      directory => engine.call(buildSnapshot, {source, directory}, options),
+      (directory, {onPart}) =>
+        engine.call(buildSnapshot, {source, directory}, {...options, onPart}),
       async (transaction, properties) => {
         const layer = transaction.getVectorLayer(layerId);
         assertUnedited(layer, layer.state === 'ready' ? properties.fields : layer.fields);
