@@ -1,6 +1,6 @@
 import type {ComponentProps, ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Screen, ScreenBody, useIsWide, useKeyboardVisible} from '../controls';
+import {DeferredMount, Screen, ScreenBody, useIsWide, useKeyboardVisible} from '../controls';
 
 /** Of the window's height, in portrait. */
 const MAP_HEIGHT_FRACTIONS = {small: 0.23, large: 0.45};
@@ -32,7 +32,7 @@ export function EditorScreen({
         <View style={[styles.map, isWide ? styles.fill : {height: mapHeight}]}>{map}</View>
         <View style={isWide ? styles.sidePanel : styles.fill}>
           <ScreenBody key={pageKey} footer={footer}>
-            {children}
+            <DeferredMount>{children}</DeferredMount>
           </ScreenBody>
         </View>
       </View>

@@ -6,6 +6,7 @@ export {Card, Divider} from './Card';
 export {CheckboxMark, CheckboxRow} from './CheckboxRow';
 export {Chip} from './Chip';
 export {ColorField, ColorSheet} from './ColorField';
+export {DeferredMount} from './DeferredMount';
 export {Dialog} from './Dialog';
 export {DialogProvider, useDialogs} from './DialogProvider';
 export {EmptyState} from './EmptyState';

@@ -59,7 +59,6 @@ function measureGuide(ends: Position[], mapCrs: Crs, toolCrs: Crs): number {
 export function useMapTools(camera: MapCamera): MapTools {
   const tool = useStore(toolStore, state => state.tool);
   const suspend = useStore(toolStore, state => state.suspend);
-  const view = useStore(mapViewStore, state => state.view);
   const units = useStore(settingsStore, state => state.units);
   const mapCrs = useStore(workspaceStore, state => state.mapProjection?.crs ?? WGS84);
   const isTablet = useIsTablet();
@@ -76,10 +75,10 @@ export function useMapTools(camera: MapCamera): MapTools {
   const {scene, gestures, hasCrosshair, dragProbe} =
     sketchBehavior ?? vertexBehavior ?? moveBehavior ?? tapBehavior;
 
+  const view = useStore(mapViewStore, state => (hasCrosshair ? state.view : null));
   const crosshairProbe = useMemo(
-    (): MapProbe | null =>
-      view && hasCrosshair ? {position: [view.centerX, view.centerY], scale: view.scale} : null,
-    [view, hasCrosshair],
+    (): MapProbe | null => view && {position: [view.centerX, view.centerY], scale: view.scale},
+    [view],
   );
   const snap = useSnapPoint(dragProbe ?? crosshairProbe);
   const problem = useShapeProblem(mapTool);

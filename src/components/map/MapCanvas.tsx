@@ -1,4 +1,3 @@
-import {Canvas, Group, Picture} from '@shopify/react-native-skia';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -9,11 +8,9 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {GestureDetector} from 'react-native-gesture-handler';
-import {useDerivedValue} from 'react-native-reanimated';
 import type {Bounds} from '../../model/geometry';
 import type {Layer} from '../../model/layer';
-import {fitBounds, getScaleLimits, getScreenTransform, type Size} from '../../model/viewport';
+import {fitBounds, type Size} from '../../model/viewport';
 import type {MapProjection, MapView} from '../../model/workspace';
 import {useStore} from '../../stores/context/useStore';
 import type {GeometryOverlay} from '../../stores/map/createFrameSources';
@@ -21,16 +18,18 @@ import {mapViewStore} from '../../stores/map/mapViewStore';
 import {selectionStore} from '../../stores/workspace/selectionStore';
 import {workspaceStore} from '../../stores/workspace/workspaceStore';
 import {theme} from '../../theme';
+import {DeferredMount} from '../controls';
+import {MapGestureArea} from './MapGestureArea';
+import {MapPicture} from './MapPicture';
 import {RenderStatus} from './RenderStatus';
 import type {ScenePicture} from './skia/MapScene';
 import {useCameraMotion} from './useCameraMotion';
 import {useMapCamera, type MapCamera} from './useMapCamera';
-import {useMapGestures, type MapGestureHandlers} from './useMapGestures';
+import {useGestureOptions, type MapGestureHandlers} from './useMapGestures';
 import {useMapScene} from './useMapScene';
 
 /** Finer pixels cost memory and time, and nobody sees them. */
 const MAX_PIXEL_RATIO = 3;
-const NO_SCALE_LIMITS = {min: 0, max: Infinity};
 
 export interface MapCanvasProps extends MapGestureHandlers {
   /**
@@ -107,26 +106,7 @@ export function MapCanvas(props: MapCanvasProps) {
       onViewChange?.(newView, isStillMoving);
     },
   });
-  const gestures = useMapGestures(
-    camera,
-    motion,
-    projection ? getScaleLimits(projection) : NO_SCALE_LIMITS,
-    props,
-  );
-
-  const {shown} = scene;
-  const {geometry} = camera;
-  const picture = useDerivedValue(() => shown.get().picture);
-  const transform = useDerivedValue(() => {
-    const {scale, translateX, translateY} = getScreenTransform(
-      shown.get().geometry,
-      geometry.get(),
-    );
-    return [{translateX}, {translateY}, {scale}];
-  });
-
-  const corner = props.uncoveredCorner;
-  const cornerRect = corner && size ? {x: 0, y: size.height - corner.height, ...corner} : undefined;
+  const gestureOptions = useGestureOptions(props);
 
   function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
     const {width, height} = layout;
@@ -140,25 +120,34 @@ export function MapCanvas(props: MapCanvasProps) {
   return (
     <View style={[styles.container, props.style]} onLayout={handleLayout}>
       {props.underlay}
-      <GestureDetector gesture={gestures}>
-        <View
-          accessible
-          role="img"
-          aria-label={t('canvas')}
-          aria-busy={!scene.isComplete}
-          collapsable={false}
-          style={styles.fill}
-        >
-          <Canvas style={styles.fill} colorSpace="srgb">
-            <Group clip={cornerRect} invertClip>
-              <Group transform={transform}>
-                <Picture picture={picture} />
-              </Group>
+      <View
+        accessible
+        role="img"
+        aria-label={t('canvas')}
+        aria-busy={!scene.isComplete}
+        style={styles.fill}
+      >
+        {size && (
+          <>
+            <MapPicture
+              camera={camera}
+              shown={scene.shown}
+              height={size.height}
+              uncoveredCorner={props.uncoveredCorner}
+            >
               {props.children}
-            </Group>
-          </Canvas>
-        </View>
-      </GestureDetector>
+            </MapPicture>
+            <DeferredMount>
+              <MapGestureArea
+                camera={camera}
+                motion={motion}
+                projection={projection}
+                options={gestureOptions}
+              />
+            </DeferredMount>
+          </>
+        )}
+      </View>
       <RenderStatus layers={layers} scene={scene} />
     </View>
   );

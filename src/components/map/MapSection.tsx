@@ -1,5 +1,6 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
+import {memo, useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from '../../stores/context/useStore';
@@ -15,12 +16,12 @@ import {useBaseMapLogoCorner} from '../online/baseMapLogo';
 import {BaseMapUnderlay} from '../online/BaseMapUnderlay';
 import {MapAttribution} from '../online/MapAttribution';
 import {CenterMark} from './CenterMark';
-import {MapCanvas} from './MapCanvas';
+import {MapCanvas, type MapCanvasProps} from './MapCanvas';
 import {ScaleBar} from './ScaleBar';
 import {useMapCamera} from './useMapCamera';
 import {useThumbnailWriter} from './useThumbnailWriter';
 
-/** One element, so that React skips the legend as the view changes during a gesture. */
+/** One element, so that React skips the legend as a tool follows a gesture. */
 const LEGEND = <MapLegend />;
 
 interface MapSectionProps {
@@ -29,10 +30,12 @@ interface MapSectionProps {
 }
 
 /** The workspace's one map. It fills its parent and stays mounted. */
-export function MapSection({compact}: MapSectionProps) {
+export const MapSection = memo(({compact}: MapSectionProps) => {
   const isEmpty = useStore(workspaceStore, state => state.layers.length === 0);
-  return isEmpty ? <EmptyMap /> : <WorkspaceMap compact={compact} />;
-}
+  // React renders a deferred change in slices, and the first layer mounts the whole map.
+  const wasEmpty = useDeferredValue(isEmpty);
+  return isEmpty || wasEmpty ? <EmptyMap /> : <WorkspaceMap compact={compact} />;
+});
 
 function EmptyMap() {
   const {t} = useTranslation('shell');
@@ -47,10 +50,15 @@ function EmptyMap() {
   );
 }
 
-function WorkspaceMap({compact}: MapSectionProps) {
+/** Subscribes to the view, so that the tools around it are not rendered during a gesture. */
+function WorkspaceCanvas(props: MapCanvasProps) {
   const view = useStore(mapViewStore, state => state.view);
   const setView = useStore(mapViewStore, state => state.setView);
   const setSize = useStore(mapViewStore, state => state.setSize);
+  return <MapCanvas {...props} view={view} onViewChange={setView} onSizeChange={setSize} />;
+}
+
+function WorkspaceMap({compact}: MapSectionProps) {
   const writeThumbnail = useThumbnailWriter();
   const camera = useMapCamera();
   const logoCorner = useBaseMapLogoCorner();
@@ -62,19 +70,16 @@ function WorkspaceMap({compact}: MapSectionProps) {
     <View style={styles.fill}>
       {mode?.header}
       <View style={styles.fill}>
-        <MapCanvas
+        <WorkspaceCanvas
           {...tools.gestures}
           showSelection
           camera={camera}
-          view={view}
-          onViewChange={setView}
-          onSizeChange={setSize}
           onPicture={writeThumbnail}
           underlay={<BaseMapUnderlay camera={camera} />}
           uncoveredCorner={logoCorner}
         >
           {tools.canvasOverlay}
-        </MapCanvas>
+        </WorkspaceCanvas>
         {!compact && !mode && <CenterMark />}
         {tools.viewOverlay}
         <View style={styles.controls}>

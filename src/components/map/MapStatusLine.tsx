@@ -6,6 +6,7 @@ import type {Crs} from '../../model/projections/crs';
 import {getShortCrsName} from '../../model/projections/displayName';
 import {createTransformer} from '../../model/projections/transform';
 import {getScaleDenominator} from '../../model/viewport';
+import type {MapProjection} from '../../model/workspace';
 import {useStore} from '../../stores/context/useStore';
 import {mapViewStore} from '../../stores/map/mapViewStore';
 import {settingsStore} from '../../stores/shell/settingsStore';
@@ -17,17 +18,43 @@ import {ProjectionPicker} from '../projections/ProjectionPicker';
 const HEIGHT = 30;
 const SCALE_DIGIT_COUNT = 3;
 
+/** Only these texts are rendered as the view changes. */
+function ViewReadout({crs, projection}: {crs: Crs; projection: MapProjection}) {
+  const {t} = useTranslation('map');
+  const view = useStore(mapViewStore, state => state.view);
+  const format = useStore(settingsStore, state => state.coordinateFormat);
+  if (!view) {
+    return null;
+  }
+  const position = createTransformer(projection.crs, crs).transformPoint(
+    view.centerX,
+    view.centerY,
+  );
+  const denominator = Math.round(
+    Number(getScaleDenominator(view.scale, projection).toPrecision(SCALE_DIGIT_COUNT)),
+  );
+  return (
+    <>
+      <Text variant="smallMono" color="textSecondary" style={styles.coordinates}>
+        {formatCoordinates(position, crs, format)}
+      </Text>
+      <Text variant="tiny" color="textTertiary" numberOfLines={1}>
+        {t('scale', {denominator})}
+      </Text>
+    </>
+  );
+}
+
 /** Cursor coordinates, scale and projection, under the map. */
 export function MapStatusLine() {
   const {t, i18n} = useTranslation('map');
   const toast = useToast();
-  const view = useStore(mapViewStore, state => state.view);
+  const hasView = useStore(mapViewStore, state => state.view !== null);
   const readoutCrs = useStore(mapViewStore, state => state.readoutCrs);
   const setReadoutCrs = useStore(mapViewStore, state => state.setReadoutCrs);
   const projection = useStore(workspaceStore, state => state.mapProjection);
-  const format = useStore(settingsStore, state => state.coordinateFormat);
   const [isPicking, setPicking] = useState(false);
-  if (!view || !projection) {
+  if (!hasView || !projection) {
     return null;
   }
 
@@ -41,13 +68,6 @@ export function MapStatusLine() {
   }
 
   const crs = readoutCrs ?? projection.crs;
-  const position = createTransformer(projection.crs, crs).transformPoint(
-    view.centerX,
-    view.centerY,
-  );
-  const denominator = Math.round(
-    Number(getScaleDenominator(view.scale, projection).toPrecision(SCALE_DIGIT_COUNT)),
-  );
   return (
     <>
       <Pressable
@@ -57,12 +77,7 @@ export function MapStatusLine() {
         onPress={() => setPicking(true)}
         style={({pressed}) => [styles.line, pressed && styles.pressed]}
       >
-        <Text variant="smallMono" color="textSecondary" style={styles.coordinates}>
-          {formatCoordinates(position, crs, format)}
-        </Text>
-        <Text variant="tiny" color="textTertiary" numberOfLines={1}>
-          {t('scale', {denominator})}
-        </Text>
+        <ViewReadout crs={crs} projection={projection} />
         <Text variant="tiny" color="activeText" numberOfLines={1} style={styles.crsName}>
           {getShortCrsName(crs, i18n.language)}
         </Text>

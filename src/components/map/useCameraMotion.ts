@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useLayoutEffect, useRef} from 'react';
+import {useCallback, useEffect, useLayoutEffect, useMemo, useRef} from 'react';
 import {
   cancelAnimation,
   Easing,
@@ -98,49 +98,50 @@ export function useCameraMotion(camera: MapCamera, options: MotionOptions): Came
     },
   );
 
-  const settle = () => {
-    'worklet';
-    if (isMoving.get()) {
-      isMoving.set(false);
-      scheduleOnRN(report, cameraView.get(), false);
-    }
-  };
-
-  return {
-    settle,
-    grab: () => {
-      'worklet';
-      if (isMoving.get()) {
-        cancelAnimation(cameraView);
-      }
-    },
-    move: nextView => {
-      'worklet';
-      isMoving.set(true);
-      cameraView.set(nextView);
-      // Setting a value cancels its animation, so this ends only after the last move.
-      restTimer.set(0);
-      restTimer.set(
-        withTiming(1, {duration: REST_MS, reduceMotion: ReduceMotion.Never}, isFinished => {
-          if (isFinished && isMoving.get()) {
-            scheduleOnRN(report, cameraView.get(), true);
-          }
-        }),
-      );
-    },
-    glide: (nextView, durationMs) => {
-      'worklet';
-      isMoving.set(true);
-      cameraView.set(
-        withTiming({...nextView}, {duration: durationMs, easing: EASE_OUT}, isFinished => {
-          if (isFinished) {
-            isMoving.set(false);
-            scheduleOnRN(report, nextView, false);
-          }
-        }),
-      );
-    },
-  };
+  return useMemo(
+    (): CameraMotion => ({
+      settle: () => {
+        'worklet';
+        if (isMoving.get()) {
+          isMoving.set(false);
+          scheduleOnRN(report, cameraView.get(), false);
+        }
+      },
+      grab: () => {
+        'worklet';
+        if (isMoving.get()) {
+          cancelAnimation(cameraView);
+        }
+      },
+      move: nextView => {
+        'worklet';
+        isMoving.set(true);
+        cameraView.set(nextView);
+        // Setting a value cancels its animation, so this ends only after the last move.
+        restTimer.set(0);
+        restTimer.set(
+          withTiming(1, {duration: REST_MS, reduceMotion: ReduceMotion.Never}, isFinished => {
+            if (isFinished && isMoving.get()) {
+              scheduleOnRN(report, cameraView.get(), true);
+            }
+          }),
+        );
+      },
+      glide: (nextView, durationMs) => {
+        'worklet';
+        isMoving.set(true);
+        cameraView.set(
+          withTiming({...nextView}, {duration: durationMs, easing: EASE_OUT}, isFinished => {
+            if (isFinished) {
+              isMoving.set(false);
+              scheduleOnRN(report, nextView, false);
+            }
+          }),
+        );
+      },
+    }),
+    [cameraView, isMoving, report, restTimer],
+  );
 }
 
 function isNearby(camera: MapCamera, view: MapView): boolean {

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useRef} from 'react';
+import {useCallback, useEffect, useMemo, useRef} from 'react';
 import {
   useLongPressGesture,
   usePanGesture,
@@ -83,13 +83,17 @@ function dispatchTouch(
   }
 }
 
-/** Pan with inertia, pinch, double tap, tap and long press, all recognized on the UI thread. */
-export function useMapGestures(
-  {view, layout}: MapCamera,
-  {grab, move, glide, settle}: CameraMotion,
-  scaleLimits: ScaleLimits,
-  handlers: MapGestureHandlers,
-): ComposedGesture {
+/** What the gestures need of their handlers. */
+export interface GestureOptions {
+  dispatch(kind: TouchKind, touch: MapTouch): void;
+  hasDragTool: boolean;
+  shouldStart: MapDragTool['shouldStart'];
+  dragPosition: MapDragTool['position'];
+  isDoubleTapEnabled: boolean;
+}
+
+/** The result keeps its identity when only a callback of the app thread changes. */
+export function useGestureOptions(handlers: MapGestureHandlers): GestureOptions {
   const latestHandlers = useRef(handlers);
   useEffect(() => {
     latestHandlers.current = handlers;
@@ -98,15 +102,28 @@ export function useMapGestures(
     (kind: TouchKind, touch: MapTouch) => dispatchTouch(latestHandlers.current, kind, touch),
     [],
   );
-  const hasDragTool = handlers.dragTool !== undefined;
-  const {shouldStart, position: dragPosition} = handlers.dragTool ?? {};
+  const {dragTool, isDoubleTapEnabled = true} = handlers;
+  const hasDragTool = dragTool !== undefined;
+  const {shouldStart, position: dragPosition} = dragTool ?? {};
+  return useMemo(
+    () => ({dispatch, hasDragTool, shouldStart, dragPosition, isDoubleTapEnabled}),
+    [dispatch, hasDragTool, shouldStart, dragPosition, isDoubleTapEnabled],
+  );
+}
+
+/** Pan with inertia, pinch, double tap, tap and long press, all recognized on the UI thread. */
+export function useMapGestures(
+  {view, layout}: MapCamera,
+  {grab, move, glide, settle}: CameraMotion,
+  scaleLimits: ScaleLimits,
+  {dispatch, hasDragTool, shouldStart, dragPosition, isDoubleTapEnabled}: GestureOptions,
+): ComposedGesture {
   const touchOrigin = useSharedValue<Point>([0, 0]);
   const lastMoveTime = useSharedValue(0);
   const panMode = useSharedValue<'idle' | 'map' | 'tool'>('idle');
   /** These describe the current touch. The gestures run together, and rule each other out so. */
   const hasDragged = useSharedValue(false);
   const hasPinched = useSharedValue(false);
-  const {isDoubleTapEnabled = true} = handlers;
 
   const getGeometry = (): ScreenGeometry => {
     'worklet';

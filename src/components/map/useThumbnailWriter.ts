@@ -1,38 +1,45 @@
-import {useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
+import {AppState} from 'react-native';
 import {useWorkspaceContext} from '../../stores/context/useStore';
 import {thumbnailStore} from '../../stores/map/thumbnailStore';
 import {theme} from '../../theme';
 import {graphics} from './graphics';
-import {encodeThumbnail} from './skia/drawSheets';
+import {encodeThumbnail} from './skia/encodeThumbnail';
 import type {ScenePicture} from './skia/MapScene';
 
-const IDLE_DELAY_MS = 1500;
-
 /**
- * Returns an `onPicture` callback that saves the workspace's thumbnail when the map has been idle,
- * and when it closes.
+ * Returns an `onPicture` callback that saves the workspace's thumbnail when the map closes or the
+ * app leaves the foreground, so that encoding never competes with the user's work.
  */
 export function useThumbnailWriter(): (picture: ScenePicture | null) => void {
   const context = useWorkspaceContext();
-  const pending = useRef<{picture: ScenePicture; timer: ReturnType<typeof setTimeout>} | null>(
-    null,
-  );
+  const unsavedPicture = useRef<ScenePicture | null>(null);
 
-  function writePending(): void {
-    const picture = pending.current?.picture;
-    pending.current = null;
+  const saveThumbnail = useCallback(() => {
+    const picture = unsavedPicture.current;
+    unsavedPicture.current = null;
     if (picture && picture.sheets.length > 0 && !context.closeSignal.aborted) {
-      const base64 = encodeThumbnail(graphics.skia, picture, theme.colors.mapBackground);
-      context.getState(thumbnailStore).save(context.workspaceId, base64).catch(context.reportError);
+      const {save} = context.getState(thumbnailStore);
+      encodeThumbnail(graphics, picture, theme.colors.mapBackground)
+        .then(base64 => save(context.workspaceId, base64))
+        .catch(context.reportError);
     }
-  }
+  }, [context]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state !== 'active') {
+        saveThumbnail();
+      }
+    });
+    return () => subscription.remove();
+  }, [saveThumbnail]);
 
   return picture => {
-    clearTimeout(pending.current?.timer);
     if (picture) {
-      pending.current = {picture, timer: setTimeout(writePending, IDLE_DELAY_MS)};
+      unsavedPicture.current = picture;
     } else {
-      writePending();
+      saveThumbnail();
     }
   };
 }

@@ -1,5 +1,6 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {
+  useCallback,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -11,7 +12,7 @@ import {
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {theme} from '../../theme';
-import {ErrorCard, ScreenBody} from '../controls';
+import {DeferredMount, ErrorCard, ScreenBody} from '../controls';
 import {FastScroller} from './grid/FastScroller';
 import {GridHeader} from './grid/GridHeader';
 import {
@@ -97,14 +98,21 @@ export function DataGrid({
   }, [layouts, bandIndex, viewportWidth]);
   const contentWidth = layouts.reduce((sum, {width}) => sum + width, checkboxWidth);
 
-  const trackFirstVisibleRow = (rowIndex: number) => {
-    firstVisibleRow.set(rowIndex);
-    setFirstVisibleRow(rowIndex);
-  };
-  const scrollToRow = (rowIndex: number) => {
-    trackFirstVisibleRow(rowIndex);
-    rowWindow.jumpTo(rowIndex);
-  };
+  const trackFirstVisibleRow = useCallback(
+    (rowIndex: number) => {
+      firstVisibleRow.set(rowIndex);
+      setFirstVisibleRow(rowIndex);
+    },
+    [firstVisibleRow, setFirstVisibleRow],
+  );
+  const {jumpTo} = rowWindow;
+  const scrollToRow = useCallback(
+    (rowIndex: number) => {
+      trackFirstVisibleRow(rowIndex);
+      jumpTo(rowIndex);
+    },
+    [trackFirstVisibleRow, jumpTo],
+  );
   useImperativeHandle(ref, () => ({scrollToRow}));
   const scrollToTop = useEffectEvent(() => firstVisibleRow.get() > 0 && scrollToRow(0));
   useEffect(() => {
@@ -141,37 +149,38 @@ export function DataGrid({
             sort={sort}
             onPress={onHeaderPress}
           />
-          <FlashList
-            key={rowWindow.listKey}
-            ref={list}
-            data={rowWindow.rowIndexes}
-            keyExtractor={String}
-            initialScrollIndex={rowWindow.initialScrollIndex}
-            keyboardShouldPersistTaps="handled"
-            showsVerticalScrollIndicator={false}
-            onStartReached={rowWindow.extendStart}
-            onStartReachedThreshold={4}
-            onEndReached={rowWindow.extendEnd}
-            onEndReachedThreshold={4}
-            onScroll={() =>
-              trackFirstVisibleRow(
-                rowWindow.rowIndexes[list.current?.getFirstVisibleIndex() ?? 0] ?? 0,
-              )
-            }
-            renderItem={({item: rowIndex}) => {
-              const row = getRow(rowIndex);
-              const selected = row !== undefined && isRowSelected?.(row) === true;
-              return (
-                <GridRowView
-                  rowIndex={rowIndex}
-                  row={row}
-                  columns={renderedColumns}
-                  selected={selected}
-                  {...rowHandlers}
-                />
-              );
-            }}
-          />
+          <DeferredMount key={rowWindow.listKey}>
+            <FlashList
+              ref={list}
+              data={rowWindow.rowIndexes}
+              keyExtractor={String}
+              initialScrollIndex={rowWindow.initialScrollIndex}
+              keyboardShouldPersistTaps="handled"
+              showsVerticalScrollIndicator={false}
+              onStartReached={rowWindow.extendStart}
+              onStartReachedThreshold={4}
+              onEndReached={rowWindow.extendEnd}
+              onEndReachedThreshold={4}
+              onScroll={() =>
+                trackFirstVisibleRow(
+                  rowWindow.rowIndexes[list.current?.getFirstVisibleIndex() ?? 0] ?? 0,
+                )
+              }
+              renderItem={({item: rowIndex}) => {
+                const row = getRow(rowIndex);
+                const selected = row !== undefined && isRowSelected?.(row) === true;
+                return (
+                  <GridRowView
+                    rowIndex={rowIndex}
+                    row={row}
+                    columns={renderedColumns}
+                    selected={selected}
+                    {...rowHandlers}
+                  />
+                );
+              }}
+            />
+          </DeferredMount>
         </View>
       </ScrollView>
       {rowCount >= MIN_FAST_SCROLL_ROW_COUNT && (

@@ -13,6 +13,7 @@ import {layerImportStore} from '../../stores/workspace/layerImportStore';
 import {theme} from '../../theme';
 import {
   Banner,
+  DeferredMount,
   EmptyState,
   ErrorCard,
   LoadingView,
@@ -59,7 +60,11 @@ function TableContent({layer}: {layer: VectorLayer}) {
     );
   }
   // The grid starts anew, from its first row, when its columns change.
-  return <AttributeGrid key={JSON.stringify(layer.fields)} layer={layer} result={result} />;
+  return (
+    <DeferredMount key={JSON.stringify(layer.fields)}>
+      <AttributeGrid layer={layer} result={result} />
+    </DeferredMount>
+  );
 }
 
 function LayerTable({layer, active}: {layer: VectorLayer; active: boolean}) {

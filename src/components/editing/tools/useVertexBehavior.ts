@@ -28,12 +28,14 @@ export function useVertexBehavior({
 }: ToolEnvironment): ToolBehavior | null {
   const toast = useToast();
   const {selectVertex, editVertex, resolvePosition} = useStore(sketchStore, state => state);
-  const {view, size, panTo} = useStore(mapViewStore, state => state);
+  const draft = tool?.type === 'vertices' ? tool : null;
+  const view = useStore(mapViewStore, state => draft && state.view);
+  const size = useStore(mapViewStore, state => draft && state.size);
+  const panTo = useStore(mapViewStore, state => state.panTo);
   const projection = useStore(workspaceStore, state => state.mapProjection);
   const [drag, setDrag] = useState<{handle: VertexHandle; probe: MapProbe} | null>(null);
   // Touches may arrive before the state of the previous one is rendered.
   const activeDrag = useRef<{handle: VertexHandle; probedAt: number} | null>(null);
-  const draft = tool?.type === 'vertices' ? tool : null;
   const {original, edits, crs} = draft ?? {};
   const layerPaths = useMemo(
     () => (original && edits ? listPaths(applyVertexEdits(original, edits)) : []),

@@ -50,7 +50,7 @@ interface Disposable {
 /** A long task on the app thread would delay taps, so painting pauses after this long. */
 const MAX_SLICE_MS = 12;
 /** A drawing call cannot pause, so one that covers a whole surface is split into bands. */
-const MAX_BAND_PIXEL_COUNT = 60_000;
+const MAX_BAND_PIXEL_COUNT = 30_000;
 
 /** Returns a transparent surface, with its sides rounded to whole pixels. */
 export function createSurface(skia: SkiaApi, width: number, height: number): SkSurface {

@@ -1,4 +1,4 @@
-import type {ImageFormat, SkCanvas, SkPicture, SkRect} from '@shopify/react-native-skia';
+import type {SkCanvas, SkPicture, SkRect} from '@shopify/react-native-skia';
 
 import {getScreenTransform} from '../../../model/viewport';
 import type {ScreenGeometry} from '../../../model/viewport';
@@ -7,16 +7,13 @@ import type {SkiaApi} from './PaintContext';
 import type {ScenePicture} from './MapScene';
 import type {Sheet} from './SheetPainter';
 
-const THUMBNAIL_SIZE = {width: 720, height: 360};
-const THUMBNAIL_QUALITY = 80;
-const JPEG_FORMAT: ImageFormat.JPEG = 3;
 /** Far beyond any sheet, so that none is culled. */
 const PICTURE_EXTENT_DP = 1e6;
 
 /** Records the sheets, and the surroundings outside them, in dp of `picture.viewport`. */
 export function recordScene(
   skia: SkiaApi,
-  {viewport, sheets, surroundings}: ScenePicture,
+  {viewport, sheets, surroundings}: Pick<ScenePicture, 'viewport' | 'sheets' | 'surroundings'>,
 ): SkPicture {
   const recorder = skia.PictureRecorder();
   const canvas = recorder.beginRecording(
@@ -37,27 +34,6 @@ export function recordScene(
   const picture = recorder.finishRecordingAsPicture();
   recorder.dispose();
   return picture;
-}
-
-/** Returns the middle of the map as a base64 JPEG. */
-export function encodeThumbnail(
-  skia: SkiaApi,
-  {viewport, sheets}: ScenePicture,
-  backgroundColor: string,
-): string {
-  const {width, height} = THUMBNAIL_SIZE;
-  const surface = skia.Surface.Make(width, height);
-  if (!surface) {
-    throw new Error(`cannot create surface: width=${width}, height=${height}`);
-  }
-  const scale = viewport.scale * Math.min(viewport.width / width, viewport.height / height);
-  surface.getCanvas().clear(skia.Color(backgroundColor));
-  drawSheets(skia, surface.getCanvas(), sheets, {...viewport, width, height, scale});
-  const image = surface.makeImageSnapshot();
-  const base64 = image.encodeToBase64(JPEG_FORMAT, THUMBNAIL_QUALITY);
-  image.dispose();
-  surface.dispose();
-  return base64;
 }
 
 function getSheetRectangle(

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
@@ -20,8 +20,7 @@ interface FastScrollerProps {
   onJump(rowIndex: number): void;
 }
 
-/** A scroll thumb over all the rows. It shows the row number while dragged and jumps on release. */
-export function FastScroller({rowCount, firstVisibleRow, onJump}: FastScrollerProps) {
+function ScrollThumb({rowCount, firstVisibleRow, onJump}: FastScrollerProps) {
   const {t} = useTranslation('table');
   const [travel, setTravel] = useState(1);
   const [draggedRow, setDraggedRow] = useState<number | null>(null);
@@ -68,6 +67,9 @@ export function FastScroller({rowCount, firstVisibleRow, onJump}: FastScrollerPr
     </View>
   );
 }
+
+/** A scroll thumb over all the rows. It shows the row number while dragged and jumps on release. */
+export const FastScroller = memo(ScrollThumb);
 
 const styles = StyleSheet.create({
   track: {

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {formatAttribute} from '../../../i18n/attributes';
 import {theme} from '../../../theme';
-import {CheckboxMark, Text} from '../../controls';
+import {CheckboxMark, DeferredMount, Text} from '../../controls';
 import {CHECKBOX_COLUMN_WIDTH, ROW_HEIGHT, type ColumnLayout, type GridRow} from './gridModel';
 
 export interface GridRowHandlers {
@@ -29,13 +29,10 @@ function GridRowCells({
   onToggleRow,
   onCellPress,
   onCellLongPress,
-}: GridRowViewProps) {
+}: GridRowViewProps & {row: GridRow}) {
   const {t} = useTranslation('table');
-  if (!row) {
-    return <View style={styles.row} />;
-  }
   return (
-    <View role="row" style={[styles.row, selected && styles.selected]}>
+    <>
       {onToggleRow && (
         <Pressable
           role="checkbox"
@@ -71,11 +68,20 @@ function GridRowCells({
           </Pressable>
         );
       })}
-    </View>
+    </>
   );
 }
 
-export const GridRowView = memo(GridRowCells);
+/** The list mounts a screenful of rows in one task, so their cells are left for later ones. */
+export const GridRowView = memo(({row, ...props}: GridRowViewProps) => (
+  <View role={row && 'row'} style={[styles.row, props.selected && styles.selected]}>
+    {row && (
+      <DeferredMount>
+        <GridRowCells {...props} row={row} />
+      </DeferredMount>
+    )}
+  </View>
+));
 
 const styles = StyleSheet.create({
   row: {

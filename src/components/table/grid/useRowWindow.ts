@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 
 const WINDOW_STEP_ROW_COUNT = 500;
 
@@ -19,6 +19,16 @@ export function useRowWindow(rowCount: number) {
     () => Array.from({length: end - start}, (_, index) => start + index),
     [start, end],
   );
+  const jumpTo = useCallback(
+    (anchor: number) =>
+      setRange(({jumpCount}) => ({
+        start: Math.max(0, anchor - WINDOW_STEP_ROW_COUNT),
+        end: anchor + WINDOW_STEP_ROW_COUNT,
+        anchor,
+        jumpCount: jumpCount + 1,
+      })),
+    [],
+  );
 
   return {
     rowIndexes,
@@ -28,12 +38,6 @@ export function useRowWindow(rowCount: number) {
     extendStart: () =>
       setRange(current => ({...current, start: Math.max(0, start - WINDOW_STEP_ROW_COUNT)})),
     extendEnd: () => setRange(current => ({...current, end: end + WINDOW_STEP_ROW_COUNT})),
-    jumpTo: (anchor: number) =>
-      setRange(({jumpCount}) => ({
-        start: Math.max(0, anchor - WINDOW_STEP_ROW_COUNT),
-        end: anchor + WINDOW_STEP_ROW_COUNT,
-        anchor,
-        jumpCount: jumpCount + 1,
-      })),
+    jumpTo,
   };
 }
