@@ -15,6 +15,10 @@ import type {
   StrokeJoin,
   TileMode,
 } from '@shopify/react-native-skia';
+import {
+  unstable_NormalPriority as NORMAL_PRIORITY,
+  unstable_scheduleCallback as scheduleCallback,
+} from 'scheduler';
 
 import type {FontName} from '../../../model/style';
 
@@ -25,6 +29,7 @@ import type {FontName} from '../../../model/style';
 export const STROKE_STYLE: PaintStyle.Stroke = 1;
 export const BUTT_CAP: StrokeCap.Butt = 0;
 export const ROUND_CAP: StrokeCap.Round = 1;
+export const MITER_JOIN: StrokeJoin.Miter = 0;
 export const ROUND_JOIN: StrokeJoin.Round = 1;
 export const EVEN_ODD_FILL: FillType.EvenOdd = 1;
 export const NEAREST_FILTER: FilterMode.Nearest = 0;
@@ -92,8 +97,9 @@ export class PaintContext {
     return Date.now() - this.sliceStart > MAX_SLICE_MS;
   }
 
+  /** React's scheduler resumes once waiting events are handled; a timer would wait for a frame. */
   async startNextSlice(): Promise<void> {
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
+    await new Promise<void>(resolve => scheduleCallback(NORMAL_PRIORITY, () => resolve()));
     this.sliceStart = Date.now();
   }
 

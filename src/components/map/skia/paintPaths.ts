@@ -2,12 +2,16 @@ import type {SkPaint, SkPath} from '@shopify/react-native-skia';
 
 import {PATH_UNITS_PER_DP} from '../../../model/displayList';
 import type {DisplayList, PathItem, PathStroke} from '../../../model/displayList';
-import {BUTT_CAP} from './PaintContext';
+import {BUTT_CAP, MITER_JOIN} from './PaintContext';
 import type {PaintContext} from './PaintContext';
 import {createPatternPaint} from './paintSigns';
 
 /** Skia draws a stroke of width 0 one pixel wide, many times faster than any other. */
 const HAIRLINE_TOLERANCE_PIXELS = 0.05;
+/** Up to this width a mitered join is within about half a pixel of a round one, and cheaper. */
+const MAX_MITERED_WIDTH_PIXELS = 2.5;
+/** A corner that is sharper than a right angle is beveled. */
+const MITER_LIMIT = 1.5;
 
 export async function paintPaths(
   context: PaintContext,
@@ -55,6 +59,10 @@ function listPaints(
 function createLinePaint(context: PaintContext, {color, width, dash}: PathStroke): SkPaint {
   const isHairline = Math.abs(width * context.pixelRatio - 1) < HAIRLINE_TOLERANCE_PIXELS;
   const paint = context.createStrokePaint(color, isHairline ? 0 : width * PATH_UNITS_PER_DP);
+  if (width * context.pixelRatio <= MAX_MITERED_WIDTH_PIXELS) {
+    paint.setStrokeJoin(MITER_JOIN);
+    paint.setStrokeMiter(MITER_LIMIT);
+  }
   if (dash) {
     // Skia needs an even number of lengths; SVG repeats an odd list in the same way.
     const lengths = dash.length % 2 === 0 ? dash : [...dash, ...dash];
