@@ -60,6 +60,32 @@ export const scenarios: ScreenshotScenarios = {
       await capture('layers-properties-wfs');
     }),
 
+  wfs: (app, capture) =>
+    withServer(startLoopbackServer(serveTown), async server => {
+      const shell = app.getTranslator('shell');
+      const common = app.getTranslator('common');
+      async function openTile(name: 'style' | 'labels' | 'table') {
+        await showLayers(app);
+        await app.tap(common('actionsFor', {name: 'Parcels'}));
+        await app.tap(
+          app.page.getByRole('button', {name: shell(`layers.${name}`), exact: true}).last(),
+        );
+      }
+      await app.run(openSampleWorkspace, {datasets: ['wells']});
+      await app.run(addOnlineLayer, {type: 'wfs', url: `${server.url}/wfs`, name: 'town:parcels'});
+      await openTile('style');
+      await app.waitFor(common('save'));
+      await capture('style-wfs');
+      await app.pressBack();
+      await openTile('labels');
+      await app.waitFor(common('save'));
+      await capture('labels-wfs');
+      await app.tap(common('save'));
+      await openTile('table');
+      await app.waitFor('land_use');
+      await capture('table-wfs');
+    }),
+
   failures: (app, capture) =>
     withServer(startLoopbackServer(serveTown), async server => {
       const t = app.getTranslator('online');

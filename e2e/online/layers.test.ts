@@ -63,6 +63,15 @@ test('a tap shows the feature info of a WMS layer', async () => {
   await app.pressBack();
 });
 
+test('the menu of a WFS layer opens its table', async () => {
+  await app.run(addOnlineLayer, {type: 'wfs', url: `${server.url}/wfs`, name: 'town:streets'});
+  await app.tap('Layers');
+  await app.tap('Actions: Streets');
+  await app.tap(app.page.getByRole('button', {name: 'Table'}));
+  await app.waitFor(app.page.getByRole('table'));
+  await app.waitFor(/^Read-only/);
+});
+
 test('Settings clears the cache', async () => {
   await app.tap('Tools');
   await app.tap('Settings');

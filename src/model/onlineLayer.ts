@@ -1,5 +1,5 @@
 import type {Layer, LayerBase} from './layer';
-import type {Style} from './style';
+import type {LabelRule, Style} from './style';
 
 export interface TileSource {
   type: 'tiles';
@@ -69,16 +69,25 @@ export interface WmsLayer extends LayerBase {
   source: WmsSource;
 }
 
-export interface WfsLayer extends LayerBase {
-  kind: 'wfs';
-  source: WfsSource;
-  defaultStyle: Style;
+export interface OnlineLabels {
+  rule: LabelRule;
+  /** The fields that `rule` was validated against. A reply omits a field without values. */
+  fieldNames: string[];
 }
 
-export interface DatabaseLayer extends LayerBase {
+interface FeatureLayerBase extends LayerBase {
+  defaultStyle: Style;
+  labels?: OnlineLabels;
+}
+
+export interface WfsLayer extends FeatureLayerBase {
+  kind: 'wfs';
+  source: WfsSource;
+}
+
+export interface DatabaseLayer extends FeatureLayerBase {
   kind: 'query';
   source: DatabaseSource;
-  defaultStyle: Style;
 }
 
 export type OnlineImageLayer = TileLayer | WmsLayer;

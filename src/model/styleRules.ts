@@ -1,7 +1,8 @@
 import type {GeometryKind} from './geometry';
 import type {VectorLayer} from './layer';
-import type {FeatureStyle, Style} from './style';
+import type {FeatureStyle, LabelRule, Style} from './style';
 import type {Sign, SignCatalog, SignKind} from './symbols';
+import {getScaleDenominator, isInScaleRange, type Viewport} from './viewport';
 
 export type StylePart = keyof Style;
 
@@ -104,4 +105,10 @@ export function searchSigns(catalogs: SignCatalog[], kind: SignKind, query: stri
       const names = foldText(`${sign.name.en} ${sign.name.ru}`);
       return sign.kind === kind && words.every(word => names.includes(word));
     });
+}
+
+/** False without a rule, and in a view that is zoomed out beyond the rule's `maxScale`. */
+export function isLabeledAt(rule: LabelRule | null | undefined, viewport: Viewport): boolean {
+  const denominator = getScaleDenominator(viewport.scale, viewport.projection);
+  return !!rule && isInScaleRange({min: null, max: rule.maxScale ?? null}, denominator);
 }

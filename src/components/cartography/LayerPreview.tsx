@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import type {Bounds} from '../../model/geometry';
 import type {VectorLayer} from '../../model/layer';
 import {getMapBounds} from '../../model/mapBounds';
+import type {OnlineFeatureLayer} from '../../model/onlineLayer';
 import type {ThematicLayer} from '../../model/thematicLayer';
 import type {MapView} from '../../model/workspace';
 import {useStore} from '../../stores/context/useStore';
@@ -11,7 +12,7 @@ import {MapCanvas, type MapCanvasProps} from '../map/MapCanvas';
 
 interface LayerPreviewProps extends Pick<MapCanvasProps, 'overlays' | 'onTap'> {
   /** An edited copy of a layer; keep its identity while it is unchanged. */
-  layer: VectorLayer;
+  layer: VectorLayer | OnlineFeatureLayer;
   /** Drawn over `layer`. */
   thematicLayer?: ThematicLayer | null;
   /** In the layer CRS. By default the main map's view, unless that is off the layer. */

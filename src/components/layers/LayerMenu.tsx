@@ -13,6 +13,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Type from 'lucide-react-native/icons/type';
 import {useTranslation} from 'react-i18next';
 import type {Layer} from '../../model/layer';
+import {isOnlineFeatureLayer} from '../../model/onlineLayer';
 import {isRasterLayer} from '../../model/rasterLayer';
 import {useWorkspaceContext} from '../../stores/context/useStore';
 import {mapViewStore} from '../../stores/map/mapViewStore';
@@ -57,11 +58,11 @@ export function LayerMenu({layer, onOpenSheet, onClose}: LayerMenuProps) {
         },
       ];
     }
-    if (layer.kind !== 'vector') {
+    if (layer.kind !== 'vector' && !isOnlineFeatureLayer(layer)) {
       return [];
     }
     const disabled = layer.state !== 'ready';
-    return [
+    const commonTiles = [
       {
         icon: Palette,
         label: t('layers.style'),
@@ -78,6 +79,12 @@ export function LayerMenu({layer, onOpenSheet, onClose}: LayerMenuProps) {
         label: t('layers.table'),
         onPress: () => context.getState(layoutStore).showTable(layerId),
       },
+    ];
+    if (layer.kind !== 'vector') {
+      return commonTiles;
+    }
+    return [
+      ...commonTiles,
       {icon: Funnel, label: t('layers.filter'), disabled, onPress: () => onOpenSheet('filter')},
       {icon: Columns, label: t('layers.fields'), disabled, onPress: () => onOpenSheet('fields')},
       {icon: Share, label: t('layers.export'), disabled, onPress: () => onOpenSheet('export')},

@@ -16,7 +16,7 @@ import {onlineStatusStore} from '../../stores/online/onlineStatusStore';
 import {isReadByView} from '../../stores/online/readLayerFeatures';
 import {workspaceStore} from '../../stores/workspace/workspaceStore';
 import {ListGroup, ListRow, SwitchRow, useToast} from '../controls';
-import {OnlineFeatureOptions} from './OnlineFeatureOptions';
+import {LocalCopyAction} from './LocalCopyAction';
 import {OnlineLayerProblem} from './OnlineLayerStatus';
 import {TileOptions} from './TileOptions';
 
@@ -110,7 +110,7 @@ function ServerSection({layer}: {layer: OnlineLayer}) {
           }
         />
       )}
-      {isOnlineFeatureLayer(layer) && <OnlineFeatureOptions layer={layer} />}
+      {isOnlineFeatureLayer(layer) && <LocalCopyAction layer={layer} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import {createIdTest} from '../../model/featureIds';
 import type {VectorLayer} from '../../model/layer';
 import {useStore, useWorkspaceContext} from '../../stores/context/useStore';
 import {mapViewStore} from '../../stores/map/mapViewStore';
+import {zoomToPagesFeature} from '../../stores/online/pagesLayer';
 import {tableStore, type TableResult} from '../../stores/table/tableStore';
 import {selectionStore} from '../../stores/workspace/selectionStore';
 import {ColumnMenu} from './ColumnMenu';
@@ -13,7 +14,10 @@ import {EditCellSheet, type EditedCell} from './EditCellSheet';
 import {StatisticsSheet} from './StatisticsSheet';
 import {useSelectedIds} from './useTableLayer';
 
-/** A layer's rows. A tap selects a row and zooms to it; a tap in a selected row edits the cell. */
+/**
+ * A layer's rows. A tap selects a row and zooms to it; a tap in a selected row edits the cell.
+ * In an online layer a tap only zooms.
+ */
 export function AttributeGrid({layer, result}: {layer: VectorLayer; result: TableResult}) {
   const {t} = useTranslation('table');
   const context = useWorkspaceContext();
@@ -68,6 +72,13 @@ export function AttributeGrid({layer, result}: {layer: VectorLayer; result: Tabl
     },
     [context, layerId, isSelected, editCell, toggleRow],
   );
+  const {featurePages} = query;
+  const rowHandlers = featurePages
+    ? {
+        onCellPress: (row: GridRow) =>
+          zoomToPagesFeature(context, featurePages, row.id).catch(context.reportError),
+      }
+    : {onToggleRow: toggleRow, onCellPress: pressCell, onCellLongPress: editCell};
 
   return (
     <>
@@ -86,9 +97,7 @@ export function AttributeGrid({layer, result}: {layer: VectorLayer; result: Tabl
         }
         isRowSelected={row => isSelected(row.id)}
         onHeaderPress={columnIndex => setMenuField(fields[columnIndex])}
-        onToggleRow={toggleRow}
-        onCellPress={pressCell}
-        onCellLongPress={editCell}
+        {...rowHandlers}
       />
       {editedCell && (
         <EditCellSheet layer={layer} cell={editedCell} onClose={() => setEditedCell(null)} />

@@ -5,39 +5,43 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {countIds} from '../../model/featureIds';
-import {isVectorLayer, type VectorLayer} from '../../model/layer';
+import {isVectorLayer} from '../../model/layer';
 import {useStore} from '../../stores/context/useStore';
-import {tableStore} from '../../stores/table/tableStore';
+import {isTableLayer, tableStore, type TableLayer} from '../../stores/table/tableStore';
 import {workspaceStore} from '../../stores/workspace/workspaceStore';
 import {IconButton, OptionSheet, ScreenHeader, Text} from '../controls';
-import {describeFeatureCount} from '../layers/describeLayer';
+import {describeFeatureCount, describeLayerType} from '../layers/describeLayer';
 import {getLayerIcon} from '../layers/layerIcon';
 import {LayerSheet, type LayerSheetName} from '../layers/LayerSheet';
 import {TableMenu} from './TableMenu';
 import {useSelectedIds, useTableLayer} from './useTableLayer';
 
 /** Returns `18,406 rows · 4 selected`. */
-function useRowSummary(layer: VectorLayer | undefined): string | undefined {
+function useRowSummary(layer: TableLayer | undefined): string | undefined {
   const {t} = useTranslation('table');
   const result = useStore(tableStore, state => state.result);
   const selectedCount = countIds(useSelectedIds(layer?.id));
   if (!layer) {
     return undefined;
   }
-  const total = layer.featureCount;
-  const shown = result?.query.layerId === layer.id ? result.rowCount : total;
+  const resultCount = result?.query.layerId === layer.id ? result.rowCount : undefined;
+  const total = isVectorLayer(layer) ? layer.featureCount : resultCount;
+  if (total === undefined) {
+    return undefined;
+  }
+  const shown = resultCount ?? total;
   const rows = shown < total ? t('shownRowCount', {shown, total}) : t('rowCount', {count: total});
   return selectedCount > 0 ? `${rows} · ${t('selectedCount', {count: selectedCount})}` : rows;
 }
 
-function LayerChooser({layer, onClose}: {layer: VectorLayer; onClose(): void}) {
+function LayerChooser({layer, onClose}: {layer: TableLayer; onClose(): void}) {
   const {t} = useTranslation('table');
   const layers = useStore(workspaceStore, state => state.layers);
   const showLayer = useStore(tableStore, state => state.showLayer);
-  const options = layers.filter(isVectorLayer).map(option => ({
+  const options = layers.filter(isTableLayer).map(option => ({
     value: option.id,
     label: option.name,
-    description: describeFeatureCount(option),
+    description: isVectorLayer(option) ? describeFeatureCount(option) : describeLayerType(option),
     icon: getLayerIcon(option),
   }));
   return (
@@ -52,23 +56,29 @@ function LayerChooser({layer, onClose}: {layer: VectorLayer; onClose(): void}) {
   );
 }
 
-function TableButtons({layer, variant}: {layer: VectorLayer; variant?: 'plain'}) {
+function TableButtons({layer, variant}: {layer: TableLayer; variant?: 'plain'}) {
   const {t} = useTranslation('table');
   const isSearchOpen = useStore(tableStore, state => state.isSearchOpen);
   const toggleSearch = useStore(tableStore, state => state.toggleSearch);
   const [overlay, setOverlay] = useState<'menu' | LayerSheetName | null>(null);
   const closeOverlay = () => setOverlay(null);
   const disabled = layer.state !== 'ready';
+  const searchButton = (
+    <IconButton
+      icon={Search}
+      label={t(isSearchOpen ? 'closeSearch' : 'search')}
+      variant={variant}
+      active={isSearchOpen}
+      disabled={disabled}
+      onPress={toggleSearch}
+    />
+  );
+  if (!isVectorLayer(layer)) {
+    return searchButton;
+  }
   return (
     <>
-      <IconButton
-        icon={Search}
-        label={t(isSearchOpen ? 'closeSearch' : 'search')}
-        variant={variant}
-        active={isSearchOpen}
-        disabled={disabled}
-        onPress={toggleSearch}
-      />
+      {searchButton}
       <IconButton
         icon={Ellipsis}
         label={t('menu')}

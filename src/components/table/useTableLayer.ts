@@ -1,11 +1,10 @@
 import type {FeatureIds} from '../../model/featureIds';
-import type {VectorLayer} from '../../model/layer';
 import {useStore} from '../../stores/context/useStore';
-import {findTableLayer, tableStore} from '../../stores/table/tableStore';
+import {findTableLayer, tableStore, type TableLayer} from '../../stores/table/tableStore';
 import {NO_SELECTION, selectionStore} from '../../stores/workspace/selectionStore';
 import {workspaceStore} from '../../stores/workspace/workspaceStore';
 
-export function useTableLayer(): VectorLayer | undefined {
+export function useTableLayer(): TableLayer | undefined {
   const layers = useStore(workspaceStore, state => state.layers);
   const layerId = useStore(tableStore, state => state.layerId);
   const selection = useStore(selectionStore, state => state.selection);

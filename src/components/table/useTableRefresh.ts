@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import type {VectorLayer} from '../../model/layer';
+import type {FeaturePages} from '../../model/protocol/online';
 import {useStore} from '../../stores/context/useStore';
 import {tableStore} from '../../stores/table/tableStore';
 import {useSelectedIds} from './useTableLayer';
@@ -7,8 +8,12 @@ import {useSelectedIds} from './useTableLayer';
 const SEARCH_DEBOUNCE_MS = 250;
 
 /** While `active`, runs the table's query whenever its options or the layer's rows change. */
-export function useTableRefresh(layer: VectorLayer, active: boolean): void {
-  const {sort, searchText, onlySelection, showLayer, refresh} = useStore(
+export function useTableRefresh(
+  layer: VectorLayer,
+  active: boolean,
+  featurePages?: FeaturePages,
+): void {
+  const {sort, searchText, onlySelection, showLayer, setRowOptions, refresh} = useStore(
     tableStore,
     state => state,
   );
@@ -21,6 +26,7 @@ export function useTableRefresh(layer: VectorLayer, active: boolean): void {
       return undefined;
     }
     showLayer(id);
+    setRowOptions({featurePages});
     if (state !== 'ready') {
       return undefined;
     }
@@ -29,6 +35,7 @@ export function useTableRefresh(layer: VectorLayer, active: boolean): void {
   }, [
     active,
     showLayer,
+    setRowOptions,
     refresh,
     id,
     state,
@@ -36,6 +43,7 @@ export function useTableRefresh(layer: VectorLayer, active: boolean): void {
     filter,
     fields,
     snapshot,
+    featurePages,
     sort,
     searchText,
     shownIds,

@@ -8,7 +8,8 @@ import type {
   PageSummary,
   ReplyFile,
 } from '../../model/protocol/online';
-import type {FeatureRecord} from '../formats/common/recordLayer';
+import {RecordLayerBuilder, type FeatureRecord} from '../formats/common/recordLayer';
+import type {VectorReader} from '../formats/driver';
 import {ByteLimitedCache} from '../raster/ByteLimitedCache';
 import type {FileAccess} from '../runtime/EngineContext';
 import {GeometryStore} from '../store/GeometryStore';
@@ -94,9 +95,17 @@ function decodePage(files: FileAccess, file: ReplyFile, decoding: FeatureDecodin
   }
 }
 
-/** Returns new records, which the caller may modify. */
 export function decodePages(files: FileAccess, {pages, decoding}: FeaturePages): FeaturePage[] {
   return pages.map(file => decodePage(files, file, decoding));
+}
+
+/** Returns the features of all pages, with the field types that their values imply. */
+export function createPagesReader(pages: FeaturePage[], name: string): VectorReader {
+  const isUntyped = pages.some(page => page.isUntyped);
+  const builder = new RecordLayerBuilder(name, () => isUntyped);
+  const records = pages.flatMap(page => page.records);
+  records.forEach(record => builder.addRecord(record));
+  return builder.createReader({name, crs: null, encoding: null}, () => records);
 }
 
 export function getCachedPages(files: FileAccess, {pages, decoding}: FeaturePages): FeaturePage[] {

@@ -1,9 +1,11 @@
 import {toByteArray} from 'base64-js';
 import {serializeError} from '../../model/errors/AppError';
 import {
+  describePagesLayer,
   describeRows,
   explainReply,
   getPagesBounds,
+  getPagesFeatureBounds,
   getViewBox,
   identifyInPages,
   listViewTiles,
@@ -16,21 +18,25 @@ import {
   summarizePage,
   type ReplyFile,
 } from '../../model/protocol/online';
-import {convertNumericProperties, createRecordLayer} from '../formats/common/recordLayer';
 import {expandBoundsByMeters, isWithinDistance} from '../geometry/distance';
 import {writeLayerSnapshot} from '../import/writeLayerSnapshot';
 import {createMemorySource} from '../io/ByteSource';
+import {computeDisplayBounds} from '../render/displayBounds';
+import {createFeatureMask} from '../render/FeatureView';
 import {createUniformStyling, paintFeatures} from '../render/paintFeatures';
 import {handle, type FileAccess, type Handler} from '../runtime/EngineContext';
 import {parseCapabilities} from './capabilities';
 import {describeProperties, parseFeatureInfo} from './featureInfo';
 import {
+  createPagesReader,
   decodePages,
   getCachedPages,
   getPagesStore,
   loadReply,
   summarizeLastPage,
 } from './featurePages';
+import {getPagesContext} from './pagesLayer';
+import {paintPageLabels} from './paintPageLabels';
 import {decodeReply, findReplyFailure} from './replies';
 import {
   describeRowSet,
@@ -69,9 +75,22 @@ export const onlineHandlers: Handler[] = [
     (params, context) => getPagesStore(context, params).computeExtent().bounds,
   ),
 
-  handle(renderPages, (params, context) => {
+  handle(renderPages, async (params, context) => {
     const features = {store: getPagesStore(context, params), crs: params.decoding.crs, mask: null};
-    return {items: paintFeatures(params, features, createUniformStyling(params.style))};
+    const items = paintFeatures(params, features, createUniformStyling(params.style));
+    const {labels} = params;
+    const labelItems = labels ? await paintPageLabels(context, params, features, labels) : [];
+    return {items: [...items, ...labelItems]};
+  }),
+
+  handle(describePagesLayer, (params, context) =>
+    getPagesContext(context, params).workspace.getVectorLayer(params.layerId),
+  ),
+
+  handle(getPagesFeatureBounds, ({featureId, ...featurePages}, context) => {
+    const store = getPagesStore(context, featurePages);
+    const mask = createFeatureMask(store, [featureId]);
+    return computeDisplayBounds({store, crs: featurePages.decoding.crs, mask});
   }),
 
   handle(identifyInPages, ({point, toleranceMeters, ...params}, context) => {
@@ -107,17 +126,11 @@ export const onlineHandlers: Handler[] = [
   }),
 
   handle(savePages, (params, context) => {
-    const pages = decodePages(context, params);
-    const records = pages.flatMap(page => page.records);
-    if (pages.some(page => page.isUntyped)) {
-      convertNumericProperties(records, () => false);
-    }
-    const name = params.pages[0]?.host ?? '';
-    const reader = createRecordLayer({name, crs: null, encoding: null}, records, name);
+    const reader = createPagesReader(decodePages(context, params), params.pages[0]?.host ?? '');
     return writeLayerSnapshot(context, params.directory, {
       fields: reader.fields,
       features: reader.readFeatures({withAttributes: true}),
-      estimatedCount: records.length,
+      estimatedCount: reader.estimatedCount,
     });
   }),
 ];

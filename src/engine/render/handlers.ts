@@ -1,8 +1,6 @@
 import type {DisplayItem} from '../../model/displayList';
 import {serializeError} from '../../model/errors/AppError';
 import {listIds} from '../../model/featureIds';
-import {FONT_METRICS_ASSET_NAME} from '../../model/mapFonts';
-import type {FontMetrics} from '../../model/mapFonts';
 import {
   getDisplayBounds,
   prepareRenderer,
@@ -15,13 +13,13 @@ import {
 import type {LabelFrame, LayerReference} from '../../model/protocol/map';
 import {listThemeColumns} from '../../model/thematicLayer';
 import type {Viewport} from '../../model/viewport';
-import {readAllBytes} from '../io/ByteSource';
 import {handle} from '../runtime/EngineContext';
 import type {EngineContext, Handler} from '../runtime/EngineContext';
 import {evaluateExpression} from '../sql/expressions';
 import {GeometryStore} from '../store/GeometryStore';
 import {computeDisplayBounds} from './displayBounds';
 import {createLabelSource} from './labels/createLabelSource';
+import {getFontMetrics} from './labels/fontMetrics';
 import type {LabelSource} from './labels/labelCandidates';
 import {placeLabels} from './labels/placeLabels';
 import {getColumnValues, getFeaturesById, getVisibleFeatures, resolveLayer} from './layerData';
@@ -29,15 +27,6 @@ import {createUniformStyling, paintFeatures} from './paintFeatures';
 import {paintVectorLayer} from './paintVectorLayer';
 import {paintTheme} from './thematic/paintTheme';
 import {warmUpRenderer} from './warmUpRenderer';
-
-let fontMetrics: FontMetrics | undefined;
-
-function getFontMetrics(context: EngineContext): FontMetrics {
-  fontMetrics ??= JSON.parse(
-    new TextDecoder().decode(readAllBytes(context.openAsset(FONT_METRICS_ASSET_NAME))),
-  ) as FontMetrics;
-  return fontMetrics;
-}
 
 async function loadLabelSources(
   context: EngineContext,

@@ -3,6 +3,7 @@ import {AppError} from '../../model/errors/AppError';
 import {packIds} from '../../model/featureIds';
 import * as protocol from '../../model/protocol/sql';
 import {writeLayerSnapshot} from '../import/writeLayerSnapshot';
+import {getPagesContext} from '../online/pagesLayer';
 import {handle} from '../runtime/EngineContext';
 import {loadEnvironment} from './environment';
 import {assignExpression, findMatchingIds, sampleExpression} from './expressions';
@@ -84,8 +85,12 @@ export const sqlHandlers = [
     return {columns, rows, rowCount: outcome.rows.length};
   }),
 
-  handle(protocol.validateExpression, async ({layerId, expression}, context) => ({
-    samples: await sampleExpression(context, layerId, expression),
+  handle(protocol.validateExpression, async (params, context) => ({
+    samples: await sampleExpression(
+      getPagesContext(context, params),
+      params.layerId,
+      params.expression,
+    ),
   })),
 
   handle(

@@ -6,6 +6,7 @@ import {
   listTableRowIds,
   type TableQuery,
 } from '../../model/protocol/table';
+import {getPagesContext} from '../online/pagesLayer';
 import {handle, type EngineContext, type Handler} from '../runtime/EngineContext';
 import {getFilteredFeatureIds} from '../sql/expressions';
 import {registerTextFunctions} from '../sql/functions/text';
@@ -28,7 +29,8 @@ function isSameInput(first: TableViewInput, second: TableViewInput): boolean {
   );
 }
 
-async function getView(context: EngineContext, query: TableQuery): Promise<TableView> {
+async function getView(requestContext: EngineContext, query: TableQuery): Promise<TableView> {
+  const context = getPagesContext(requestContext, query);
   const {workspace} = context;
   const {layerId, onlySelection} = query;
   const input: TableViewInput = {

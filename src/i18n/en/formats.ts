@@ -73,8 +73,8 @@ export const errors: ErrorTexts<FormatsErrorCode> = {
     body: 'It has more than {{maxDepth}} levels, so it is probably damaged. Save it again from the program that made it.',
   },
   documentTooLarge: {
-    title: '{{fileName}} is too large for its format',
-    body: 'Such a file is read whole and may hold up to {{maxMegabytes}} MB. Split it, or save it as GeoPackage or SHP.',
+    title: '{{fileName}} is too large to read',
+    body: 'The file, or one feature in it, must be read whole and is over {{maxMegabytes}} MB. Split it, or save it as GeoPackage or SHP.',
   },
   noFeatures: {
     title: '{{fileName}} has no objects',

@@ -99,12 +99,17 @@ export const messages = {
     reloading: 'The layer will be reloaded',
     copy: 'Save as a local layer',
     copyHint:
-      'A local layer works offline and can be styled, labelled, queried and analysed. Up to {{limit, number}} features.',
+      'A local layer works offline and can be edited, queried, analysed and used in thematic maps. Up to {{limit, number}} features.',
     copying: 'Downloading features…',
     copied: 'The local layer has been added',
-    colors: 'Colours',
-    fillColor: 'Fill',
-    strokeColor: 'Lines and points',
+  },
+  table: {
+    loadAll: 'Load all',
+    extents: {
+      whole: 'Read-only. All features of the layer',
+      view: 'Read-only. The features loaded for the map',
+      truncated: 'Read-only. Only the first features: the layer has more',
+    },
   },
   featureInfo: {
     title: 'Feature info',

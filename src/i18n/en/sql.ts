@@ -194,7 +194,7 @@ export const errors: ErrorTexts<SqlErrorCode> = {
   },
   sqlUnknownTable: {
     title: 'There is no table “{{name}}”',
-    body: 'Use the name of a vector layer. Put a name with spaces in double quotes.',
+    body: 'Use the name of a local vector layer, in double quotes if it has spaces. Save an online layer as a local one in its Properties first.',
   },
   sqlUnknownField: {
     title: 'There is no field “{{name}}”',

@@ -76,8 +76,8 @@ export const errors: ErrorTexts<FormatsErrorCode> = {
     body: 'Уровней больше {{maxDepth}}: скорее всего, файл повреждён. Сохраните его заново в исходной программе.',
   },
   documentTooLarge: {
-    title: 'Файл {{fileName}} слишком велик для своего формата',
-    body: 'Такой файл читается целиком и может содержать до {{maxMegabytes}} МБ. Разделите его или сохраните в GeoPackage или SHP.',
+    title: 'Файл {{fileName}} слишком велик для чтения',
+    body: 'Файл или один его объект читается целиком и занимает больше {{maxMegabytes}} МБ. Разделите его или сохраните в GeoPackage или SHP.',
   },
   noFeatures: {
     title: 'В файле {{fileName}} нет объектов',

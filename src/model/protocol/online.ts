@@ -2,8 +2,10 @@ import type {DisplayList} from '../displayList';
 import type {SerializedError} from '../errors/AppError';
 import type {AttributeValue} from '../feature';
 import type {Bounds} from '../geometry';
+import type {VectorLayer} from '../layer';
 import type {Capabilities, ServiceType} from '../online/capabilities';
 import type {TileAddress, TileGrid} from '../online/tileGrid';
+import type {OnlineLabels} from '../onlineLayer';
 import type {Crs} from '../projections/crs';
 import type {Style} from '../style';
 import type {Point, Viewport} from '../viewport';
@@ -93,10 +95,25 @@ export const summarizePage = defineMethod<FeaturePages, PageSummary>('summarizeP
 
 export const getPagesBounds = defineMethod<FeaturePages, Bounds | null>('getPagesBounds', 'raster');
 
-export const renderPages = defineMethod<FeaturePages & RenderTarget & {style: Style}, DisplayList>(
-  'renderPages',
-  'raster',
-);
+export const renderPages = defineMethod<
+  FeaturePages & RenderTarget & {layerId: string; style: Style; labels?: OnlineLabels},
+  DisplayList
+>('renderPages', 'raster');
+
+/**
+ * Returns the vector layer that the table and `validateExpression` read when they are given these
+ * pages of the online layer.
+ */
+export const describePagesLayer = defineMethod<
+  {layerId: string; featurePages: FeaturePages},
+  VectorLayer
+>('describePagesLayer', 'table');
+
+/** Returns the bounds, in the layer CRS, of a feature of the layer of `describePagesLayer`. */
+export const getPagesFeatureBounds = defineMethod<
+  FeaturePages & {featureId: number},
+  Bounds | null
+>('getPagesFeatureBounds', 'raster');
 
 /** Describes the features within `toleranceMeters` of `point`, which is in the layer CRS. */
 export const identifyInPages = defineMethod<

@@ -5,6 +5,7 @@ import type {MeasureMethod} from '../measure/surface';
 import type {Crs} from '../projections/crs';
 import type {LayerContent} from './import';
 import {defineMethod} from './method';
+import type {FeaturePages} from './online';
 
 export interface ResultColumn {
   name: string;
@@ -69,7 +70,7 @@ export const selectRows = defineMethod<
 
 /** Rejects with an error that names the field or token; else returns the first few values. */
 export const validateExpression = defineMethod<
-  {layerId: string; expression: string},
+  {layerId: string; expression: string; featurePages?: FeaturePages},
   {samples: AttributeValue[]}
 >('validateExpression', 'table');
 

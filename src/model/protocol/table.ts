@@ -1,6 +1,7 @@
 import type {AttributeValue} from '../feature';
 import type {FeatureIds} from '../featureIds';
 import {defineMethod} from './method';
+import type {FeaturePages} from './online';
 
 /** Which rows of a layer the table shows, within the layer's filter, and in what order. */
 export interface TableQuery {
@@ -9,6 +10,8 @@ export interface TableQuery {
   sort: {column: string; isDescending: boolean} | null;
   searchText: string;
   onlySelection: boolean;
+  /** For an online layer: the features that have been loaded. */
+  featurePages?: FeaturePages;
 }
 
 export interface TableRow {

@@ -2,10 +2,12 @@ import {EMPTY_DISPLAY_LIST} from '../../model/displayList';
 import type {SerializedError} from '../../model/errors/AppError';
 import type {Selection} from '../../model/feature';
 import type {Geometry} from '../../model/geometry';
-import {isVectorLayer, type Layer, type VectorLayer} from '../../model/layer';
+import {isVectorLayer, type Layer} from '../../model/layer';
+import {isOnlineFeatureLayer} from '../../model/onlineLayer';
 import type {Crs} from '../../model/projections/crs';
 import {renderGeometries, renderLabels, renderSelection} from '../../model/protocol/map';
 import type {Style} from '../../model/style';
+import {isLabeledAt} from '../../model/styleRules';
 import {getScaleDenominator, isInScaleRange, type Viewport} from '../../model/viewport';
 import {SELECTION_STYLE} from '../../theme/mapStyles';
 import type {WorkspaceContext} from '../context';
@@ -77,17 +79,13 @@ function isShownAt(layer: Layer, {scale, projection}: Viewport): boolean {
   return isInScaleRange(layer.scaleRange, getScaleDenominator(scale, projection));
 }
 
-function isLabeledAt({labelRule}: VectorLayer, {scale, projection}: Viewport): boolean {
-  const scaleRange = {min: null, max: labelRule?.maxScale ?? null};
-  return isInScaleRange(scaleRange, getScaleDenominator(scale, projection));
-}
-
 function createLayerSource(context: WorkspaceContext, layer: Layer, layers: Layer[]): FrameSource {
   const renderer = getRenderer(layer);
   const isVector = renderer.queue === 'view';
-  const userSigns = isVector
-    ? context.getState(signStore).catalogs.filter(catalog => !catalog.bundled)
-    : [];
+  const userSigns =
+    isVector || isOnlineFeatureLayer(layer)
+      ? context.getState(signStore).catalogs.filter(catalog => !catalog.bundled)
+      : [];
   return {
     id: layer.id,
     dependencies: [
@@ -179,7 +177,7 @@ function listLabelSources(
     hasSurroundings: false,
     async render({viewport, signal}) {
       const references = labeledLayers
-        .filter(layer => isShownAt(layer, viewport) && isLabeledAt(layer, viewport))
+        .filter(layer => isShownAt(layer, viewport) && isLabeledAt(layer.labelRule, viewport))
         .map(layer => createLayerReference(context, layer));
       const params = {viewport, layers: references, retainedKeys: memory.placedKeys};
       const {displayList, labelKeys, errorsByLayerId} = await context.engine.call(

@@ -18,7 +18,7 @@ const DOCUMENT_KIND = 'mapView';
 /** Stands in for the size of a map that has not been laid out yet. */
 const TYPICAL_PHONE_SIZE: Size = {width: 390, height: 600};
 /** Leaves a zoomed-to feature among its neighbors, clear of the controls over the map. */
-const FEATURE_PADDING_DP = 88;
+export const FEATURE_PADDING_DP = 88;
 /** The screen spans about a town. */
 const TOWN_METERS_PER_DP = 10;
 /** From here on the screen spans a continent. */

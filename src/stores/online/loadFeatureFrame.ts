@@ -4,8 +4,9 @@ import {doBoundsContain, type Bounds} from '../../model/geometry';
 import {DEVICE_OFFLINE} from '../../model/online/problems';
 import type {OnlineFeatureLayer} from '../../model/onlineLayer';
 import {getViewBox, renderPages} from '../../model/protocol/online';
+import {isLabeledAt} from '../../model/styleRules';
 import {coverageStore, type Coverage} from './coverageStore';
-import {toProblem, type OnlineFrame, type OnlineRequest} from './onlineFrame';
+import {isSurroundings, toProblem, type OnlineFrame, type OnlineRequest} from './onlineFrame';
 import {getFeatureDecoding, isReadByView} from './readLayerFeatures';
 
 const MAX_AGE_MS = 600_000;
@@ -37,6 +38,7 @@ export async function loadFeatureFrame(
 ): Promise<OnlineFrame> {
   const {context, viewport, medium, signal} = request;
   const {listCoverages, loadCoverage} = context.getState(coverageStore);
+  const isLabeled = !isSurroundings(request) && isLabeledAt(layer.labels?.rule, viewport);
 
   async function findBox(marginDp: number): Promise<Bounds | null> {
     const params = {viewport, crs: layer.crs, marginDp};
@@ -48,7 +50,9 @@ export async function loadFeatureFrame(
       viewport,
       medium,
       decoding: getFeatureDecoding(layer),
+      layerId: layer.id,
       style: layer.defaultStyle,
+      labels: isLabeled ? layer.labels : undefined,
     };
     return coverage
       ? context.engine.call(renderPages, {...params, pages: coverage.pages}, {signal})

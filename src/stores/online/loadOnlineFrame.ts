@@ -7,13 +7,8 @@ import type {WorkspaceContext} from '../context';
 import type {FrameRequest} from '../map/frameSource';
 import {loadFeatureFrame} from './loadFeatureFrame';
 import {loadTileFrame} from './loadTileFrame';
-import type {OnlineFrame} from './onlineFrame';
+import {isSurroundings, type OnlineFrame} from './onlineFrame';
 import {onlineStatusStore} from './onlineStatusStore';
-
-/** The coarse picture around the screen sends no request and says nothing about the server. */
-function isSurroundings({medium, viewport}: FrameRequest): boolean {
-  return medium === 'screen' && viewport.pixelRatio < 1;
-}
 
 /** Never rejects for a failure of the server: the frame then holds what is cached. */
 export async function loadOnlineFrame(

@@ -26,3 +26,8 @@ export function toProblem(error: unknown): SerializedError {
   }
   return serializeError(error);
 }
+
+/** True for the coarse picture around the screen, which sends no request and has no labels. */
+export function isSurroundings({medium, viewport}: FrameRequest): boolean {
+  return medium === 'screen' && viewport.pixelRatio < 1;
+}

@@ -2,6 +2,7 @@ import type {CallOptions} from '../../bridge/EngineClient';
 import {serializeError, type SerializedError} from '../../model/errors/AppError';
 import type {CombineMode} from '../../model/featureIds';
 import {isVectorLayer, type Layer, type VectorLayer} from '../../model/layer';
+import {isOnlineFeatureLayer, type OnlineFeatureLayer} from '../../model/onlineLayer';
 import {
   countTableRows,
   getFieldStatistics,
@@ -48,19 +49,31 @@ interface TableState extends RowOptions {
   selectRows(query: TableQuery, mode: CombineMode): Promise<void>;
 }
 
-const DEFAULT_ROW_OPTIONS: RowOptions = {sort: null, searchText: '', onlySelection: false};
+const DEFAULT_ROW_OPTIONS: RowOptions = {
+  sort: null,
+  searchText: '',
+  onlySelection: false,
+  featurePages: undefined,
+};
 
-/** Returns the chosen layer; failing that one with a selection, or the topmost vector layer. */
+export type TableLayer = VectorLayer | OnlineFeatureLayer;
+
+export function isTableLayer(layer: Layer): layer is TableLayer {
+  return isVectorLayer(layer) || isOnlineFeatureLayer(layer);
+}
+
+/** Returns the chosen layer; failing that one with a selection, or the topmost, local ones first. */
 export function findTableLayer(
   layers: Layer[],
   layerId: string | null,
   selectedLayerIds: string[],
-): VectorLayer | undefined {
-  const vectorLayers = layers.filter(isVectorLayer);
+): TableLayer | undefined {
+  const tableLayers = layers.filter(isTableLayer);
   return (
-    vectorLayers.find(({id}) => id === layerId) ??
-    vectorLayers.find(({id}) => selectedLayerIds.includes(id)) ??
-    vectorLayers[0]
+    tableLayers.find(({id}) => id === layerId) ??
+    tableLayers.find(({id}) => selectedLayerIds.includes(id)) ??
+    tableLayers.find(isVectorLayer) ??
+    tableLayers[0]
   );
 }
 
@@ -70,11 +83,11 @@ export const tableStore = defineWorkspaceStore<TableState>((context, set, get) =
   let isStale = false;
 
   async function runQuery(): Promise<void> {
-    const {layerId, sort, searchText, onlySelection} = get();
+    const {layerId, sort, searchText, onlySelection, featurePages} = get();
     if (layerId === null) {
       return;
     }
-    const query = {layerId, sort, searchText: searchText.trim(), onlySelection};
+    const query = {layerId, sort, searchText: searchText.trim(), onlySelection, featurePages};
     controller = new AbortController();
     try {
       const rowCount = await engine.call(countTableRows, query, {signal: controller.signal});

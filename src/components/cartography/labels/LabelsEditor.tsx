@@ -5,10 +5,11 @@ import {legendTexts} from '../../../i18n/legendTexts';
 import {createDefaultLabelRule} from '../../../model/defaultStyle';
 import type {VectorLayer} from '../../../model/layer';
 import {getMainGeometryKind} from '../../../model/legend/legend';
+import type {OnlineFeatureLayer} from '../../../model/onlineLayer';
+import type {FeaturePages} from '../../../model/protocol/online';
 import {validateExpression} from '../../../model/protocol/sql';
 import {formatName} from '../../../model/sql/names';
 import type {LabelRule} from '../../../model/style';
-import {styleStore} from '../../../stores/cartography/styleStore';
 import {useWorkspaceContext} from '../../../stores/context/useStore';
 import {
   Button,
@@ -21,7 +22,6 @@ import {
   useLatestResult,
 } from '../../controls';
 import {ExpressionField} from '../../sql/ExpressionField';
-import {useUndoToast} from '../../table/useUndoToast';
 import {EditorScreen} from '../EditorScreen';
 import {LayerPreview} from '../LayerPreview';
 import {TextStyleFields} from '../TextStyleFields';
@@ -39,43 +39,56 @@ function suggestRule(layer: VectorLayer): LabelRule {
 }
 
 /** Validates `expression` once typing pauses. The value is null for an empty one. */
-function useExpressionCheck(layerId: string, expression: string) {
+function useExpressionCheck(layerId: string, expression: string, featurePages?: FeaturePages) {
   const {engine} = useWorkspaceContext();
   const check = useCallback(
     async () =>
       expression === ''
         ? null
-        : {expression, ...(await engine.call(validateExpression, {layerId, expression}))},
-    [engine, layerId, expression],
+        : {
+            expression,
+            ...(await engine.call(validateExpression, {layerId, expression, featurePages})),
+          },
+    [engine, layerId, expression, featurePages],
   );
   return useLatestResult(check, CHECK_DELAY_MS);
 }
 
-export function LabelsEditor({layer}: {layer: VectorLayer}) {
+interface LabelsEditorProps {
+  layer: VectorLayer;
+  /** Set when `layer` holds the loaded features of an online layer. */
+  featurePages?: FeaturePages;
+  /** Returns the layer as the map draws it with `rule`. Keep its identity between renders. */
+  createPreviewLayer(rule: LabelRule | null): VectorLayer | OnlineFeatureLayer;
+  /** Stores the rule and tells the user. Null removes the labels. */
+  saveRule(rule: LabelRule | null): Promise<void>;
+}
+
+export function LabelsEditor({
+  layer,
+  featurePages,
+  createPreviewLayer,
+  saveRule,
+}: LabelsEditorProps) {
   const {t} = useTranslation(['cartography', 'common']);
-  const context = useWorkspaceContext();
-  const showUndoToast = useUndoToast();
   const [initialRule] = useState(() => layer.labelRule ?? suggestRule(layer));
   const [rule, setRule] = useState(initialRule);
   const leave = useDiscardGuard(rule !== initialRule);
   const expression = rule.expression.trim();
-  const check = useExpressionCheck(layer.id, expression);
+  const check = useExpressionCheck(layer.id, expression, featurePages);
 
   const isMaxScaleValid = rule.maxScale !== 0;
   const validExpression = check.value?.expression;
   const previewLayer = useMemo(
-    () => ({
-      ...layer,
-      labelRule: validExpression
-        ? {...rule, expression: validExpression, maxScale: undefined}
-        : null,
-    }),
-    [layer, rule, validExpression],
+    () =>
+      createPreviewLayer(
+        validExpression ? {...rule, expression: validExpression, maxScale: undefined} : null,
+      ),
+    [createPreviewLayer, rule, validExpression],
   );
 
   const save = useAsyncAction(async (_control, savedRule: LabelRule | null) => {
-    await context.getState(styleStore).setLabelRule(layer.id, savedRule);
-    showUndoToast(t(savedRule ? 'labels.saved' : 'labels.removed'));
+    await saveRule(savedRule);
     leave();
   });
 

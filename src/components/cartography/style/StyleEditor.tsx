@@ -4,13 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {countIds} from '../../../model/featureIds';
 import type {VectorLayer} from '../../../model/layer';
 import type {Style} from '../../../model/style';
-import {
-  copyStyle,
-  listStyleParts,
-  pickStyleParts,
-  resolveStyle,
-  type StylePart,
-} from '../../../model/styleRules';
+import {copyStyle, listStyleParts, pickStyleParts, resolveStyle} from '../../../model/styleRules';
 import {styleStore} from '../../../stores/cartography/styleStore';
 import {useStore, useWorkspaceContext} from '../../../stores/context/useStore';
 import {NO_SELECTION, selectionStore} from '../../../stores/workspace/selectionStore';
@@ -28,7 +22,7 @@ import {LayerDisplaySection} from '../../layers/LayerDisplaySection';
 import {useUndoToast} from '../../table/useUndoToast';
 import {EditorScreen} from '../EditorScreen';
 import {LayerPreview} from '../LayerPreview';
-import {StylePartFields} from './StylePartFields';
+import {StyleFields} from './StyleFields';
 import {useSelectionSample} from './useSelectionSample';
 import {useStylePicker} from './useStylePicker';
 
@@ -44,7 +38,6 @@ export function StyleEditor({layer}: {layer: VectorLayer}) {
   const selectedIds = useStore(selectionStore, state => state.selection[layer.id] ?? NO_SELECTION);
   const {value: sample, error: sampleError} = useSelectionSample(layer.id, selectedIds);
   const parts = listStyleParts(layer);
-  const [part, setPart] = useState<StylePart>(parts[0]);
   const [target, setTarget] = useState<StyleTarget>(
     countIds(selectedIds) > 0 ? 'selection' : 'layer',
   );
@@ -115,15 +108,7 @@ export function StyleEditor({layer}: {layer: VectorLayer}) {
           />
         </Card>
       )}
-      {parts.length > 1 && (
-        <SegmentedTabs
-          label={t('style.part')}
-          options={parts.map(value => ({value, label: t(`style.parts.${value}`)}))}
-          value={part}
-          onChange={setPart}
-        />
-      )}
-      <StylePartFields part={part} style={style} onChange={setDraft} />
+      <StyleFields parts={parts} style={style} onChange={setDraft} />
       {isSelection ? (
         <Button
           variant="secondary"

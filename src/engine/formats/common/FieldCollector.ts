@@ -111,6 +111,11 @@ export class FieldCollector {
     assertFieldCount(this.kinds.size, this.fileName);
   }
 
+  isNumeric(name: string): boolean {
+    const kind = this.kinds.get(name);
+    return kind === 'int' || kind === 'float';
+  }
+
   getFields(): FieldDefinition[] {
     return makeNamesUnique([...this.kinds].map(([name, kind]) => createField(name, kind)));
   }

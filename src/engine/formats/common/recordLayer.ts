@@ -13,48 +13,54 @@ export interface FeatureRecord {
 /** Leading zeros mark a code, which stays text. */
 const NUMBER_PATTERN = /^-?(?:0|[1-9]\d{0,18})(?:\.\d+)?(?:e[+-]?\d+)?$/i;
 
-/** Turns each property whose every value spells a number into numbers, unless `isText(name)`. */
-export function convertNumericProperties(
-  records: FeatureRecord[],
-  isText: (name: string) => boolean,
-): void {
-  const textNames = new Set<string>();
-  const entries = records.flatMap(({properties}) =>
-    Object.entries(properties).map(([name, value]) => ({
-      properties,
-      name,
-      text: String(value).trim(),
-    })),
+type Properties = FeatureRecord['properties'];
+
+/** Returns the properties with each text that spells a number parsed, where `canBeNumber(name)`. */
+function parseNumbers(properties: Properties, canBeNumber: (name: string) => boolean): Properties {
+  return Object.fromEntries(
+    Object.entries(properties).map(([name, value]) => {
+      const text = typeof value === 'string' && canBeNumber(name) ? value.trim() : '';
+      if (!NUMBER_PATTERN.test(text)) {
+        return [name, value];
+      }
+      return [name, isLargeInteger(text) ? new LargeInteger(text) : Number(text)];
+    }),
   );
-  for (const {name, text} of entries) {
-    if (isText(name) || (text !== '' && !NUMBER_PATTERN.test(text))) {
-      textNames.add(name);
-    }
-  }
-  for (const {properties, name, text} of entries) {
-    if (!textNames.has(name) && text !== '') {
-      properties[name] = isLargeInteger(text) ? new LargeInteger(text) : Number(text);
-    }
-  }
 }
 
-/** Makes a layer of features that are all in memory, deriving its fields from their properties. */
-export function createRecordLayer(
-  layer: Pick<VectorReader, 'name' | 'crs' | 'encoding'>,
-  records: FeatureRecord[],
-  fileName: string,
-): VectorReader {
-  const collector = new FieldCollector(fileName);
-  records.forEach(record => collector.addRecord(record.properties));
-  return {
-    kind: 'vector',
-    ...layer,
-    fields: collector.getFields(),
-    estimatedCount: records.length,
-    *readFeatures({withAttributes}) {
-      for (const {geometry, properties, style} of records) {
-        yield {geometry, style, values: withAttributes ? collector.getValues(properties) : []};
-      }
-    },
-  };
+/** Derives the fields of a layer from the properties of its records: add them all first. */
+export class RecordLayerBuilder {
+  recordCount = 0;
+  private readonly fields: FieldCollector;
+
+  /** A property is numeric when `canBeNumber(name)` and each of its texts spells a number. */
+  constructor(fileName: string, private readonly canBeNumber: (name: string) => boolean) {
+    this.fields = new FieldCollector(fileName);
+  }
+
+  addRecord({properties}: FeatureRecord): void {
+    this.fields.addRecord(parseNumbers(properties, this.canBeNumber));
+    this.recordCount++;
+  }
+
+  /** @param readRecords Returns the records that were added, in the same order. */
+  createReader(
+    layer: Pick<VectorReader, 'name' | 'crs' | 'encoding'>,
+    readRecords: () => Iterable<FeatureRecord>,
+  ): VectorReader {
+    const {fields} = this;
+    const getValues = (properties: Properties) =>
+      fields.getValues(parseNumbers(properties, name => fields.isNumeric(name)));
+    return {
+      kind: 'vector',
+      ...layer,
+      fields: fields.getFields(),
+      estimatedCount: this.recordCount,
+      *readFeatures({withAttributes}) {
+        for (const {geometry, properties, style} of readRecords()) {
+          yield {geometry, style, values: withAttributes ? getValues(properties) : []};
+        }
+      },
+    };
+  }
 }

@@ -14,7 +14,7 @@ import {assertDocumentSize, createNestingError, MAX_NESTING_DEPTH, toFileError} 
 export type {Document as XmlDocument, Element as XmlElement};
 
 /** A DOM takes up to 15 times the size of its text. */
-const MAX_XML_BYTES = 40 * BYTES_PER_MEGABYTE;
+export const MAX_XML_BYTES = 40 * BYTES_PER_MEGABYTE;
 
 const PROLOG_BYTES = 256;
 const PROLOG_ENCODING_PATTERN = /^\s*<\?xml[^>]*encoding\s*=\s*["']([^"']+)/;
@@ -29,9 +29,9 @@ export function getXmlEncoding(source: ByteSource): string {
   return findBomEncoding(head) ?? declared ?? detectFileEncoding(source);
 }
 
-export function readXmlFile(source: ByteSource, encoding = getXmlEncoding(source)): Document {
+export function readXmlFile(source: ByteSource): Document {
   assertDocumentSize(source, MAX_XML_BYTES);
-  return parseXml(decodeText(readAllBytes(source), encoding), source.name);
+  return parseXml(decodeText(readAllBytes(source), getXmlEncoding(source)), source.name);
 }
 
 /**
@@ -51,18 +51,23 @@ export function parseXml(text: string, fileName: string): Document {
 }
 
 const UNPARSED_SECTIONS = [
-  ['<!--', '-->'],
-  ['<![CDATA[', ']]>'],
+  {opener: '<!--', terminator: '-->'},
+  {opener: '<![CDATA[', terminator: ']]>'},
 ];
+
+/** Returns the delimiters of the comment or CDATA section that starts at `start`, if one does. */
+export function findUnparsedSection(text: string, start: number) {
+  return text[start + 1] === '!'
+    ? UNPARSED_SECTIONS.find(({opener}) => text.startsWith(opener, start))
+    : undefined;
+}
 
 function assertNestingDepth(text: string, fileName: string): void {
   let depth = 0;
   let start = text.indexOf('<');
   while (start >= 0) {
     const marker = text[start + 1];
-    const section =
-      marker === '!' ? UNPARSED_SECTIONS.find(([opener]) => text.startsWith(opener, start)) : null;
-    const end = text.indexOf(section ? section[1] : '>', start);
+    const end = text.indexOf(findUnparsedSection(text, start)?.terminator ?? '>', start);
     if (end < 0) {
       return;
     }

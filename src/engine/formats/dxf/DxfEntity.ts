@@ -33,6 +33,8 @@ export interface Group {
 export class DxfEntity {
   /** The vertices of a `POLYLINE`, or the attributes of an `INSERT`. */
   readonly children: DxfEntity[] = [];
+  /** The number of characters that the entity and its children take in the file. */
+  textLength = 0;
 
   constructor(readonly type: string, readonly groups: Group[]) {}
 

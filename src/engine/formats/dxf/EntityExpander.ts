@@ -12,8 +12,10 @@ import {readTextFrame, type TextFrame} from './dxfText';
 import {getInsertTransform, INSERT_GROUP, type Transform} from './dxfTransform';
 
 /** Blocks that insert each other multiply, so what one entity of the drawing becomes is limited. */
-export const MAX_ENTITY_VERTEX_COUNT = 2_000_000;
-export const MAX_DRAWING_VERTEX_COUNT = 40_000_000;
+const MAX_ENTITY_VERTEX_COUNT = 2_000_000;
+/** A drawing may exceed this by one vertex for every `CHARACTERS_PER_VERTEX` of its entities. */
+const MAX_DRAWING_VERTEX_COUNT = 40_000_000;
+const CHARACTERS_PER_VERTEX = 4;
 /** Visiting an entity takes about as long as this many vertices. */
 const ENTITY_COST = 10;
 
@@ -46,6 +48,7 @@ export class EntityExpander {
 
   expandEntity(entity: DxfEntity): DrawnItem[] {
     this.entityBudget = MAX_ENTITY_VERTEX_COUNT;
+    this.drawingBudget += entity.textLength / CHARACTERS_PER_VERTEX;
     return this.expand(entity, {
       transform: this.worldTransform,
       layer: INHERITING_LAYER,

@@ -1,6 +1,7 @@
 import type {Position} from '../../../model/geometry';
 import {BYTES_PER_MEGABYTE} from '../../../model/limits';
 import type {ByteSource} from '../../io/ByteSource';
+import {cacheSmallFile} from '../common/cacheSmallFile';
 import {
   decodeAscii,
   detectFileEncoding,
@@ -20,8 +21,8 @@ import {DxfEntity, GROUP} from './DxfEntity';
 // The dxf-parser package is not used: it never returns from a damaged table, omits hatches and
 // attributes, and drops the extrusion direction without which mirrored entities land elsewhere.
 
-/** All entities are held in memory. */
-const MAX_DXF_BYTES = 60 * BYTES_PER_MEGABYTE;
+/** The limit of what is held in memory: one entity, or all blocks together. */
+const MAX_HELD_DXF_BYTES = 60 * BYTES_PER_MEGABYTE;
 
 const HEAD_BYTES = 8192;
 const BINARY_SIGNATURE = 'AutoCAD Binary DXF';
@@ -29,6 +30,7 @@ const BINARY_SIGNATURE = 'AutoCAD Binary DXF';
 const FIRST_UTF_8_VERSION = 1021;
 /** What exporters write without regard to the text, so it declares nothing. */
 const DEFAULT_CODE_PAGE = 'windows-1252';
+const STRUCTURE_TYPES = ['SECTION', 'BLOCK', 'LAYER'];
 const PARENT_TYPES = new Map([
   ['VERTEX', 'POLYLINE'],
   ['ATTRIB', 'INSERT'],
@@ -45,8 +47,11 @@ export interface DxfBlock {
   entities: DxfEntity[];
 }
 
+type Container = 'drawing' | 'block' | null;
+
 export interface DxfDrawing {
-  entities: DxfEntity[];
+  /** Yields the entities outside the blocks. */
+  readEntities(): Iterable<DxfEntity>;
   /** By uppercase name. */
   blocks: Map<string, DxfBlock>;
   /** AutoCAD color indexes by layer name. */
@@ -73,6 +78,8 @@ function* readRecords(source: ByteSource, encoding: string): Generator<DxfEntity
   let lineNumber = 0;
   for (const line of readLines(source, encoding)) {
     lineNumber++;
+    record.textLength += line.length + 1;
+    assertDocumentSize({name: source.name, size: record.textLength}, MAX_HELD_DXF_BYTES);
     if (code === null) {
       code = line.trim() === '' ? null : Number(line);
       if (code !== null && !Number.isInteger(code)) {
@@ -102,34 +109,82 @@ function isNumericCode(code: number): boolean {
   return NUMERIC_CODE_RANGES.some(([first, last]) => code >= first && code <= last);
 }
 
-/** A vertex or attribute goes into the entity that it follows. */
-function addEntity(entities: DxfEntity[], entity: DxfEntity): void {
-  const previous = entities.at(-1);
-  const isChild = previous && previous.type === PARENT_TYPES.get(entity.type);
-  (isChild ? previous.children : entities).push(entity);
+/** Yields the records with each vertex or attribute in the `children` of the entity before it. */
+function* readNestedRecords(source: ByteSource, encoding: string): Generator<DxfEntity> {
+  let previous = new DxfEntity('', []);
+  for (const record of readRecords(source, encoding)) {
+    if (previous.type === PARENT_TYPES.get(record.type)) {
+      previous.children.push(record);
+      previous.textLength += record.textLength;
+      assertDocumentSize({name: source.name, size: previous.textLength}, MAX_HELD_DXF_BYTES);
+    } else if (record.type !== 'SEQEND') {
+      yield previous;
+      previous = record;
+    }
+  }
+  yield previous;
 }
 
-export function readDxfDrawing(source: ByteSource, encoding: string): DxfDrawing {
+/** Returns where the entities after `record` belong, given where those before it did. */
+function getNextContainer(record: DxfEntity, container: Container): Container {
+  switch (record.type) {
+    case 'SECTION':
+      return record.getText(GROUP.name).trim() === 'ENTITIES' ? 'drawing' : null;
+    case 'BLOCK':
+      return 'block';
+    case 'ENDSEC':
+    case 'ENDBLK':
+      return null;
+    default:
+      return container;
+  }
+}
+
+/** Yields each record with its container, which is null for a record that is not an entity. */
+function* locateRecords(records: Iterable<DxfEntity>): Generator<[DxfEntity, Container]> {
+  let container: Container = null;
+  for (const record of records) {
+    container = getNextContainer(record, container);
+    yield [record, STRUCTURE_TYPES.includes(record.type) ? null : container];
+  }
+}
+
+function* filterDrawingEntities(records: Iterable<DxfEntity>): Generator<DxfEntity> {
+  for (const [record, container] of locateRecords(records)) {
+    if (container === 'drawing') {
+      yield record;
+    }
+  }
+}
+
+/** Reads the whole file, and calls `onEntity` for each entity outside the blocks. */
+export function readDxfDrawing(
+  source: ByteSource,
+  encoding: string,
+  onEntity: (entity: DxfEntity) => void,
+): DxfDrawing {
   if (decodeAscii(source.readRange(0, HEAD_BYTES)).startsWith(BINARY_SIGNATURE)) {
     throw createUnsupportedError(source.name, 'binary DXF');
   }
-  assertDocumentSize(source, MAX_DXF_BYTES);
-  const drawing: DxfDrawing = {entities: [], blocks: new Map(), layerColors: new Map()};
-  let target: DxfEntity[] | null = null;
-  for (const record of readRecords(source, encoding)) {
-    const name = record.getText(GROUP.name);
-    if (record.type === 'SECTION') {
-      target = name.trim() === 'ENTITIES' ? drawing.entities : null;
+  const records = cacheSmallFile(source, () => readNestedRecords(source, encoding));
+  const blocks = new Map<string, DxfBlock>();
+  const layerColors = new Map<string, number>();
+  let blockEntities: DxfEntity[] = [];
+  let blockTextLength = 0;
+  for (const [record, container] of locateRecords(records)) {
+    if (container === 'drawing') {
+      onEntity(record);
+    } else if (container === 'block') {
+      blockEntities.push(record);
+      blockTextLength += record.textLength;
+      assertDocumentSize({name: source.name, size: blockTextLength}, MAX_HELD_DXF_BYTES);
     } else if (record.type === 'BLOCK') {
-      target = [];
-      drawing.blocks.set(name.toUpperCase(), {basePoint: record.getPoint(), entities: target});
-    } else if (record.type === 'ENDSEC' || record.type === 'ENDBLK') {
-      target = null;
+      blockEntities = [];
+      const block = {basePoint: record.getPoint(), entities: blockEntities};
+      blocks.set(record.getText(GROUP.name).toUpperCase(), block);
     } else if (record.type === 'LAYER') {
-      drawing.layerColors.set(name, Math.abs(record.getNumber(GROUP.color)));
-    } else if (target && record.type !== 'SEQEND') {
-      addEntity(target, record);
+      layerColors.set(record.getText(GROUP.name), Math.abs(record.getNumber(GROUP.color)));
     }
   }
-  return drawing;
+  return {blocks, layerColors, readEntities: () => filterDrawingEntities(records)};
 }

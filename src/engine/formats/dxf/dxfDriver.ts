@@ -13,7 +13,7 @@ import {GROUP, type DxfEntity} from './DxfEntity';
 import {ColorStyles} from './dxfStyles';
 import {decodeDxfText, type TextFrame} from './dxfText';
 import {EntityExpander, type DrawnItem} from './EntityExpander';
-import {describeSkippedEntities} from './skippedEntities';
+import {SkippedEntities} from './SkippedEntities';
 
 const FIELD_NAMES = ['Layer', 'Entity', 'Block', 'Text'];
 
@@ -33,14 +33,20 @@ export const dxfDriver: FormatDriver = {
   async open(name, files, options) {
     const source = openEntry(name, files);
     const encoding = options.encoding ?? getDxfEncoding(source);
-    const drawing = readDxfDrawing(source, encoding);
-    if (drawing.entities.length === 0) {
+    const tagSet = new Set<string>();
+    const skippedEntities = new SkippedEntities();
+    let entityCount = 0;
+    const drawing = readDxfDrawing(source, encoding, entity => {
+      entityCount++;
+      skippedEntities.addEntity(entity);
+      readBlockAttributes(entity).forEach((_value, tag) => tagSet.add(tag));
+      assertFieldCount(FIELD_NAMES.length + tagSet.size, source.name);
+    });
+    if (entityCount === 0) {
       throw createNoFeaturesError(source.name);
     }
-    const tags = [
-      ...new Set(drawing.entities.flatMap(entity => [...readBlockAttributes(entity).keys()])),
-    ];
-    assertFieldCount(FIELD_NAMES.length + tags.length, source.name);
+    skippedEntities.addInsertedBlocks(drawing.blocks);
+    const tags = [...tagSet];
     const dataset = {
       drawing,
       tags,
@@ -60,8 +66,8 @@ export const dxfDriver: FormatDriver = {
           })),
         ),
         encoding,
-        metadata: recordOmission('skippedEntities', describeSkippedEntities(drawing)),
-        estimatedCount: drawing.entities.length,
+        metadata: recordOmission('skippedEntities', skippedEntities.formatCounts()),
+        estimatedCount: entityCount,
         *readFeatures({withAttributes}) {
           try {
             yield* readFeatures(dataset, withAttributes);
@@ -92,7 +98,7 @@ function* readFeatures(
     drawing,
     isSwapped ? ([x, y, z]) => [y, x, z] : position => position,
   );
-  for (const entity of drawing.entities) {
+  for (const entity of drawing.readEntities()) {
     for (const item of expander.expandEntity(entity)) {
       const {content} = item;
       const isText = 'text' in content;

@@ -1,20 +1,13 @@
 import type {Position} from '../../../model/geometry';
+import type {ByteSource} from '../../io/ByteSource';
+import {cacheSmallFile} from '../common/cacheSmallFile';
 import {createDamagedError, createNoFeaturesError} from '../common/errors';
-import {
-  convertNumericProperties,
-  createRecordLayer,
-  type FeatureRecord,
-} from '../common/recordLayer';
+import {RecordLayerBuilder, type FeatureRecord} from '../common/recordLayer';
 import {createLineGeometry} from '../common/rings';
 import {getBaseName, getExtension, openEntry} from '../common/siblings';
+import {readXmlParts} from '../common/splitXml';
 import {WGS84_DECLARATION} from '../common/wgs84';
-import {
-  getChildElements,
-  getChildText,
-  getXmlEncoding,
-  readXmlFile,
-  type XmlElement,
-} from '../common/xml';
+import {getChildElements, getChildText, getXmlEncoding, type XmlElement} from '../common/xml';
 import type {FormatDriver} from '../driver';
 
 // https://www.topografix.com/GPX/1/1/. togeojson is not used here: it drops routes and tracks of
@@ -22,6 +15,13 @@ import type {FormatDriver} from '../driver';
 
 const TEXT_PROPERTIES = ['name', 'cmt', 'desc', 'src', 'sym', 'type'];
 const GEOMETRY_ELEMENTS = ['rtept', 'trkseg'];
+const LAYER_KINDS = ['waypoints', 'routes', 'tracks'] as const;
+
+type LayerKind = (typeof LAYER_KINDS)[number];
+
+interface GpxRecord extends FeatureRecord {
+  kind: LayerKind;
+}
 
 export const gpxDriver: FormatDriver = {
   format: 'GPX',
@@ -31,48 +31,57 @@ export const gpxDriver: FormatDriver = {
   async open(name, files, options) {
     const source = openEntry(name, files);
     const encoding = options.encoding ?? getXmlEncoding(source);
-    const [root] = getChildElements(readXmlFile(source, encoding), 'gpx');
-    if (!root) {
-      throw createDamagedError(source.name, 'the root element is not <gpx>');
+    const records = cacheSmallFile(source, () => readRecords(source, encoding));
+    const builders = LAYER_KINDS.map(
+      () => new RecordLayerBuilder(source.name, property => !TEXT_PROPERTIES.includes(property)),
+    );
+    for (const record of records) {
+      builders[LAYER_KINDS.indexOf(record.kind)].addRecord(record);
     }
-    const layers = Object.entries(readRecordsByLayer(root, source.name)).filter(
-      ([, records]) => records.length > 0,
+    const layers = LAYER_KINDS.map((kind, index) => ({kind, builder: builders[index]})).filter(
+      ({builder}) => builder.recordCount > 0,
     );
     if (layers.length === 0) {
       throw createNoFeaturesError(source.name);
     }
-    return layers.map(([kind, records]) => {
-      convertNumericProperties(records, property => TEXT_PROPERTIES.includes(property));
+    return layers.map(({kind, builder}) => {
       const layerName = layers.length === 1 ? getBaseName(name) : `${getBaseName(name)}_${kind}`;
-      return createRecordLayer(
-        {name: layerName, crs: WGS84_DECLARATION, encoding},
-        records,
-        source.name,
+      return builder.createReader({name: layerName, crs: WGS84_DECLARATION, encoding}, () =>
+        filterRecords(records, kind),
       );
     });
   },
 };
 
-function readRecordsByLayer(root: XmlElement, fileName: string): Record<string, FeatureRecord[]> {
-  const createLine = (element: XmlElement, paths: XmlElement[][]): FeatureRecord => ({
-    geometry: createLineGeometry(readPaths(paths, fileName)),
-    properties: readProperties(element),
-  });
-  return {
-    waypoints: getChildElements(root, 'wpt').map(point => ({
-      geometry: {type: 'Point', coordinates: readPosition(point, fileName)},
-      properties: readProperties(point),
-    })),
-    routes: getChildElements(root, 'rte').map(route =>
-      createLine(route, [getChildElements(route, 'rtept')]),
-    ),
-    tracks: getChildElements(root, 'trk').map(track =>
-      createLine(
-        track,
-        getChildElements(track, 'trkseg').map(segment => getChildElements(segment, 'trkpt')),
-      ),
-    ),
-  };
+function* filterRecords(records: Iterable<GpxRecord>, kind: LayerKind): Generator<GpxRecord> {
+  for (const record of records) {
+    if (record.kind === kind) {
+      yield record;
+    }
+  }
+}
+
+function* readRecords(source: ByteSource, encoding: string): Generator<GpxRecord> {
+  const readLine = (paths: XmlElement[][]) => createLineGeometry(readPaths(paths, source.name));
+  for (const document of readXmlParts(source, encoding, ['wpt', 'rte', 'trk'])) {
+    const [root] = getChildElements(document, 'gpx');
+    if (!root) {
+      throw createDamagedError(source.name, 'the root element is not <gpx>');
+    }
+    for (const point of getChildElements(root, 'wpt')) {
+      const geometry = {type: 'Point', coordinates: readPosition(point, source.name)} as const;
+      yield {kind: 'waypoints', geometry, properties: readProperties(point)};
+    }
+    for (const route of getChildElements(root, 'rte')) {
+      const geometry = readLine([getChildElements(route, 'rtept')]);
+      yield {kind: 'routes', geometry, properties: readProperties(route)};
+    }
+    for (const track of getChildElements(root, 'trk')) {
+      const segments = getChildElements(track, 'trkseg');
+      const geometry = readLine(segments.map(segment => getChildElements(segment, 'trkpt')));
+      yield {kind: 'tracks', geometry, properties: readProperties(track)};
+    }
+  }
 }
 
 function readPosition(point: XmlElement, fileName: string): Position {

@@ -8,6 +8,7 @@ export const onlineRenderer: LayerRenderer<OnlineLayer> = {
   listDependencies: (layer, _layers, context) => [
     layer.source,
     isOnlineFeatureLayer(layer) && layer.defaultStyle,
+    isOnlineFeatureLayer(layer) && layer.labels,
     context.getState(onlineStatusStore).attemptsByLayerId[layer.id],
   ],
   render: async (layer, request) =>
