@@ -28,8 +28,20 @@ interface AppProps {
   onContextCreated?(context: AppContext): void;
 }
 
+/**
+ * Android recreates its activity, and so this component, in a running process. The stores must
+ * outlive it, since they hold open databases, which cannot be opened a second time.
+ */
+const contextsByServices = new WeakMap<AppServices, AppContext>();
+
+function getAppContext(services: AppServices): AppContext {
+  const context = contextsByServices.get(services) ?? createAppContext(services);
+  contextsByServices.set(services, context);
+  return context;
+}
+
 export default function App({services, onContextCreated}: AppProps) {
-  const [context] = useState(() => createAppContext(services));
+  const context = getAppContext(services);
   const [subscribeToBack] = useState(
     () => (handler: () => boolean) => services.backButton.subscribe(handler),
   );

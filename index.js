@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {AppRegistry} from 'react-native';
 import App from './App';
 import {name as appName} from './app.json';
@@ -10,8 +9,11 @@ function createServices(launchProperties) {
   return {...nativeServices, geocoder: createGazetteer(nativeServices)};
 }
 
+/** One set for the life of the process, in which the root component may be mounted many times. */
+let services;
+
 function PhoneApp(launchProperties) {
-  const [services] = useState(() => createServices(launchProperties));
+  services ??= createServices(launchProperties);
   return <App services={services} />;
 }
 

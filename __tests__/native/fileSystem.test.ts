@@ -24,6 +24,16 @@ test.each([
   expect(fs.read).not.toHaveBeenCalled();
 });
 
+test.each([
+  ['tile-cache', true],
+  ['workspaces/a', false],
+])('the directory %s is left out of iOS backups: %s', async (path, expected) => {
+  await fileSystem.makeDirectory(path);
+  expect(fs.mkdir).toHaveBeenCalledWith(`/documents/${path}`, {
+    NSURLIsExcludedFromBackupKey: expected,
+  });
+});
+
 test('appends base64 as bytes', async () => {
   await fileSystem.appendBase64('a.bin', 'AQI=');
   expect(fs.appendFile).toHaveBeenCalledWith('/documents/a.bin', 'AQI=', 'base64');

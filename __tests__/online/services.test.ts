@@ -155,6 +155,7 @@ describe('features', () => {
 
   test.each([
     ['1.0.0', 300],
+    ['1.0.0', 333],
     ['1.1.0', 333],
     ['2.0.0', 333],
   ])(
@@ -173,6 +174,12 @@ describe('features', () => {
   test('a small layer of a server without paging is complete', async () => {
     const layer = await addWfs('wells', '1.0.0', null);
     server.handler = request => serveWfs(request, {supportsPaging: false});
+    expect((await loadFrame(context, layer, townView)).problem).toBeNull();
+  });
+
+  test('a large layer of a server without paging or a cap is complete', async () => {
+    const layer = await addWfs('parcels', '1.0.0');
+    server.handler = request => serveWfs(request, {featureCap: Infinity, supportsPaging: false});
     expect((await loadFrame(context, layer, townView)).problem).toBeNull();
   });
 

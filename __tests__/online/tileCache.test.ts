@@ -2,7 +2,8 @@ import {mkdtempSync, readdirSync, rmSync} from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {createNodeServices} from '../../dev/node/createNodeServices';
-import {TILE_CACHE_DIRECTORY, TileCache} from '../../src/online/TileCache';
+import {TILE_CACHE_DIRECTORY} from '../../src/model/paths';
+import {TileCache} from '../../src/online/TileCache';
 
 const TILE = new Uint8Array(10);
 const MAX_BYTE_COUNT = 25;

@@ -22,6 +22,8 @@ export interface PreviewHandle {
   network: SimulatedNetwork;
   location: SimulatedLocation;
   getContext(): Promise<AppContext>;
+  /** Mounts the root component anew in the same runtime, as Android does for a new activity. */
+  remountApp(): Promise<void>;
   runAction(name: string, parameters: unknown): Promise<unknown>;
 }
 

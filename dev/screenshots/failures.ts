@@ -4,11 +4,19 @@ import {withTemporaryFile} from '../../e2e/shell/steps';
 import {buildReportHtml} from '../../src/model/protocol/reports';
 import {countTableRows} from '../../src/model/protocol/table';
 import {failEngineMethod} from '../preview/actions/engine';
+import {createDamagedWorkspace} from '../preview/actions/reliability';
 import {openSampleWorkspace} from '../preview/actions/workspace';
 import type {ScreenshotScenarios} from '../screenshotScenario';
 
 /** The error state of each screen that no typed input can make fail. */
 export const scenarios: ScreenshotScenarios = {
+  async workspace(app, capture) {
+    await app.run(createDamagedWorkspace, 'Kolomna');
+    await app.tap('Kolomna');
+    await app.waitFor(app.getTranslator('common')('delete'));
+    await capture('workspaces-damaged');
+  },
+
   async table(app, capture) {
     await app.run(openSampleWorkspace, {datasets: ['parcels']});
     await app.run(failEngineMethod, countTableRows.name);

@@ -1,3 +1,4 @@
+import {createDamagedWorkspace} from '../../dev/preview/actions/reliability';
 import {createEmptyWorkspaces} from '../../dev/preview/actions/shell';
 import {openApp, type AppDriver} from '../support';
 
@@ -48,4 +49,16 @@ test('a new name survives a restart', async () => {
   await app.restart();
 
   await app.waitFor('Water supply');
+});
+
+test('a damaged workspace says so when it is opened, and can be deleted from there', async () => {
+  await app.run(createDamagedWorkspace, 'Broken');
+  await app.tap('Broken');
+  await app.waitFor('This workspace is damaged');
+
+  await app.tap('Delete');
+  await app.waitFor('Delete “Broken”?');
+  await app.tap('Delete');
+
+  await app.waitForAbsence('Broken');
 });

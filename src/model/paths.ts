@@ -11,10 +11,14 @@ export const ENGINE_VERSION_FILE = 'version.txt';
 /** For files that are needed only until they are shared. It is emptied at start-up. */
 export const TEMPORARY_DIRECTORY = 'temporary';
 
+export const TILE_CACHE_DIRECTORY = 'tile-cache';
+
 export const WORKSPACE_DATABASE_NAME = 'workspace.sqlite';
 
+export const WORKSPACES_DIRECTORY = 'workspaces';
+
 export function getWorkspaceDirectory(workspaceId: string): string {
-  return `workspaces/${workspaceId}`;
+  return `${WORKSPACES_DIRECTORY}/${workspaceId}`;
 }
 
 /** Holds a layer's own files, such as its pyramid, and is deleted with the layer. */

@@ -1,10 +1,13 @@
 import {Platform} from 'react-native';
 import RNFS from 'react-native-fs';
+import {ENGINE_DIRECTORY, TEMPORARY_DIRECTORY, TILE_CACHE_DIRECTORY} from '../model/paths';
 import type {FileSystem} from '../services/fileSystem';
 import {getAbsolutePath, getFileUrl} from './dataDirectory';
 
 /** Its name in Android's assets and in the iOS bundle. */
 const ENGINE_ASSET_DIRECTORY = 'engine';
+/** iOS backs up the data directory, and Apple requires that what can be made again is left out. */
+const UNBACKED_DIRECTORIES = [ENGINE_DIRECTORY, TEMPORARY_DIRECTORY, TILE_CACHE_DIRECTORY];
 
 /** Android would overwrite the destination, whereas iOS fails. */
 async function getVacantPath(path: string): Promise<string> {
@@ -51,7 +54,10 @@ export const fileSystem: FileSystem = {
       modifiedAt: entry.mtime?.getTime() ?? 0,
     }));
   },
-  makeDirectory: path => RNFS.mkdir(getAbsolutePath(path)),
+  makeDirectory: path =>
+    RNFS.mkdir(getAbsolutePath(path), {
+      NSURLIsExcludedFromBackupKey: UNBACKED_DIRECTORIES.includes(path),
+    }),
   readText: path => RNFS.readFile(getAbsolutePath(path), 'utf8'),
   writeText: (path, text) => RNFS.writeFile(getAbsolutePath(path), text, 'utf8'),
   readBase64: (path, range) =>

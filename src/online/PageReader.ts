@@ -1,5 +1,7 @@
 import type {Engine} from '../bridge/EngineClient';
+import type {Bounds} from '../model/geometry';
 import {
+  getPagesBounds,
   summarizePage,
   type FeatureDecoding,
   type PageSummary,
@@ -25,10 +27,8 @@ export class PageReader {
 
   /** Keeps the page unless it is empty or repeats an earlier one. */
   async read(request: HttpRequest): Promise<PageSummary> {
-    const {decoding, signal} = this;
-    const pages = [...this.pages, await this.fetchPage({...request, signal})];
-    const summary = await this.engine.call(summarizePage, {pages, decoding}, {signal});
-    if (summary.featureCount > 0 && !summary.hasRepeats) {
+    const {pages, summary} = await this.fetchNextPage(request);
+    if (summary.featureCount > 0 && summary.repeatCount === 0) {
       this.pages = pages;
       this.featureCount += summary.featureCount;
       this.onPage?.(this, summary.matchedCount);
@@ -36,8 +36,24 @@ export class PageReader {
     return summary;
   }
 
+  /** Compares a page with the first and the last one that were kept, and does not keep it. */
+  async compare(request: HttpRequest): Promise<PageSummary> {
+    return (await this.fetchNextPage(request)).summary;
+  }
+
+  getBounds(): Promise<Bounds | null> {
+    const {pages, decoding, signal} = this;
+    return this.engine.call(getPagesBounds, {pages, decoding}, {signal});
+  }
+
   reset(): void {
     this.pages = [];
     this.featureCount = 0;
+  }
+
+  private async fetchNextPage(request: HttpRequest) {
+    const {decoding, signal} = this;
+    const pages = [...this.pages, await this.fetchPage({...request, signal})];
+    return {pages, summary: await this.engine.call(summarizePage, {pages, decoding}, {signal})};
   }
 }

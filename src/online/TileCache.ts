@@ -1,7 +1,6 @@
 import {fromByteArray} from 'base64-js';
+import {TILE_CACHE_DIRECTORY} from '../model/paths';
 import type {FileSystem} from '../services/fileSystem';
-
-export const TILE_CACHE_DIRECTORY = 'tile-cache';
 
 /** `<key>.<time of writing>`. A file never changes, so the engine can cache it by path. */
 const FILE_NAME_PATTERN = /^(.+)\.(\d+)$/;

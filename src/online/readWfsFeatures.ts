@@ -6,7 +6,9 @@ import {formatFeatureUrl, type FeatureQuery} from './ogcRequests';
 import type {PageReader} from './PageReader';
 
 const PAGE_FEATURE_COUNT = 2000;
-/** Administrators set caps at multiples of this. */
+/** A smaller reply is not checked for a cap that the server does not advertise. */
+const MIN_PLAUSIBLE_CAP = 10;
+/** Administrators mostly set caps at multiples of this. */
 const ROUND_CAP_STEP = 50;
 
 /** A capped server may report the cap as its number of matches too. */
@@ -46,6 +48,51 @@ async function readOptionalPage(
   }
 }
 
+/** Cuts `box` across the longer side of `bounds`, through their center. */
+function splitBox([minX, minY, maxX, maxY]: Bounds, [left, bottom, right, top]: Bounds): Bounds[] {
+  const [x, y] = [(left + right) / 2, (bottom + top) / 2];
+  return right - left >= top - bottom
+    ? [
+        [minX, minY, x, maxY],
+        [x, minY, maxX, maxY],
+      ]
+    : [
+        [minX, minY, maxX, y],
+        [minX, y, maxX, maxY],
+      ];
+}
+
+/**
+ * Requests each half of `box`. A half lacks some of the features that were read, so under a cap
+ * its reply has room for one that was cut off. Resolves to null when the halves cannot tell.
+ */
+async function findUnreadFeatures(
+  reader: PageReader,
+  layer: WfsLayer,
+  box: Bounds | null,
+): Promise<boolean | null> {
+  const bounds = await reader.getBounds();
+  if (!box || !bounds) {
+    return null;
+  }
+  for (const half of splitBox(box, bounds)) {
+    const url = formatFeatureUrl(layer, {box: half, count: reader.featureCount, startIndex: 0});
+    const page = await reader.compare({url}).catch(error => {
+      if (hasErrorCode(error, 'serviceException', 'replyUnexpected')) {
+        return null;
+      }
+      throw error;
+    });
+    if (!page || page.repeatCount === reader.featureCount) {
+      return null;
+    }
+    if (page.repeatCount < page.featureCount) {
+      return true;
+    }
+  }
+  return false;
+}
+
 /** Reads all that a server without paging gives, and judges whether a cap cut it short. */
 async function readUnpaged(
   reader: PageReader,
@@ -65,7 +112,15 @@ async function readUnpaged(
   const hitsQuery = {box, count: null, startIndex: 0};
   const hits =
     layer.source.version === '1.0.0' ? null : await readOptionalPage(reader, layer, hitsQuery);
-  return !mayBeCap(layer, featureCount) && featureCount >= (hits?.matchedCount ?? 0);
+  const hitCount = hits?.matchedCount ?? null;
+  if (featureCount >= limit || featureCount < (hitCount ?? 0)) {
+    return false;
+  }
+  const isCapPossible = mayBeCap(layer, featureCount);
+  if (!isCapPossible && (hitCount !== null || featureCount < MIN_PLAUSIBLE_CAP)) {
+    return true;
+  }
+  return !((await findUnreadFeatures(reader, layer, box ?? layer.bounds)) ?? isCapPossible);
 }
 
 /**
@@ -88,7 +143,7 @@ export async function readWfsFeatures(
       return false;
     }
     page = await readOptionalPage(reader, layer, getNextQuery());
-    if (!page || page.hasRepeats) {
+    if (!page || page.repeatCount > 0) {
       return readUnpaged(reader, layer, box, limit, matchedCount);
     }
   }

@@ -1,11 +1,13 @@
 import {createId} from '../model/createId';
-import {toStorageError} from '../model/errors/storageError';
+import {AppError} from '../model/errors/AppError';
+import {isDatabaseCorruption, toStorageError} from '../model/errors/storageError';
 import {CATALOG_DATABASE_PATH, getWorkspaceDirectory, TEMPORARY_DIRECTORY} from '../model/paths';
 import type {WorkspaceSummary} from '../model/workspace';
 import type {AppServices} from '../services/AppServices';
 import type {SqlRow, SqlValue} from '../services/database';
 import {Database, type SqlExecutor} from './Database';
 import {CATALOG_MIGRATIONS} from './migrations';
+import {isCatalogLost, rebuildCatalog} from './rebuildCatalog';
 
 export type StorageServices = Pick<AppServices, 'database' | 'files'>;
 
@@ -16,7 +18,11 @@ export type StorageServices = Pick<AppServices, 'database' | 'files'>;
 export class Catalog implements SqlExecutor {
   private opening: Promise<Database> | null = null;
 
-  constructor(private readonly services: StorageServices) {}
+  /** @param onRebuilt Is told when the database was damaged and has been made again. */
+  constructor(
+    private readonly services: StorageServices,
+    private readonly onRebuilt?: (notice: AppError) => void,
+  ) {}
 
   async execute<Row = SqlRow>(sql: string, parameters?: SqlValue[]): Promise<Row[]> {
     this.opening ??= this.open().catch(error => {
@@ -77,16 +83,43 @@ export class Catalog implements SqlExecutor {
   }
 
   private async open(): Promise<Database> {
-    const {database: service, files} = this.services;
+    const {files} = this.services;
     await files.remove(TEMPORARY_DIRECTORY);
     await files.makeDirectory(TEMPORARY_DIRECTORY);
-    const database = await Database.open(service, CATALOG_DATABASE_PATH, CATALOG_MIGRATIONS);
+    if (await isCatalogLost(this.services)) {
+      await this.rebuild('the database is missing or empty');
+    }
+    const database = await this.openIntactDatabase().catch(async error => {
+      if (!isDatabaseCorruption(error)) {
+        throw error;
+      }
+      await this.rebuild(error.message);
+      return this.openIntactDatabase();
+    });
     for (const {id} of await database.execute<{id: string}>(
       'SELECT id FROM workspaces WHERE is_pending',
     )) {
       await this.tryPurge(database, id);
     }
     return database;
+  }
+
+  private async rebuild(cause: string): Promise<void> {
+    await rebuildCatalog(this.services);
+    this.onRebuilt?.(new AppError('catalogRebuilt', `the catalog was rebuilt: ${cause}`));
+  }
+
+  /** Reads the whole list of workspaces, so that damage to it is found at start-up. */
+  private async openIntactDatabase(): Promise<Database> {
+    const {database: service} = this.services;
+    const database = await Database.open(service, CATALOG_DATABASE_PATH, CATALOG_MIGRATIONS);
+    try {
+      await database.execute('SELECT * FROM workspaces');
+      return database;
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
   }
 
   /** On failure the workspace stays pending, and the next start-up tries again. */

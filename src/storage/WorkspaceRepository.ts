@@ -1,19 +1,18 @@
-import {AppError} from '../model/errors/AppError';
 import {toStorageError} from '../model/errors/storageError';
-import {getWorkspaceDirectory, WORKSPACE_DATABASE_NAME} from '../model/paths';
 import type {FileSystem} from '../services/fileSystem';
 import type {StorageServices} from './Catalog';
 import {Database, runTransaction} from './Database';
 import {dropStagingTables} from './layerContent';
 import {WORKSPACE_MIGRATIONS} from './migrations';
+import {
+  getWorkspaceDatabasePath,
+  openWorkspaceDatabase,
+  toWorkspaceError,
+} from './workspaceDatabase';
 import {readWorkspaceState, writeWorkspaceState} from './workspaceState';
 import {WorkspaceTransaction, type WorkspaceState} from './WorkspaceTransaction';
 
 type StateListener = (state: WorkspaceState, previousState: WorkspaceState) => void;
-
-function getDatabasePath(workspaceId: string): string {
-  return `${getWorkspaceDirectory(workspaceId)}/${WORKSPACE_DATABASE_NAME}`;
-}
 
 /** The system of record of one open workspace: its database, its files and its committed state. */
 export class WorkspaceRepository {
@@ -33,20 +32,13 @@ export class WorkspaceRepository {
 
   static async create({database}: StorageServices, workspaceId: string): Promise<void> {
     await (
-      await Database.open(database, getDatabasePath(workspaceId), WORKSPACE_MIGRATIONS)
+      await Database.open(database, getWorkspaceDatabasePath(workspaceId), WORKSPACE_MIGRATIONS)
     ).close();
   }
 
   /** Opens the workspace and removes what an interrupted job left behind. */
   static async open(services: StorageServices, workspaceId: string): Promise<WorkspaceRepository> {
-    const path = getDatabasePath(workspaceId);
-    // The database library would create an empty database in place of a missing one.
-    if (!(await services.files.exists(path))) {
-      throw new AppError('fileUnreadable', `no workspace database: path=${path}`, {
-        fileName: WORKSPACE_DATABASE_NAME,
-      });
-    }
-    const database = await Database.open(services.database, path, WORKSPACE_MIGRATIONS);
+    const database = await openWorkspaceDatabase(services, workspaceId);
     try {
       const state = await readWorkspaceState(database);
       const repository = new WorkspaceRepository(workspaceId, database, services.files, state);
@@ -57,7 +49,7 @@ export class WorkspaceRepository {
       return repository;
     } catch (error) {
       await database.close();
-      throw error;
+      throw toWorkspaceError(error, workspaceId);
     }
   }
 

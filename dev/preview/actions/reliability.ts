@@ -1,3 +1,5 @@
+import {getWorkspaceDatabasePath} from '../../../src/storage/workspaceDatabase';
+import {workspaceListStore} from '../../../src/stores/workspace/workspaceListStore';
 import {workspaceStore} from '../../../src/stores/workspace/workspaceStore';
 import {defineAction} from '../defineAction';
 
@@ -7,5 +9,14 @@ export const setUncheckedLayerName = defineAction(
   (context, {name}: {name: string | object}) => {
     const {layers, updateLayer} = context.getState(workspaceStore);
     return updateLayer(layers[0].id, {name: name as string});
+  },
+);
+
+/** Lists a workspace whose database file holds other bytes. */
+export const createDamagedWorkspace = defineAction(
+  'createDamagedWorkspace',
+  async (context, name: string) => {
+    const workspaceId = await context.getState(workspaceListStore).create(name);
+    await context.services.files.writeText(getWorkspaceDatabasePath(workspaceId), 'not SQLite');
   },
 );

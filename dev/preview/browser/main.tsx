@@ -1,6 +1,7 @@
 import type {CanvasKit as CanvasKitApi} from 'canvaskit-wasm';
 import {createRoot} from 'react-dom/client';
 import App from '../../../App';
+import type {AppServices} from '../../../src/services/AppServices';
 import type {AppContext} from '../../../src/stores/context';
 import {baseMapStore} from '../../../src/stores/online/baseMapStore';
 import {
@@ -45,14 +46,19 @@ document.addEventListener(
   {capture: true},
 );
 
+const root = createRoot(document.getElementById('root')!);
+let mountCount = 0;
+
+function mountApp(services: AppServices): Promise<AppContext> {
+  return new Promise(resolve =>
+    root.render(<App key={mountCount++} services={services} onContextCreated={resolve} />),
+  );
+}
+
 async function startApp(): Promise<AppContext> {
   const session = await createProxy('session', ['start']).start();
   const services = createBrowserServices(session, {network, location, backButton});
-  const context = await new Promise<AppContext>(resolve => {
-    createRoot(document.getElementById('root')!).render(
-      <App services={services} onContextCreated={resolve} />,
-    );
-  });
+  const context = await mountApp(services);
   if (!session.isInteractive) {
     // Tests read the map's pixels, so they start on the plain background.
     await context.getState(baseMapStore).update({isEnabled: false});
@@ -66,5 +72,8 @@ window.preview = {
   network,
   location,
   getContext: () => pendingContext,
+  async remountApp() {
+    await mountApp((await pendingContext).services);
+  },
   runAction: async (name, parameters) => getAction(name).run(await pendingContext, parameters),
 };

@@ -24,6 +24,9 @@ export function EngineHost() {
     return () => clearTimeout(timer);
   }, [engineClient, attempt]);
 
+  // The client outlives this component, and holds new calls until the next page is ready.
+  useEffect(() => () => engineClient.handlePageFailure(), [engineClient]);
+
   function restart() {
     engineClient.handlePageFailure();
     setUrl(null);

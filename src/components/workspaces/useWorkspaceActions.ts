@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {describeError} from '../../i18n';
+import {hasErrorCode} from '../../model/online/problems';
 import type {WorkspaceSummary} from '../../model/workspace';
 import {useStore} from '../../stores/context/useStore';
 import {layoutStore} from '../../stores/shell/layoutStore';
@@ -20,8 +22,39 @@ export function useWorkspaceActions() {
     navigation.navigate('Workspace');
   }
 
+  async function deleteWorkspace({id, name}: WorkspaceSummary): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: t('workspaces.deleteTitle', {name}),
+      message: t('workspaces.deleteMessage'),
+      confirmLabel: t('common:delete'),
+      destructive: true,
+    });
+    if (isConfirmed) {
+      await remove(id).catch(toast.showError);
+    }
+  }
+
+  async function showOpeningError(workspace: WorkspaceSummary, error: unknown): Promise<void> {
+    if (!hasErrorCode(error, 'workspaceDamaged')) {
+      toast.showError(error);
+      return;
+    }
+    const {title, body} = describeError(error);
+    const isDeletionChosen = await dialogs.confirm({
+      title,
+      message: body,
+      confirmLabel: t('common:delete'),
+      cancelLabel: t('common:close'),
+      destructive: true,
+    });
+    if (isDeletionChosen) {
+      await deleteWorkspace(workspace);
+    }
+  }
+
   return {
-    openWorkspace: ({id}: WorkspaceSummary) => showWorkspace(id).catch(toast.showError),
+    openWorkspace: (workspace: WorkspaceSummary) =>
+      showWorkspace(workspace.id).catch(error => showOpeningError(workspace, error)),
 
     createWorkspace: () =>
       dialogs.prompt({
@@ -41,16 +74,6 @@ export function useWorkspaceActions() {
         onSubmit: newName => rename(id, newName),
       }),
 
-    async deleteWorkspace({id, name}: WorkspaceSummary) {
-      const isConfirmed = await dialogs.confirm({
-        title: t('workspaces.deleteTitle', {name}),
-        message: t('workspaces.deleteMessage'),
-        confirmLabel: t('common:delete'),
-        destructive: true,
-      });
-      if (isConfirmed) {
-        await remove(id).catch(toast.showError);
-      }
-    },
+    deleteWorkspace,
   };
 }

@@ -143,6 +143,6 @@ export function summarizeLastPage(files: FileAccess, {pages, decoding}: FeatureP
   return {
     featureCount: page.records.length,
     matchedCount: page.matchedCount,
-    hasRepeats: page.keys.some(key => earlierKeys.has(key)),
+    repeatCount: page.keys.filter(key => earlierKeys.has(key)).length,
   };
 }

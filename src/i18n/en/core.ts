@@ -28,6 +28,14 @@ export const errors: ErrorTexts<CoreErrorCode> = {
     title: 'Couldn’t save',
     body: 'Check that the device has free space, then try again. What you saved earlier is intact. Details: {{detail}}',
   },
+  workspaceDamaged: {
+    title: 'This workspace is damaged',
+    body: 'Its stored data can’t be read, so it doesn’t open. Other workspaces and your original files are not affected. If you have exported it, import that .mensula file.',
+  },
+  catalogRebuilt: {
+    title: 'The workspace list was restored',
+    body: 'It was damaged. Your workspaces are intact, and each is now named after its top layer. Check your connections, scripts and sign catalogues.',
+  },
   newerStorageVersion: {
     title: 'Saved by a newer Mensula',
     body: 'Update the app to open this data. It has not been changed.',

@@ -6,6 +6,8 @@ export type CoreErrorCode =
   | 'fileUnreadable'
   | 'storageFailed'
   | 'newerStorageVersion'
+  | 'workspaceDamaged'
+  | 'catalogRebuilt'
   | 'layerNotFound'
   | 'fieldNotFound'
   | 'unsupportedFormat'

@@ -9,7 +9,9 @@ export function toStorageError(error: unknown): AppError {
   return new AppError('storageFailed', `storage operation failed: ${detail}`, {detail});
 }
 
-/** True when `error` is SQLITE_CORRUPT. The phone's library passes on only its message. */
+/** True when `error` is SQLITE_CORRUPT or SQLITE_NOTADB. The phone's library passes on only its message. */
 export function isDatabaseCorruption(error: unknown): boolean {
-  return getErrorMessage(error).includes('database disk image is malformed');
+  return /database disk image is malformed|malformed database schema|file is not a database/.test(
+    getErrorMessage(error),
+  );
 }

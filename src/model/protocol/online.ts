@@ -43,8 +43,8 @@ export interface PageSummary {
   featureCount: number;
   /** How many features the server says that it has for the request. */
   matchedCount: number | null;
-  /** True when the page holds a feature of an earlier page: the server does not page. */
-  hasRepeats: boolean;
+  /** Features that an earlier page has too. A next page has some when the server does not page. */
+  repeatCount: number;
 }
 
 export interface FeatureInfo {

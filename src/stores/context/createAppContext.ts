@@ -10,7 +10,7 @@ import {StoreCache, type StoreDefinition} from './defineStore';
 
 export function createAppContext(services: AppServices): AppContext {
   const engineClient = new EngineClient(services.files);
-  const catalog = new Catalog(services);
+  const catalog = new Catalog(services, notice => context.reportError(notice));
   const stores = new StoreCache<AppContext>();
 
   function getStore<State>(definition: StoreDefinition<State>): StoreApi<State> {

@@ -1,7 +1,4 @@
-import {getWorkspaceDirectory, WORKSPACE_DATABASE_NAME} from '../../model/paths';
-import {Database} from '../../storage/Database';
-import {WORKSPACE_MIGRATIONS} from '../../storage/migrations';
-import {readWorkspaceState} from '../../storage/workspaceState';
+import {readClosedWorkspace} from '../../storage/workspaceDatabase';
 import type {WorkspaceState} from '../../storage/WorkspaceTransaction';
 import type {AppContext} from '../context';
 import {workspaceListStore} from '../workspace/workspaceListStore';
@@ -11,16 +8,7 @@ async function readState(context: AppContext, workspaceId: string): Promise<Work
   if (openContext?.workspaceId === workspaceId) {
     return openContext.repository.state;
   }
-  const path = `${getWorkspaceDirectory(workspaceId)}/${WORKSPACE_DATABASE_NAME}`;
-  if (!(await context.services.files.exists(path))) {
-    return null;
-  }
-  const database = await Database.open(context.services.database, path, WORKSPACE_MIGRATIONS);
-  try {
-    return await readWorkspaceState(database);
-  } finally {
-    await database.close();
-  }
+  return readClosedWorkspace(context.services, workspaceId);
 }
 
 /** Returns the name of a workspace with a layer whose `Crs.id` starts with `idPrefix`, or null. */
