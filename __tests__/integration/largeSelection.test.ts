@@ -72,3 +72,21 @@ test('deleting a bitset deselects it', async () => {
 
   expect(getSelectedIds()).toBeUndefined();
 });
+
+describe('an expression whose rows are too large to hold as text', () => {
+  beforeEach(() =>
+    context
+      .getState(tableEditStore)
+      .assignExpression(layerId, 'status', 'hex(zeroblob(140)) || fid'),
+  );
+
+  test('gives each selected feature its own value', async () => {
+    expect(await queryIds('status <> hex(zeroblob(140)) || fid')).toEqual(UNSELECTED_IDS);
+  });
+
+  test('is undone in one step', async () => {
+    await context.getState(workspaceStore).undo();
+
+    expect(await queryIds("status <> 'new'")).toEqual([]);
+  });
+});

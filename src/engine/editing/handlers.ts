@@ -13,6 +13,7 @@ import {
   prepareIdentify,
 } from '../../model/protocol/editing';
 import {handle} from '../runtime/EngineContext';
+import {sendLargeChanges} from '../runtime/sendLargeChanges';
 import {findFeatureHits, prepareLayers, readFeatureDetails, readHits} from './identify';
 import {readOutlines} from './outlines';
 import {reshapeFeatures} from './reshapeFeatures';
@@ -42,7 +43,7 @@ export const editingHandlers = [
     return geometry ? listVertexRows(geometry, workspace.getVectorLayer(layerId).crs, limit) : [];
   }),
   handle(findShapeProblem, ({geometry}) => findProblem(geometry)),
-  handle(buildReshapeChanges, ({layerId, reshape}, context) =>
-    reshapeFeatures(context, layerId, reshape),
+  handle(buildReshapeChanges, async ({layerId, reshape}, context) =>
+    sendLargeChanges(context, await reshapeFeatures(context, layerId, reshape)),
   ),
 ];

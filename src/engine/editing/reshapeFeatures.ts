@@ -8,6 +8,7 @@ import type {Geometry, Position} from '../../model/geometry';
 import type {VectorLayer} from '../../model/layer';
 import {mapPositions} from '../../model/projections/transform';
 import type {Reshape, ReshapeResult} from '../../model/protocol/editing';
+import type {LayerDatabase} from '../database/LayerDatabase';
 import {cutHole, getDimension, mergeGeometries, splitByLine, testPredicate} from '../geometry';
 import type {EngineContext} from '../runtime/EngineContext';
 import {findProblem} from './shapeProblem';
@@ -22,16 +23,25 @@ function createFeatureChangedError(layer: VectorLayer): AppError {
   });
 }
 
-/** Returns the features that exist and have a geometry. */
+/** Yields the features that exist and have a geometry. */
+function* iterateFeatures(
+  database: LayerDatabase,
+  {fields}: VectorLayer,
+  featureIds: number[],
+): Generator<ShapedFeature> {
+  for (const feature of database.readFeatures({fields, featureIds})) {
+    if (feature.geometry) {
+      yield feature as ShapedFeature;
+    }
+  }
+}
+
 async function readFeatures(
   {workspace}: EngineContext,
   layer: VectorLayer,
   featureIds: number[],
 ): Promise<ShapedFeature[]> {
-  const database = await workspace.getLayerDatabase(layer.id);
-  return [...database.readFeatures({fields: layer.fields, featureIds})].filter(
-    (feature): feature is ShapedFeature => feature.geometry !== null,
-  );
+  return [...iterateFeatures(await workspace.getLayerDatabase(layer.id), layer, featureIds)];
 }
 
 function buildHoleChanges(layer: VectorLayer, features: ShapedFeature[], hole: Geometry): Change[] {
@@ -86,26 +96,31 @@ function buildMergeChanges(
   ];
 }
 
+/** Holds one feature at a time, since a whole layer may be moved. */
 function buildMoveChanges(
+  database: LayerDatabase,
   layer: VectorLayer,
-  features: ShapedFeature[],
-  {type, from, to}: ReshapeOf<'move' | 'duplicate'>,
+  {type, featureIds, from, to}: ReshapeOf<'move' | 'duplicate'>,
 ): Change[] {
   // In this order of operations, a vertex at `from` lands exactly on `to`.
   const shift = ([x, y]: Position): [number, number] => [x - from[0] + to[0], y - from[1] + to[1]];
-  const patches = features.map(({id, geometry, labelOverride}) => ({
-    id,
-    geometry: mapPositions(geometry, position => withOrdinatesOf(shift(position), position)),
-    labelOverride: labelOverride?.position
-      ? {...labelOverride, position: shift(labelOverride.position)}
-      : labelOverride,
-  }));
-  return type === 'move'
-    ? updateFeatures(layer, patches)
-    : insertFeatures(
-        layer,
-        features.map((feature, index) => ({...feature, ...patches[index]})),
-      );
+  function* generatePatches() {
+    for (const feature of iterateFeatures(database, layer, listIds(featureIds))) {
+      const {id, geometry, labelOverride} = feature;
+      yield {
+        ...(type === 'move' ? {id} : feature),
+        geometry: mapPositions(geometry, position => withOrdinatesOf(shift(position), position)),
+        labelOverride: labelOverride?.position
+          ? {...labelOverride, position: shift(labelOverride.position)}
+          : labelOverride,
+      };
+    }
+  }
+  const changes = (type === 'move' ? updateFeatures : insertFeatures)(layer, generatePatches());
+  if (changes.length === 0) {
+    throw createFeatureChangedError(layer);
+  }
+  return changes;
 }
 
 async function editNeighbors(
@@ -133,6 +148,9 @@ async function buildChanges(
   layer: VectorLayer,
   reshape: Reshape,
 ): Promise<Change[]> {
+  if ('from' in reshape) {
+    return buildMoveChanges(await context.workspace.getLayerDatabase(layer.id), layer, reshape);
+  }
   const featureIds =
     reshape.type === 'vertices' ? [reshape.featureId] : listIds(reshape.featureIds);
   const features = await readFeatures(context, layer, featureIds);
@@ -146,9 +164,6 @@ async function buildChanges(
       return buildSplitChanges(layer, features, reshape.cutter);
     case 'merge':
       return buildMergeChanges(layer, features, reshape.keptFeatureId);
-    case 'move':
-    case 'duplicate':
-      return buildMoveChanges(layer, features, reshape);
     case 'vertices': {
       const [{id, geometry}] = features;
       if (JSON.stringify(geometry) !== JSON.stringify(reshape.original)) {

@@ -1,7 +1,8 @@
 import type {Sqlite3Static} from '@sqlite.org/sqlite-wasm';
 import {getActiveTimeMs} from '../../model/activeTime';
-import type {FeaturePatch} from '../../model/changes/buildChanges';
+import {insertFeatures, type FeaturePatch} from '../../model/changes/buildChanges';
 import type {FeatureChange} from '../../model/changes/change';
+import {getRowsLength} from '../../model/changes/changeSql';
 import {createVectorLayer} from '../../model/createLayer';
 import {AppError} from '../../model/errors/AppError';
 import type {FieldDefinition, Selection} from '../../model/feature';
@@ -25,16 +26,12 @@ import type {FileAccess} from '../runtime/EngineContext';
 import {EngineWorkspace} from '../runtime/EngineWorkspace';
 import {createEnvironment, type SqlEnvironment} from '../sql/environment';
 import {findMatchingIds} from '../sql/expressions';
-import {batchInserts, PendingEdits} from './PendingEdits';
+import {batchPatches} from './batchPatches';
+import {PendingEdits} from './PendingEdits';
 
 type UncommittedChanges = ScriptCommit & {edits: ScriptEdit[]};
 
-function countRowBytes(changes: FeatureChange[]): number {
-  return changes.reduce(
-    (sum, change) => sum + ('rowsJson' in change ? change.rowsJson.length : 0),
-    0,
-  );
-}
+const MAX_PENDING_EDIT_COUNT = 20_000;
 
 /** A script's private copy of the workspace. It sees its own edits, and records them for `commit`. */
 export class ScriptWorkspace {
@@ -94,13 +91,10 @@ export class ScriptWorkspace {
     );
     const changes: FeatureChange[] = [];
     let featureCount = 0;
-    let byteCount = 0;
-    for (const edits of batchInserts(layer, features)) {
-      const batchChanges = edits.buildChanges({...layer, lastFeatureId: featureCount});
-      byteCount += countRowBytes(batchChanges);
-      this.assertEditBytesFit(byteCount);
-      changes.push(...batchChanges);
-      featureCount += edits.inserts.length;
+    for (const patches of batchPatches(layer, features)) {
+      changes.push(...insertFeatures({...layer, lastFeatureId: featureCount}, patches));
+      this.assertEditBytesFit(getRowsLength(changes));
+      featureCount += patches.length;
     }
     this.recordEdit({
       type: 'createLayer',
@@ -122,9 +116,8 @@ export class ScriptWorkspace {
 
   /** Returns the id of the new feature. */
   addFeature(layerId: string, patch: FeaturePatch): number {
-    const edits = this.getPendingEdits(layerId);
-    edits.insert(patch);
-    const featureId = this.getLayerSchema(layerId).lastFeatureId + edits.inserts.length;
+    const {inserts} = this.getPendingEdits(layerId);
+    const featureId = this.getLayerSchema(layerId).lastFeatureId + inserts.push(patch);
     this.featureIdsByLayerId.get(layerId)?.add(featureId);
     return featureId;
   }
@@ -220,7 +213,7 @@ export class ScriptWorkspace {
 
   private getPendingEdits(layerId: string): PendingEdits {
     assertLayerReady(this.getLayerSchema(layerId));
-    if (this.pendingEdits.get(layerId)?.isFull()) {
+    if ((this.pendingEdits.get(layerId)?.inserts.length ?? 0) >= MAX_PENDING_EDIT_COUNT) {
       this.flushEdits(layerId);
     }
     const edits = this.pendingEdits.get(layerId) ?? new PendingEdits();
@@ -240,8 +233,8 @@ export class ScriptWorkspace {
   }
 
   private applyChanges(layer: VectorLayer, changes: FeatureChange[]): void {
-    this.assertEditBytesFit(countRowBytes(changes));
-    this.editByteCount += countRowBytes(changes);
+    this.assertEditBytesFit(getRowsLength(changes));
+    this.editByteCount += getRowsLength(changes);
     const updatedLayer = {...layer, revision: layer.revision + 1};
     for (const change of changes) {
       this.recordEdit(change);

@@ -5,6 +5,7 @@ import * as protocol from '../../model/protocol/sql';
 import {writeLayerSnapshot} from '../import/writeLayerSnapshot';
 import {getPagesContext} from '../online/pagesLayer';
 import {handle} from '../runtime/EngineContext';
+import {sendLargeChanges} from '../runtime/sendLargeChanges';
 import {loadEnvironment} from './environment';
 import {assignExpression, findMatchingIds, sampleExpression} from './expressions';
 import {convertResultToLayer, findResultCrs} from './resultLayer';
@@ -43,7 +44,7 @@ export const sqlHandlers = [
     lastResult = null;
     const outcome = runStatement(await loadEnvironment(context), sql);
     if (outcome.kind === 'update') {
-      return outcome;
+      return sendLargeChanges(context, outcome);
     }
     const {rows, rowFeatures, measureMethods} = outcome;
     const columns = describeColumns(outcome);
@@ -99,7 +100,7 @@ export const sqlHandlers = [
       findMatchingIds(await loadEnvironment(context), layerId, expression).length,
   ),
 
-  handle(protocol.buildExpressionChanges, (parameters, context) =>
-    assignExpression(context, parameters),
+  handle(protocol.buildExpressionChanges, async (parameters, context) =>
+    sendLargeChanges(context, await assignExpression(context, parameters)),
   ),
 ];

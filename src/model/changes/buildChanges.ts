@@ -4,6 +4,7 @@ import {countIds, type FeatureIds} from '../featureIds';
 import {appendFields} from '../featureTable';
 import {createEmptyExtent, extendExtent, type GeometryExtent} from '../geometryParts';
 import type {VectorLayer} from '../layer';
+import {BYTES_PER_MEGABYTE} from '../limits';
 import {encodeWkb} from '../wkb/encodeWkb';
 import {encodeHex} from '../wkb/hex';
 import type {
@@ -11,9 +12,13 @@ import type {
   Change,
   ChangedIds,
   DeleteChange,
+  RestoreChange,
   RowsChange,
   UndoableProperties,
 } from './change';
+
+/** A change takes no more rows past this length, since the app thread parses it in one go. */
+export const MAX_ROWS_JSON_LENGTH = BYTES_PER_MEGABYTE;
 
 /** The parts of a feature to write. Absent parts and attributes are left as they are. */
 export type FeaturePatch = Partial<Omit<Feature, 'id'>>;
@@ -52,48 +57,76 @@ function encodePatch(layer: VectorLayer, patch: FeaturePatch): Record<string, At
   return values;
 }
 
-/** Returns one change for each run of patches that write the same columns. */
+/** Rows that write the same columns, as JSON texts. */
+interface RowRun {
+  columns: string[];
+  rows: string[];
+  length: number;
+  extent: GeometryExtent;
+}
+
+/** Returns one change for each run of patches that write the same columns, up to the size limit. */
 function buildRowsChanges(
   type: RowsChange['type'],
   layer: VectorLayer,
-  patches: IdentifiedPatch[],
+  patches: Iterable<IdentifiedPatch>,
 ): RowsChange[] {
-  const runs: {columns: string[]; rows: AttributeValue[][]; extent: GeometryExtent}[] = [];
+  const changes: RowsChange[] = [];
+  let run: RowRun | null = null;
+  const finishRun = ({columns, rows, extent}: RowRun) =>
+    changes.push({type, layerId: layer.id, columns, rowsJson: `[${rows.join()}]`, extent});
   for (const patch of patches) {
     const values = encodePatch(layer, patch);
     const columns = Object.keys(values);
     if (type === 'update' && columns.length === 0) {
       continue;
     }
-    if (runs[runs.length - 1]?.columns.join() !== columns.join()) {
-      runs.push({columns, rows: [], extent: createEmptyExtent()});
+    if (run && (run.length >= MAX_ROWS_JSON_LENGTH || run.columns.join() !== columns.join())) {
+      finishRun(run);
+      run = null;
     }
-    const run = runs[runs.length - 1];
-    run.rows.push([patch.id, ...Object.values(values)]);
+    run ??= {columns, rows: [], length: 0, extent: createEmptyExtent()};
+    const row = JSON.stringify([patch.id, ...Object.values(values)]);
+    run.rows.push(row);
+    run.length += row.length;
     if (patch.geometry) {
       extendExtent(run.extent, patch.geometry);
     }
   }
-  return runs.map(({columns, rows, extent}) => ({
-    type,
-    layerId: layer.id,
-    columns,
-    rowsJson: JSON.stringify(rows),
-    extent,
-  }));
+  if (run) {
+    finishRun(run);
+  }
+  return changes;
+}
+
+function* assignNewIds(
+  layer: VectorLayer,
+  features: Iterable<FeaturePatch>,
+): Generator<IdentifiedPatch> {
+  let id = layer.lastFeatureId;
+  for (const feature of features) {
+    yield {...feature, id: ++id};
+  }
 }
 
 /** The new features get the ids from `layer.lastFeatureId + 1` on. */
-export function insertFeatures(layer: VectorLayer, features: FeaturePatch[]): RowsChange[] {
-  const patches = features.map((feature, index) => ({
-    ...feature,
-    id: layer.lastFeatureId + index + 1,
-  }));
-  return buildRowsChanges('insert', layer, patches);
+export function insertFeatures(layer: VectorLayer, features: Iterable<FeaturePatch>): RowsChange[] {
+  return buildRowsChanges('insert', layer, assignNewIds(layer, features));
 }
 
-export function updateFeatures(layer: VectorLayer, patches: IdentifiedPatch[]): RowsChange[] {
+export function updateFeatures(
+  layer: VectorLayer,
+  patches: Iterable<IdentifiedPatch>,
+): RowsChange[] {
   return buildRowsChanges('update', layer, patches);
+}
+
+/** Returns the same change with its rows taken from `table`, where the app has staged them. */
+export function createStagedChange(
+  {type, layerId, columns, extent}: RowsChange,
+  table: string,
+): RestoreChange {
+  return {type: 'restore', operation: type, layerId, columns, extent, backupTable: table};
 }
 
 function encodeIds(featureIds: FeatureIds): ChangedIds {

@@ -1,7 +1,7 @@
 import type {AttributeValue} from '../feature';
 import {BITS_PER_WORD} from '../featureIds';
 import {getAttributeTable, getBaseTables, getGeometryTable} from '../featureTable';
-import type {AssignChange, FeatureChange, RestoreChange, RowsChange} from './change';
+import type {AssignChange, Change, FeatureChange, RestoreChange, RowsChange} from './change';
 
 export interface SqlStatement {
   sql: string;
@@ -145,4 +145,12 @@ export function getChangeLength(change: FeatureChange): number {
   return 'idsJson' in change
     ? Math.max(change.idsJson.length, (change.idCount ?? 0) * LISTED_ID_LENGTH)
     : change.rowsJson.length;
+}
+
+/** Returns the total length of the changes' `rowsJson`. */
+export function getRowsLength(changes: Change[]): number {
+  return changes.reduce(
+    (sum, change) => sum + ('rowsJson' in change ? change.rowsJson.length : 0),
+    0,
+  );
 }

@@ -118,6 +118,7 @@ export type Reshape =
     };
 
 export interface ReshapeResult {
+  /** Empty when they were large, and so were sent as parts: call through `callForChanges`. */
   changes: Change[];
   /** `VectorLayer.revision` that the changes were computed from. */
   revision: number;

@@ -32,6 +32,7 @@ export interface UpdateOutcome {
   kind: 'update';
   layerId: string;
   revision: number;
+  /** Empty when they were large, and so were sent as parts: call through `callForChanges`. */
   changes: Change[];
   updatedCount: number;
 }

@@ -2,7 +2,7 @@
  * Turns a script's edits into changes. Column names and layer ids end up in the app's own SQL and
  * paths, and a script can send anything, so each change is rebuilt from checked parts.
  */
-import {addFields, addLayer} from '../changes/buildChanges';
+import {addFields, addLayer, createStagedChange} from '../changes/buildChanges';
 import type {Change, FeatureChange, RowsChange} from '../changes/change';
 import {createVectorLayer} from '../createLayer';
 import {AppError} from '../errors/AppError';
@@ -85,14 +85,14 @@ function checkFeatureChange(
     return {type: 'assign', layerId, idsJson: String(change.idsJson), values: change.values};
   }
   assertScriptData(change.type === 'insert' || change.type === 'update', 'change type');
-  const target = {
+  const checked = {
+    type: change.type,
     layerId,
     columns: checkColumns(layer, change.columns),
+    rowsJson: String(change.rowsJson),
     extent: checkExtent(change.extent),
   };
-  return stagedTable
-    ? {...target, type: 'restore', operation: change.type, backupTable: stagedTable}
-    : {...target, type: change.type, rowsJson: String(change.rowsJson)};
+  return stagedTable ? createStagedChange(checked, stagedTable) : checked;
 }
 
 /**

@@ -14,6 +14,7 @@ import {
 } from '../../model/protocol/editing';
 import type {Documents} from '../../storage/Documents';
 import {defineWorkspaceStore} from '../context';
+import {callForChanges} from '../workspace/callForChanges';
 import {workspaceStore} from '../workspace/workspaceStore';
 import {
   buildAttributeChanges,
@@ -50,9 +51,12 @@ export const featureEditStore = defineWorkspaceStore<FeatureEditState>((context,
     reshape: Reshape,
     updateDocuments?: (documents: Documents) => Promise<void>,
   ): Promise<void> {
-    const {changes, revision} = await engine.call(buildReshapeChanges, {layerId, reshape});
-    const expectedRevisions = {[layerId]: revision};
-    await getWorkspace().applyChanges(changes, {expectedRevisions, updateDocuments});
+    const {result, applyChanges} = await callForChanges(context, buildReshapeChanges, {
+      layerId,
+      reshape,
+    });
+    const expectedRevisions = {[layerId]: result.revision};
+    await applyChanges(result.changes, {expectedRevisions, updateDocuments});
   }
 
   async function saveDrawing(draft: DrawDraft): Promise<void> {

@@ -11,9 +11,9 @@ import type {ScriptCommit, ScriptEdit, ViewChange} from '../../model/scripts/pro
 import {getScaleForDenominator, getScaleLimits} from '../../model/viewport';
 import type {WorkspaceContext} from '../context';
 import {mapViewStore} from '../map/mapViewStore';
+import type {ReceivedEdits} from '../workspace/ReceivedEdits';
 import {selectionStore} from '../workspace/selectionStore';
 import {workspaceStore} from '../workspace/workspaceStore';
-import type {ReceivedEdits} from './ReceivedEdits';
 
 /** Returns every system that a new layer of the script can have. */
 async function listSystems(
@@ -71,7 +71,7 @@ async function applyViewChange(context: WorkspaceContext, change: ViewChange): P
 export async function applyCommits(
   context: WorkspaceContext,
   commits: ScriptCommit[],
-  receivedEdits: ReceivedEdits,
+  receivedEdits: ReceivedEdits<ScriptEdit>,
   initialLayers: Layer[],
 ): Promise<void> {
   const {committed: edits, stagedTables} = receivedEdits;

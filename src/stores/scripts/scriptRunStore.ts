@@ -3,17 +3,22 @@ import {WorkerSync} from '../../bridge/WorkerSync';
 import {AppError} from '../../model/errors/AppError';
 import {SCRIPT_TIMEOUT_MS} from '../../model/limits';
 import {appendOutput, EMPTY_OUTPUT, type ConsoleOutput} from '../../model/scripts/consoleLines';
-import {toScriptError, type ScriptError, type ScriptRequest} from '../../model/scripts/protocol';
+import {
+  toScriptError,
+  type ScriptEdit,
+  type ScriptError,
+  type ScriptRequest,
+} from '../../model/scripts/protocol';
 import type {Script} from '../../model/scripts/script';
 import {getScaleDenominator} from '../../model/viewport';
 import {defineWorkspaceStore, type WorkspaceContext} from '../context';
 import {backgroundErrorStore} from '../context/backgroundErrorStore';
 import {mapViewStore} from '../map/mapViewStore';
+import {ReceivedEdits} from '../workspace/ReceivedEdits';
 import {selectionStore} from '../workspace/selectionStore';
 import {snapshotStore} from '../workspace/snapshotStore';
 import {applyCommits} from './applyCommits';
 import {pythonStore} from './pythonStore';
-import {ReceivedEdits} from './ReceivedEdits';
 import {scriptListStore} from './scriptListStore';
 
 export interface ScriptRun {
@@ -71,7 +76,7 @@ export const scriptRunStore = defineWorkspaceStore<ScriptRunState>((context, set
   async function execute(
     {name, code}: ScriptRun['script'],
     timeoutMs: number,
-    edits: ReceivedEdits,
+    edits: ReceivedEdits<ScriptEdit>,
   ): Promise<RunResult> {
     await context.getState(mapViewStore).restored;
     await context.getState(snapshotStore).absorbOversizedChanges();
@@ -125,7 +130,7 @@ export const scriptRunStore = defineWorkspaceStore<ScriptRunState>((context, set
       });
       startTime = Date.now();
       const releasePage = holdPage();
-      const edits = new ReceivedEdits(context.repository.database);
+      const edits = new ReceivedEdits<ScriptEdit>(context.repository.database);
       const {commits, error, hasUncommittedChanges} = await execute(
         script,
         timeoutMs,

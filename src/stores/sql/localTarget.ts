@@ -9,6 +9,7 @@ import {
 } from '../../model/protocol/sql';
 import {getTableSchema} from '../../model/sql/completion';
 import type {WorkspaceContext} from '../context';
+import {callForChanges, type ChangeCall} from '../workspace/callForChanges';
 import {workspaceStore} from '../workspace/workspaceStore';
 import type {QueryRows, QueryTarget, QueryUpdate} from './queryTarget';
 
@@ -34,9 +35,12 @@ function wrapResult({engine}: WorkspaceContext, result: QueryResult): QueryRows 
   };
 }
 
-function wrapUpdate(context: WorkspaceContext, outcome: UpdateOutcome): QueryUpdate {
-  const {layerId, revision, changes, updatedCount} = outcome;
-  const {layers, applyChanges} = context.getState(workspaceStore);
+function wrapUpdate(
+  context: WorkspaceContext,
+  {result, applyChanges}: ChangeCall<UpdateOutcome>,
+): QueryUpdate {
+  const {layerId, revision, changes, updatedCount} = result;
+  const {layers} = context.getState(workspaceStore);
   return {
     kind: 'update',
     tableName: getLayer(layers, layerId).name,
@@ -51,10 +55,10 @@ export function createLocalTarget(context: WorkspaceContext, layers: Layer[]): Q
     name: null,
     tables: layers.filter(isVectorLayer).map(getTableSchema),
     async run(sql, signal) {
-      const outcome = await context.engine.call(runSql, {sql}, {signal});
-      return outcome.kind === 'select'
-        ? wrapResult(context, outcome)
-        : wrapUpdate(context, outcome);
+      const {result, applyChanges} = await callForChanges(context, runSql, {sql}, {signal});
+      return result.kind === 'select'
+        ? wrapResult(context, result)
+        : wrapUpdate(context, {result, applyChanges});
     },
   };
 }

@@ -5,6 +5,7 @@ import type {FeatureIds} from '../../model/featureIds';
 import {getVectorLayer} from '../../model/layer';
 import {buildExpressionChanges} from '../../model/protocol/sql';
 import {defineWorkspaceStore} from '../context';
+import {callForChanges} from '../workspace/callForChanges';
 import {workspaceStore} from '../workspace/workspaceStore';
 
 /** Each action is one transaction and one undo step. */
@@ -36,12 +37,13 @@ export const tableEditStore = defineWorkspaceStore<TableEditActions>(context => 
       ),
 
     async assignExpression(layerId, fieldName, expression, options) {
-      const {changes, revision} = await context.engine.call(
+      const {result, applyChanges} = await callForChanges(
+        context,
         buildExpressionChanges,
         {layerId, fieldName, expression},
         options,
       );
-      await getWorkspace().applyChanges(changes, {expectedRevisions: {[layerId]: revision}});
+      await applyChanges(result.changes, {expectedRevisions: {[layerId]: result.revision}});
     },
 
     deleteRows: (layerId, featureIds) =>

@@ -15,7 +15,7 @@ import {defineWorkspaceStore} from '../context';
 import {selectionStore} from './selectionStore';
 import {snapshotStore} from './snapshotStore';
 
-interface ApplyOptions {
+export interface ApplyOptions {
   /**
    * `VectorLayer.revision` by layer id, as it was when the changes were computed.
    * If one differs, nothing is applied and the call rejects with `layerChanged`.

@@ -3,7 +3,6 @@ import {createId} from '../../model/createId';
 import {mergeExtents} from '../../model/geometryParts';
 import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import {assertScriptData} from '../../model/scripts/buildScriptChanges';
-import type {ScriptEdit} from '../../model/scripts/protocol';
 import {executeAll, type SqlExecutor} from '../../storage/Database';
 import {STAGING_PREFIX} from '../../storage/layerContent';
 import {stageRows} from '../../storage/stagedRows';
@@ -14,7 +13,7 @@ const MAX_HELD_ROWS_LENGTH = 4 * BYTES_PER_MEGABYTE;
 const MIN_STAGED_ROWS_LENGTH = 64 * 1024;
 const COLUMN_PATTERN = /^(geom|c\d+)$/;
 
-function isRowsChange(edit: ScriptEdit): edit is RowsChange {
+function isRowsChange<Edit extends {type: string}>(edit: Edit): edit is Edit & RowsChange {
   return edit.type === 'insert' || edit.type === 'update';
 }
 
@@ -26,19 +25,19 @@ function haveSameTarget(first: RowsChange, second: RowsChange): boolean {
   );
 }
 
-/** Collects the edits of one run as they arrive, and moves large ones into the database. */
-export class ReceivedEdits {
+/** Collects the edits of a script or an engine call as they arrive, and moves large ones into the database. */
+export class ReceivedEdits<Edit extends {type: string}> {
   /** The edits of all complete commits. */
-  readonly committed: ScriptEdit[] = [];
+  readonly committed: Edit[] = [];
   /** The table with the rows of each staged edit, whose own `rowsJson` is empty. */
-  readonly stagedTables = new Map<ScriptEdit, string>();
-  private uncommitted: ScriptEdit[] = [];
+  readonly stagedTables = new Map<Edit, string>();
+  private uncommitted: Edit[] = [];
   private heldLength = 0;
   private staging: Promise<void> = Promise.resolve();
 
   constructor(private readonly database: SqlExecutor) {}
 
-  add(edit: ScriptEdit): void {
+  add(edit: Edit): void {
     if (!isRowsChange(edit)) {
       this.uncommitted.push(edit);
       return;
@@ -72,7 +71,7 @@ export class ReceivedEdits {
   }
 
   /** Consecutive changes of the same columns become one edit, with one table. */
-  private stage(change: RowsChange): void {
+  private stage(change: Edit & RowsChange): void {
     assertScriptData(
       change.columns.every(column => COLUMN_PATTERN.test(column)),
       'column',
