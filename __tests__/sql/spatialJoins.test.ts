@@ -140,7 +140,30 @@ test.each([
   expect(getRows('')).toEqual(getRows('> 0'));
 });
 
-test('a predicate under OR is not a search', () => {
+describe.each([
+  'cells a JOIN parcels b ON #',
+  'parcels b JOIN cells a ON #',
+  'parcels b LEFT JOIN cells a ON #',
+  'parcels b, cells a WHERE (#) AND a.fid % 2 = b.fid % 2',
+  'parcels b, cells a WHERE (#) AND b.fid = a.fid - 7',
+  'parcels b, cells a WHERE (#) AND a.fid = b.fid + 7',
+])('an OR of predicates in %s', clauses => {
+  const findPairs = (suffix: string) => {
+    const condition = `ST_Within(a.geom, b.geom) ${suffix} OR pop > 0 AND ST_Intersects(a.geom, b.geom) ${suffix}`;
+    return sql.getRows(`SELECT a.fid, b.fid FROM ${clauses.replace('#', condition)} ORDER BY 1, 2`);
+  };
+
+  test('gives the rows of a full scan', () => {
+    expect(findPairs('')).toEqual(findPairs('> 0'));
+  });
+
+  test('searches at most once for each operand and parcel', () => {
+    findPairs('');
+    expect(findFeatureIds.mock.calls.length).toBeLessThanOrEqual(2 * PARCELS.rows.length);
+  });
+});
+
+test('an OR with an attribute condition is not a search', () => {
   const statement =
     'SELECT count(*) FROM parcels p, wells w WHERE ST_Contains(p.geom, w.geom) OR depth = 50';
   expect(sql.getRows(statement)).toEqual([[7]]);

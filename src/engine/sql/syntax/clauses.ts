@@ -188,6 +188,11 @@ export function splitConjuncts(condition: SyntaxNode[]): SyntaxNode[][] {
   });
 }
 
+/** Returns the operands of a top-level OR; a condition without one is its only operand. */
+export function splitDisjuncts(condition: SyntaxNode[]): SyntaxNode[][] {
+  return splitNodes(condition, node => isKeyword(node, 'OR'));
+}
+
 /** Parses `name` or `qualifier.name`; returns null for any other expression. */
 export function parseColumnReference(
   nodes: SyntaxNode[],

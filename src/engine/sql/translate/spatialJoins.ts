@@ -3,7 +3,7 @@
  * answer, and turns them into searches of that layer.
  */
 import {quoteName} from '../../../model/sql/names';
-import {isOuterJoin, parseColumnReference, splitConjuncts} from '../syntax/clauses';
+import {isOuterJoin, parseColumnReference, splitConjuncts, splitDisjuncts} from '../syntax/clauses';
 import type {Rewriter} from '../syntax/Rewriter';
 import {
   getName,
@@ -47,11 +47,11 @@ export interface SearchPlan extends SpatialSearch {
   condition: SyntaxNode[];
   probe: SyntaxNode[];
   distance: SyntaxNode[] | null;
-  /** For an outer join or a subquery, the search is a list of ids instead of a joined table. */
+  /** For an outer join, a subquery or an OR, the search is a list of ids instead of a joined table. */
   isIdList: boolean;
 }
 
-/** Returns at most one search for each source of `block`. */
+/** Returns for each source of `block` at most one search, or one for each operand of an OR. */
 export function planSearches(block: ResolvedBlock): SearchPlan[] {
   const {sources} = block;
   if (!block.hasHiddenColumns) {
@@ -80,13 +80,11 @@ export function planSearches(block: ResolvedBlock): SearchPlan[] {
     );
   const planConditions = (clause: SyntaxNode[], candidates: Source[]) => {
     for (const condition of splitConjuncts(clause)) {
-      const plan = candidates
+      const conditionPlans = candidates
         .filter(source => !plans.some(other => other.source === source))
-        .map(source => planSearch(block, condition, source))
-        .find(candidate => candidate && isUsable(candidate));
-      if (plan) {
-        plans.push(plan);
-      }
+        .map(source => planCondition(block, condition, source))
+        .find(candidate => candidate.length > 0 && candidate.every(isUsable));
+      plans.push(...(conditionPlans ?? []));
     }
   };
   for (const source of sources) {
@@ -115,6 +113,24 @@ function getRowCount({table}: Source): number {
 
 function isCircular(first: SearchPlan, second: SearchPlan): boolean {
   return refersTo(first.probe, second.source) && refersTo(second.probe, first.source);
+}
+
+/** An OR is searched only when each of its operands requires a match in the index of `source`. */
+function planCondition(
+  block: ResolvedBlock,
+  condition: SyntaxNode[],
+  source: Source,
+): SearchPlan[] {
+  const operands = splitDisjuncts(condition);
+  const plans = operands.flatMap(operand =>
+    splitConjuncts(operand)
+      .flatMap(conjunct => planSearch(block, conjunct, source) ?? [])
+      .slice(0, 1),
+  );
+  if (plans.length < operands.length) {
+    return [];
+  }
+  return operands.length > 1 ? plans.map(plan => ({...plan, isIdList: true})) : plans;
 }
 
 function planSearch(block: ResolvedBlock, condition: SyntaxNode[], source: Source) {
