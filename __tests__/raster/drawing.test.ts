@@ -22,10 +22,23 @@ function createViewport(crs, centerX, centerY, scale, size) {
   };
 }
 
+async function listBands(reader, layer, viewport, maxPixelCount) {
+  const bands = [];
+  for await (const band of drawRaster(reader, layer, viewport, maxPixelCount)) {
+    bands.push(band);
+  }
+  return bands;
+}
+
+async function drawFrame(reader, layer, viewport) {
+  const [frame] = await listBands(reader, layer, viewport, Infinity);
+  return frame;
+}
+
 /** Draws the top-left `size` cells of a grid, one to a pixel, and returns the RGBA pixels. */
 async function drawCells(reader, style, size = 4) {
   const viewport = createViewport(UTM, 400000 + size * 15, 6180000 - size * 15, 30, size);
-  const {image} = await drawRaster(reader, await createLayer(reader, UTM, style), viewport);
+  const {image} = await drawFrame(reader, await createLayer(reader, UTM, style), viewport);
   return Array.from({length: size * size}, (_, index) => [
     ...image.pixels.subarray(index * 4, index * 4 + 4),
   ]);
@@ -72,7 +85,7 @@ test('a grid from 0 to 360 degrees is drawn west of Greenwich too', async () => 
   });
   const viewport = createViewport(WEB_MERCATOR, -10_074_000, 0, 10, 2);
 
-  const {image} = await drawRaster(reader, await createLayer(reader, WGS84, GRAY_STYLE), viewport);
+  const {image} = await drawFrame(reader, await createLayer(reader, WGS84, GRAY_STYLE), viewport);
 
   expect(image.pixels[0]).toBe(269 - 100);
 });
@@ -151,11 +164,7 @@ test('a view of a huge raster reads only the blocks under it', async () => {
     GRAY_STYLE,
   );
 
-  await drawRaster(
-    reader,
-    layer,
-    createViewport(UTM, 400000 + 672 * 30, 6180000 - 96 * 30, 30, 20),
-  );
+  await drawFrame(reader, layer, createViewport(UTM, 400000 + 672 * 30, 6180000 - 96 * 30, 30, 20));
 
   expect(reader.readBlocks).toEqual([[10, 1]]);
 });
@@ -164,7 +173,7 @@ test('a reduced view takes the middle cell of those that a pixel covers', async 
   const reader = createGridReader(160, 160, column => column);
   const viewport = createViewport(UTM, 400000 + 80 * 30, 6180000 - 80 * 30, 4 * 30, 40);
 
-  const {image} = await drawRaster(reader, await createLayer(reader, UTM, GRAY_STYLE), viewport);
+  const {image} = await drawFrame(reader, await createLayer(reader, UTM, GRAY_STYLE), viewport);
 
   expect([0, 16, 39].map(column => image.pixels[column * 4])).toEqual([2, 66, 158]);
 });
@@ -185,4 +194,59 @@ test('there is no cell outside the raster', async () => {
   const reader = createGridReader(4, 4, () => 1);
 
   expect(await readCell(reader, await createLayer(reader, UTM), [399999, 6179999], UTM)).toBeNull();
+});
+
+describe('a frame in bands', () => {
+  const SIZE = 200;
+  const BAND_PIXEL_COUNT = 64 * SIZE;
+  const getElevation = (column, row) => (column * 7 + row * row) % 251;
+
+  test.each([
+    ['subsampled', 70, GRAY_STYLE],
+    ['enlarged', 13, GRAY_STYLE],
+    ['shaded', 13, {...GRAY_STYLE, hasHillshade: true}],
+  ])('equals the whole frame when it is %s', async (_name, metersPerPixel, style) => {
+    const reader = createGridReader(600, 600, getElevation);
+    const layer = await createLayer(reader, UTM, style);
+    const viewport = createViewport(UTM, 409001.3, 6171001.7, metersPerPixel, SIZE);
+    const {image} = await drawFrame(reader, layer, viewport);
+
+    const bands = await listBands(reader, layer, viewport, BAND_PIXEL_COUNT);
+
+    expect(bands.map(band => band.window.top)).toEqual([0, 64, 128, 192]);
+    const pixels = Buffer.concat(bands.map(band => Buffer.from(band.image.pixels)));
+    expect(pixels.equals(Buffer.from(image.pixels))).toBe(true);
+  });
+
+  test('decodes each block once', async () => {
+    const reader = createGridReader(600, 600, getElevation);
+    const layer = await createLayer(reader, UTM, GRAY_STYLE);
+    reader.readBlocks.length = 0;
+
+    await listBands(
+      reader,
+      layer,
+      createViewport(UTM, 409000, 6171000, 70, SIZE),
+      BAND_PIXEL_COUNT,
+    );
+
+    expect(reader.readBlocks.length).toBeGreaterThan(0);
+    expect(new Set(reader.readBlocks.map(String)).size).toBe(reader.readBlocks.length);
+  });
+
+  test('is one band when the raster is stored from the bottom up', async () => {
+    const reader = createGridReader(600, 600, getElevation, {
+      geoTransform: [400000, 30, 0, 6162000, 0, 30],
+    });
+    const layer = await createLayer(reader, UTM, GRAY_STYLE);
+
+    const bands = await listBands(
+      reader,
+      layer,
+      createViewport(UTM, 409000, 6171000, 30, SIZE),
+      BAND_PIXEL_COUNT,
+    );
+
+    expect(bands).toHaveLength(1);
+  });
 });

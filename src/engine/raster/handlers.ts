@@ -6,6 +6,7 @@ import {
   renderRasterLayer,
 } from '../../model/protocol/raster';
 import {listPyramidLevels} from '../../model/raster/pyramidLevels';
+import {releaseBytes} from '../io/releaseBytes';
 import {handle, type Handler} from '../runtime/EngineContext';
 import {drawRaster} from './draw/drawRaster';
 import {measureBands} from './measureBands';
@@ -14,19 +15,22 @@ import {generatePyramid} from './pyramid/generatePyramid';
 import {readCell} from './readCell';
 import {encodeFrame} from './warp/encodeFrame';
 
+const BAND_PIXEL_COUNT = 200_000;
+
 export const rasterHandlers: Handler[] = [
-  handle(renderRasterLayer, async ({layer, viewport}, context) => {
+  handle(renderRasterLayer, async ({layer, viewport, sendsParts}, context) => {
     const reader = await openRaster(context, layer);
-    const frame = await drawRaster(reader, layer, viewport);
-    if (!frame) {
-      return EMPTY_DISPLAY_LIST;
+    const options = {pixelRatio: viewport.pixelRatio, allowsLossy: reader.colorModel !== 'palette'};
+    const bands = drawRaster(reader, layer, viewport, sendsParts ? BAND_PIXEL_COUNT : Infinity);
+    for await (const {image, window} of bands) {
+      const displayList = await encodeFrame(image, {...options, window});
+      releaseBytes(image.pixels);
+      if (!sendsParts) {
+        return displayList;
+      }
+      displayList.items.forEach(item => context.sendPart(item));
     }
-    const allowsLossy = reader.colorModel !== 'palette';
-    return encodeFrame(frame.image, {
-      window: frame.window,
-      pixelRatio: viewport.pixelRatio,
-      allowsLossy,
-    });
+    return EMPTY_DISPLAY_LIST;
   }),
 
   handle(readRasterCell, async ({layer, position, crs}, context) =>

@@ -26,6 +26,8 @@ interface BlockSpan {
 }
 
 const blockCache = new ByteLimitedCache<Samples>(MAX_CACHED_BYTES);
+/** Windows that are read at the same time share the blocks along their common edge. */
+const pendingBlocks = new Map<string, Promise<Samples>>();
 const levelIds = new WeakMap<RasterLevel, number>();
 let lastLevelId = 0;
 
@@ -90,17 +92,24 @@ export async function readWindow(
   const {bandCount, dataType} = layout;
   const output = createSamples(dataType, window.width * window.height * bandCount);
 
-  async function loadBlock(columns: BlockSpan, rows: BlockSpan): Promise<Samples> {
-    const key = `${getLevelId(level)}/${step}/${columns.blockIndex}/${rows.blockIndex}`;
-    let samples = cache.get(key);
-    if (!samples) {
-      samples = await (step === 1
-        ? level.readBlock(columns.blockIndex, rows.blockIndex)
-        : readCells(level, layout, columns, rows));
-      // A view of a larger buffer would keep all of that buffer in memory.
-      cache.set(key, samples.byteLength < samples.buffer.byteLength ? samples.slice() : samples);
-    }
+  async function decodeBlock(key: string, columns: BlockSpan, rows: BlockSpan): Promise<Samples> {
+    const samples = await (step === 1
+      ? level.readBlock(columns.blockIndex, rows.blockIndex)
+      : readCells(level, layout, columns, rows));
+    // A view of a larger buffer would keep all of that buffer in memory.
+    cache.set(key, samples.byteLength < samples.buffer.byteLength ? samples.slice() : samples);
     return samples;
+  }
+
+  function loadBlock(columns: BlockSpan, rows: BlockSpan): Samples | Promise<Samples> {
+    const key = `${getLevelId(level)}/${step}/${columns.blockIndex}/${rows.blockIndex}`;
+    const knownBlock = cache.get(key) ?? pendingBlocks.get(key);
+    if (knownBlock) {
+      return knownBlock;
+    }
+    const block = decodeBlock(key, columns, rows).finally(() => pendingBlocks.delete(key));
+    pendingBlocks.set(key, block);
+    return block;
   }
 
   async function copyBlock(columns: BlockSpan, rows: BlockSpan): Promise<void> {

@@ -1,7 +1,8 @@
 import {releaseBytes} from '../io/releaseBytes';
 import {ByteLimitedCache} from './ByteLimitedCache';
 import type {RasterReader, Samples} from './RasterReader';
-import {readWindow} from './readWindow';
+import {readAhead} from './readAhead';
+import {readWindow, type PixelWindow} from './readWindow';
 import {getSampleSize} from './samples';
 
 /**
@@ -20,24 +21,14 @@ export async function* scanRaster(
     (width + level.blockWidth) * level.blockHeight * bandCount * getSampleSize(dataType);
   const cache = new ByteLimitedCache<Samples>(blockRowBytes);
 
-  function readStrip(top: number) {
-    const rowCount = Math.min(stripHeight, height - top);
-    const strip = readWindow(level, reader, {left: 0, top, width, height: rowCount}, 1, cache).then(
-      samples => ({samples, rowCount}),
-    );
-    // A failure is thrown when the strip's turn comes, and is not an unhandled rejection till then.
-    Promise.allSettled([strip]);
-    return strip;
-  }
-
-  let nextStrip = readStrip(0);
-  for (let top = 0; top < height; top += stripHeight) {
-    const strip = await nextStrip;
-    if (top + stripHeight < height) {
-      nextStrip = readStrip(top + stripHeight);
-    }
-    yield strip;
-    releaseBytes(strip.samples);
-    reportProgress((top + strip.rowCount) / height);
+  const windows = Array.from({length: Math.ceil(height / stripHeight)}, (_, index) => {
+    const top = index * stripHeight;
+    return {left: 0, top, width, height: Math.min(stripHeight, height - top)};
+  });
+  const readStrip = (window: PixelWindow) => readWindow(level, reader, window, 1, cache);
+  for await (const [window, samples] of readAhead(windows, readStrip, 1)) {
+    yield {samples, rowCount: window.height};
+    releaseBytes(samples);
+    reportProgress((window.top + window.height) / height);
   }
 }

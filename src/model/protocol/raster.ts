@@ -4,9 +4,12 @@ import type {RasterLayer} from '../rasterLayer';
 import type {Point, Viewport} from '../viewport';
 import {defineMethod} from './method';
 
-/** `layer` is passed whole, so a preview may differ from the saved layer. */
+/**
+ * `layer` is passed whole, so a preview may differ from the saved layer. With `sendsParts`, the frame
+ * arrives as parts, one `ImageItem` for each band. In a PDF, bands would show seams.
+ */
 export const renderRasterLayer = defineMethod<
-  {viewport: Viewport; layer: RasterLayer},
+  {viewport: Viewport; layer: RasterLayer; sendsParts?: boolean},
   DisplayList
 >('renderRasterLayer', 'raster');
 

@@ -1,14 +1,9 @@
-import {BYTES_PER_MEGABYTE} from '../../../model/limits';
-import type {RasterSize} from '../../../model/raster/geoTransform';
-import {inflateZlib} from '../../raster/codecs/inflate';
-import {decodeLzw} from '../../raster/codecs/lzw';
 import {
   undoDifferencing,
   undoFloatPredictor,
   undoWideDifferencing,
 } from '../../raster/codecs/predictor';
-import {halveBlock} from '../../raster/pyramid/halveRows';
-import type {AveragingRules, BlockSampling, Samples} from '../../raster/RasterReader';
+import type {BlockSampling, Samples} from '../../raster/RasterReader';
 import {
   createSamples,
   decodeSamples,
@@ -21,12 +16,12 @@ import {subsampleBlock} from '../../raster/subsampleBlock';
 import {COMPRESSION, getRowBytes, type TiffLayout} from './tiffLayout';
 
 export const PREDICTOR = {none: 1, differencing: 2, floatingPoint: 3};
-/** What the codec workers decode. */
-export const POOLED_COMPRESSIONS = [COMPRESSION.lzw, COMPRESSION.deflate, COMPRESSION.oldDeflate];
-const PREDICTED_COMPRESSIONS = [...POOLED_COMPRESSIONS, COMPRESSION.zstd];
-const MAX_SCRATCH_BYTES = 4 * BYTES_PER_MEGABYTE;
-
-let scratchBytes = new Uint8Array(0);
+const PREDICTED_COMPRESSIONS = [
+  COMPRESSION.lzw,
+  COMPRESSION.deflate,
+  COMPRESSION.oldDeflate,
+  COMPRESSION.zstd,
+];
 
 function unpackRows(bytes: Uint8Array, layout: TiffLayout, rowCount: number): Samples {
   const rowLength = layout.blockWidth * layout.bandsPerBlock;
@@ -86,65 +81,21 @@ export function decodeStoredBlock(
   return convertToSamples(bytes.subarray(0, length), layout, rowCount);
 }
 
-interface BlockOptions {
-  layout: TiffLayout;
-  rowCount: number;
-}
-
-/** Returns bytes that the next call overwrites. Allocating them would take a fifth of a decode. */
-function getScratchBytes(length: number): Uint8Array {
-  if (length > MAX_SCRATCH_BYTES) {
-    return new Uint8Array(length);
-  }
-  if (scratchBytes.length < length) {
-    scratchBytes = new Uint8Array(length);
-  }
-  return scratchBytes.subarray(0, length);
-}
-
-/** Fills `output` from LZW or Deflate. geotiff's own decoders are 12 to 20 times slower than GDAL's. */
-function decompressBlock(bytes: Uint8Array, layout: TiffLayout, output: Uint8Array): Uint8Array {
-  const decompress = layout.compression === COMPRESSION.lzw ? decodeLzw : inflateZlib;
-  assertBlockLength(decompress(bytes, output), output.length);
-  return output;
-}
-
-export function decodeCompressedBlock(
+/** Converts only the rows of `sampling`, since predictors work row by row. Overwrites `bytes`. */
+export function subsampleStoredBlock(
   bytes: Uint8Array,
-  {layout, rowCount}: BlockOptions,
+  layout: TiffLayout,
+  {columns, rows}: BlockSampling,
 ): Samples {
-  const stored = decompressBlock(bytes, layout, new Uint8Array(getRowBytes(layout) * rowCount));
-  return decodeStoredBlock(stored, layout, rowCount);
-}
-
-/**
- * Decompresses as far as the last row of `sampling`, and converts only its rows, which is possible
- * since predictors work row by row.
- */
-export function subsampleCompressedBlock(
-  bytes: Uint8Array,
-  {layout, sampling}: {layout: TiffLayout; sampling: BlockSampling},
-): Samples {
-  const {columns, rows} = sampling;
   const rowBytes = getRowBytes(layout);
-  const length = (rows[rows.length - 1] + 1) * rowBytes;
-  const stored = decompressBlock(bytes, layout, getScratchBytes(length));
+  assertBlockLength(bytes, (rows[rows.length - 1] + 1) * rowBytes);
   rows.forEach((row, index) =>
-    stored.copyWithin(index * rowBytes, row * rowBytes, (row + 1) * rowBytes),
+    bytes.copyWithin(index * rowBytes, row * rowBytes, (row + 1) * rowBytes),
   );
   return subsampleBlock(
-    decodeStoredBlock(stored, layout, rows.length),
+    decodeStoredBlock(bytes, layout, rows.length),
     layout.blockWidth,
     {bandCount: layout.bandsPerBlock, dataType: layout.dataType},
     {columns, rows: rows.map((_row, index) => index)},
   );
-}
-
-/** Returns rows of half of `layout.blockWidth` pixels, which must be even. */
-export function halveCompressedBlock(
-  bytes: Uint8Array,
-  {layout, rowCount, size, rules}: BlockOptions & {size: RasterSize; rules: AveragingRules},
-): Samples {
-  const stored = decompressBlock(bytes, layout, getScratchBytes(getRowBytes(layout) * rowCount));
-  return halveBlock(decodeStoredBlock(stored, layout, size.height), layout.blockWidth, size, rules);
 }

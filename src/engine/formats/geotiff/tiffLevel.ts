@@ -8,8 +8,8 @@ import {createSamples, interleaveBands} from '../../raster/samples';
 import {readExactly} from '../common/binary';
 import {createDamagedError, createTruncatedError} from '../common/errors';
 import {assertRasterSize} from '../rasterCommon/rasterDriver';
-import {createBlockDecoder} from './blockDecoder';
-import {POOLED_COMPRESSIONS} from './blockSamples';
+import {chooseBlockCodec} from './blockCodec';
+import {decodeStoredBlock} from './blockSamples';
 import {loadNumbers} from './tiffImages';
 import {COMPRESSION, getRowBytes, PHOTOMETRIC, type TiffLayout} from './tiffLayout';
 
@@ -102,7 +102,7 @@ export async function createTiffLevel(
   if (offsets.some((offset, index) => offset + byteCounts[index] > source.size)) {
     throw createTruncatedError(source.name);
   }
-  const decodeBlock = await createBlockDecoder(image, layout);
+  const codec = await chooseBlockCodec(image, layout);
 
   function countRows(row: number): number {
     return image.isTiled ? blockHeight : Math.min(blockHeight, height - row * blockHeight);
@@ -125,9 +125,12 @@ export async function createTiffLevel(
       return createSamples(dataType, pixelCount * bandsPerBlock).fill(noData ?? 0);
     }
     const bytes = readStoredBytes(index);
+    if (!codec) {
+      return decodeStoredBlock(bytes, layout, rowCount);
+    }
     return sampling
-      ? runCodecTask('subsampleCompressedBlock', bytes, {layout, sampling})
-      : decodeBlock(bytes, rowCount);
+      ? runCodecTask('subsampleTiffBlock', bytes, {codec, layout, rowCount, sampling})
+      : runCodecTask('decodeTiffBlock', bytes, {codec, layout, rowCount});
   }
 
   async function readBlock(
@@ -152,14 +155,13 @@ export async function createTiffLevel(
       width: Math.min(blockWidth, width - column * blockWidth),
       height: Math.min(blockHeight, height - row * blockHeight),
     };
-    if (byteCounts[index] === 0) {
+    if (!codec || byteCounts[index] === 0) {
       return halveBlock(await readBlock(column, row), blockWidth, size, rules);
     }
-    const options = {layout, rowCount: countRows(row), size, rules};
-    return runCodecTask('halveCompressedBlock', readStoredBytes(index), options);
+    const options = {codec, layout, rowCount: countRows(row), size, rules};
+    return runCodecTask('halveTiffBlock', readStoredBytes(index), options);
   }
 
-  const isPooled = POOLED_COMPRESSIONS.includes(layout.compression);
   const isHalvable =
     blockWidth % 2 === 0 &&
     blockHeight % 2 === 0 &&
@@ -171,7 +173,7 @@ export async function createTiffLevel(
     blockWidth,
     blockHeight,
     readBlock,
-    readSubsampledBlock: isPooled ? readBlock : undefined,
-    readHalvedBlock: isPooled && isHalvable ? readHalvedBlock : undefined,
+    readSubsampledBlock: codec ? readBlock : undefined,
+    readHalvedBlock: codec && isHalvable ? readHalvedBlock : undefined,
   };
 }

@@ -18,22 +18,17 @@ export interface LevelWindow {
   bounds: Bounds;
 }
 
-/** Chooses the coarsest level, and subsampling of it, that still has a cell for each output pixel. */
-export function chooseWindow(
-  levels: RasterLevel[],
-  visibleBounds: Bounds,
-  sourceScale: number,
-): LevelWindow {
-  const [base] = levels;
-  const [minX, minY, maxX, maxY] = visibleBounds;
-  const getFactor = (level: RasterLevel) => level.alignment?.factor ?? base.width / level.width;
-  const boundedScale = 2 * Math.sqrt(((maxX - minX) * (maxY - minY)) / MAX_WINDOW_CELL_COUNT);
-  const scale = Math.max(sourceScale * MAX_CELL_ENLARGEMENT, boundedScale);
-  const level = levels.reduce((best, candidate) =>
-    getFactor(candidate) <= scale && getFactor(candidate) >= getFactor(best) ? candidate : best,
-  );
-  const step = 2 ** Math.max(0, Math.floor(Math.log2(scale / getFactor(level))));
+function getFactor(base: RasterLevel, level: RasterLevel): number {
+  return level.alignment?.factor ?? base.width / level.width;
+}
 
+/** Returns the window of `level` that covers `visibleBounds`, given in pixels of `base`. */
+export function getLevelWindow(
+  base: RasterLevel,
+  level: RasterLevel,
+  step: number,
+  [minX, minY, maxX, maxY]: Bounds,
+): LevelWindow {
   function getCellRange(min: number, max: number, factor: number, offset: number, length: number) {
     const cellCount = Math.ceil(length / step);
     const toCell = (pixel: number) => (pixel / factor + offset) / step;
@@ -47,7 +42,7 @@ export function chooseWindow(
   const columns = getCellRange(
     minX,
     maxX,
-    getFactor(level),
+    getFactor(base, level),
     alignment?.columnOffset ?? 0,
     level.width,
   );
@@ -64,4 +59,23 @@ export function chooseWindow(
     window: {left: columns.first, top: rows.first, width: columns.count, height: rows.count},
     bounds: [columns.min, rows.min, columns.max, rows.max],
   };
+}
+
+/** Chooses the coarsest level, and subsampling of it, that still has a cell for each output pixel. */
+export function chooseWindow(
+  levels: RasterLevel[],
+  visibleBounds: Bounds,
+  sourceScale: number,
+): LevelWindow {
+  const [base] = levels;
+  const [minX, minY, maxX, maxY] = visibleBounds;
+  const boundedScale = 2 * Math.sqrt(((maxX - minX) * (maxY - minY)) / MAX_WINDOW_CELL_COUNT);
+  const scale = Math.max(sourceScale * MAX_CELL_ENLARGEMENT, boundedScale);
+  const level = levels.reduce((best, candidate) =>
+    getFactor(base, candidate) <= scale && getFactor(base, candidate) >= getFactor(base, best)
+      ? candidate
+      : best,
+  );
+  const step = 2 ** Math.max(0, Math.floor(Math.log2(scale / getFactor(base, level))));
+  return getLevelWindow(base, level, step, visibleBounds);
 }

@@ -1,13 +1,16 @@
 import {getRampColors} from '../../../model/raster/rasterStyle';
 import type {RasterSize} from '../../../model/raster/geoTransform';
 import type {RasterLayer, RasterStyle, ValueRange} from '../../../model/rasterLayer';
-import type {RgbaImage} from '../codecs/platformImage';
+import {RGBA_BAND_COUNT, type RgbaImage} from '../codecs/platformImage';
 import type {PaletteEntry, RasterReader, Samples} from '../RasterReader';
 import {getStoredNoData} from '../samples';
-import {createRgbaImage, getPixelWords} from '../warp/warpImage';
+import {ScratchBuffer} from '../ScratchBuffer';
+import {getPixelWords} from '../warp/warpImage';
 
 const RAMP_LENGTH = 1024;
 const MAX_PALETTE_SPAN = 2 ** 20;
+
+const scratchBuffer = new ScratchBuffer();
 
 type ColorSource = Pick<
   RasterReader,
@@ -103,10 +106,16 @@ function paintRgb(
   }
 }
 
+/** Reads each pixel but the last as one word, whose fourth byte is replaced. */
 function paintTrueColor(samples: Samples, bandCount: number, words: Int32Array): void {
-  for (let index = 0, from = 0; index < words.length; index++, from += bandCount) {
-    words[index] = packColor(samples[from], samples[from + 1], samples[from + 2], 255);
+  const view = new DataView(samples.buffer, samples.byteOffset, samples.byteLength);
+  const opaqueBlack = packColor(0, 0, 0, 255);
+  const lastIndex = words.length - 1;
+  for (let index = 0; index < lastIndex; index++) {
+    words[index] = view.getInt32(index * bandCount, true) | opaqueBlack;
   }
+  const [red, green, blue] = samples.subarray(lastIndex * bandCount);
+  words[lastIndex] = packColor(red, green, blue, 255);
 }
 
 function applyAlpha(
@@ -116,18 +125,24 @@ function applyAlpha(
 ): void {
   const maxAlpha = dataType === 'UInt16' ? 65535 : dataType === 'Int16' ? 32767 : 255;
   for (let from = bandCount - 1, to = 3; to < pixels.length; from += bandCount, to += 4) {
-    pixels[to] *= samples[from] / maxAlpha;
+    if (samples[from] !== maxAlpha) {
+      pixels[to] *= samples[from] / maxAlpha;
+    }
   }
 }
 
-/** Converts a window of samples to colours. No-data becomes transparent. */
+/**
+ * Converts a window of samples to colours. No-data becomes transparent. The next call overwrites
+ * the result.
+ */
 export function colorizeSamples(
   samples: Samples,
   {width, height}: RasterSize,
   source: ColorSource,
   {style, description}: Pick<RasterLayer, 'style' | 'description'>,
 ): RgbaImage {
-  const image = createRgbaImage(width, height);
+  const {buffer, length} = scratchBuffer.getBytes(width * height * RGBA_BAND_COUNT).fill(0);
+  const image = {width, height, pixels: new Uint8ClampedArray(buffer, 0, length)};
   if (source.palette) {
     paintPalette(samples, source, source.palette, getPixelWords(image));
   } else if (source.colorModel === 'scalar') {

@@ -3,8 +3,10 @@ import {applyGeoTransform, type GeoTransform} from '../../../model/raster/geoTra
 import {fitsFullScan} from '../../../model/raster/pyramidLevels';
 import type {RasterLayer} from '../../../model/rasterLayer';
 import type {Viewport} from '../../../model/viewport';
+import {releaseBytes} from '../../io/releaseBytes';
 import type {RgbaImage} from '../codecs/platformImage';
-import type {RasterReader} from '../RasterReader';
+import type {RasterReader, Samples} from '../RasterReader';
+import {readAhead} from '../readAhead';
 import {readWindow, type PixelWindow} from '../readWindow';
 import {warpImages} from '../warp/warpImage';
 import {createWarpMesh} from '../warp/warpMesh';
@@ -12,6 +14,16 @@ import {chooseWindow, type LevelWindow} from './chooseWindow';
 import {colorizeSamples} from './colorize';
 import {applyHillshade} from './hillshade';
 import {createPixelSource} from './pixelSource';
+import {splitIntoBands, type FrameBand} from './splitIntoBands';
+
+/** The codec workers decode one band while the file is read for the next. */
+const READ_AHEAD_BAND_COUNT = 2;
+
+export interface DrawnBand {
+  image: RgbaImage;
+  /** The position of `image` in the viewport, in output pixels. */
+  window: PixelWindow;
+}
 
 /** Returns the transform from the cells of a window to metres on the ground at the raster's centre. */
 function getGroundTransform(
@@ -34,36 +46,21 @@ function getGroundTransform(
   ];
 }
 
-/** Draws the visible part of a raster in the output pixels of `window`. Null when none is visible. */
-export async function drawRaster(
+function drawBand(
+  band: FrameBand,
+  samples: Samples,
   reader: RasterReader,
   layer: RasterLayer,
-  viewport: Viewport,
-): Promise<{image: RgbaImage; window: PixelWindow} | null> {
-  const {geoTransform, style} = layer;
-  const mesh =
-    geoTransform &&
-    createWarpMesh(
-      viewport,
-      createPixelSource(layer.crs, geoTransform, reader, viewport.projection.crs),
-    );
-  if (!mesh) {
-    return null;
-  }
-  const choice = chooseWindow(reader.levels, mesh.sourceBounds, mesh.sourceScale);
-  const {level, window, step, bounds} = choice;
-  // This happens only far above the first zoom level of a sparse tile set.
-  if (!fitsFullScan({width: window.width * step, height: window.height * step})) {
-    return null;
-  }
-  const samples = await readWindow(level, reader, window, step);
+  geoTransform: GeoTransform,
+): DrawnBand {
+  const {mesh, window, bounds} = band;
+  const {style} = layer;
   const colors = colorizeSamples(samples, window, reader, layer);
   const isShaded = reader.colorModel === 'scalar' && style.hasHillshade;
   if (isShaded) {
-    const groundTransform = getGroundTransform(layer, geoTransform, choice);
     applyHillshade(colors, samples, {
       bandCount: reader.bandCount,
-      groundTransform,
+      groundTransform: getGroundTransform(layer, geoTransform, band),
       exaggeration: style.exaggeration,
     });
   }
@@ -72,4 +69,36 @@ export async function drawRaster(
     image: warpImages(mesh, [{...colors, bounds}], isShaded ? 'bilinear' : 'nearest'),
     window: mesh.window,
   };
+}
+
+/** Yields the visible part of a raster from the top, in bands of about `maxPixelCount` pixels. */
+export async function* drawRaster(
+  reader: RasterReader,
+  layer: RasterLayer,
+  viewport: Viewport,
+  maxPixelCount = Infinity,
+): AsyncGenerator<DrawnBand> {
+  const {geoTransform} = layer;
+  const mesh =
+    geoTransform &&
+    createWarpMesh(
+      viewport,
+      createPixelSource(layer.crs, geoTransform, reader, viewport.projection.crs),
+    );
+  if (!mesh) {
+    return;
+  }
+  const frame = {...chooseWindow(reader.levels, mesh.sourceBounds, mesh.sourceScale), mesh};
+  const {level, window, step} = frame;
+  // This happens only far above the first zoom level of a sparse tile set.
+  if (!fitsFullScan({width: window.width * step, height: window.height * step})) {
+    return;
+  }
+  const bands = splitIntoBands(frame, reader.levels[0], maxPixelCount);
+  const readBand = (band: FrameBand) => readWindow(level, reader, band.window, step);
+  for await (const [band, samples] of readAhead(bands, readBand, READ_AHEAD_BAND_COUNT)) {
+    const drawnBand = drawBand(band, samples, reader, layer, geoTransform);
+    releaseBytes(samples);
+    yield drawnBand;
+  }
 }

@@ -108,8 +108,7 @@ function countBytes(batch: QueuedTask[]): number {
   return batch.reduce((sum, {task}) => sum + task.bytes.length, 0);
 }
 
-function flushQueue(): void {
-  const batch = queue.splice(0);
+function runBatch(batch: QueuedTask[]): void {
   if (typeof Worker === 'undefined' || countBytes(batch) < MIN_POOLED_BYTES) {
     batch.forEach(({task, resolve}) => resolve(executeCodecTask(task)));
     return;
@@ -118,6 +117,14 @@ function flushQueue(): void {
     chooseWorker().send(batch);
   } catch (error) {
     batch.forEach(({resolve}) => resolve({errorMessage: getErrorMessage(error)}));
+  }
+}
+
+/** Shares the tasks that did not fill a batch among the workers. */
+function flushQueue(): void {
+  const batchLength = Math.ceil(queue.length / MAX_WORKER_COUNT);
+  while (queue.length > 0) {
+    runBatch(queue.splice(0, batchLength));
   }
 }
 
@@ -133,7 +140,7 @@ export async function runCodecTask<Name extends CodecTaskName>(
   const outcome = await new Promise<CodecOutcome>(resolve => {
     queue.push({task: {name, bytes, options}, resolve});
     if (queue.length >= MAX_BATCH_TASK_COUNT || countBytes(queue) >= MAX_BATCH_BYTES) {
-      flushQueue();
+      runBatch(queue.splice(0));
     } else if (queue.length === 1) {
       queueMicrotask(flushQueue);
     }

@@ -1,16 +1,16 @@
 import {getErrorMessage} from '../../../model/errors/AppError';
 import {
-  decodeCompressedBlock,
-  halveCompressedBlock,
-  subsampleCompressedBlock,
-} from '../../formats/geotiff/blockSamples';
+  decodeTiffBlock,
+  halveTiffBlock,
+  subsampleTiffBlock,
+} from '../../formats/geotiff/blockDecoder';
 import {decodeTile, encodeTile} from '../pyramid/tileCodec';
 
 /** The work that codec workers take: bytes and plain options in, a new typed array out. */
 export const CODEC_TASKS = {
-  decodeCompressedBlock,
-  subsampleCompressedBlock,
-  halveCompressedBlock,
+  decodeTiffBlock,
+  subsampleTiffBlock,
+  halveTiffBlock,
   decodeTile,
   encodeTile,
 };

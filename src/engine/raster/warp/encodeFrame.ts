@@ -15,29 +15,35 @@ const PNG_SIGNATURE_BYTES = 8;
 const PNG_CHUNK_OVERHEAD_BYTES = 12;
 const PNG_IMAGE_CHUNKS = ['IHDR', 'PLTE', 'tRNS', 'IDAT', 'IEND'];
 
+function isOpaque(words: Int32Array, start: number, end: number): boolean {
+  let commonBits = -1;
+  for (let index = start; index < end; index++) {
+    commonBits &= words[index];
+  }
+  return commonBits >>> 24 === 0xff;
+}
+
 /** Returns the smallest window that holds every visible pixel, and whether all of it is opaque. */
 function findVisibleWindow(image: RgbaImage): (PixelWindow & {isOpaque: boolean}) | null {
   const words = getPixelWords(image);
   let [left, top, right, bottom] = [image.width, image.height, 0, 0];
   let opaqueCount = 0;
   for (let row = 0; row < image.height; row++) {
-    let first = -1;
-    let last = -1;
-    for (let column = 0, index = row * image.width; column < image.width; column++, index++) {
-      const alpha = words[index] >>> 24;
-      if (alpha !== 0) {
-        first = first < 0 ? column : first;
-        last = column;
-        opaqueCount += alpha === 0xff ? 1 : 0;
-      }
+    const rowStart = row * image.width;
+    let start = rowStart;
+    let end = rowStart + image.width;
+    while (start < end && words[start] >>> 24 === 0) {
+      start++;
     }
-    if (first >= 0) {
-      [left, top, right, bottom] = [
-        Math.min(left, first),
-        Math.min(top, row),
-        Math.max(right, last + 1),
-        row + 1,
-      ];
+    while (start < end && words[end - 1] >>> 24 === 0) {
+      end--;
+    }
+    if (start < end) {
+      left = Math.min(left, start - rowStart);
+      top = Math.min(top, row);
+      right = Math.max(right, end - rowStart);
+      bottom = row + 1;
+      opaqueCount += isOpaque(words, start, end) ? end - start : 0;
     }
   }
   const [width, height] = [right - left, bottom - top];

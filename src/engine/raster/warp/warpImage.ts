@@ -1,6 +1,8 @@
 import type {Bounds} from '../../../model/geometry';
+import type {Point} from '../../../model/viewport';
 import {RGBA_BAND_COUNT, type RgbaImage} from '../codecs/platformImage';
-import type {WarpCell, WarpMesh} from './warpMesh';
+import type {PixelWindow} from '../readWindow';
+import {areApart, getCellBounds, type WarpCell, type WarpMesh} from './warpMesh';
 
 export type Resampling = 'nearest' | 'bilinear';
 
@@ -62,49 +64,107 @@ export function createRgbaImage(width: number, height: number): RgbaImage {
   return {width, height, pixels: new Uint8ClampedArray(width * height * RGBA_BAND_COUNT)};
 }
 
+/** An image, and how the source space maps to its pixels. */
+interface ImageSampler {
+  pixels: Int32Array;
+  width: number;
+  height: number;
+  isBilinear: boolean;
+  toImage(position: Point): Point;
+  /** In pixels of the image. Nothing is drawn from outside. */
+  clip: Bounds;
+}
+
+function createSampler(
+  image: PlacedImage,
+  sourceBounds: Bounds,
+  resampling: Resampling,
+): ImageSampler {
+  const {width, height, bounds} = image;
+  const toImage = ([x, y]: Point): Point => [
+    ((x - bounds[0]) * width) / (bounds[2] - bounds[0]),
+    ((y - bounds[1]) * height) / (bounds[3] - bounds[1]),
+  ];
+  const [minX, minY] = toImage([sourceBounds[0], sourceBounds[1]]);
+  const [maxX, maxY] = toImage([sourceBounds[2], sourceBounds[3]]);
+  return {
+    pixels: getPixelWords(image),
+    width,
+    height,
+    isBilinear: resampling === 'bilinear',
+    toImage,
+    clip: [Math.max(0, minX), Math.max(0, minY), Math.min(width, maxX), Math.min(height, maxY)],
+  };
+}
+
+function isInside(clip: Bounds, x: number, y: number): boolean {
+  return x >= clip[0] && x < clip[2] && y >= clip[1] && y < clip[3];
+}
+
+/** Fills `count` pixels of `output` from `start`, taking them from (`x`, `y`) on in equal steps. */
+function warpRow(
+  {pixels, width, height, isBilinear, clip}: ImageSampler,
+  output: Int32Array,
+  start: number,
+  count: number,
+  x: number,
+  y: number,
+  stepX: number,
+  stepY: number,
+): void {
+  // The row is a straight line in the image, so its part inside the clip is one run of pixels.
+  let first = 0;
+  let last = count - 1;
+  while (first <= last && !isInside(clip, x + stepX * first, y + stepY * first)) {
+    first++;
+  }
+  while (first < last && !isInside(clip, x + stepX * last, y + stepY * last)) {
+    last--;
+  }
+  if (isBilinear) {
+    for (let column = first; column <= last; column++) {
+      output[start + column] = sampleBilinear(
+        pixels,
+        width,
+        height,
+        x + stepX * column,
+        y + stepY * column,
+      );
+    }
+  } else {
+    for (let column = first; column <= last; column++) {
+      output[start + column] =
+        pixels[((y + stepY * column) | 0) * width + ((x + stepX * column) | 0)];
+    }
+  }
+}
+
 function warpCell(
   cell: WarpCell,
-  {window, sourceBounds}: WarpMesh,
-  image: PlacedImage,
-  isBilinear: boolean,
+  window: PixelWindow,
+  sampler: ImageSampler,
   output: Int32Array,
 ): void {
-  const {width, height, bounds} = image;
-  const toImageX = (x: number) => ((x - bounds[0]) * width) / (bounds[2] - bounds[0]);
-  const toImageY = (y: number) => ((y - bounds[1]) * height) / (bounds[3] - bounds[1]);
-  const minX = Math.max(0, toImageX(sourceBounds[0]));
-  const minY = Math.max(0, toImageY(sourceBounds[1]));
-  const maxX = Math.min(width, toImageX(sourceBounds[2]));
-  const maxY = Math.min(height, toImageY(sourceBounds[3]));
-  const xValues = cell.corners.map(([x]) => toImageX(x));
-  const yValues = cell.corners.map(([, y]) => toImageY(y));
-  if (
-    Math.max(...xValues) < minX ||
-    Math.min(...xValues) > maxX ||
-    Math.max(...yValues) < minY ||
-    Math.min(...yValues) > maxY
-  ) {
-    return;
-  }
-  const pixels = getPixelWords(image);
+  const [topLeft, topRight, bottomLeft, bottomRight] = cell.corners.map(sampler.toImage);
   const columnCount = Math.min(cell.size, window.left + window.width - cell.left);
   const rowCount = Math.min(cell.size, window.top + window.height - cell.top);
   for (let row = 0; row < rowCount; row++) {
     const fraction = (row + 0.5) / cell.size;
-    const leftX = xValues[0] + (xValues[2] - xValues[0]) * fraction;
-    const leftY = yValues[0] + (yValues[2] - yValues[0]) * fraction;
-    const stepX = (xValues[1] + (xValues[3] - xValues[1]) * fraction - leftX) / cell.size;
-    const stepY = (yValues[1] + (yValues[3] - yValues[1]) * fraction - leftY) / cell.size;
+    const leftX = topLeft[0] + (bottomLeft[0] - topLeft[0]) * fraction;
+    const leftY = topLeft[1] + (bottomLeft[1] - topLeft[1]) * fraction;
+    const stepX = (topRight[0] + (bottomRight[0] - topRight[0]) * fraction - leftX) / cell.size;
+    const stepY = (topRight[1] + (bottomRight[1] - topRight[1]) * fraction - leftY) / cell.size;
     const start = (cell.top + row - window.top) * window.width + cell.left - window.left;
-    for (let column = 0; column < columnCount; column++) {
-      const x = leftX + stepX * (column + 0.5);
-      const y = leftY + stepY * (column + 0.5);
-      if (x >= minX && x < maxX && y >= minY && y < maxY) {
-        output[start + column] = isBilinear
-          ? sampleBilinear(pixels, width, height, x, y)
-          : pixels[(y | 0) * width + (x | 0)];
-      }
-    }
+    warpRow(
+      sampler,
+      output,
+      start,
+      columnCount,
+      leftX + stepX / 2,
+      leftY + stepY / 2,
+      stepX,
+      stepY,
+    );
   }
 }
 
@@ -116,10 +176,14 @@ export function warpImages(
 ): RgbaImage {
   const target = createRgbaImage(mesh.window.width, mesh.window.height);
   const output = getPixelWords(target);
+  const cellBounds = mesh.cells.map(cell => getCellBounds(cell));
   for (const image of images) {
-    for (const cell of mesh.cells) {
-      warpCell(cell, mesh, image, resampling === 'bilinear', output);
-    }
+    const sampler = createSampler(image, mesh.sourceBounds, resampling);
+    mesh.cells.forEach((cell, index) => {
+      if (!areApart(cellBounds[index], image.bounds, 0)) {
+        warpCell(cell, mesh.window, sampler, output);
+      }
+    });
   }
   return target;
 }

@@ -6,7 +6,7 @@ import type {PixelWindow} from '../readWindow';
 
 /** The largest error of interpolation within a cell, in output pixels. */
 const MAX_ERROR_PIXELS = 0.125;
-const INITIAL_CELL_PIXELS = 64;
+export const INITIAL_CELL_PIXELS = 64;
 const MIN_CELL_PIXELS = 2;
 /** Centre and edge midpoints, as fractions of a cell. */
 const TEST_FRACTIONS = [
@@ -76,7 +76,7 @@ function measureError(cell: WarpCell, mapping: Mapping): number {
 }
 
 /** Returns the source bounds of the part of a cell that is left of `right` and above `bottom`. */
-function getCellBounds(cell: WarpCell, right = Infinity, bottom = Infinity): Bounds {
+export function getCellBounds(cell: WarpCell, right = Infinity, bottom = Infinity): Bounds {
   const u = Math.min(1, Math.max(0, right - cell.left) / cell.size);
   const v = Math.min(1, Math.max(0, bottom - cell.top) / cell.size);
   const corners = [
@@ -90,7 +90,7 @@ function getCellBounds(cell: WarpCell, right = Infinity, bottom = Infinity): Bou
   return [Math.min(...xValues), Math.min(...yValues), Math.max(...xValues), Math.max(...yValues)];
 }
 
-function areApart(first: Bounds, second: Bounds, margin: number): boolean {
+export function areApart(first: Bounds, second: Bounds, margin: number): boolean {
   return (
     first[0] - margin > second[2] ||
     first[2] + margin < second[0] ||
@@ -166,29 +166,14 @@ function getMedianScale(cells: WarpCell[]): number {
   return scales[scales.length >> 1];
 }
 
-/** Divides a viewport until interpolation is exact enough. Null when the source is not visible. */
-export function createWarpMesh(viewport: Viewport, source: WarpSource): WarpMesh | null {
-  const {pixelRatio} = viewport;
-  const transformer = createTransformer(viewport.projection.crs, source.crs);
-  const mapping: Mapping = (x, y) =>
-    source.toSource(
-      ...transformer.transformPoint(...screenToMap(viewport, [x / pixelRatio, y / pixelRatio])),
-    );
-  const width = Math.round(viewport.width * pixelRatio);
-  const height = Math.round(viewport.height * pixelRatio);
-  const cells: WarpCell[] = [];
-  for (let top = 0; top < height; top += INITIAL_CELL_PIXELS) {
-    for (let left = 0; left < width; left += INITIAL_CELL_PIXELS) {
-      collectCells(left, top, INITIAL_CELL_PIXELS, mapping, source.bounds, cells);
-    }
-  }
+function createMesh(cells: WarpCell[], outputClip: Bounds, sourceClip: Bounds): WarpMesh | null {
   const [left, top, right, bottom] = mergeAndClipBounds(
     cells.map(cell => [cell.left, cell.top, cell.left + cell.size, cell.top + cell.size]),
-    [0, 0, width, height],
+    outputClip,
   );
   const sourceBounds = mergeAndClipBounds(
-    cells.map(cell => getCellBounds(cell, width, height)),
-    source.bounds,
+    cells.map(cell => getCellBounds(cell, outputClip[2], outputClip[3])),
+    sourceClip,
   );
   if (
     !(
@@ -206,4 +191,33 @@ export function createWarpMesh(viewport: Viewport, source: WarpSource): WarpMesh
     sourceBounds,
     sourceScale: getMedianScale(cells),
   };
+}
+
+/** Keeps the output rows from `top` to `bottom`, both multiples of `INITIAL_CELL_PIXELS`. */
+export function cropMesh(mesh: WarpMesh, top: number, bottom: number): WarpMesh | null {
+  const {window} = mesh;
+  return createMesh(
+    mesh.cells.filter(cell => cell.top >= top && cell.top < bottom),
+    [window.left, window.top, window.left + window.width, window.top + window.height],
+    mesh.sourceBounds,
+  );
+}
+
+/** Divides a viewport until interpolation is exact enough. Null when the source is not visible. */
+export function createWarpMesh(viewport: Viewport, source: WarpSource): WarpMesh | null {
+  const {pixelRatio} = viewport;
+  const transformer = createTransformer(viewport.projection.crs, source.crs);
+  const mapping: Mapping = (x, y) =>
+    source.toSource(
+      ...transformer.transformPoint(...screenToMap(viewport, [x / pixelRatio, y / pixelRatio])),
+    );
+  const width = Math.round(viewport.width * pixelRatio);
+  const height = Math.round(viewport.height * pixelRatio);
+  const cells: WarpCell[] = [];
+  for (let top = 0; top < height; top += INITIAL_CELL_PIXELS) {
+    for (let left = 0; left < width; left += INITIAL_CELL_PIXELS) {
+      collectCells(left, top, INITIAL_CELL_PIXELS, mapping, source.bounds, cells);
+    }
+  }
+  return createMesh(cells, [0, 0, width, height], source.bounds);
 }

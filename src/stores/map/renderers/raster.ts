@@ -1,6 +1,7 @@
 import {renderRasterLayer} from '../../../model/protocol/raster';
 import type {RasterLayer} from '../../../model/rasterLayer';
 import type {LayerRenderer} from './LayerRenderer';
+import {requestFeatureFrame} from './requestFeatureFrame';
 
 export const rasterRenderer: LayerRenderer<RasterLayer> = {
   queue: 'raster',
@@ -11,6 +12,8 @@ export const rasterRenderer: LayerRenderer<RasterLayer> = {
     style,
     pyramidPath,
   ],
-  render: (layer, {context, viewport, signal}) =>
-    context.engine.call(renderRasterLayer, {viewport, layer}, {signal}),
+  render(layer, request) {
+    const params = {viewport: request.viewport, layer, sendsParts: request.medium === 'screen'};
+    return requestFeatureFrame(request, renderRasterLayer, params);
+  },
 };
