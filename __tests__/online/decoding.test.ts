@@ -146,3 +146,16 @@ test.each([
 ])('database geometry is read from %s', (_name, value, srid) => {
   expect(parseGeometryValue(value)).toEqual({geometry: {type: 'Point', coordinates: [1, 2]}, srid});
 });
+
+test('a JSON reply that nests 100,000 levels deep is refused', () => {
+  const json = `{"features": [{"properties": {"a": ${'['.repeat(1e5)}${']'.repeat(1e5)}}}]}`;
+  expect(() => parseFeatureCollection(toReply(json))).toThrow(
+    expect.objectContaining({code: 'nestingTooDeep'}),
+  );
+});
+
+test('brackets and escaped quotes in a JSON string are not nesting', () => {
+  const name = `"${'['.repeat(200)}`;
+  const json = JSON.stringify({features: [{geometry: null, properties: {name}}]});
+  expect(parseFeatureCollection(toReply(json)).features[0].properties).toEqual({name});
+});

@@ -140,6 +140,11 @@ describe('georeferencing', () => {
     expect((await openFiles('a.bmp', content)).geoTransform).toBeNull();
   });
 
+  test('a world file that sends a corner to infinity leaves the image unplaced', async () => {
+    const files = {...loadFixture('bitmap.bmp'), 'bitmap.wld': '1e308 0 0 -30 0 0'};
+    expect((await openFiles('bitmap.bmp', files)).geoTransform).toBeNull();
+  });
+
   test('an .aux.xml takes priority over a world file', async () => {
     const auxiliary = '<PAMDataset><GeoTransform>5, 2, 0, 9, 0, -2</GeoTransform></PAMDataset>';
     const content = {...loadFixture('bitmap.bmp'), 'bitmap.bmp.aux.xml': auxiliary};

@@ -1,4 +1,6 @@
+import {stallEngineMethod} from '../../dev/preview/actions/engine';
 import {importQueuedFiles, openSampleWorkspace} from '../../dev/preview/actions/workspace';
+import {countTableRows} from '../../src/model/protocol/table';
 import {withTemporaryFile} from '../shell/steps';
 import {openApp, waitUntil, type AppDriver} from '../support';
 
@@ -53,4 +55,15 @@ test('dragging the scroll thumb to the bottom shows the last row', async () => {
 
 test('"Go to row" shows that row', async () => {
   await goToRow(3210);
+});
+
+test('a search that takes long shows its progress, and the other sections respond', async () => {
+  await app.run(stallEngineMethod, countTableRows.name);
+  await app.tap('Search in the table');
+
+  await app.type('Search in the table', 'point 49');
+
+  await app.waitFor('Reading the rows…');
+  await app.tap('Layers');
+  await app.waitFor('Actions: points');
 });

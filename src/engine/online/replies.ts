@@ -1,6 +1,7 @@
 import type {AppError} from '../../model/errors/AppError';
 import {createServerError, hasErrorCode} from '../../model/online/problems';
 import {decodeText, UTF_8} from '../formats/common/encoding';
+import {createNestingError, MAX_NESTING_DEPTH} from '../formats/common/errors';
 import {LargeInteger} from '../formats/common/FieldCollector';
 import {isLargeInteger} from '../formats/common/fields';
 import {getXmlEncoding, parseXml, type XmlElement} from '../formats/common/xml';
@@ -98,16 +99,38 @@ function reviveLargeInteger(_key: string, value: unknown, context?: {source?: st
   return source && isLargeInteger(source) ? new LargeInteger(source) : value;
 }
 
+/** The readers of geometry and values are recursive. */
+function assertJsonDepth({text, host}: Reply): void {
+  let depth = 0;
+  let isInString = false;
+  for (let index = 0; index < text.length; index++) {
+    const character = text[index];
+    if (character === '\\') {
+      index++;
+    } else if (character === '"') {
+      isInString = !isInString;
+    } else if (!isInString && (character === ']' || character === '}')) {
+      depth--;
+    } else if (!isInString && (character === '[' || character === '{')) {
+      depth++;
+    }
+    if (depth > MAX_NESTING_DEPTH) {
+      throw createNestingError(host);
+    }
+  }
+}
+
 export function parseJsonReply(reply: Reply): Record<string, unknown> {
+  if (!isJson(reply)) {
+    throw createUnexpectedError(reply);
+  }
+  assertJsonDepth(reply);
   try {
     const reviver = LONG_INTEGER_PATTERN.test(reply.text) ? reviveLargeInteger : undefined;
-    if (isJson(reply)) {
-      return JSON.parse(reply.text, reviver);
-    }
+    return JSON.parse(reply.text, reviver);
   } catch {
     throw createServerError('replyCutOff', reply.host);
   }
-  throw createUnexpectedError(reply);
 }
 
 export function parseXmlReply(reply: Reply): XmlElement {

@@ -32,6 +32,8 @@ export type FileLine =
   | {type: 'invalid'};
 
 const ATTRIBUTE_SEPARATOR = / ; (?=\w+=)/;
+/** Far more than any name has. Trimming the dashes of a title takes quadratic time. */
+const MAX_TITLE_LENGTH = 500;
 
 export function parseFileLine(line: string): FileLine {
   const [content, ...pairs] = line.trim().split(ATTRIBUTE_SEPARATOR);
@@ -39,7 +41,7 @@ export function parseFileLine(line: string): FileLine {
     return {type: 'comment'};
   }
   const match = /^"([^"]*)"\s*,?\s*(.*)$/.exec(content);
-  if (!match) {
+  if (!match || match[1].length > MAX_TITLE_LENGTH) {
     return {type: 'invalid'};
   }
   const [, title, definition] = match;

@@ -19,6 +19,8 @@ export const MAX_XML_BYTES = 40 * BYTES_PER_MEGABYTE;
 const PROLOG_BYTES = 256;
 const PROLOG_ENCODING_PATTERN = /^\s*<\?xml[^>]*encoding\s*=\s*["']([^"']+)/;
 const ELEMENT_NODE = 1;
+/** The parser recovers from a malformed tag, slowly, so a file of them is refused. */
+const MAX_MALFORMED_TAG_COUNT = 10_000;
 
 /** Returns the encoding of the byte order mark, else of the prolog, else the detected one. */
 export function getXmlEncoding(source: ByteSource): string {
@@ -41,9 +43,18 @@ export function readXmlFile(source: ByteSource): Document {
 export function parseXml(text: string, fileName: string): Document {
   assertDocumentSize({name: fileName, size: text.length}, MAX_XML_BYTES);
   assertNestingDepth(text, fileName);
+  let malformedTagCount = 0;
+  function countMalformedTags(_level: string, message: string): void {
+    if (
+      message.startsWith('element parse error') &&
+      ++malformedTagCount > MAX_MALFORMED_TAG_COUNT
+    ) {
+      throw new Error(`more than ${MAX_MALFORMED_TAG_COUNT} malformed tags`);
+    }
+  }
   try {
     // Only fatal errors throw. The others, such as `&nbsp;` in a description, lose no element.
-    const parser = new DOMParser({locator: false, onError: () => undefined});
+    const parser = new DOMParser({locator: false, onError: countMalformedTags});
     return parser.parseFromString(text.trimStart(), 'text/xml');
   } catch (error) {
     throw toFileError(error, fileName);

@@ -1,7 +1,7 @@
 import {AppError} from '../../../model/errors/AppError';
 import {BYTES_PER_MEGABYTE} from '../../../model/limits';
 import type {CrsDeclaration} from '../../../model/projections/crs';
-import {isInvertible} from '../../../model/raster/geoTransform';
+import {getRasterBounds, isInvertible} from '../../../model/raster/geoTransform';
 import type {GeoTransform, RasterSize} from '../../../model/raster/geoTransform';
 import type {ColorModel, RasterDataType} from '../../../model/rasterLayer';
 import type {ByteSource} from '../../io/ByteSource';
@@ -113,6 +113,11 @@ function getColorModel({palette, bandCount = 1}: RasterContent): ColorModel {
   return bandCount >= 3 ? 'rgb' : 'scalar';
 }
 
+/** False for a transform that collapses the image, or sends a corner of it to infinity. */
+export function isUsableTransform(transform: GeoTransform, size: RasterSize): boolean {
+  return isInvertible(transform) && getRasterBounds(transform, size).every(Number.isFinite);
+}
+
 function createReader(
   content: RasterContent,
   source: ByteSource,
@@ -135,7 +140,7 @@ function createReader(
     hasAlpha,
     palette,
     noData,
-    geoTransform: geoTransform && isInvertible(geoTransform) ? geoTransform : null,
+    geoTransform: geoTransform && isUsableTransform(geoTransform, levels[0]) ? geoTransform : null,
     crs,
     missingCrsFile: crs ? undefined : replaceExtension(source.name, '.prj'),
     levels,

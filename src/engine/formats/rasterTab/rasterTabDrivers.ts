@@ -3,6 +3,7 @@ import {fitFileControlPoints} from '../../../model/raster/controlPoints';
 import {createDamagedError} from '../common/errors';
 import {getBaseName, getFileName} from '../common/siblings';
 import type {FileSet, FormatDriver, LayerReader} from '../driver';
+import {isUsableTransform} from '../rasterCommon/rasterDriver';
 import {readRasterTable} from './rasterTable';
 
 const registeredImagesByFileSet = new WeakMap<FileSet, Set<string>>();
@@ -47,11 +48,13 @@ async function openRegisteredImage(
   if (image.kind === 'vector') {
     return [image];
   }
+  const transform = fitFileControlPoints(controlPoints);
   return [
     {
       ...image,
       name: getBaseName(name),
-      geoTransform: fitFileControlPoints(controlPoints) ?? image.geoTransform,
+      geoTransform:
+        transform && isUsableTransform(transform, image) ? transform : image.geoTransform,
       crs: coordSys ? {type: 'mapInfo', coordSys} : image.crs,
       missingCrsFile: undefined,
     },

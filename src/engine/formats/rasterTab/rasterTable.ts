@@ -8,7 +8,7 @@ import {findCharsetEncoding} from '../mapinfo/charsets';
 const MAX_TABLE_BYTES = 64 * 1024;
 const NUMBER = String.raw`\s*([-+.\de]+)\s*`;
 const CONTROL_POINT_PATTERN = new RegExp(
-  String.raw`^\s*\(${NUMBER},${NUMBER}\)\s*\(${NUMBER},${NUMBER}\)`,
+  String.raw`^[ \t]*\(${NUMBER},${NUMBER}\)\s*\(${NUMBER},${NUMBER}\)`,
   'gim',
 );
 /** Captures the datum of a projected system: what lies between its projection and its unit. */
@@ -34,10 +34,10 @@ function findImage(tableName: string, imageFileName: string, files: FileSet): st
 }
 
 function readCoordSys(text: string): string | null {
-  const clause = /^\s*(CoordSys\s.+)/im.exec(text)?.[1].trim() ?? null;
+  const clause = /^[ \t]*(CoordSys\s.+)/im.exec(text)?.[1].trim() ?? null;
   const datum = clause && PROJECTED_DATUM_PATTERN.exec(clause)?.[1];
   // Control points in degrees are geographic, whatever projection the image is said to have.
-  return datum && /^\s*Units\s+"degree"/im.test(text)
+  return datum && /^[ \t]*Units\s+"degree"/im.test(text)
     ? `CoordSys Earth Projection 1,${datum}`
     : clause;
 }
@@ -47,14 +47,14 @@ export function readRasterTable(name: string, files: FileSet): RasterTable | nul
   const bytes =
     getExtension(name) === '.tab' ? files.find(name)?.readRange(0, MAX_TABLE_BYTES) : null;
   const asciiText = bytes ? decodeAscii(bytes) : '';
-  if (!bytes || !/^\s*Type\s+"?RASTER/im.test(asciiText)) {
+  if (!bytes || !/^[ \t]*Type\s+"?RASTER/im.test(asciiText)) {
     return null;
   }
   const text = decodeText(
     bytes,
     findCharsetEncoding(/^!charset\s+(\w+)/im.exec(asciiText)?.[1] ?? '') ?? undefined,
   );
-  const imageFileName = /^\s*File\s+"(?:[^"]*[\\/])?([^"]+)"/im.exec(text)?.[1] ?? '';
+  const imageFileName = /^[ \t]*File\s+"(?:[^"]*[\\/])?([^"]+)"/im.exec(text)?.[1] ?? '';
   return {
     imageFileName,
     imageName: findImage(name, imageFileName, files),
