@@ -1,6 +1,7 @@
 import {parseCapabilities} from '../../src/engine/online/capabilities';
 import {parseFeatureCollection} from '../../src/engine/online/featureCollection';
 import {parseFeatureInfo} from '../../src/engine/online/featureInfo';
+import {decodePages} from '../../src/engine/online/featurePages';
 import {projectFeatures} from '../../src/engine/online/projectFeatures';
 import {decodeReply} from '../../src/engine/online/replies';
 import {parseGeometryValue} from '../../src/engine/online/rows';
@@ -158,4 +159,32 @@ test('brackets and escaped quotes in a JSON string are not nesting', () => {
   const name = `"${'['.repeat(200)}`;
   const json = JSON.stringify({features: [{geometry: null, properties: {name}}]});
   expect(parseFeatureCollection(toReply(json)).features[0].properties).toEqual({name});
+});
+
+test('a feature outside the domain of the layer CRS keeps its row and has no geometry', () => {
+  const gml = formatCollection(
+    '<gml:Point srsName="EPSG:4326"><gml:pos>95 95</gml:pos></gml:Point>',
+  );
+  const files = {loadFile: path => createMemorySource(path, new TextEncoder().encode(gml))};
+
+  const [{records}] = decodePages(files, {
+    pages: [{path: 'page', host: 'server'}],
+    decoding: {...DECODING, crs: WEB_MERCATOR},
+  });
+
+  expect(records).toMatchObject([{geometry: null}]);
+});
+
+test('feature info with a position that is not a number names its server', () => {
+  const gml = formatCollection('<gml:Point><gml:pos>37 x</gml:pos></gml:Point>');
+  expect(() => parseFeatureInfo(toReply(gml))).toThrow(
+    expect.objectContaining({code: 'replyUnexpected', parameters: {host: 'server'}}),
+  );
+});
+
+test('a layer whose declared extent is infinite has none', () => {
+  const xml = `<WMT_MS_Capabilities><Capability><Layer>
+    <LatLonBoundingBox minx="37" miny="55" maxx="38" maxy="1e999"/>
+    </Layer></Capability></WMT_MS_Capabilities>`;
+  expect(parseCapabilities(toReply(xml), 'wms').layers[0].bounds).toBeNull();
 });

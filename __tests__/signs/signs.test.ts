@@ -74,6 +74,7 @@ test.each([
   ['text', '<text>A</text>'],
   ['a gradient', '<rect width="5" height="5" fill="url(#g)"/>'],
   ['a coordinate that is not finite', '<path d="M0 0L1e999 5"/>'],
+  ['a stroke width that is not finite', '<path d="M0 0H5" stroke="red" stroke-width="1e999"/>'],
   ['markup in path data', '<path d="M0 0&quot;/&gt;"/>'],
 ])('a file with %s is refused by name', (_name, content) => {
   expect(() => compileSvg(content)).toThrow(

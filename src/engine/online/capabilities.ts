@@ -32,7 +32,7 @@ function rankFormats(formats: string[], patterns: RegExp[]): string[] {
 
 function toBounds(texts: (string | null)[]): Bounds | null {
   const [west, south, east, north] = texts.map(text => Number.parseFloat(text ?? ''));
-  return Number.isFinite(west + east) && south <= north
+  return Number.isFinite(west + south + east + north) && south <= north
     ? [west, south, east < west ? east + 360 : east, north]
     : null;
 }

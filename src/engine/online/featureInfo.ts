@@ -2,6 +2,7 @@ import type {FeatureInfo} from '../../model/protocol/online';
 import {getChildElements, type XmlElement} from '../formats/common/xml';
 import {listGmlMembers, parseFeatureCollection, readGmlFeature} from './featureCollection';
 import {
+  createUnexpectedError,
   findServiceException,
   isJson,
   isWebPage,
@@ -48,7 +49,11 @@ export function parseFeatureInfo(reply: Reply): FeatureInfo {
   }
   const isMarkup = reply.text.startsWith('<');
   if (isMarkup && !isWebPage(reply) && /^<\?xml|xmlns/.test(reply.text)) {
-    return describeProperties(listXmlRecords(parseXmlReply(reply)));
+    try {
+      return describeProperties(listXmlRecords(parseXmlReply(reply)));
+    } catch (error) {
+      throw error instanceof TypeError ? createUnexpectedError(reply) : error;
+    }
   }
   const text = isMarkup ? stripMarkup(reply.text) : reply.text;
   return {records: [], text: text.slice(0, MAX_INFO_TEXT_LENGTH)};

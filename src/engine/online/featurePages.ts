@@ -1,4 +1,5 @@
 import {AppError, getErrorMessage} from '../../model/errors/AppError';
+import {getGeometryBounds} from '../../model/geometryParts';
 import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import {ROW_COUNT_COLUMN} from '../../model/online/connection';
 import {createServerError} from '../../model/online/problems';
@@ -41,6 +42,12 @@ export function loadReply(files: FileAccess, {path, host}: ReplyFile): Reply {
   return decodeReply(files.loadFile(path), host);
 }
 
+/** A position outside the domain of the layer CRS is NaN. Its feature keeps only its attributes. */
+function removeNonFiniteGeometry(record: FeatureRecord): FeatureRecord {
+  const bounds = record.geometry && getGeometryBounds(record.geometry);
+  return !bounds || bounds.every(Number.isFinite) ? record : {...record, geometry: null};
+}
+
 function decodeServicePage(
   files: FileAccess,
   reply: Reply,
@@ -50,7 +57,7 @@ function decodeServicePage(
   const {format, features, matchedCount} = collection;
   const keys = features.map(feature => feature.id ?? JSON.stringify(feature));
   return {
-    records: projectFeatures(collection, decoding, files),
+    records: projectFeatures(collection, decoding, files).map(removeNonFiniteGeometry),
     keys,
     matchedCount,
     isUntyped: format === 'gml',
@@ -73,7 +80,7 @@ function decodeRowPage(
     ),
   }));
   const matchedCount = countIndex < 0 ? null : Number(rows[0]?.[countIndex] ?? 0);
-  return {records, keys: [], matchedCount, isUntyped: false};
+  return {records: records.map(removeNonFiniteGeometry), keys: [], matchedCount, isUntyped: false};
 }
 
 function decodePage(files: FileAccess, file: ReplyFile, decoding: FeatureDecoding): FeaturePage {

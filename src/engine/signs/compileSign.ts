@@ -86,6 +86,16 @@ function readViewBox(root: XmlElement): number[] {
   return viewBox;
 }
 
+/** Native drawing code throws on such a number, and JSON would store it as null. */
+function assertFiniteNumbers(sign: Sign): void {
+  JSON.stringify(sign, (property, value) => {
+    if (typeof value === 'number' && !Number.isFinite(value)) {
+      throw new Error(`a number is not finite: property=${property}`);
+    }
+    return value;
+  });
+}
+
 function readSign(root: XmlElement, code: string, defaultName: string): Sign {
   const [left, top, width, height] = readViewBox(root);
   const [anchorX = left + width / 2, anchorY = top + height / 2] = parseNumberList(
@@ -116,7 +126,9 @@ function readSign(root: XmlElement, code: string, defaultName: string): Sign {
     getChildElements(root, 'title').find(title => title.getAttribute('xml:lang') === language)
       ?.textContent || defaultName;
   const style = STYLE_FACTORIES[kind]({code, color, shapes, graphic}, root);
-  return {code, kind, name: {en: getTitle('en'), ru: getTitle('ru')}, graphic, style};
+  const sign = {code, kind, name: {en: getTitle('en'), ru: getTitle('ru')}, graphic, style};
+  assertFiniteNumbers(sign);
+  return sign;
 }
 
 /** The sign's code is `<catalogId>/<file name without extension>`. */
