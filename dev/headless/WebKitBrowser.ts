@@ -16,6 +16,7 @@ async function waitForExit(child: ChildProcess): Promise<void> {
 
 /** WebKitGTK on a virtual display. It stands in for the WKWebView of iOS. */
 export class WebKitBrowser implements WebViewBrowser {
+  readonly isWebKit = true;
   private readonly webViews: HeadlessWebView[] = [];
 
   private constructor(private readonly xServer: ChildProcess, private readonly display: string) {}

@@ -12,6 +12,7 @@ export interface WebViewListeners {
 
 /** A web engine that loads file URLs with the file access and the string bridge of the phone. */
 export interface WebViewBrowser {
+  readonly isWebKit?: boolean;
   openWebView(url: string, listeners: WebViewListeners): Promise<HeadlessWebView>;
   close(): Promise<void>;
 }

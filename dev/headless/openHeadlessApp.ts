@@ -35,6 +35,7 @@ export class HeadlessApp<Browser extends WebViewBrowser = ChromiumBrowser> {
     this.services = createNodeServices(this.dataDirectory, {
       engineDirectory: ENGINE_BUILD_DIRECTORY,
     });
+    Object.assign(this.services.files, {isLoadedByWebKit: this.browser.isWebKit});
     this.options.prepareServices?.(this.services);
     const services: AppServices = {...this.services, WebView: () => null, BaseMap: null};
     this.context = createAppContext(services);

@@ -1,4 +1,7 @@
 import {readdirSync, readFileSync} from 'node:fs';
+import {setFlagsFromString} from 'node:v8';
+import {runInNewContext} from 'node:vm';
+import {BYTES_PER_MEGABYTE} from '../../src/model/limits';
 
 const SAMPLE_INTERVAL_MS = 100;
 const KILOBYTES_PER_MEGABYTE = 1024;
@@ -10,6 +13,8 @@ export interface MemoryUse {
   engineMegabytes: number;
   /** Of all of the browser's processes, some of which hold files on their way to the page. */
   browserMegabytes: number;
+  /** Of this process, which runs the app's stores and storage. */
+  appMegabytes: number;
 }
 
 /** Returns the empty string for a process that has ended meanwhile. */
@@ -43,9 +48,10 @@ function readMegabytes(processId: string): number {
   return [...sizes].reduce((sum, [, size]) => sum + Number(size), 0) / KILOBYTES_PER_MEGABYTE;
 }
 
-/** Reads the present use of this process's descendants. Linux only. */
-function readMemoryUse(): MemoryUse {
-  const use = {engineMegabytes: 0, browserMegabytes: 0};
+/** Reads the present use of this process and its descendants. Linux only. */
+export function readMemoryUse(): MemoryUse {
+  const appMegabytes = Math.round(readMegabytes(String(process.pid)));
+  const use = {engineMegabytes: 0, browserMegabytes: 0, appMegabytes};
   for (const processId of listDescendants()) {
     const commandLine = readProcessFile(`/proc/${processId}/cmdline`);
     const megabytes = /chrom|WebKit/.test(commandLine) ? Math.round(readMegabytes(processId)) : 0;
@@ -59,9 +65,10 @@ function readMemoryUse(): MemoryUse {
 
 /** Returns the highest use while `run` lasts. */
 export async function measurePeakMemory(run: () => Promise<unknown>): Promise<MemoryUse> {
-  const peak = {engineMegabytes: 0, browserMegabytes: 0};
+  const peak = {engineMegabytes: 0, browserMegabytes: 0, appMegabytes: 0};
   function takeSample(): void {
-    const {engineMegabytes, browserMegabytes} = readMemoryUse();
+    const {engineMegabytes, browserMegabytes, appMegabytes} = readMemoryUse();
+    peak.appMegabytes = Math.max(peak.appMegabytes, appMegabytes);
     peak.engineMegabytes = Math.max(peak.engineMegabytes, engineMegabytes);
     peak.browserMegabytes = Math.max(peak.browserMegabytes, browserMegabytes);
   }
@@ -69,4 +76,11 @@ export async function measurePeakMemory(run: () => Promise<unknown>): Promise<Me
   await run().finally(() => clearInterval(timer));
   takeSample();
   return peak;
+}
+
+/** Returns the size of this process's reachable JavaScript objects. */
+export function measureAppHeapMegabytes(): number {
+  setFlagsFromString('--expose-gc');
+  runInNewContext('gc')();
+  return process.memoryUsage().heapUsed / BYTES_PER_MEGABYTE;
 }

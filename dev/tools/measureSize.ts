@@ -22,12 +22,14 @@ const launchers: Record<string, () => Promise<WebViewBrowser>> = {
 async function runScenario(browserName: string, name: string, dataDirectory: string) {
   async function measureStep(stepName: string, run: () => Promise<unknown>): Promise<void> {
     const startTime = performance.now();
-    const {engineMegabytes, browserMegabytes} = await measurePeakMemory(run);
+    const {engineMegabytes, browserMegabytes, appMegabytes} = await measurePeakMemory(run);
     const seconds = ((performance.now() - startTime) / 1000).toFixed(1);
     const isOverLimit = engineMegabytes > MAX_ENGINE_MEGABYTES;
     console.log(
       `${browserName} ${name}, ${stepName}: ${seconds} s, engine ${engineMegabytes} MB, ` +
-        `browser ${browserMegabytes} MB${isOverLimit ? ', OVER THE LIMIT' : ''}`,
+        `browser ${browserMegabytes} MB, app ${appMegabytes} MB${
+          isOverLimit ? ', OVER THE LIMIT' : ''
+        }`,
     );
     if (isOverLimit) {
       process.exitCode = 1;

@@ -10,6 +10,8 @@ export interface DirectoryEntry {
 
 /** Every `path` is relative to the app's data directory. Writes need the parent directory. */
 export interface FileSystem {
+  /** True where the WebView that loads these files is WebKit, as on iOS. */
+  readonly isLoadedByWebKit?: boolean;
   /** For SQL `ATTACH`. It changes between app updates, so it is never stored. */
   getAbsolutePath(path: string): string;
   /** The address at which a WebView or an Image loads the file. `''` gives the root, ending in `/`. */

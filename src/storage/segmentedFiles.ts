@@ -3,8 +3,10 @@ import {getSegmentPath} from '../model/paths';
 import type {StoredFile} from '../model/source';
 import type {FileSystem} from '../services/fileSystem';
 
-/** WebKit loads a file whole and ignores ranges, so the engine reads a larger one by segment. */
+/** A WebView loads a file whole and ignores ranges, so the engine reads a larger one by segment. */
 const MAX_WHOLE_FILE_BYTES = 100 * BYTES_PER_MEGABYTE;
+/** WebKit holds four copies of a file while it loads it. */
+const MAX_WHOLE_FILE_BYTES_IN_WEBKIT = 24 * BYTES_PER_MEGABYTE;
 const SEGMENT_BYTES = 4 * BYTES_PER_MEGABYTE;
 
 /** Replaces a large file with its segments; returns a small one as it is. */
@@ -13,7 +15,8 @@ export async function splitLargeFile(
   file: StoredFile,
   onProgress?: (fraction: number) => void,
 ): Promise<StoredFile> {
-  if (file.size <= MAX_WHOLE_FILE_BYTES) {
+  const maxSize = files.isLoadedByWebKit ? MAX_WHOLE_FILE_BYTES_IN_WEBKIT : MAX_WHOLE_FILE_BYTES;
+  if (file.size <= maxSize) {
     return file;
   }
   for (let offset = 0; offset < file.size; offset += SEGMENT_BYTES) {

@@ -1,3 +1,4 @@
+import type {BlockSource} from '../io/blockSource';
 import type {ByteSource} from '../io/ByteSource';
 import {releaseBytes} from '../io/releaseBytes';
 
@@ -13,19 +14,20 @@ export class OverlayFile {
   size: number;
   private readonly blocks = new Map<number, Uint8Array>();
 
-  constructor(private readonly base: ByteSource | null) {
+  constructor(private readonly base: ByteSource | BlockSource | null) {
     this.size = base?.size ?? 0;
   }
 
   /** Fills `target` from `offset`, with zeros past the end of the file. */
   read(target: Uint8Array, offset: number): void {
     forEachBlock(offset, target.length, (blockIndex, blockOffset, start, length) => {
-      const bytes =
-        this.blocks.get(blockIndex)?.subarray(blockOffset, blockOffset + length) ??
-        this.base?.readRange(offset + start, length) ??
-        [];
-      target.set(bytes, start);
-      target.fill(0, start + bytes.length, start + length);
+      const piece = target.subarray(start, start + length);
+      const block = this.blocks.get(blockIndex);
+      if (block) {
+        piece.set(block.subarray(blockOffset, blockOffset + length));
+      } else {
+        piece.fill(0, this.readBase(piece, offset + start));
+      }
     });
   }
 
@@ -62,6 +64,16 @@ export class OverlayFile {
       this.read(chunk, offset);
       yield chunk;
     }
+  }
+
+  /** Returns the number of bytes that the base has at `offset`. */
+  private readBase(target: Uint8Array, offset: number): number {
+    if (this.base && 'readInto' in this.base) {
+      return this.base.readInto(target, offset);
+    }
+    const bytes = this.base?.readRange(offset, target.length) ?? [];
+    target.set(bytes);
+    return bytes.length;
   }
 }
 

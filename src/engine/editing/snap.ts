@@ -38,6 +38,7 @@ export async function findSnap(
   {crs, excluded, ...probe}: MapProbe & {crs: Crs; excluded: Selection},
 ): Promise<SnapPoint | null> {
   const candidates = (await loadShownFeatures(context, probe.scale))
+    .filter(({store}) => store.hasExactVertices())
     .flatMap(features => listCandidates(features, probe, createIdTest(excluded[features.layer.id])))
     .filter(({distanceDp}) => distanceDp <= SNAP_RADIUS_DP)
     .sort((first, second) => first.distanceDp - second.distanceDp);

@@ -48,6 +48,8 @@ export interface VectorReader extends ReaderBase {
    * the empty `store`, to which each feature must be added before the next is read.
    */
   readPackedFeatures?(store: GeometryStore): Iterable<SourceFeature<Geometry | PackedPart | null>>;
+  /** The features with attributes, with XY geometry packed where it can be, for the snapshot. */
+  readPackedRows?(): Iterable<SourceFeature<Geometry | PackedPart | null>>;
 }
 
 export type LayerReader = VectorReader | (ReaderBase & RasterReader);

@@ -30,7 +30,7 @@ export const importHandlers = [
     return readDataset(source.entry, () =>
       writeLayerSnapshot(context, directory, {
         fields: reader.fields,
-        features: reader.readFeatures({withAttributes: true}),
+        features: reader.readPackedRows?.() ?? reader.readFeatures({withAttributes: true}),
         estimatedCount: reader.estimatedCount,
       }),
     );

@@ -1,3 +1,5 @@
+import {AppError} from '../../model/errors/AppError';
+import {MAX_FEATURE_COUNT} from '../../model/limits';
 import type {FileSource} from '../../model/source';
 import type {FeatureStyle} from '../../model/style';
 import type {VectorReader} from '../formats/driver';
@@ -9,6 +11,16 @@ import {StyleRegistry} from './StyleRegistry';
 
 const PROGRESS_INTERVAL_FEATURES = 1024;
 
+function assertFeatureCount(fileName: string, featureCount: number): void {
+  if (featureCount > MAX_FEATURE_COUNT) {
+    throw new AppError(
+      'tooManyFeatures',
+      `too many features: name=${fileName}, featureCount=${featureCount}, limit=${MAX_FEATURE_COUNT}`,
+      {fileName, limit: MAX_FEATURE_COUNT},
+    );
+  }
+}
+
 /** Reads what the map needs from a source file. Feature and style ids equal the snapshot's. */
 export async function readSourceGeometry(
   files: FileAccess,
@@ -16,12 +28,16 @@ export async function readSourceGeometry(
   reportProgress?: (fraction: number) => void,
 ): Promise<{reader: VectorReader; store: GeometryStore; styles: Record<string, FeatureStyle>}> {
   const reader = await openVectorSource(files, source);
+  assertFeatureCount(source.entry, reader.estimatedCount);
   const store = createGeometryStore(source.files.reduce((sum, {size}) => sum + size, 0));
+  store.reserveFeatures(reader.estimatedCount);
   const registry = new StyleRegistry();
   await readDataset(source.entry, () => {
     const features =
       reader.readPackedFeatures?.(store) ?? reader.readFeatures({withAttributes: false});
     for (const {geometry, style, textObject} of features) {
+      // A MIF without its MID has no estimate.
+      assertFeatureCount(source.entry, store.count + 1);
       store.setFeature(store.count + 1, {
         geometry,
         styleId: registry.getStyleId(style),

@@ -7,17 +7,18 @@ import {
   SNAPSHOT_TABLE,
   type TableShape,
 } from '../../model/featureTable';
-import {createEmptyExtent, extendExtent} from '../../model/geometryParts';
+import type {Geometry} from '../../model/geometry';
 import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import type {LayerContent, SnapshotPart} from '../../model/protocol/import';
 import type {StoredFile} from '../../model/source';
-import {WkbEncoder} from '../../model/wkb/encodeWkb';
 import {LayerDatabase} from '../database/LayerDatabase';
 import {loadSqlite} from '../database/sqlite';
 import type {Statement} from '../database/Statement';
 import type {SourceFeature} from '../formats/driver';
 import type {EngineContext} from '../runtime/EngineContext';
 import {MAX_CHUNK_BYTES} from '../runtime/FileWriter';
+import type {PackedPart} from '../store/PackedGeometries';
+import {GeometryEncoder} from './GeometryEncoder';
 import {StyleRegistry} from './StyleRegistry';
 
 /** A larger layer is written as several parts, each built in memory while the last is sent. */
@@ -28,9 +29,11 @@ const BUILD_SHARE = 0.5;
 const BUILD_SLICE_MS = 12;
 const PROGRESS_INTERVAL_FEATURES = 256;
 
+type InputFeature = SourceFeature<Geometry | PackedPart | null>;
+
 interface SnapshotInput {
   fields: FieldDefinition[];
-  features: Iterable<SourceFeature>;
+  features: Iterable<InputFeature>;
   /** When given, progress is reported against it. */
   estimatedCount?: number;
 }
@@ -43,9 +46,12 @@ class PartBuilder {
   private readonly attributeDatabase: LayerDatabase;
   private readonly insertAttributes: Statement;
   private readonly insertGeometry: Statement;
-  private readonly encoder = new WkbEncoder();
 
-  constructor(readonly database: LayerDatabase, private readonly shape: TableShape) {
+  constructor(
+    readonly database: LayerDatabase,
+    private readonly shape: TableShape,
+    private readonly encoder: GeometryEncoder,
+  ) {
     const columns = ['fid', 'style_id', 'text_object', ...getAttributeColumns(shape.columnCount)];
     this.attributeDatabase = new LayerDatabase(database.sqlite, null, shape);
     for (const {connection} of [database, this.attributeDatabase]) {
@@ -60,7 +66,7 @@ class PartBuilder {
     );
   }
 
-  insert(featureId: number, feature: SourceFeature, styleId: string | null): void {
+  insert(featureId: number, feature: InputFeature, styleId: string | null): void {
     const {insertAttributes, insertGeometry} = this;
     insertAttributes.bind(1, featureId);
     insertAttributes.bind(2, styleId);
@@ -109,9 +115,10 @@ export async function writeLayerSnapshot(
   const sqlite = await loadSqlite();
   const shape = createTableShape(fields);
   const registry = new StyleRegistry();
-  const extent = createEmptyExtent();
+  const encoder = new GeometryEncoder();
   const partWrites: Promise<StoredFile>[] = [];
-  const createBuilder = () => new PartBuilder(new LayerDatabase(sqlite, null, shape), shape);
+  const createBuilder = () =>
+    new PartBuilder(new LayerDatabase(sqlite, null, shape), shape, encoder);
   let builder = createBuilder();
   let featureCount = 0;
   let sentCount = 0;
@@ -170,9 +177,6 @@ export async function writeLayerSnapshot(
         Promise.allSettled([sending]);
       }
       builder.insert(++featureCount, feature, registry.getStyleId(feature.style));
-      if (feature.geometry) {
-        extendExtent(extent, feature.geometry);
-      }
       if (featureCount % PROGRESS_INTERVAL_FEATURES === 0) {
         reportProgress();
       }
@@ -190,5 +194,5 @@ export async function writeLayerSnapshot(
   }
   await sendPart(builder);
   const parts = await Promise.all(partWrites);
-  return {...extent, fields, featureCount, styles: registry.styles, parts};
+  return {...encoder.extent, fields, featureCount, styles: registry.styles, parts};
 }

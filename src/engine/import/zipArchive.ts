@@ -3,9 +3,11 @@ import {buf as computeCrc32} from 'crc-32';
 import {Inflate} from 'fflate';
 import {AppError, getErrorMessage} from '../../model/errors/AppError';
 import {assertFileSize} from '../../model/fileSize';
+import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import {createDamagedError} from '../formats/common/errors';
 import {createBlockSource} from '../io/blockSource';
 import type {ByteSource} from '../io/ByteSource';
+import {createStreamSource, drainStream} from '../io/streamSource';
 
 const END_RECORD = {signature: 0x06054b50, size: 22, entryCount: 10, directoryOffset: 16};
 const DIRECTORY_ENTRY = {
@@ -27,6 +29,8 @@ const METHOD = {stored: 0, deflate: 8};
 const ENCRYPTED_FLAG = 1;
 /** Deflate expands at most 1,032 times, so one step never unpacks more than 68 MB. */
 const INFLATE_STEP_BYTES = 65536;
+/** A larger member is unpacked again for each scan, which takes longer but little memory. */
+const MAX_WHOLE_MEMBER_BYTES = 100 * BYTES_PER_MEGABYTE;
 
 /** The resource forks that macOS adds look like datasets. */
 const IGNORED_MEMBER_PATTERN = /(^|\/)(__MACOSX\/|\._)|\/$/;
@@ -96,7 +100,7 @@ function readDirectory(archive: ByteSource): Member[] {
   return members;
 }
 
-function unpackMember(archive: ByteSource, member: Member): Uint8Array {
+function* unpackMember(archive: ByteSource, member: Member): Generator<Uint8Array> {
   if (member.isEncrypted || !Object.values(METHOD).includes(member.method)) {
     throw new Error(`member is encrypted or not deflated: method=${member.method}`);
   }
@@ -106,13 +110,17 @@ function unpackMember(archive: ByteSource, member: Member): Uint8Array {
     LOCAL_HEADER.size +
     header.getUint16(LOCAL_HEADER.nameLength, true) +
     header.getUint16(LOCAL_HEADER.extraLength, true);
-  const bytes = new Uint8Array(member.unpackedSize);
+  const pieces: Uint8Array[] = [];
   let length = 0;
-  // `set` throws when the member unpacks to more than it declares.
-  const append = (chunk: Uint8Array) => {
-    bytes.set(chunk, length);
-    length += chunk.length;
-  };
+  let crc = 0;
+  function append(piece: Uint8Array): void {
+    length += piece.length;
+    if (length > member.unpackedSize) {
+      throw new Error(`member is larger than it declares: unpackedSize=${member.unpackedSize}`);
+    }
+    crc = computeCrc32(piece, crc);
+    pieces.push(piece);
+  }
   const inflate = new Inflate(append);
   const packedSize = Math.min(member.packedSize, archive.size);
   for (let offset = 0; offset < packedSize; offset += INFLATE_STEP_BYTES) {
@@ -123,11 +131,36 @@ function unpackMember(archive: ByteSource, member: Member): Uint8Array {
     } else {
       inflate.push(chunk, offset + stepSize === packedSize);
     }
+    yield* pieces.splice(0);
   }
-  if (length !== member.unpackedSize || computeCrc32(bytes) !== member.crc) {
+  if (length !== member.unpackedSize || crc !== member.crc) {
     throw new Error('checksum mismatch');
   }
-  return bytes;
+}
+
+function openMember(archive: ByteSource, member: Member, name: string): ByteSource {
+  const size = member.unpackedSize;
+  function* openStream(): Generator<Uint8Array> {
+    try {
+      yield* unpackMember(archive, member);
+    } catch (error) {
+      throw createDamagedError(name, getErrorMessage(error));
+    }
+  }
+  if (size > MAX_WHOLE_MEMBER_BYTES) {
+    return createStreamSource(name, size, openStream);
+  }
+  return createBlockSource({
+    name,
+    size,
+    blockSize: size,
+    cachedBlockCount: 1,
+    readBlock() {
+      const bytes = new Uint8Array(size);
+      drainStream(openStream, bytes);
+      return bytes;
+    },
+  });
 }
 
 /** Returns the members, named `<archive name>/<path>`. Each is unpacked on its first read. */
@@ -142,18 +175,6 @@ export function listArchiveMembers(archive: ByteSource): ByteSource[] {
       });
     }
     assertFileSize(name, member.unpackedSize);
-    return createBlockSource({
-      name,
-      size: member.unpackedSize,
-      blockSize: member.unpackedSize,
-      cachedBlockCount: 1,
-      readBlock() {
-        try {
-          return unpackMember(archive, member);
-        } catch (error) {
-          throw createDamagedError(name, getErrorMessage(error));
-        }
-      },
-    });
+    return openMember(archive, member, name);
   });
 }

@@ -11,8 +11,13 @@ interface BlockSourceOptions {
   releasesBlocks?: boolean;
 }
 
+export interface BlockSource extends ByteSource {
+  /** Like `readRange`, but writes into `target` and allocates nothing. Returns the byte count. */
+  readInto(target: Uint8Array, offset: number): number;
+}
+
 /** Serves ranges from fixed-size blocks, keeping the most recently used ones. */
-export function createBlockSource(options: BlockSourceOptions): ByteSource {
+export function createBlockSource(options: BlockSourceOptions): BlockSource {
   const {name, size, blockSize, cachedBlockCount, readBlock, releasesBlocks} = options;
   const blocks = new Map<number, Uint8Array>();
   let lastIndex = -1;
@@ -52,6 +57,14 @@ export function createBlockSource(options: BlockSourceOptions): ByteSource {
     return getBlock(blockIndex).subarray(offset - blockStart, end - blockStart);
   }
 
+  function readInto(target: Uint8Array, offset: number): number {
+    const end = Math.min(offset + target.length, size);
+    for (let start = offset; start < end; start += blockSize - (start % blockSize)) {
+      target.set(readWithinBlock(start, end), start - offset);
+    }
+    return Math.max(0, end - offset);
+  }
+
   function readRange(offset: number, length: number): Uint8Array {
     const end = Math.min(offset + length, size);
     if (!(offset >= 0 && offset < end)) {
@@ -62,11 +75,9 @@ export function createBlockSource(options: BlockSourceOptions): ByteSource {
       return releasesBlocks ? head.slice() : head;
     }
     const bytes = new Uint8Array(end - offset);
-    for (let start = offset; start < end; start += blockSize - (start % blockSize)) {
-      bytes.set(readWithinBlock(start, end), start - offset);
-    }
+    readInto(bytes, offset);
     return bytes;
   }
 
-  return {name, size, readRange};
+  return {name, size, readRange, readInto};
 }

@@ -44,6 +44,16 @@ function assertSize(fileName: string, size: number, expectedSize: number): void 
   }
 }
 
+/**
+ * Chromium keeps two copies of an `arraybuffer` response until a full garbage collection. WebKit
+ * does not, and takes ten times as long to pass a Blob through its network process.
+ */
+function loadSegment(url: URL, fileName: string): ArrayBuffer {
+  return navigator.userAgent.includes('Chrome/')
+    ? new FileReaderSync().readAsArrayBuffer(loadUrl(url, 'blob', fileName) as Blob)
+    : (loadUrl(url, 'arraybuffer', fileName) as ArrayBuffer);
+}
+
 function openSegmentedFile(file: StoredFile, segmentSize: number, dataUrl: URL): ByteSource {
   return createBlockSource({
     name: file.name,
@@ -53,10 +63,9 @@ function openSegmentedFile(file: StoredFile, segmentSize: number, dataUrl: URL):
     releasesBlocks: true,
     readBlock(index) {
       const url = resolvePath(getSegmentPath(file.path, index), dataUrl);
-      // Chromium keeps two copies of an `arraybuffer` response until a full garbage collection.
-      const blob = loadUrl(url, 'blob', file.name) as Blob;
-      assertSize(file.name, blob.size, Math.min(segmentSize, file.size - index * segmentSize));
-      return new Uint8Array(new FileReaderSync().readAsArrayBuffer(blob));
+      const bytes = new Uint8Array(loadSegment(url, file.name));
+      assertSize(file.name, bytes.length, Math.min(segmentSize, file.size - index * segmentSize));
+      return bytes;
     },
   });
 }

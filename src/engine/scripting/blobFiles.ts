@@ -18,6 +18,7 @@ function openBlob(name: string, blob: Blob | undefined): ByteSource {
     size: blob.size,
     blockSize: BLOCK_SIZE,
     cachedBlockCount: CACHED_BLOCK_COUNT,
+    releasesBlocks: true,
     readBlock: index =>
       new Uint8Array(
         new FileReaderSync().readAsArrayBuffer(

@@ -31,8 +31,15 @@ export class CompactGeometryStore extends GeometryStore {
     return [...super.getBuffers(), this.steps.buffer, this.stepStarts.buffer];
   }
 
+  override reserveFeatures(featureCount: number): void {
+    super.reserveFeatures(featureCount);
+    this.stepStarts = ensureCapacity(this.stepStarts, this.vertexStarts.length);
+  }
+
   override reserveVertices(vertexCount: number): void {
-    this.steps = ensureCapacity(this.steps, (this.stepStarts[this.partCount] + vertexCount) * 2);
+    if (this.keepsSteps) {
+      this.steps = ensureCapacity(this.steps, (this.stepStarts[this.partCount] + vertexCount) * 2);
+    }
   }
 
   override countVertices(index: number): number {

@@ -4,10 +4,12 @@ import type {Bounds, Geometry} from '../../model/geometry';
 import {forEachPart, GEOMETRY_KIND_BY_PART, type GeometryExtent} from '../../model/geometryParts';
 import {appendWkbParts} from './appendWkbParts';
 import {assembleGeometry} from './assembleGeometry';
-import {PackedGeometries, type PackedPart} from './PackedGeometries';
+import {ensureCapacity, PackedGeometries, type PackedPart} from './PackedGeometries';
 
 /** The index is rebuilt once a linear scan of this many edited features would be needed. */
 const MAX_UNINDEXED_COUNT = 2000;
+/** Spare room, so that the first edits of a large layer copy none of its arrays. */
+const SPARE_CAPACITY_SHARE = 0.02;
 
 /** What the map needs of one feature. The geometry may be little-endian ISO WKB. */
 export interface StoreEntry {
@@ -48,6 +50,17 @@ export class GeometryStore extends PackedGeometries {
 
   isDeleted(index: number): boolean {
     return this.deletedIndexes.has(index);
+  }
+
+  /** Makes room for this many features of one part. Growing would leave copies behind. */
+  reserveFeatures(featureCount: number): void {
+    const capacity = Math.ceil(featureCount * (1 + SPARE_CAPACITY_SHARE));
+    this.featureIds = ensureCapacity(this.featureIds, capacity);
+    this.partStarts = ensureCapacity(this.partStarts, capacity);
+    this.partEnds = ensureCapacity(this.partEnds, capacity);
+    this.featureBounds = ensureCapacity(this.featureBounds, capacity * 4);
+    this.partKinds = ensureCapacity(this.partKinds, capacity);
+    this.vertexStarts = ensureCapacity(this.vertexStarts, this.partKinds.length + 1);
   }
 
   /** Adds the feature, or replaces the one with this id. */
@@ -92,8 +105,13 @@ export class GeometryStore extends PackedGeometries {
       featureBounds[index * 4 + 2] >= minX &&
       featureBounds[index * 4 + 3] >= minY &&
       this.partStarts[index] < this.partEnds[index];
-    const indexes = spatialIndex.search(minX, minY, maxX, maxY, index =>
-      unindexed.size > 0 && unindexed.has(index) ? false : isMatch(index),
+    // Rounding keeps the order of numbers, so bounds that meet still do in the index's 32 bits.
+    const indexes = spatialIndex.search(
+      Math.fround(minX),
+      Math.fround(minY),
+      Math.fround(maxX),
+      Math.fround(maxY),
+      index => (unindexed.size > 0 && unindexed.has(index) ? false : isMatch(index)),
     );
     unindexed.forEach(index => isMatch(index) && indexes.push(index));
     return indexes;
@@ -166,7 +184,7 @@ export class GeometryStore extends PackedGeometries {
 
   private buildIndex(): Flatbush {
     const {featureBounds} = this;
-    const spatialIndex = new Flatbush(this.count);
+    const spatialIndex = new Flatbush(this.count, undefined, Float32Array);
     for (let offset = 0; offset < this.count * 4; offset += 4) {
       spatialIndex.add(
         featureBounds[offset],

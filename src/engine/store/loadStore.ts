@@ -1,10 +1,12 @@
 import type {FeatureChange} from '../../model/changes/change';
 import {getChangedIdsStatement} from '../../model/changes/changeSql';
-import {SNAPSHOT_TABLE, SYSTEM_COLUMNS} from '../../model/featureTable';
+import {getAttributeTable, SNAPSHOT_TABLE, SYSTEM_COLUMNS} from '../../model/featureTable';
+import {MAX_FEATURE_COUNT} from '../../model/limits';
 import {readJsonColumn, type LayerDatabase} from '../database/LayerDatabase';
 import type {Statement} from '../database/Statement';
 import {createSearchStore, type StoreFactory} from './createStore';
 import type {GeometryStore} from './GeometryStore';
+import {BYTES_PER_VERTEX} from './PackedGeometries';
 
 const STORE_COLUMNS = SYSTEM_COLUMNS.join(', ');
 
@@ -27,7 +29,14 @@ function copyRow(statement: Statement, store: GeometryStore): void {
 }
 
 export function loadGeometryStore(database: LayerDatabase): GeometryStore {
-  const store = createStore(database.file.size);
+  const byteCount = database.file.size;
+  const lastId = database.connection.selectValue(
+    `SELECT max(fid) FROM ${getAttributeTable(SNAPSHOT_TABLE)}`,
+  );
+  const store = createStore(byteCount);
+  // Capacity that is never written takes no memory. Ids are 1 to the count until rows are deleted.
+  store.reserveFeatures(Math.min(Number(lastId), MAX_FEATURE_COUNT));
+  store.reserveVertices(Math.ceil(byteCount / BYTES_PER_VERTEX));
   const statement = database.prepare(`SELECT fid, ${STORE_COLUMNS} FROM ${SNAPSHOT_TABLE}`);
   try {
     while (statement.step()) {

@@ -76,6 +76,10 @@ export const errors: ErrorTexts<FormatsErrorCode> = {
     title: '{{fileName}} is too large to read',
     body: 'The file, or one feature in it, must be read whole and is over {{maxMegabytes}} MB. Split it, or save it as GeoPackage or SHP.',
   },
+  tooManyFeatures: {
+    title: '{{fileName}} has too many features',
+    body: 'A layer may have up to {{limit, number}} features. Split the data or cut out the area you need.',
+  },
   noFeatures: {
     title: '{{fileName}} has no objects',
     body: 'The file is readable, but holds no points, lines or polygons. Check that it is the right file.',

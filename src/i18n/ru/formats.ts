@@ -79,6 +79,10 @@ export const errors: ErrorTexts<FormatsErrorCode> = {
     title: 'Файл {{fileName}} слишком велик для чтения',
     body: 'Файл или один его объект читается целиком и занимает больше {{maxMegabytes}} МБ. Разделите его или сохраните в GeoPackage или SHP.',
   },
+  tooManyFeatures: {
+    title: 'В файле {{fileName}} слишком много объектов',
+    body: 'В слое может быть до {{limit, number}} объектов. Разделите данные или вырежьте нужный участок.',
+  },
   noFeatures: {
     title: 'В файле {{fileName}} нет объектов',
     body: 'Файл читается, но в нём нет точек, линий и полигонов. Проверьте, тот ли это файл.',

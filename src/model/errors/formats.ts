@@ -9,6 +9,7 @@ export type FormatsErrorCode =
   | 'unsupportedEncoding'
   | 'nestingTooDeep'
   | 'documentTooLarge'
+  | 'tooManyFeatures'
   | 'noFeatures'
   | 'geometryColumnsNotFound'
   | 'invalidCoordinate'

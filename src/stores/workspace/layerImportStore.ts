@@ -4,6 +4,7 @@ import type {Field} from '../../model/feature';
 import {getVectorLayer, isVectorLayer, type VectorLayer} from '../../model/layer';
 import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import {buildSnapshot} from '../../model/protocol/import';
+import type {Lane} from '../../model/protocol/method';
 import type {FileSource} from '../../model/source';
 import {deleteLayerHistory} from '../../storage/history';
 import {storeLayerContent} from '../../storage/layerContent';
@@ -13,7 +14,7 @@ import {workspaceStore} from './workspaceStore';
 /** The first frame of a larger layer takes about `FIRST_FRAME_MS`, and an import would slow it. */
 const MAX_UNDELAYED_FEATURE_COUNT = 50_000;
 const FIRST_FRAME_MS = 250;
-/** After reading a larger source, the `open` worker holds memory that the import needs. */
+/** A worker that has read a larger source holds memory that the next step needs. */
 const MAX_SMALL_SOURCE_BYTES = 32 * BYTES_PER_MEGABYTE;
 
 interface LayerImportState {
@@ -54,19 +55,26 @@ export const layerImportStore = defineWorkspaceStore<LayerImportState>((context,
     set({progressByLayerId});
   }
 
+  function freeWorker(lane: Lane, {files}: FileSource): void {
+    if (files.reduce((sum, {size}) => sum + size, 0) > MAX_SMALL_SOURCE_BYTES) {
+      context.engineClient.stopIdleLane(lane);
+    }
+  }
+
   async function storeSource(
     layerId: string,
     source: FileSource,
     options?: CallOptions,
   ): Promise<void> {
-    if (source.files.reduce((sum, {size}) => sum + size, 0) > MAX_SMALL_SOURCE_BYTES) {
-      context.engineClient.stopIdleLane('open');
-    }
+    freeWorker('open', source);
     await storeLayerContent(
       repository,
       layerId,
-      (directory, {onPart}) =>
-        engine.call(buildSnapshot, {source, directory}, {...options, onPart}),
+      async (directory, {onPart}) => {
+        const content = await engine.call(buildSnapshot, {source, directory}, {...options, onPart});
+        freeWorker('import', source);
+        return content;
+      },
       async (transaction, properties) => {
         const layer = transaction.getVectorLayer(layerId);
         assertUnedited(layer, layer.state === 'ready' ? properties.fields : layer.fields);

@@ -74,6 +74,16 @@ export class ShpFile {
     const isMostlyVertices = code === SHAPE_TYPE.polygon || code === SHAPE_TYPE.polyline;
     const shp = isMostlyVertices ? loadFileInPlace(this.shp, store) : this.shp;
     store.reserveVertices(Math.floor(shp.size / XY_BYTES));
+    yield* this.packSlices(shp);
+  }
+
+  /** Like `readPackedSlices`, but parses every record of a file with Z or M. */
+  readLosslessSlices(): Generator<(Geometry | PackedPart | null)[]> {
+    const {code, baseType} = this.shapeType;
+    return code === baseType ? this.packSlices(this.shp) : this.readSlices();
+  }
+
+  private *packSlices(shp: ByteSource): Generator<(Geometry | PackedPart | null)[]> {
     for (const slice of this.splitRecords(shp)) {
       const parts = packRecords(slice.bytes, slice.records, this.shapeType);
       yield parts.includes(null) ? this.readMixedSlice(slice) : parts;

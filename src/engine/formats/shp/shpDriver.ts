@@ -63,6 +63,7 @@ export const shpDriver: FormatDriver = {
         readFeatures: ({withAttributes}) =>
           readFeatures(shapes.readSlices(), table, withAttributes),
         readPackedFeatures: store => readFeatures(shapes.readPackedSlices(store), table, false),
+        readPackedRows: () => readFeatures(shapes.readLosslessSlices(), table, true),
       },
     ];
   },
