@@ -1,7 +1,9 @@
 import {importGeoJson, openHeadlessApp, type HeadlessApp} from '../../dev/headless';
 import {queryRows} from '../../dev/headless/queryRows';
 import {countIds, MAX_UNPACKED_ID_COUNT} from '../../src/model/featureIds';
+import {WGS84} from '../../src/model/projections/crs';
 import type {WorkspaceContext} from '../../src/stores/context';
+import {featureEditStore} from '../../src/stores/editing/featureEditStore';
 import {mapSelectionStore} from '../../src/stores/editing/mapSelectionStore';
 import {tableEditStore} from '../../src/stores/table/tableEditStore';
 import {selectionStore} from '../../src/stores/workspace/selectionStore';
@@ -82,6 +84,15 @@ describe('an expression whose rows are too large to hold as text', () => {
 
   test('gives each selected feature its own value', async () => {
     expect(await queryIds('status <> hex(zeroblob(140)) || fid')).toEqual(UNSELECTED_IDS);
+  });
+
+  test('has its features duplicated with their values', async () => {
+    const draft = {type: 'duplicate' as const, layerId, featureIds: getSelectedIds(), crs: WGS84};
+    await context.getState(featureEditStore).saveMove({...draft, anchor: [38, 55]}, [39, 55]);
+    const copyIds = await queryIds("ST_X(geom) = 39 AND status <> 'new'");
+    await context.getState(workspaceStore).undo();
+
+    expect(copyIds).toHaveLength(SELECTED_COUNT);
   });
 
   test('is undone in one step', async () => {

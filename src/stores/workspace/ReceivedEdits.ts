@@ -11,7 +11,8 @@ import {stageRows} from '../../storage/stagedRows';
 const MAX_HELD_ROWS_LENGTH = 4 * BYTES_PER_MEGABYTE;
 /** A script that commits each feature must not create a table for each. */
 const MIN_STAGED_ROWS_LENGTH = 64 * 1024;
-const COLUMN_PATTERN = /^(geom|c\d+)$/;
+/** Column names become SQL text, and a script can send anything. */
+const COLUMN_PATTERN = /^[a-z0-9_]+$/;
 
 function isRowsChange<Edit extends {type: string}>(edit: Edit): edit is Edit & RowsChange {
   return edit.type === 'insert' || edit.type === 'update';
