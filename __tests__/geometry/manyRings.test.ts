@@ -1,5 +1,11 @@
 /** The fast paths for polygons with many rings, each against a general method or a known value. */
-import {computeUnion, findValidityProblem, PreparedGeometry} from '../../src/engine/geometry';
+import {
+  computeUnion,
+  findValidityProblem,
+  overlayPrepared,
+  PreparedGeometry,
+} from '../../src/engine/geometry';
+import {computeLocalUnion} from '../../src/engine/geometry/computeLocalUnion';
 import {EdgeGraph, isPositiveWinding} from '../../src/engine/geometry/edgeGraph/EdgeGraph';
 import {isOwnUnion} from '../../src/engine/geometry/isOwnUnion';
 import {getParts, type Ring} from '../../src/engine/geometry/parts';
@@ -63,6 +69,23 @@ test('a ring index finds only the rings at the box', () => {
   const index = new RingIndex(createGrid(6, (x, y) => [createSquare(x * 10, y * 10, 5)]));
 
   expect(index.findRings([21, 31, 22, 32])).toEqual([createSquare(20, 30, 5)]);
+});
+
+test('a local union clips a box as the whole union does', () => {
+  const stars = [0, 30, 60].map(x => createStar(random, x, 0, 100, 150));
+  const box = createBox(20, 60, 50, 80);
+  const clipBox = (mask: Geometry | null) =>
+    overlayPrepared('intersection', box, new PreparedGeometry(mask as Geometry));
+
+  const localUnion = computeLocalUnion(
+    stars.map(star => new PreparedGeometry(star)),
+    [20, 60, 50, 80],
+  );
+
+  expect(measureArea(clipBox(localUnion))).toBeCloseTo(
+    measureArea(clipBox(computeUnion(stars))),
+    8,
+  );
 });
 
 test('polygons that equal their union are valid for jsts', () => {

@@ -7,11 +7,14 @@ import {createTransformer, mapPositions} from '../../model/projections/transform
 import {expandBoundsByMeters, PreparedGeometry, UnionBuilder} from '../geometry';
 import {isBeyondAntimeridian, LONGITUDE_SHIFTS} from '../geometry/antimeridian';
 import {padBounds} from '../geometry/bounds';
+import {computeLocalUnion} from '../geometry/computeLocalUnion';
 import {GeometryStore} from '../store/GeometryStore';
 import type {AnalysisInput, AnalysisRun, ProgressRange} from './AnalysisRun';
 
 /** Prepared geometries take some 150 bytes a vertex; the cache is emptied at this many. */
 const MAX_CACHED_VERTEX_COUNT = 600_000;
+/** A larger feature meets many others and is slow to prepare, so it is never evicted. */
+const MAX_EVICTED_VERTEX_COUNT = 20_000;
 /** Transformed bounds are sampled, so they get a margin of this fraction of their size. */
 const BOUNDS_MARGIN = 0.05;
 
@@ -30,6 +33,7 @@ export class FeatureIndex {
   private readonly shifts: number[];
   private readonly cache = new Map<number | string, PreparedGeometry>();
   private cachedVertexCount = 0;
+  private readonly largeFeatures = new Map<number, PreparedGeometry>();
 
   constructor(run: AnalysisRun, input: AnalysisInput, options: IndexOptions) {
     this.shifts = options.crs.kind === 'geographic' ? LONGITUDE_SHIFTS : [0];
@@ -70,13 +74,28 @@ export class FeatureIndex {
   }
 
   getPrepared(key: number): PreparedGeometry {
-    return this.cache.get(key) ?? this.addToCache(key, this.getGeometry(key));
+    if (!this.isLarge(key)) {
+      return this.cache.get(key) ?? this.addToCache(key, this.getGeometry(key));
+    }
+    const prepared = this.largeFeatures.get(key) ?? new PreparedGeometry(this.getGeometry(key));
+    this.largeFeatures.set(key, prepared);
+    return prepared;
   }
 
-  /** Returns the union of the features. Neighbors of one input often recur for the next. */
-  getPreparedUnion(keys: number[]): PreparedGeometry {
+  /**
+   * Returns what equals the union of the features within `bounds`, or null for nothing. Neighbors
+   * of one input often recur for the next.
+   */
+  getPreparedUnion(keys: number[], bounds: Bounds): PreparedGeometry | null {
     if (keys.length === 1) {
       return this.getPrepared(keys[0]);
+    }
+    if (keys.some(key => this.isLarge(key)) && keys.every(key => this.getPrepared(key).locator)) {
+      const localUnion = computeLocalUnion(
+        keys.map(key => this.getPrepared(key)),
+        bounds,
+      );
+      return localUnion && new PreparedGeometry(localUnion);
     }
     const cacheKey = keys.join();
     const cached = this.cache.get(cacheKey);
@@ -86,6 +105,10 @@ export class FeatureIndex {
     const builder = new UnionBuilder();
     keys.forEach(key => builder.add(this.getGeometry(key)));
     return this.addToCache(cacheKey, builder.build() ?? this.getGeometry(keys[0]));
+  }
+
+  private isLarge(key: number): boolean {
+    return this.getVertexCount(key) > MAX_EVICTED_VERTEX_COUNT;
   }
 
   private getStoreIndex(key: number): number {

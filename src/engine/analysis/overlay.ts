@@ -174,8 +174,10 @@ function overlayAll(
     }
     neighbors = keys.filter((_, keyIndex) => placements[keyIndex] !== 'outside');
   }
-  if (neighbors.length === 0) {
+  const bounds = neighbors.length > 0 ? getGeometryBounds(subject) : null;
+  const mask = bounds && index.getPreparedUnion(neighbors, bounds);
+  if (!mask) {
     return operation === 'intersection' ? null : subject;
   }
-  return overlayPrepared(operation, subject, index.getPreparedUnion(neighbors));
+  return overlayPrepared(operation, subject, mask);
 }

@@ -6,13 +6,13 @@ import {buildGeometry, getParts, getPaths} from './parts';
  * new vertex takes those of the nearest point on the sources. Without Z or M, returns `result`.
  */
 export function restoreOrdinates(result: Geometry, sources: Geometry[]): Geometry {
-  const allPaths = sources
-    .map(getParts)
-    .flatMap(parts => getPaths(parts).concat(parts.points.map(point => [point])));
-  const ordinateCount = allPaths[0]?.[0].length ?? 2;
+  const ordinateCount = sources.map(findFirstPosition).find(Boolean)?.length ?? 2;
   if (ordinateCount === 2) {
     return result;
   }
+  const allPaths = sources
+    .map(getParts)
+    .flatMap(parts => getPaths(parts).concat(parts.points.map(point => [point])));
   const paths = allPaths.filter(path => path[0].length === ordinateCount);
   const vertices = new Map(paths.flat().map(vertex => [`${vertex[0]} ${vertex[1]}`, vertex]));
   const restore = ([x, y]: Position) =>
@@ -24,6 +24,16 @@ export function restoreOrdinates(result: Geometry, sources: Geometry[]): Geometr
     polygons: polygons.map(rings => rings.map(ring => ring.map(restore))),
   });
   return {...(restored ?? result), ...(sources[0].hasM ? {hasM: true} : {})};
+}
+
+/** Takes constant time for a polygon, which may have many parts and be the source of many pieces. */
+function findFirstPosition(geometry: Geometry): Position | undefined {
+  const firstPolygon = geometry.type === 'MultiPolygon' ? geometry.coordinates[0] : undefined;
+  if (firstPolygon?.[0]?.[0]) {
+    return firstPolygon[0][0];
+  }
+  const {points, lines, polygons} = getParts(geometry);
+  return lines[0]?.[0] ?? polygons[0]?.[0][0] ?? points[0];
 }
 
 function interpolateNearest(x: number, y: number, paths: Position[][]): Position {
