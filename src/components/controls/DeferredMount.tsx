@@ -1,9 +1,18 @@
-import {useDeferredValue, type ReactNode} from 'react';
+import {useDeferredValue, useEffect, useState, type ReactNode} from 'react';
+
+/** Each urgent update, such as a progress report, restarts a deferred render. */
+const MAX_DELAY_MS = 150;
 
 /**
  * Mounts its children just after their parent. React renders them in slices, between which touches
- * are handled, so a large tree does not block the app thread.
+ * are handled, or all at once when that has taken `MAX_DELAY_MS`.
  */
 export function DeferredMount({children}: {children: ReactNode}) {
-  return useDeferredValue(true, false) ? children : null;
+  const isRendered = useDeferredValue(true, false);
+  const [isOverdue, setOverdue] = useState(false);
+  useEffect(() => {
+    const timer = isRendered ? undefined : setTimeout(() => setOverdue(true), MAX_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isRendered]);
+  return isRendered || isOverdue ? children : null;
 }

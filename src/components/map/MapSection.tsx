@@ -1,6 +1,6 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
-import {memo, useDeferredValue} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from '../../stores/context/useStore';
@@ -9,7 +9,7 @@ import {layoutStore} from '../../stores/shell/layoutStore';
 import {workspaceStore} from '../../stores/workspace/workspaceStore';
 import {theme} from '../../theme';
 import {MapLegend} from '../cartography/MapLegend';
-import {EmptyState} from '../controls';
+import {DeferredMount, EmptyState} from '../controls';
 import {useMapTools} from '../editing/useMapTools';
 import {useMapToolMode} from '../layout/useMapToolMode';
 import {useBaseMapLogoCorner} from '../online/baseMapLogo';
@@ -32,9 +32,7 @@ interface MapSectionProps {
 /** The workspace's one map. It fills its parent and stays mounted. */
 export const MapSection = memo(({compact}: MapSectionProps) => {
   const isEmpty = useStore(workspaceStore, state => state.layers.length === 0);
-  // React renders a deferred change in slices, and the first layer mounts the whole map.
-  const wasEmpty = useDeferredValue(isEmpty);
-  return isEmpty || wasEmpty ? <EmptyMap /> : <WorkspaceMap compact={compact} />;
+  return isEmpty ? <EmptyMap /> : <WorkspaceMap compact={compact} />;
 });
 
 function EmptyMap() {
@@ -83,17 +81,22 @@ function WorkspaceMap({compact}: MapSectionProps) {
         {!compact && !mode && <CenterMark />}
         {tools.viewOverlay}
         <View style={styles.controls}>
-          <View style={styles.top}>
-            {!compact && !mode && tools.searchField}
-            {!compact && !mode && LEGEND}
-          </View>
-          <View
-            style={[styles.scaleBar, logoCorner && {bottom: logoCorner.height - theme.spacing.sm}]}
-          >
-            <ScaleBar />
-            <MapAttribution />
-          </View>
-          {!compact && <View style={styles.toolBar}>{tools.toolBar}</View>}
+          <DeferredMount>
+            <View style={styles.top}>
+              {!compact && !mode && tools.searchField}
+              {!compact && !mode && LEGEND}
+            </View>
+            <View
+              style={[
+                styles.scaleBar,
+                logoCorner && {bottom: logoCorner.height - theme.spacing.sm},
+              ]}
+            >
+              <ScaleBar />
+              <MapAttribution />
+            </View>
+            {!compact && <View style={styles.toolBar}>{tools.toolBar}</View>}
+          </DeferredMount>
         </View>
       </View>
       {mode?.panel}

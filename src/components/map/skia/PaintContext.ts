@@ -16,7 +16,7 @@ import type {
   TileMode,
 } from '@shopify/react-native-skia';
 import {
-  unstable_NormalPriority as NORMAL_PRIORITY,
+  unstable_LowPriority as LOW_PRIORITY,
   unstable_scheduleCallback as scheduleCallback,
 } from 'scheduler';
 
@@ -97,9 +97,9 @@ export class PaintContext {
     return Date.now() - this.sliceStart > MAX_SLICE_MS;
   }
 
-  /** React's scheduler resumes once waiting events are handled; a timer would wait for a frame. */
+  /** Resumes after waiting events and React's renders. A timer would wait for the next frame. */
   async startNextSlice(): Promise<void> {
-    await new Promise<void>(resolve => scheduleCallback(NORMAL_PRIORITY, () => resolve()));
+    await new Promise<void>(resolve => scheduleCallback(LOW_PRIORITY, () => resolve()));
     this.sliceStart = Date.now();
   }
 
