@@ -2,7 +2,6 @@ import {cpSync, mkdtempSync, rmSync} from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {CATALOG_DATABASE_PATH} from '../../src/model/paths';
-import type {WorkspaceContext} from '../../src/stores/context';
 import {workspaceListStore} from '../../src/stores/workspace/workspaceListStore';
 import {openHeadlessApp, type HeadlessApp} from '../headless';
 import {inspectData} from './inspectData';
@@ -14,7 +13,18 @@ const USER_DATA_PATHS = [CATALOG_DATABASE_PATH, 'workspaces'];
 /** What a job does when nothing goes wrong. */
 export interface Reference {
   writeCount: number;
+  /** Of the messages that the engine sends. */
+  messageCount: number;
   dataAfter: string;
+}
+
+interface JobHooks {
+  /** Called ahead of each write. If it throws, the write fails. */
+  beforeWrite?(description: string): void;
+  /** Called for each message of the engine, which is dropped when this returns false. */
+  acceptMessage?(message: string): boolean;
+  /** Awaited once the job has ended, while the app still runs. */
+  afterJob?(): Promise<void>;
 }
 
 /** An app whose data can be put back to the start of the jobs. It is stopped between uses. */
@@ -23,15 +33,16 @@ export class JobFixture {
   dataBefore = '';
   /** For the temporary files of killed processes, which also share the compiler's cache there. */
   readonly childDirectory = mkdtempSync(path.join(os.tmpdir(), 'mensula-crash-'));
-  /** Called ahead of each write of a job. */
-  private beforeWrite: ((description: string) => void) | null = null;
+  /** Those of the running job. */
+  private hooks: JobHooks = {};
   private readonly backupDirectory = mkdtempSync(path.join(os.tmpdir(), 'mensula-backup-'));
   private readonly references = new Map<string, Reference>();
   app!: HeadlessApp;
 
   async open(): Promise<void> {
     this.app = await openHeadlessApp({
-      prepareServices: services => interceptWrites(services, text => this.beforeWrite?.(text)),
+      prepareServices: services =>
+        interceptWrites(services, text => this.hooks.beforeWrite?.(text)),
     });
     this.workspaceId = (await prepareWorkspace(this.app)).workspaceId;
     await this.app.stop();
@@ -61,32 +72,40 @@ export class JobFixture {
   }
 
   /** Runs the job on restored data, and returns what it threw, or null. */
-  async runJob(
-    jobName: string,
-    beforeWrite: (description: string) => void,
-    onStart?: (context: WorkspaceContext) => Promise<void>,
-  ): Promise<unknown> {
+  async runJob(jobName: string, hooks: JobHooks): Promise<unknown> {
     this.restoreData();
     await this.app.start();
     const context = await this.app.context.getState(workspaceListStore).open(this.workspaceId);
-    this.beforeWrite = beforeWrite;
-    const [outcome] = await Promise.allSettled([
-      JOBS[jobName](context, this.app),
-      onStart?.(context),
-    ]);
-    await this.app.stop();
-    this.beforeWrite = null;
+    const {engineClient} = context;
+    const receive = engineClient.receive.bind(engineClient);
+    engineClient.receive = message =>
+      this.hooks.acceptMessage?.(message) !== false && receive(message);
+    this.hooks = hooks;
+    const [outcome] = await Promise.allSettled([JOBS[jobName](context, this.app)]);
+    try {
+      await hooks.afterJob?.();
+    } finally {
+      await this.app.stop();
+      this.hooks = {};
+    }
     return outcome.status === 'rejected' ? outcome.reason : null;
   }
 
   async getReference(jobName: string): Promise<Reference> {
     if (!this.references.has(jobName)) {
       let writeCount = 0;
-      const error = await this.runJob(jobName, () => writeCount++);
+      let messageCount = 0;
+      const error = await this.runJob(jobName, {
+        beforeWrite: () => writeCount++,
+        acceptMessage() {
+          messageCount++;
+          return true;
+        },
+      });
       if (error) {
         throw error;
       }
-      this.references.set(jobName, {writeCount, dataAfter: await this.inspect()});
+      this.references.set(jobName, {writeCount, messageCount, dataAfter: await this.inspect()});
     }
     return this.references.get(jobName) as Reference;
   }

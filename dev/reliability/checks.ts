@@ -3,8 +3,9 @@ import {once} from 'node:events';
 import path from 'node:path';
 import {createInterface} from 'node:readline';
 import type {Readable} from 'node:stream';
-import {setTimeout} from 'node:timers/promises';
 import {AppError} from '../../src/model/errors/AppError';
+import {PAGE_READY} from '../../src/model/protocol/messages';
+import {inspectData} from './inspectData';
 import type {JobFixture} from './JobFixture';
 
 /** Throws unless the stored data is exactly that after the job or, if unconfirmed, before it. */
@@ -58,10 +59,12 @@ export async function checkFullDisk(
   writeIndex: number,
 ): Promise<void> {
   let writeCount = 0;
-  const error = await fixture.runJob(jobName, () => {
-    if (writeCount++ >= writeIndex) {
-      throw new Error('database or disk is full');
-    }
+  const error = await fixture.runJob(jobName, {
+    beforeWrite() {
+      if (writeCount++ >= writeIndex) {
+        throw new Error('database or disk is full');
+      }
+    },
   });
   if (error && !(error instanceof AppError && error.code === 'storageFailed')) {
     throw new Error(`the failure is not reported as storageFailed: ${error}`);
@@ -69,14 +72,33 @@ export async function checkFullDisk(
   await assertAllOrNothing(fixture, jobName, error === null);
 }
 
-/** Ends the engine page `delayMs` after the job has started. */
+/**
+ * Ends the engine page in place of its message number `messageIndex` of the job. The restarted
+ * engine must then read every layer, before the app is started again.
+ */
 export async function checkEngineFailure(
   fixture: JobFixture,
   jobName: string,
-  delayMs: number,
+  messageIndex: number,
 ): Promise<void> {
-  const killEngine = () => setTimeout(delayMs).then(() => fixture.app.killEngine());
-  const error = await fixture.runJob(jobName, () => {}, killEngine);
+  let messageCount = 0;
+  let isPageEnded = false;
+  let restart: Promise<void> | null = null;
+  const error = await fixture.runJob(jobName, {
+    acceptMessage(message) {
+      if (!restart && messageCount++ === messageIndex) {
+        restart = fixture.app.killEngine();
+        isPageEnded = true;
+      } else if (message === PAGE_READY) {
+        isPageEnded = false;
+      }
+      return !isPageEnded;
+    },
+    async afterJob() {
+      await (restart ??= fixture.app.killEngine());
+      await inspectData(fixture.app);
+    },
+  });
   if (error && !(error instanceof AppError && error.code === 'engineStopped')) {
     throw new Error(`the failure is not reported as engineStopped: ${error}`);
   }

@@ -7,7 +7,6 @@ import {checkCrash, checkEngineFailure, checkFullDisk} from '../reliability/chec
 import {JobFixture} from '../reliability/JobFixture';
 import {JOBS} from '../reliability/jobs';
 
-const MAX_KILL_DELAY_MS = 600;
 const PROGRESS_INTERVAL_CHECKS = 20;
 
 async function runChecks(): Promise<void> {
@@ -52,15 +51,13 @@ async function runChecks(): Promise<void> {
   }
 
   const countWrites = async (jobName: string) => (await fixture.getReference(jobName)).writeCount;
+  const countMessages = async (jobName: string) =>
+    (await fixture.getReference(jobName)).messageCount;
 
   await buildEngine();
   await fixture.open();
   await runRandomChecks(checkCrash, Number(values.crashes), countWrites);
-  await runRandomChecks(
-    checkEngineFailure,
-    Number(values['engine-failures']),
-    async () => MAX_KILL_DELAY_MS,
-  );
+  await runRandomChecks(checkEngineFailure, Number(values['engine-failures']), countMessages);
   if (values['full-disk'] === 'all') {
     for (const jobName of jobNames) {
       for (let writeIndex = 0; writeIndex < (await countWrites(jobName)); writeIndex++) {

@@ -54,7 +54,10 @@ export function useWorkspaceActions() {
 
   return {
     openWorkspace: (workspace: WorkspaceSummary) =>
-      showWorkspace(workspace.id).catch(error => showOpeningError(workspace, error)),
+      showWorkspace(workspace.id).catch(error => {
+        // Not awaited, so that the card stops showing progress behind the dialog.
+        showOpeningError(workspace, error);
+      }),
 
     createWorkspace: () =>
       dialogs.prompt({
