@@ -1,5 +1,6 @@
 import type {Database, PreparedStatement, Sqlite3Static} from '@sqlite.org/sqlite-wasm';
 import type {AttributeValue} from '../../model/feature';
+import type {BlobPool} from './BlobPool';
 
 export type ColumnValue = string | number | Uint8Array | null;
 
@@ -106,7 +107,7 @@ export class Statement {
   }
 
   /** An integer outside the safe range is returned as its decimal text. */
-  getValue(column: number): ColumnValue {
+  getValue(column: number, blobPool?: BlobPool): ColumnValue {
     const {capi} = this.sqlite;
     switch (this.functions.sqlite3_column_type(this.pointer, column)) {
       case capi.SQLITE_INTEGER: {
@@ -117,8 +118,10 @@ export class Statement {
         return this.getNumber(column);
       case capi.SQLITE_TEXT:
         return this.getText(column);
-      case capi.SQLITE_BLOB:
-        return this.getBlobView(column)?.slice() ?? new Uint8Array(0);
+      case capi.SQLITE_BLOB: {
+        const blob = this.getBlobView(column) ?? new Uint8Array(0);
+        return blobPool ? blobPool.copyBlob(blob) : blob.slice();
+      }
       default:
         return null;
     }

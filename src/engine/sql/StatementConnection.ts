@@ -14,6 +14,7 @@ import type {SqlEnvironment} from './environment';
 import {CallArguments} from './functions/arguments';
 import {registerFunctions, takeCallbackError, type SqlValue} from './functions/callbacks';
 import {createGeometryFunctions} from './functions/geometries';
+import {GroupTable, type GroupColumnCounts} from './functions/GroupTable';
 import {HELD_SHAPE_FUNCTIONS, releaseHeldShapes} from './functions/heldShapes';
 import {createMeasureFunctions} from './functions/measures';
 import {registerTextFunctions} from './functions/text';
@@ -82,6 +83,24 @@ export class StatementConnection {
       return this.prepareSql(sql);
     } catch (error) {
       if (error instanceof this.sqlite.SQLite3Error) {
+        return null;
+      }
+      throw error;
+    }
+  }
+
+  /** Returns null when the rows do not suit hash grouping. */
+  readWithGroupTable<Rows>(
+    sql: string,
+    columnCounts: GroupColumnCounts,
+    readRows: (prepared: PreparedStatement) => Rows,
+  ): Rows | null {
+    const table = new GroupTable(this.sqlite, columnCounts);
+    table.register(this.database);
+    try {
+      return readRows(this.prepareSql(sql));
+    } catch (error) {
+      if (table.isAbandoned) {
         return null;
       }
       throw error;

@@ -23,26 +23,33 @@ const HEADER_SIZE = MAGIC_BYTES.length + 2;
 
 /** The header holds an index into this list, so a value has a meaning only in this worker. */
 const knownSystems: Crs[] = [];
-
+const headersByCrsId = new Map<string, Uint8Array>();
 const wkbEncoder = new WkbEncoder();
 
-function createHeader(crs: Crs): Uint8Array {
-  const knownIndex = knownSystems.findIndex(({id}) => id === crs.id);
-  const index = knownIndex >= 0 ? knownIndex : knownSystems.push(crs) - 1;
-  return Uint8Array.of(...MAGIC_BYTES, index >> 8, index & 0xff);
+function getHeader(crs: Crs): Uint8Array {
+  let header = headersByCrsId.get(crs.id);
+  if (!header) {
+    const index = knownSystems.push(crs) - 1;
+    header = Uint8Array.of(...MAGIC_BYTES, index >> 8, index & 0xff);
+    headersByCrsId.set(crs.id, header);
+  }
+  return header;
 }
 
 /** Returns SQL that turns the WKB of `wkbColumn` into a geometry value. */
 export function formatGeometryExpression(wkbColumn: string, crs: Crs): string {
-  return `CAST(x'${encodeHex(createHeader(crs))}' || ${wkbColumn} AS BLOB)`;
+  return `CAST(x'${encodeHex(getHeader(crs))}' || ${wkbColumn} AS BLOB)`;
+}
+
+/** The result is valid until the next call. */
+export function encodeGeometryValueView(geometry: Geometry, crs: Crs): Uint8Array {
+  const value = wkbEncoder.encode(geometry, HEADER_SIZE);
+  value.set(getHeader(crs));
+  return value;
 }
 
 export function encodeGeometryValue(geometry: Geometry, crs: Crs): Uint8Array {
-  const wkb = wkbEncoder.encode(geometry);
-  const value = new Uint8Array(HEADER_SIZE + wkb.length);
-  value.set(createHeader(crs));
-  value.set(wkb, HEADER_SIZE);
-  return value;
+  return encodeGeometryValueView(geometry, crs).slice();
 }
 
 export function isGeometryValue(value: unknown): value is Uint8Array {

@@ -4,6 +4,7 @@ import type {VectorLayer} from '../../model/layer';
 import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import type {MeasureMethod} from '../../model/measure/surface';
 import type {UpdateOutcome} from '../../model/protocol/sql';
+import {BlobPool} from '../database/BlobPool';
 import type {ColumnValue, Statement as PreparedStatement} from '../database/Statement';
 import type {SqlEnvironment} from './environment';
 import {StatementConnection, type SqlParameters} from './StatementConnection';
@@ -37,7 +38,7 @@ export function runStatement(
 ): SelectOutcome | UpdateOutcome {
   const statement = parseStatement(sql);
   const resolver = new TableResolver(environment);
-  const translation = translateStatement(statement, resolver, {usesSpatialIndex: false});
+  const translation = translateStatement(statement, resolver, {usesFastPaths: false});
   const connection = new StatementConnection(environment, statement);
   try {
     connection.attachTables(resolver.tables);
@@ -47,16 +48,20 @@ export function runStatement(
 
     // The plain form comes first, so that an error is reported in the terms of the user's text.
     const plain = connection.prepare(translation);
-    const indexed = translateStatement(statement, resolver, {usesSpatialIndex: true});
-    const prepared =
-      (indexed.searches.length > 0 && connection.prepareWithSearches(indexed)) || plain;
+    const fast = translateStatement(statement, resolver, {usesFastPaths: true});
+    const prepared = (fast.searches.length > 0 && connection.prepareWithSearches(fast)) || plain;
     if (recorder) {
       connection.execute(prepared, parameters, () => {});
       return recorder.getOutcome();
     }
+    const read = (select: PreparedStatement) =>
+      readRows(connection, select, translation, parameters);
     return {
       kind: 'select',
-      ...readRows(connection, prepared, translation, parameters),
+      ...(fast.hashGrouping
+        ? connection.readWithGroupTable(fast.sql, fast.hashGrouping, read) ??
+          read(connection.prepare(translation))
+        : read(prepared)),
       sourceFields: resolver.tables.flatMap(table => table.layer.fields),
       measureMethods: [...connection.measureMethods],
     };
@@ -90,9 +95,10 @@ function readRows(
     .map(restoreName);
   const rows: ColumnValue[][] = [];
   const featureIds: (number | null)[] = [];
+  const blobPool = new BlobPool();
   let byteCount = 0;
   connection.execute(statement, parameters, () => {
-    const row = columnNames.map((_, column) => statement.getValue(column));
+    const row = columnNames.map((_, column) => statement.getValue(column, blobPool));
     rows.push(row);
     if (rowTable) {
       featureIds.push(statement.getValue(columnNames.length) as number | null);

@@ -20,11 +20,11 @@ export class WkbEncoder {
   private hasZ = false;
   private hasM = false;
 
-  /** The result is valid until the next call. */
-  encode(geometry: Geometry): Uint8Array {
+  /** The result is valid until the next call. It starts with `prefixLength` bytes for the caller. */
+  encode(geometry: Geometry, prefixLength = 0): Uint8Array {
     this.hasM = geometry.hasM === true;
     this.hasZ = getOrdinateCount(geometry) > (this.hasM ? 3 : 2);
-    this.offset = 0;
+    this.offset = prefixLength;
     this.writeGeometry(geometry);
     return this.bytes.subarray(0, this.offset);
   }
@@ -34,7 +34,9 @@ export class WkbEncoder {
     switch (geometry.type) {
       case 'Point':
         // WKB has no empty point; NaN ordinates are the convention of GDAL and PostGIS.
-        return this.writePosition(geometry.coordinates.length ? geometry.coordinates : [NaN, NaN]);
+        return this.writeOrdinates([
+          geometry.coordinates.length ? geometry.coordinates : [NaN, NaN],
+        ]);
       case 'LineString':
         return this.writePositions(geometry.coordinates);
       case 'Polygon':
@@ -77,24 +79,30 @@ export class WkbEncoder {
 
   private writePositions(positions: Position[]): void {
     this.writeCount(positions.length);
-    for (const position of positions) {
-      this.writePosition(position);
-    }
+    this.writeOrdinates(positions);
   }
 
   /** A vertex that lacks the Z or M of the rest of its geometry gets 0. */
-  private writePosition(position: Position): void {
+  private writeOrdinates(positions: Position[]): void {
     const ordinateCount = 2 + Number(this.hasZ) + Number(this.hasM);
-    this.reserve(ordinateCount * WKB_ORDINATE_SIZE);
-    for (let index = 0; index < ordinateCount; index++) {
-      this.view.setFloat64(this.offset, index < position.length ? position[index] : 0, true);
-      this.offset += WKB_ORDINATE_SIZE;
+    this.reserve(positions.length * ordinateCount * WKB_ORDINATE_SIZE);
+    const {view} = this;
+    let {offset} = this;
+    for (let vertex = 0; vertex < positions.length; vertex++) {
+      const position = positions[vertex];
+      view.setFloat64(offset, position[0], true);
+      view.setFloat64(offset + WKB_ORDINATE_SIZE, position[1], true);
+      offset += 2 * WKB_ORDINATE_SIZE;
+      for (let index = 2; index < ordinateCount; index++, offset += WKB_ORDINATE_SIZE) {
+        view.setFloat64(offset, index < position.length ? position[index] : 0, true);
+      }
     }
+    this.offset = offset;
   }
 
   private reserve(byteCount: number): void {
     if (this.offset + byteCount > this.bytes.length) {
-      const bytes = new Uint8Array(this.bytes.length * 2);
+      const bytes = new Uint8Array(2 * (this.offset + byteCount));
       bytes.set(this.bytes);
       this.bytes = bytes;
       this.view = new DataView(bytes.buffer);

@@ -15,7 +15,11 @@ export function createCircle([x, y]: Position, radius: number, segments: number)
     });
     unitCirclesBySegments.set(segments, unitCircle);
   }
-  return unitCircle.map(unit => [x + radius * unit[0], y + radius * unit[1]]);
+  const circle: Ring = [];
+  for (const unit of unitCircle) {
+    circle.push([x + radius * unit[0], y + radius * unit[1]]);
+  }
+  return circle;
 }
 
 /**

@@ -18,7 +18,7 @@ export type FunctionDefinition = {name: string; argumentCounts: number[]} & (
   | {createAccumulator(): Accumulator}
 );
 
-interface CallbackExports {
+export interface CallbackExports {
   sqlite3_user_data(context: number): number;
   sqlite3_aggregate_context(context: number, size: number): number;
   sqlite3_value_type(value: number): number;
@@ -35,7 +35,7 @@ interface CallbackExports {
   sqlite3_result_error_code(context: number, code: number): void;
 }
 
-const POINTER_SIZE = 4;
+export const POINTER_SIZE = 4;
 const encoder = new TextEncoder();
 const decoder = new TextDecoder('utf-8', {ignoreBOM: true});
 

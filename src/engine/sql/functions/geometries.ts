@@ -15,14 +15,14 @@ import * as kernel from '../../geometry';
 import {removeMeasures} from '../../geometry/removeMeasures';
 import type {AssetReader} from '../../projections/catalog';
 import {resolveCrs} from '../../projections/resolveCrs';
-import {encodeGeometryValue, UNKNOWN_CRS} from '../geometryValue';
+import {encodeGeometryValueView, UNKNOWN_CRS} from '../geometryValue';
 import {overlayShapes} from '../overlayShapes';
 import {areShapesWithinDistance, getCommonCrs, Shape, testShapes, transformPair} from '../Shape';
 import {CallArguments, defineFunction} from './arguments';
 import type {Accumulator, FunctionDefinition} from './callbacks';
 
 function encodeResult(geometry: Geometry | null, crs: Crs): Uint8Array | null {
-  return geometry && encodeGeometryValue(geometry, crs);
+  return geometry && encodeGeometryValueView(geometry, crs);
 }
 
 function definePredicate(name: SqlFunctionName, predicate: kernel.SpatialPredicate) {

@@ -65,7 +65,7 @@ export function findRowSource(block: ResolvedBlock): Source | null {
   if (block.isDistinct || !block.hasHiddenColumns) {
     return null;
   }
-  if (groupBy.length > 0 || hasAggregateCall(resultColumns.flat())) {
+  if (groupBy.length > 0 || listAggregateCalls(resultColumns.flat()).length > 0) {
     return groupBy.map(term => findSourceByRole(sources, term, 'id')).find(Boolean) ?? null;
   }
   const expressions = resultColumns.map(removeAlias);
@@ -95,15 +95,29 @@ function findSourceByRole(sources: Source[], nodes: SyntaxNode[], role: 'id' | '
   return source && findColumn(source, foldName(reference.name))?.role === role ? source : undefined;
 }
 
-function hasAggregateCall(nodes: SyntaxNode[]): boolean {
-  return nodes.some((node, index) => {
+export interface AggregateCall {
+  /** Case-folded. */
+  name: string;
+  /** The name and its parentheses. */
+  nodes: SyntaxNode[];
+  argument: SyntaxNode[];
+  hasFilter: boolean;
+}
+
+/** Returns the calls of aggregate functions outside subqueries, other than window functions. */
+export function listAggregateCalls(nodes: SyntaxNode[]): AggregateCall[] {
+  return nodes.flatMap((node, index) => {
     if (!isGroup(node) || isSubquery(node)) {
-      return false;
+      return [];
     }
     const name = getName(nodes[index - 1]) ?? '';
     const isUnary = !node.children.some(child => child.kind === 'operator' && child.text === ',');
     const isAggregate =
       AGGREGATE_FUNCTIONS.includes(name) || (isUnary && UNARY_AGGREGATE_FUNCTIONS.includes(name));
-    return (isAggregate && !isKeyword(nodes[index + 1], 'OVER')) || hasAggregateCall(node.children);
+    if (!isAggregate || isKeyword(nodes[index + 1], 'OVER')) {
+      return listAggregateCalls(node.children);
+    }
+    const hasFilter = isKeyword(nodes[index + 1], 'FILTER');
+    return [{name, nodes: [nodes[index - 1], node], argument: node.children, hasFilter}];
   });
 }

@@ -1,5 +1,6 @@
 /** Turns the user's statement into one that SQLite runs on the attached feature tables. */
 import {foldName, quoteName} from '../../../model/sql/names';
+import type {GroupColumnCounts} from '../functions/GroupTable';
 import {
   findCommonTables,
   findQueryBlocks,
@@ -10,6 +11,7 @@ import {Rewriter, type RewrittenSql} from '../syntax/Rewriter';
 import type {Statement} from '../syntax/statement';
 import type {SqlTable, TableResolver} from '../tables';
 import {translateCorrelatedSorting} from './correlatedSorting';
+import {applyHashGrouping} from './hashGrouping';
 import {holdProbeArguments} from './heldArguments';
 import {formatIdentifier, normalizeIdentifiers, normalizeName} from './identifiers';
 import {translatePlusOperators} from './plusOperator';
@@ -30,6 +32,8 @@ import {formatSearchSelect, formatTableSelect, ID_COLUMN, UPDATE_VIEW} from './t
 export interface Translation extends RewrittenSql {
   /** By the value of the search table's `SEARCH_COLUMN`. */
   searches: SpatialSearch[];
+  /** Set when the statement needs a `GroupTable`. */
+  hashGrouping: GroupColumnCounts | null;
   updatedTable: SqlTable | null;
   /** When set, an extra last result column holds the row's feature id in this table. */
   rowTable: SqlTable | null;
@@ -40,14 +44,14 @@ export interface Translation extends RewrittenSql {
 export function translateStatement(
   {sql, nodes}: Statement,
   resolver: TableResolver,
-  {usesSpatialIndex}: {usesSpatialIndex: boolean},
+  {usesFastPaths}: {usesFastPaths: boolean},
 ): Translation {
   const commonTableNames = new Set(findCommonTables(nodes).map(table => table.name));
   const blocks = findQueryBlocks(nodes).map(block =>
     resolveBlock(block, resolver, commonTableNames),
   );
   const subqueries = resolveSubqueries(nodes, blocks);
-  const searches = usesSpatialIndex ? blocks.flatMap(planSearches) : [];
+  const searches = usesFastPaths ? blocks.flatMap(planSearches) : [];
   const columnNames = resolver.tables.flatMap(table => table.columns.map(column => column.name));
   const aliases = blocks.flatMap(block =>
     block.resultColumns.flatMap(column => getAlias(column) ?? []),
@@ -60,6 +64,8 @@ export function translateStatement(
   convertQuotedStrings(nodes, new Set(columnNames.map(foldName)), rewriter);
   translatePlusOperators(nodes, numericNames, rewriter);
   applyTextCollation(nodes, numericNames, rewriter);
+  const mayHashGroups = usesFastPaths && blocks.length === 1 && searches.length === 0;
+  const hashGrouping = mayHashGroups ? applyHashGrouping(blocks[0], rewriter) : null;
   let lastSlot = 0;
   for (const block of blocks) {
     translateResultColumns(block, sql, rewriter);
@@ -95,6 +101,7 @@ export function translateStatement(
   return {
     ...rewriter.render(),
     searches,
+    hashGrouping,
     updatedTable: mainBlock?.target?.table ?? null,
     rowTable: rowSource?.table ?? null,
     restoreName: name => spellings.get(name) ?? name,
