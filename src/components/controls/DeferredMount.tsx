@@ -1,7 +1,7 @@
 import {useDeferredValue, useEffect, useState, type ReactNode} from 'react';
 
 /** Each urgent update, such as a progress report, restarts a deferred render. */
-const MAX_DELAY_MS = 150;
+const MAX_DELAY_MS = 250;
 
 /**
  * Mounts its children just after their parent. React renders them in slices, between which touches

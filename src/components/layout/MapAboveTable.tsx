@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {theme} from '../../theme';
-import {ErrorBoundary, useKeyboardVisible} from '../controls';
+import {DeferredMount, ErrorBoundary, useKeyboardVisible} from '../controls';
 import {TablePanel} from '../table/TablePanel';
 import {useTableLayer} from '../table/useTableLayer';
 import {ResizeHandle} from './ResizeHandle';
@@ -53,7 +53,9 @@ export function MapAboveTable({isTableVisible, isLandscape, children}: MapAboveT
       >
         {hasTable && !isLandscape && <ResizeHandle label={t('resize')} onDrag={resizeMap} />}
         <View style={styles.tablePanel}>
-          <TablePanel active={isTableVisible} />
+          <DeferredMount>
+            <TablePanel active={isTableVisible} />
+          </DeferredMount>
         </View>
       </RetainedView>
     </View>

@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {DeferredMount, ErrorBoundary} from '../controls';
+import {ErrorBoundary} from '../controls';
 
 interface RetainedViewProps {
   visible: boolean;
@@ -21,9 +21,7 @@ export function RetainedView({visible, style, onBack, children}: RetainedViewPro
   }
   return (
     <View style={[style, !visible && styles.hidden]}>
-      <ErrorBoundary onBack={onBack}>
-        <DeferredMount>{children}</DeferredMount>
-      </ErrorBoundary>
+      <ErrorBoundary onBack={onBack}>{children}</ErrorBoundary>
     </View>
   );
 }

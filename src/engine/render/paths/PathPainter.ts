@@ -13,7 +13,8 @@ import {containsPoint, visitStations} from '../shapes/walkPaths';
 import {PathBatches} from './PathBatches';
 import {formatLines, formatPolygon} from './pathData';
 
-const TOLERANCE_PIXELS = 0.4;
+/** The app's painting time grows with the vertices. Up to this error, outlines look the same. */
+const TOLERANCE_PIXELS = 0.75;
 /** Thinning only spares `simplifyShape` the densest vertices, so it may add little error. */
 const THINNING_TOLERANCE_PIXELS = 0.1;
 const MIN_MARKER_INTERVAL_DP = 2;
