@@ -10,6 +10,22 @@ import type {LabelRule, Style} from '../../src/model/style';
 
 export const DEMO_WORKSPACE_NAMES = {en: 'Town plan', ru: 'План города'};
 
+/** The English names are those of the datasets. */
+const RUSSIAN_LAYER_NAMES: Record<string, string> = {
+  relief: 'Рельеф',
+  districts: 'Районы',
+  parks: 'Парки',
+  river: 'Река',
+  parcels: 'Участки',
+  buildings: 'Здания',
+  streets: 'Улицы',
+  wells: 'Скважины',
+};
+
+export function getDemoLayerName(datasetName: string, language: Language): string {
+  return language === 'ru' ? RUSSIAN_LAYER_NAMES[datasetName] : datasetName;
+}
+
 export const DEMO_THEME_NAMES = {en: 'Population', ru: 'Население'};
 
 export const DEMO_POPULATION_BREAKS = [0, 5, 15, 100, 400, 2100];

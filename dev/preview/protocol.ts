@@ -21,6 +21,7 @@ export type RemoteResponse = {result: unknown} | {error: string};
 export interface PreviewHandle {
   network: SimulatedNetwork;
   location: SimulatedLocation;
+  keyboard: {setVisible(isVisible: boolean): void};
   getContext(): Promise<AppContext>;
   /** Mounts the root component anew in the same runtime, as Android does for a new activity. */
   remountApp(): Promise<void>;

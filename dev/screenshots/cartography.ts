@@ -87,6 +87,9 @@ export const scenarios: ScreenshotScenarios = {
     await app.run(openSampleWorkspace, {datasets: ['parks', 'streets']});
     await openLayerEditor(app, 'parks', 'style');
     await capture('style-filled');
+    await app.tap(t('style.fillColor'));
+    await capture('style-color');
+    await app.pressBack();
     await app.tap(t('style.pattern'));
     await capture('style-area-signs');
     await app.pressBack();

@@ -2,22 +2,28 @@ import {createReport, openReports} from '../../e2e/reports/steps';
 import {showLayers} from '../../e2e/shell/steps';
 import {runQuery, showSql} from '../../e2e/sql/steps';
 import {selectRows} from '../../e2e/table/steps';
+import type {Language} from '../../src/i18n';
 import {setMapView} from '../preview/actions/map';
 import {loadDemoWorkspace} from '../preview/actions/workspace';
+import {getDemoLayerName} from '../preview/demoWorkspace';
 import type {ScreenshotScenarios} from '../screenshotScenario';
 
 const STREET_VIEW = {centerX: 484_150, centerY: 6_106_100, scale: 1.1};
 const TOWN_VIEW = {centerX: 484_050, centerY: 6_105_850, scale: 3.6};
-const NEAR_WELLS_QUERY = `SELECT p.cad_num, p.pop, p.status
-FROM parcels p
-JOIN wells w
+
+function buildNearWellsQuery(language: Language): string {
+  return `SELECT p.cad_num, p.pop, p.status
+FROM ${getDemoLayerName('parcels', language)} p
+JOIN ${getDemoLayerName('wells', language)} w
   ON ST_DWithin(p.geom, w.geom, 50)
 ORDER BY p.pop DESC`;
+}
 
 /** The demo town, as the README shows it. */
 export const scenarios: ScreenshotScenarios = {
   async town(app, capture) {
     const shell = app.getTranslator('shell');
+    const {language} = app.options;
     await app.run(loadDemoWorkspace);
     await capture('map-filled');
     await app.tap(app.getTranslator('cartography')('legend.title'));
@@ -27,7 +33,9 @@ export const scenarios: ScreenshotScenarios = {
     await app.tap(app.getTranslator('cartography')('legend.title'));
 
     await showLayers(app);
-    await app.tap(app.getTranslator('common')('actionsFor', {name: 'parcels'}));
+    await app.tap(
+      app.getTranslator('common')('actionsFor', {name: getDemoLayerName('parcels', language)}),
+    );
     await app.tap(shell('layers.table'));
     await app.tap('pop');
     await app.tap(app.getTranslator('table')('column.sortDescending'));
@@ -36,7 +44,7 @@ export const scenarios: ScreenshotScenarios = {
     await capture('table-demo');
 
     await showSql(app);
-    await runQuery(app, NEAR_WELLS_QUERY);
+    await runQuery(app, buildNearWellsQuery(language));
     await app.waitFor('cad_num');
     await capture('sql-demo');
 

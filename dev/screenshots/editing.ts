@@ -4,6 +4,8 @@ import {openSampleWorkspace} from '../preview/actions/workspace';
 import type {ScreenshotScenarios} from '../screenshotScenario';
 
 const PARCEL_SCALE = 0.35;
+/** Inside a parcel, in UTM 37N. */
+const PARCEL_CENTER = {centerX: 484_235, centerY: 6_105_952};
 
 async function openParcels(app: AppDriver): Promise<void> {
   await app.run(openSampleWorkspace, {datasets: ['parcels', 'buildings', 'streets']});
@@ -79,6 +81,22 @@ export const scenarios: ScreenshotScenarios = {
     await app.pressBack();
     await app.tap(t('feature.editVerticesLabel'));
     await capture('map-editing-vertices');
+  },
+
+  async overlappingFeatures(app, capture) {
+    const t = app.getTranslator('editing');
+    await app.run(openSampleWorkspace, {datasets: ['parcels', 'districts']});
+    await app.waitFor(t('tools.draw'));
+    await app.run(setMapView, {...PARCEL_CENTER, scale: PARCEL_SCALE});
+    await app.waitForIdle();
+    await tapMap(app, [0, 0]);
+    await app.waitFor(t('identify.title'));
+    await capture('map-editing-hits');
+    await app.tap(/^50:57/);
+    await app.tap(t('feature.actions'));
+    await capture('map-editing-feature-menu');
+    await app.tap(t('actions.move'));
+    await capture('map-editing-move');
   },
 
   async measure(app, capture) {

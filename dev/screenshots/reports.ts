@@ -38,5 +38,7 @@ export const scenarios: ScreenshotScenarios = {
 
     await app.tap(tCommon('back'));
     await capture('reports-filled');
+    await app.tap(new RegExp(tCommon('actionsFor', {name: ''})));
+    await capture('reports-menu');
   },
 };

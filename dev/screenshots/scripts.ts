@@ -1,4 +1,5 @@
 import {runCode, showScripts} from '../../e2e/scripts/steps';
+import {replaceCode} from '../../e2e/support/codeEditor';
 import {openSampleWorkspace} from '../preview/actions/workspace';
 import type {ScreenshotScenarios} from '../screenshotScenario';
 
@@ -22,6 +23,8 @@ export const scenarios: ScreenshotScenarios = {
     await app.pressBack();
     await app.tap(t('new'));
     await app.tap(t('blank.title'));
+    await replaceCode(app, 'import mensula\nmensula.get');
+    await capture('scripts-typing');
     await runCode(app, 'import itertools\nfor number in itertools.count(): print(number)');
     await app.waitFor(t('console.truncated'));
     await capture('scripts-working');
@@ -34,6 +37,9 @@ export const scenarios: ScreenshotScenarios = {
     await capture('scripts-error');
     await app.pressBack();
     await capture('scripts-filled');
+    await app.tap(common('actionsFor', {name: t('blank.name')}));
+    await capture('scripts-menu');
+    await app.tap(common('close'));
     if (app.options.device === 'tablet') {
       await app.pressBack();
       await app.tap(app.getTranslator('shell')('dock.console'));

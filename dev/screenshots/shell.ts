@@ -47,7 +47,16 @@ export const scenarios: ScreenshotScenarios = {
       await pickFiles(app, [filePath]);
       await app.waitFor(t('openData.selectAll'));
       await capture('open-data-filled');
+      await app.tap(t('openData.addLayers', {count: 2}));
+      await app.waitFor(/^GPX · WGS/);
     });
+    await pickFiles(app, getSampleFiles('relief'));
+    await app.waitFor(common('actionsFor', {name: 'relief'}));
+    await app.tap(t('layers.addData'));
+    await app.waitFor('walk.gpx');
+    await capture('open-data-recent');
+    await app.tap(t('openData.tabs.wfs'));
+    await capture('open-data-wfs-empty');
   },
 
   async workspace(app, capture) {
@@ -63,17 +72,28 @@ export const scenarios: ScreenshotScenarios = {
     await app.tap(t('layers.properties'));
     await capture('layers-properties');
     await app.pressBack();
+    await app.tap(common('actionsFor', {name}));
+    await app.tap(t('layers.fields'));
+    await capture('layers-fields');
+    await app.pressBack();
     if (app.options.device !== 'tablet') {
       await app.tap(t('sections.tools'));
       await capture('map-tools');
       await app.tap(t('sections.map'));
     }
+    await app.tap(t('workspaces.share'));
+    await capture('map-share');
+    await app.tap(common('close'));
     await app.pressBack();
     await capture('workspaces-filled');
     await app.tap(common('actionsFor', {name: DEMO_WORKSPACE_NAMES[app.options.language]}));
     await capture('workspaces-menu');
     await app.tap(common('delete'));
     await capture('workspaces-delete');
+    await app.tap(common('cancel'));
+    await app.tap(t('workspaces.search'));
+    await app.type(t('workspaces.search'), 'xyz');
+    await capture('workspaces-no-matches');
   },
 
   async settings(app, capture) {
@@ -85,5 +105,7 @@ export const scenarios: ScreenshotScenarios = {
     await app.tap(t('about.title'));
     await app.waitFor('Inter');
     await capture('settings-about');
+    await app.tap('Inter');
+    await capture('settings-license');
   },
 };

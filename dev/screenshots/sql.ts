@@ -29,6 +29,10 @@ export const scenarios: ScreenshotScenarios = {
     await app.tap(t('saveAsLayer'));
     await capture('sql-save-layer');
     await app.tap(common('cancel'));
+    await app.tap(t('export'));
+    await app.waitFor(app.getTranslator('export')('nothingLost'));
+    await capture('sql-export');
+    await app.tap(common('close'));
     await app.tap(t('functions'));
     await capture('sql-functions');
     await app.tap(common('close'));

@@ -20,6 +20,7 @@ export const scenarios: ScreenshotScenarios = {
 
     await app.tap(t('selection.edit'));
     await app.tap(t('edit.field'));
+    await capture('table-choose-field');
     await app.tap('surveyed');
     await app.type(t('edit.newValue'), '31.13.2026');
     await capture('table-edit-selection-invalid');
@@ -38,6 +39,7 @@ export const scenarios: ScreenshotScenarios = {
     await app.tap(common('close'));
 
     await app.tap('pop');
+    await capture('table-column-menu');
     await app.tap(t('column.statistics'));
     await app.waitFor(t('statistics.median'));
     await capture('table-statistics');

@@ -1,6 +1,6 @@
 import {openAnalysis} from '../../e2e/analysis/openAnalysis';
-import {chooseThemeType} from '../../e2e/cartography/steps';
-import {openProjections} from '../../e2e/projections/steps';
+import {chooseThemeType, openLayerEditor} from '../../e2e/cartography/steps';
+import {openProjections, runLayerAction} from '../../e2e/projections/steps';
 import {createReport, openReports} from '../../e2e/reports/steps';
 import {pickFiles, showLayers} from '../../e2e/shell/steps';
 import type {AppDriver} from '../../e2e/support/AppDriver';
@@ -14,6 +14,12 @@ import {countTableRows} from '../../src/model/protocol/table';
 import {classifyColumn} from '../../src/model/protocol/thematic';
 import {stallEngineMethod} from '../preview/actions/engine';
 import {setMapView} from '../preview/actions/map';
+import {
+  stallArchiveImport,
+  stallCacheClearing,
+  stallExport,
+  stallStyleSaving,
+} from '../preview/actions/stalling';
 import {openSampleWorkspace} from '../preview/actions/workspace';
 import type {ScreenshotScenarios} from '../screenshotScenario';
 
@@ -23,6 +29,38 @@ function waitForProgress(app: AppDriver): Promise<void> {
 
 /** The working state of each screen whose work is too fast to capture on the sample data. */
 export const scenarios: ScreenshotScenarios = {
+  async workspacesAndSettings(app, capture) {
+    const common = app.getTranslator('common');
+    await app.tap(app.getTranslator('shell')('tools.settings.title'));
+    await app.run(stallCacheClearing);
+    await app.tap(app.getTranslator('online')('cache.clear'));
+    await app.tap(common('clear'));
+    await app.find(app.page.getByRole('progressbar')).scrollIntoViewIfNeeded();
+    await capture('settings-working');
+    await app.tap(common('back'));
+    await app.run(stallArchiveImport);
+    await app.tap(app.getTranslator('export')('archive.import'));
+    await waitForProgress(app);
+    await capture('workspaces-working');
+  },
+
+  async layerEditors(app, capture) {
+    await app.run(openSampleWorkspace, {datasets: ['parks']});
+    await app.run(stallStyleSaving);
+    for (const editor of ['style', 'labels'] as const) {
+      await openLayerEditor(app, 'parks', editor);
+      await app.waitForIdle();
+      await app.tap(app.getTranslator('common')('save'));
+      await capture(`${editor}-working`);
+      await app.pressBack();
+    }
+    await app.run(stallExport);
+    await runLayerAction(app, 'parks', 'export');
+    await app.tap(app.getTranslator('export')('share'));
+    await app.waitFor(/64/);
+    await capture('layers-export-working');
+  },
+
   async importFiles(app, capture) {
     await app.run(openSampleWorkspace, {datasets: ['parcels']});
     await showLayers(app);
@@ -43,9 +81,11 @@ export const scenarios: ScreenshotScenarios = {
 
   async mapAndTable(app, capture) {
     await app.run(openSampleWorkspace, {datasets: ['parcels']});
+    await app.waitFor(/^1:/);
     await app.waitForIdle();
     await app.run(stallEngineMethod, renderVectorLayer.name);
     await app.run(setMapView, {scale: 2});
+    await waitForProgress(app);
     await capture('map-working');
     await app.run(stallEngineMethod, countTableRows.name);
     await app.tap(app.getTranslator('shell')('sections.table'));

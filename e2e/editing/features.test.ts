@@ -20,6 +20,18 @@ let layerId;
 const readParcel = async () =>
   (await app.run(readLayerFeatures, {layerId, featureIds: [PARCEL_ID]}))[0];
 
+async function editVerticesAt(position) {
+  await tapMap(app, IN_YARD);
+  await app.tap('Edit vertices');
+  await app.waitFor('Delete vertex');
+  await centerMap(app, position);
+}
+
+async function saveShape() {
+  await app.tap('Done');
+  await waitUntil(async () => (await app.run(getActiveTool)) === null);
+}
+
 beforeAll(async () => {
   app = await openApp();
   [{id: layerId}] = await openTown(app, ['parcels', 'buildings'], CORNER);
@@ -57,6 +69,33 @@ test('a dragged vertex is saved where it was dropped', async () => {
   );
 });
 
+test('a tap on a midpoint inserts a vertex there', async () => {
+  const [ring] = (await readParcel()).geometry.coordinates;
+  // Only a side as long as this one has room for a midpoint handle.
+  const midpoint = [0, 1].map(axis => (ring[3][axis] + ring[4][axis]) / 2);
+  await editVerticesAt(midpoint);
+
+  await tapMap(app, [0, 0]);
+
+  await saveShape();
+  expect((await readParcel()).geometry.coordinates[0]).toEqual([
+    ...ring.slice(0, 4),
+    midpoint.map(value => expect.closeTo(value)),
+    ...ring.slice(4),
+  ]);
+});
+
+test('the selected vertex is deleted', async () => {
+  const [ring] = (await readParcel()).geometry.coordinates;
+  await editVerticesAt(ring[1]);
+  await tapMap(app, [0, 0]);
+
+  await app.tap('Delete vertex');
+
+  await saveShape();
+  expect((await readParcel()).geometry.coordinates[0]).toEqual([ring[0], ...ring.slice(2)]);
+});
+
 test('the features in a rectangle are moved by an azimuth and a distance', async () => {
   const [x, y] = (await readParcel()).geometry.coordinates[0][0];
   await app.tap('Select');
@@ -75,4 +114,20 @@ test('the features in a rectangle are moved by an azimuth and a distance', async
     expect.closeTo(x),
     expect.closeTo(y + 5),
   ]);
+});
+
+test('merged features keep the attributes of the chosen one', async () => {
+  await app.tap('Select');
+  await app.tap('Rectangle');
+  await app.touch.drag([await getMapPoint(app, [-30, -24]), await getMapPoint(app, [75, -10])]);
+  await app.tap('2 selected');
+  const featureIds = (await app.run(getMapSelection))[layerId];
+  await app.tap('Merge');
+  await app.tap(PARCEL_TITLE);
+
+  await app.tap('Merge');
+
+  await app.waitFor('Features merged');
+  const features = await app.run(readLayerFeatures, {layerId, featureIds});
+  expect(features.map(feature => feature.attributes.cad_num)).toEqual([PARCEL_TITLE]);
 });

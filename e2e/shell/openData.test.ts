@@ -43,6 +43,16 @@ test('a dataset without a projection is added with the one picked by hand', asyn
   await app.waitFor('SHP · UTM 37N · 24 points');
 });
 
+test('a recent dataset is added again without the picker', async () => {
+  await pickFiles(app, getSampleFiles('districts'));
+  await app.waitFor('Actions: districts');
+  await app.tap('Add data');
+
+  await app.tap(/^districts\.\w+$/);
+
+  await app.waitFor('Actions: districts_2');
+});
+
 test('a NonEarth table takes the projection of the map on request', async () => {
   await withTemporaryFile('plan.mif', NON_EARTH_MIF, async filePath => {
     await pickFiles(app, [filePath]);

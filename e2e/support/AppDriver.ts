@@ -183,6 +183,11 @@ export class AppDriver {
     await this.page.evaluate(value => window.preview.network.setOnline(value), isOnline);
   }
 
+  /** Shows or hides the stand-in for the on-screen keyboard, which a focused field never opens. */
+  async setKeyboardVisible(isVisible: boolean): Promise<void> {
+    await this.page.evaluate(value => window.preview.keyboard.setVisible(value), isVisible);
+  }
+
   async setPosition(position: SimulatedPosition | null): Promise<void> {
     await this.page.evaluate(value => window.preview.location.setPosition(value), position);
   }

@@ -1,3 +1,4 @@
+import {formatCoordinates} from '../model/projections/coordinateText';
 import {getLanguage, i18n} from './instance';
 
 const LOCALES = {en: 'en-GB', ru: 'ru-RU'};
@@ -19,9 +20,18 @@ export function formatNumber(value: number, options: Intl.NumberFormatOptions = 
   return format.format(value);
 }
 
+function localizeDecimalMarks(text: string): string {
+  return getLanguage() === 'ru' ? text.replace(/\./g, ',') : text;
+}
+
 /** Formats `value` for a text input: every digit, no grouping, the language's decimal mark. */
 export function formatEditableNumber(value: number): string {
-  return getLanguage() === 'ru' ? String(value).replace('.', ',') : String(value);
+  return localizeDecimalMarks(String(value));
+}
+
+/** `formatCoordinates` with the language's decimal mark. */
+export function formatPosition(...parameters: Parameters<typeof formatCoordinates>): string {
+  return localizeDecimalMarks(formatCoordinates(...parameters));
 }
 
 /** Formats a fraction from 0 to 1 as a whole percentage. */

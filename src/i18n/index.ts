@@ -5,6 +5,7 @@ export {
   formatFileSize,
   formatNumber,
   formatPercent,
+  formatPosition,
   formatRelativeDate,
   formatTime,
 } from './format';

@@ -3,6 +3,8 @@ export interface PickedFile {
   name: string;
   /** Null when the document provider does not report it. */
   size: number | null;
+  /** Set for a recent file, which is the app's own copy. Relative to the data directory. */
+  storedPath?: string;
 }
 
 export interface PickedDirectory {

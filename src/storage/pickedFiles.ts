@@ -37,7 +37,9 @@ export async function copyPickedFiles(
     };
     const file = {name: pickedFile.name, path: `${directory}/${index}`};
     reportProgress(0);
-    await files.copyPickedFile(pickedFile, file.path);
+    await (pickedFile.storedPath
+      ? files.copy(pickedFile.storedPath, file.path)
+      : files.copyPickedFile(pickedFile, file.path));
     // Some document providers report no size.
     const size = await files.getSize(file.path);
     assertFileSize(file.name, size);

@@ -2,8 +2,7 @@ import type {Engine} from '../../../src/bridge/EngineClient';
 import {AppError} from '../../../src/model/errors/AppError';
 import type {AppContext} from '../../../src/stores/context';
 import {defineAction} from '../defineAction';
-
-const STALLED_PROGRESS_FRACTION = 0.64;
+import {stall} from './stalling';
 
 function interceptMethod(
   {engineClient}: AppContext,
@@ -17,10 +16,7 @@ function interceptMethod(
 
 /** Makes every later call of an engine method report progress and never settle. */
 export const stallEngineMethod = defineAction('stallEngineMethod', (context, methodName: string) =>
-  interceptMethod(context, methodName, (_method, _params, options) => {
-    options?.onProgress?.(STALLED_PROGRESS_FRACTION);
-    return new Promise(() => {});
-  }),
+  interceptMethod(context, methodName, (_method, _params, options) => stall(options)),
 );
 
 /** Makes every later call of an engine method reject with the code `engineStopped`. */

@@ -16,6 +16,7 @@ import {
   DEMO_THEME_NAMES,
   DEMO_VIEW_BOUNDS,
   DEMO_WORKSPACE_NAMES,
+  getDemoLayerName,
 } from '../demoWorkspace';
 
 async function createWorkspace(context: AppContext, name: string): Promise<void> {
@@ -90,7 +91,8 @@ export const loadDemoWorkspace = defineAction('loadDemoWorkspace', async context
   }
   for (const [datasetName, getPatch] of Object.entries(DEMO_LAYERS)) {
     const layerId = layerIds.get(datasetName)!;
-    await updateLayer(layerId, getPatch(getLanguage()));
+    const name = getDemoLayerName(datasetName, getLanguage());
+    await updateLayer(layerId, {...getPatch(getLanguage()), name});
     await moveLayer(layerId, 0);
   }
   await addPopulationTheme(context, layerIds.get('parcels')!);

@@ -11,12 +11,15 @@ import {
 } from '../../simulatedDevice';
 import {matchPhoneSurfaces} from '../../skia/matchPhoneSurfaces';
 import {getAction} from '../defineAction';
+import {type DeviceName, DEVICES} from '../devices';
 import {cancelClickAfterLongPress} from './cancelClickAfterLongPress';
 import {createBrowserServices} from './createBrowserServices';
 import {createProxy} from './createProxy';
 import {failRequestsWhileOffline} from './failRequestsWhileOffline';
 import {matchPhoneDecoding} from './matchPhoneDecoding';
 import {pinchOnWheel} from './pinchOnWheel';
+import {simulateFontScale} from './simulateFontScale';
+import {simulateKeyboard} from './simulateKeyboard';
 
 /** `app.html` loads it before this bundle. */
 declare const CanvasKit: CanvasKitApi;
@@ -25,6 +28,9 @@ const network = createSimulatedNetwork();
 const location = createSimulatedLocation();
 const backButton = createSimulatedBackButton();
 const query = new URLSearchParams(window.location.search);
+const device = DEVICES[(query.get('device') ?? 'phone') as DeviceName];
+const keyboard = simulateKeyboard(device.keyboardHeight);
+simulateFontScale(device.fontScale);
 network.setOnline(!query.has('offline'));
 if (query.has('denyLocation')) {
   location.setPermission('denied');
@@ -71,6 +77,7 @@ const pendingContext = startApp();
 window.preview = {
   network,
   location,
+  keyboard,
   getContext: () => pendingContext,
   async remountApp() {
     await mountApp((await pendingContext).services);

@@ -17,8 +17,7 @@ body,
   -webkit-tap-highlight-color: transparent;
 }
 
-input:focus,
-textarea:focus {
+:focus {
   outline: none;
 }
 
@@ -47,6 +46,12 @@ body > div[style*='safe-area-inset-top'] {
 
 #status-bar svg {
   overflow: visible;
+}
+
+#keyboard {
+  position: fixed;
+  inset: auto 0 0;
+  background: #2c2d31;
 }
 
 #home-indicator {

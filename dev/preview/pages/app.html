@@ -18,6 +18,7 @@
         <rect x="46.2" y="4" width="1.5" height="4" rx="0.75" fill="#fff8" />
       </svg>
     </div>
+    <div id="keyboard" hidden></div>
     <div id="home-indicator"></div>
 
     <template id="picker">

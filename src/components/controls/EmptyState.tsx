@@ -4,6 +4,7 @@ import {theme} from '../../theme';
 import {Button, type ButtonProps} from './Button';
 import {IconTile, type IconComponent} from './Icon';
 import {Text} from './Text';
+import {useKeyboardVisible} from './useKeyboardVisible';
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -15,9 +16,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({icon, title, message, action, children}: EmptyStateProps) {
+  const isKeyboardVisible = useKeyboardVisible();
   return (
     <View style={styles.container}>
-      <IconTile icon={icon} size={56} />
+      {!isKeyboardVisible && <IconTile icon={icon} size={56} />}
       <View style={styles.texts}>
         <Text role="heading" variant="heading" align="center">
           {title}

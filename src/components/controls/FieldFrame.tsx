@@ -1,6 +1,7 @@
-import type {ReactNode} from 'react';
+import {useContext, useEffect, useRef, type ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {theme} from '../../theme';
+import {FocusedFieldContext} from './ScrollArea';
 import {Text} from './Text';
 
 export interface FieldFrameProps {
@@ -20,10 +21,21 @@ export function FieldFrame({
   error,
   hint,
   style,
+  focused,
   children,
-}: FieldFrameProps & {children: ReactNode}) {
+}: FieldFrameProps & {focused?: boolean; children: ReactNode}) {
+  const frameRef = useRef<View>(null);
+  const setFocusedField = useContext(FocusedFieldContext);
+  useEffect(() => {
+    if (!focused) {
+      return undefined;
+    }
+    setFocusedField(frameRef.current);
+    return () => setFocusedField(null);
+  }, [focused, setFocusedField]);
+
   return (
-    <View style={[styles.frame, style]}>
+    <View ref={frameRef} collapsable={false} style={[styles.frame, style]}>
       {!hideLabel && (
         <Text variant="smallLabel" color="textSecondary">
           {label}

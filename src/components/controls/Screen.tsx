@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {theme} from '../../theme';
+import {Footer} from './Footer';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
-import {useBottomInset, useIsCramped} from './useKeyboardVisible';
+import {ScrollArea} from './ScrollArea';
+import {useBottomInset} from './useKeyboardVisible';
 
 export interface ScreenBodyProps {
   children?: ReactNode;
@@ -24,28 +26,25 @@ export function ScreenBody({
   footer,
   bottomInset = 0,
 }: ScreenBodyProps & {bottomInset?: number}) {
-  const isCramped = useIsCramped();
   return (
     <View style={styles.fill}>
       {top}
       {scroll ? (
-        <ScrollView
+        <ScrollArea
+          isAboveFooter={Boolean(footer)}
           style={styles.fill}
-          contentContainerStyle={[
+          contentStyle={[
             styles.column,
             styles.content,
             {paddingBottom: theme.spacing.lg + bottomInset},
           ]}
-          keyboardShouldPersistTaps="handled"
         >
           {children}
-        </ScrollView>
+        </ScrollArea>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer ? (
-        <View style={[styles.column, styles.footer, isCramped && styles.hidden]}>{footer}</View>
-      ) : null}
+      <Footer style={styles.column}>{footer}</Footer>
     </View>
   );
 }
@@ -102,13 +101,6 @@ export function Screen({
 const styles = StyleSheet.create({
   frame: {flex: 1, backgroundColor: theme.colors.background},
   fill: {flex: 1},
-  hidden: {display: 'none'},
   column: {width: '100%', maxWidth: theme.sizes.maxContentWidth, alignSelf: 'center'},
   content: {flexGrow: 1, padding: theme.spacing.lg, gap: theme.spacing.lg},
-  footer: {
-    flexDirection: 'row',
-    gap: theme.spacing.sm,
-    paddingHorizontal: theme.spacing.lg,
-    paddingVertical: theme.spacing.md,
-  },
 });

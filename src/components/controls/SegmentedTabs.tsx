@@ -28,7 +28,6 @@ export function SegmentedTabs<const Value>({
             role="tab"
             aria-label={option.label}
             aria-selected={isSelected}
-            hitSlop={{top: 4, bottom: 4}}
             onPress={() => onChange(option.value)}
             style={({pressed}) => [
               styles.tab,
@@ -50,7 +49,7 @@ export function SegmentedTabs<const Value>({
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    padding: 3,
+    padding: 2,
     backgroundColor: theme.colors.background,
     borderColor: theme.colors.border,
     borderRadius: theme.radii.lg,
@@ -59,7 +58,8 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: 40,
+    minHeight: theme.sizes.touchTarget,
+    minWidth: theme.sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -10,9 +10,11 @@ import {theme} from '../../theme';
 import {Backdrop} from './Backdrop';
 import {OnSurfaceContext} from './Card';
 import {ErrorBoundary} from './ErrorBoundary';
+import {Footer} from './Footer';
 import {IconTile, type IconComponent} from './Icon';
 import {IconButton} from './IconButton';
 import {useOverlayProgress} from './Overlay';
+import {ScrollArea} from './ScrollArea';
 import {Text} from './Text';
 import {useIsWide} from './useIsTablet';
 import {useBottomInset, useIsCramped} from './useKeyboardVisible';
@@ -37,6 +39,8 @@ export interface SheetPanelProps {
   scroll?: boolean;
   /** Takes all the height, as a virtualised list needs. */
   fullHeight?: boolean;
+  /** Limits `fullHeight` for content that would not fill a tall screen. It grows with the text. */
+  maxHeight?: number;
   /** Stays above the scrolling content: tabs or a search field. */
   top?: ReactNode;
   /** A row of buttons that stays at the bottom. Give the main one `grow`. */
@@ -53,6 +57,7 @@ export function SheetPanel({
   modal = true,
   scroll = true,
   fullHeight,
+  maxHeight,
   top,
   footer,
   children,
@@ -62,11 +67,12 @@ export function SheetPanel({
   const bottomInset = useBottomInset();
   const isCramped = useIsCramped();
   const isSideSheet = useIsWide() && !modal;
-  const windowHeight = useWindowDimensions().height;
+  const {height: windowHeight, fontScale} = useWindowDimensions();
   const progress = useOverlayProgress();
   const panelHeight = useSharedValue(windowHeight);
   const dragOffset = useSharedValue(0);
 
+  const bodyStyle = fullHeight || isSideSheet ? styles.fill : styles.shrink;
   const requestClose = () => onClose();
   const drag = usePanGesture({
     activeOffsetY: 8,
@@ -89,7 +95,7 @@ export function SheetPanel({
       style={[
         styles.container,
         {
-          paddingTop: insets.top + theme.spacing.md,
+          paddingTop: insets.top + (isSideSheet ? 0 : theme.spacing.md),
           paddingLeft: insets.left,
           paddingRight: insets.right,
         },
@@ -103,7 +109,7 @@ export function SheetPanel({
         style={[
           styles.panel,
           {paddingBottom: bottomInset},
-          fullHeight && styles.fill,
+          fullHeight && [styles.fill, {maxHeight: maxHeight && maxHeight * fontScale}],
           isSideSheet ? styles.sideSheet : !modal && {maxHeight: Math.max(windowHeight / 2, 260)},
           slideStyle,
         ]}
@@ -132,19 +138,17 @@ export function SheetPanel({
           <ErrorBoundary>
             {top ? <View style={styles.top}>{top}</View> : null}
             {scroll ? (
-              <ScrollView
-                style={fullHeight ? styles.fill : styles.shrink}
-                contentContainerStyle={styles.content}
-                keyboardShouldPersistTaps="handled"
+              <ScrollArea
+                isAboveFooter={Boolean(footer)}
+                style={bodyStyle}
+                contentStyle={[styles.content, Boolean(footer) && styles.aboveFooter]}
               >
                 {children}
-              </ScrollView>
+              </ScrollArea>
             ) : (
-              <View style={fullHeight ? styles.fill : styles.shrink}>{children}</View>
+              <View style={bodyStyle}>{children}</View>
             )}
-            {footer ? (
-              <View style={[styles.footer, isCramped && styles.hidden]}>{footer}</View>
-            ) : null}
+            <Footer>{footer}</Footer>
           </ErrorBoundary>
         </OnSurfaceContext>
       </Animated.View>
@@ -165,7 +169,13 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderBottomWidth: 0,
   },
-  sideSheet: {alignSelf: 'flex-start', maxWidth: theme.sizes.sideSheetWidth},
+  sideSheet: {
+    flex: 1,
+    alignSelf: 'flex-start',
+    maxWidth: theme.sizes.sideSheetWidth,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+  },
   fill: {flex: 1},
   hidden: {display: 'none'},
   shrink: {flexGrow: 0, flexShrink: 1},
@@ -191,11 +201,5 @@ const styles = StyleSheet.create({
     paddingBottom: theme.spacing.md,
   },
   content: {gap: 14, paddingHorizontal: theme.spacing.lg, paddingBottom: theme.spacing.lg},
-  footer: {
-    flexDirection: 'row',
-    gap: theme.spacing.sm,
-    paddingHorizontal: theme.spacing.lg,
-    paddingTop: theme.spacing.xs,
-    paddingBottom: theme.spacing.md,
-  },
+  aboveFooter: {paddingBottom: theme.spacing.sm},
 });

@@ -18,7 +18,7 @@ export function Row({gap = 'sm', grow, wrap, style, ...props}: StackProps & {wra
     <View
       style={[
         styles.row,
-        {gap: theme.spacing[gap]},
+        {columnGap: theme.spacing[gap]},
         grow && styles.grow,
         wrap && styles.wrap,
         style,
@@ -31,5 +31,5 @@ export function Row({gap = 'sm', grow, wrap, style, ...props}: StackProps & {wra
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
   grow: {flex: 1, minWidth: 0},
-  wrap: {flexWrap: 'wrap'},
+  wrap: {flexWrap: 'wrap', rowGap: theme.spacing.sm},
 });

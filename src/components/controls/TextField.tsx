@@ -29,7 +29,14 @@ export function TextField({
 }: TextFieldProps) {
   const [focused, setFocused] = useState(false);
   return (
-    <FieldFrame label={label} hideLabel={hideLabel} error={error} hint={hint} style={style}>
+    <FieldFrame
+      label={label}
+      hideLabel={hideLabel}
+      error={error}
+      hint={hint}
+      focused={focused}
+      style={style}
+    >
       <View
         style={[
           fieldBoxStyles.box,

@@ -3,16 +3,17 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
+import {formatPosition} from '../../i18n';
 import {convertPosition} from '../../model/editing/convertPosition';
 import {
   parseSearchCoordinates,
   type TypedCoordinates,
 } from '../../model/editing/parseSearchCoordinates';
-import {formatCoordinates} from '../../model/projections/coordinateText';
 import {WGS84, type Crs} from '../../model/projections/crs';
 import {getShortCrsName} from '../../model/projections/displayName';
 import {useAppContext, useStore} from '../../stores/context/useStore';
 import {mapViewStore} from '../../stores/map/mapViewStore';
+import {layoutStore} from '../../stores/shell/layoutStore';
 import {settingsStore} from '../../stores/shell/settingsStore';
 import {theme} from '../../theme';
 import {
@@ -21,6 +22,7 @@ import {
   SearchField,
   Text,
   useBackHandler,
+  useIsTablet,
   useLatestResult,
   useToast,
 } from '../controls';
@@ -35,6 +37,9 @@ export function PlaceSearch({mapCrs}: {mapCrs: Crs}) {
   const panTo = useStore(mapViewStore, state => state.panTo);
   const readoutCrs = useStore(mapViewStore, state => state.readoutCrs ?? mapCrs);
   const coordinateFormat = useStore(settingsStore, state => state.coordinateFormat);
+  const isTablet = useIsTablet();
+  const isDockOpen = useStore(layoutStore, state => state.isDockOpen) && isTablet;
+  const toggleDock = useStore(layoutStore, state => state.toggleDock);
   const [text, setText] = useState('');
   const query = text.trim();
   const coordinates = parseSearchCoordinates(query, readoutCrs);
@@ -52,7 +57,7 @@ export function PlaceSearch({mapCrs}: {mapCrs: Crs}) {
     ...coordinates.map(target => ({
       target,
       icon: Crosshair,
-      title: formatCoordinates(target.position, target.crs, coordinateFormat),
+      title: formatPosition(target.position, target.crs, coordinateFormat),
       subtitle: `${t('search.goTo')} · ${getShortCrsName(target.crs, i18n.language)}`,
     })),
     ...(isPlaceQuery ? search.value ?? [] : []).map(({name, description, lon, lat}) => ({
@@ -81,6 +86,8 @@ export function PlaceSearch({mapCrs}: {mapCrs: Crs}) {
         value={text}
         autoCorrect={false}
         style={styles.floating}
+        // The keyboard and the docked panel together would leave no room for the results.
+        onFocus={isDockOpen ? toggleDock : undefined}
         onChangeText={setText}
         onSubmitEditing={() => isSettled && results.length > 0 && goTo(results[0].target)}
       />

@@ -27,6 +27,8 @@ import {ProjectionPicker} from '../projections/ProjectionPicker';
 import {ExportWarnings} from './ExportWarnings';
 
 const FORMATS = Object.keys(EXPORT_FORMATS) as ExportFormat[];
+/** Fixed, so that the formats stay under the finger while the warnings change. */
+const SHEET_HEIGHT = 560;
 const FORMAT_LABELS: Partial<Record<ExportFormat, string>> = {MIF: 'MIF/MID', GPKG: 'GeoPackage'};
 
 interface ExportFormProps {
@@ -88,6 +90,7 @@ export function ExportForm({
       subtitle={subtitle}
       icon={Share}
       fullHeight
+      maxHeight={SHEET_HEIGHT}
       onClose={() => {
         exporting.cancel();
         onClose();

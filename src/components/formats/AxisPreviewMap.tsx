@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {formatPosition} from '../../i18n';
 import type {Bounds} from '../../model/geometry';
 import type {Layer} from '../../model/layer';
-import {formatCoordinates} from '../../model/projections/coordinateText';
 import type {Crs} from '../../model/projections/crs';
 import {canShareMap, createMapProjection} from '../../model/projections/mapProjection';
 import type {SourcePreview} from '../../model/protocol/formats';
@@ -57,7 +57,7 @@ export function AxisPreviewMap({preview, bounds, crs, isPlaced}: AxisPreviewMapP
       />
       <View style={styles.status}>
         <Text variant="smallMono" color="textSecondary" numberOfLines={1}>
-          {formatCoordinates(center, shownCrs, coordinateFormat)}
+          {formatPosition(center, shownCrs, coordinateFormat)}
         </Text>
       </View>
     </View>

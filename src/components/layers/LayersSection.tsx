@@ -49,7 +49,7 @@ function ZoomToAllButton() {
   );
 }
 
-function AddLayerButtons() {
+function AddLayerButtons({isMainAction = true}: {isMainAction?: boolean}) {
   const {t} = useTranslation('shell');
   const openDataSheet = useStore(layoutStore, state => state.openDataSheet);
   const [isNewLayerOpen, setNewLayerOpen] = useState(false);
@@ -60,7 +60,13 @@ function AddLayerButtons() {
         label={t('layers.newLayer')}
         onPress={() => setNewLayerOpen(true)}
       />
-      <Button grow icon={Plus} label={t('layers.addData')} onPress={openDataSheet} />
+      <Button
+        grow
+        variant={isMainAction ? 'primary' : 'secondary'}
+        icon={Plus}
+        label={t('layers.addData')}
+        onPress={openDataSheet}
+      />
       {isNewLayerOpen && <NewLayerSheet onClose={() => setNewLayerOpen(false)} />}
     </>
   );
@@ -100,6 +106,7 @@ export function LayersSection({onBack}: {onBack(): void}) {
 /** The tablet's side panel. */
 export function LayersPanel() {
   const {t} = useTranslation('shell');
+  const hasLayers = useHasLayers();
   return (
     <>
       <ScreenHeader
@@ -112,9 +119,9 @@ export function LayersPanel() {
           </>
         }
       />
-      <ScreenBody scroll={false} footer={<AddLayerButtons />}>
+      <ScreenBody scroll={false} footer={<AddLayerButtons isMainAction={hasLayers} />}>
         <ListScrollView contentStyle={styles.panelContent}>
-          {useHasLayers() ? (
+          {hasLayers ? (
             <LayerList />
           ) : (
             <Text variant="secondary" color="textTertiary" style={styles.padded}>

@@ -45,5 +45,6 @@ const styles = StyleSheet.create({
     borderRightWidth: 1,
   },
   main: {flex: 1},
-  map: {flex: 1, minHeight: 80, overflow: 'hidden'},
+  // Above the keyboard, the docked panel leaves the map only its search field.
+  map: {flex: 1, minHeight: 66, overflow: 'hidden'},
 });

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet} from 'react-native';
-import {formatCoordinates} from '../../model/projections/coordinateText';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {formatPosition} from '../../i18n';
 import type {Crs} from '../../model/projections/crs';
 import {getShortCrsName} from '../../model/projections/displayName';
 import {createTransformer} from '../../model/projections/transform';
@@ -16,6 +16,8 @@ import {Text, useToast} from '../controls';
 import {ProjectionPicker} from '../projections/ProjectionPicker';
 
 const HEIGHT = 30;
+/** The part of the touch target that lies over the map. */
+const TOUCH_OVERHANG = theme.sizes.touchTarget - HEIGHT;
 const SCALE_DIGIT_COUNT = 3;
 
 /** Only these texts are rendered as the view changes. */
@@ -36,7 +38,7 @@ function ViewReadout({crs, projection}: {crs: Crs; projection: MapProjection}) {
   return (
     <>
       <Text variant="smallMono" color="textSecondary" style={styles.coordinates}>
-        {formatCoordinates(position, crs, format)}
+        {formatPosition(position, crs, format)}
       </Text>
       <Text variant="tiny" color="textTertiary" numberOfLines={1}>
         {t('scale', {denominator})}
@@ -73,14 +75,17 @@ export function MapStatusLine() {
       <Pressable
         role="button"
         accessibilityHint={t('coordinatesHint')}
-        hitSlop={{top: theme.sizes.touchTarget - HEIGHT}}
         onPress={() => setPicking(true)}
-        style={({pressed}) => [styles.line, pressed && styles.pressed]}
+        style={styles.touchArea}
       >
-        <ViewReadout crs={crs} projection={projection} />
-        <Text variant="tiny" color="activeText" numberOfLines={1} style={styles.crsName}>
-          {getShortCrsName(crs, i18n.language)}
-        </Text>
+        {({pressed}) => (
+          <View style={[styles.line, pressed && styles.pressed]}>
+            <ViewReadout crs={crs} projection={projection} />
+            <Text variant="tiny" color="activeText" numberOfLines={1} style={styles.crsName}>
+              {getShortCrsName(crs, i18n.language)}
+            </Text>
+          </View>
+        )}
       </Pressable>
       <ProjectionPicker
         visible={isPicking}
@@ -92,6 +97,7 @@ export function MapStatusLine() {
 }
 
 const styles = StyleSheet.create({
+  touchArea: {marginTop: -TOUCH_OVERHANG, paddingTop: TOUCH_OVERHANG},
   line: {
     minHeight: HEIGHT,
     flexDirection: 'row',

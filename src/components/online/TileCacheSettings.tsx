@@ -5,7 +5,15 @@ import {useTranslation} from 'react-i18next';
 import {MAX_TILE_CACHE_BYTES} from '../../model/limits';
 import {useAppContext, useStore} from '../../stores/context/useStore';
 import {tileCacheStore} from '../../stores/online/tileCacheStore';
-import {ErrorCard, ListGroup, ListRow, useAsyncAction, useDialogs, useToast} from '../controls';
+import {
+  ErrorCard,
+  ListGroup,
+  ListRow,
+  ProgressCard,
+  useAsyncAction,
+  useDialogs,
+  useToast,
+} from '../controls';
 
 /** The tile cache's section of Settings. */
 export function TileCacheSettings() {
@@ -19,6 +27,11 @@ export function TileCacheSettings() {
   }, [cache, reportError]);
 
   const clearing = useAsyncAction(async () => {
+    await cache.clear();
+    toast.show({message: t('cache.cleared')});
+  });
+
+  async function clearIfConfirmed(): Promise<void> {
     const confirmation = {
       title: t('cache.confirmTitle'),
       message: t('cache.confirmMessage'),
@@ -26,10 +39,9 @@ export function TileCacheSettings() {
       destructive: true,
     };
     if (await dialogs.confirm(confirmation)) {
-      await cache.clear();
-      toast.show({message: t('cache.cleared')});
+      await clearing.run();
     }
-  });
+  }
 
   return (
     <>
@@ -48,9 +60,10 @@ export function TileCacheSettings() {
           icon={Trash}
           title={t('cache.clear')}
           disabled={!byteCount || clearing.working}
-          onPress={clearing.run}
+          onPress={clearIfConfirmed}
         />
       </ListGroup>
+      <ProgressCard working={clearing.working} label={t('cache.clearing')} />
       <ErrorCard error={clearing.error} />
     </>
   );

@@ -5,8 +5,10 @@ import {useTranslation} from 'react-i18next';
 import type {Layer} from '../../model/layer';
 import {listOmissions} from '../../model/omissions';
 import {isRasterLayer} from '../../model/rasterLayer';
+import type {PickedFile} from '../../services/documentPicker';
 import {useStore, useWorkspaceContext} from '../../stores/context/useStore';
 import {layoutStore} from '../../stores/shell/layoutStore';
+import {recentFileStore} from '../../stores/shell/recentFileStore';
 import {settingsStore} from '../../stores/shell/settingsStore';
 import {importStore} from '../../stores/workspace/importStore';
 import {workspaceStore} from '../../stores/workspace/workspaceStore';
@@ -16,6 +18,7 @@ import {FormatList} from './FormatList';
 import {ImportFailureCard} from './ImportFailureCard';
 import {ImportQuestionStep} from './ImportQuestionStep';
 import {OpenDataTabBody} from './OpenDataTab';
+import {RecentFileList} from './RecentFileList';
 
 function hasOmissions(layer: Layer): boolean {
   return listOmissions(layer).length > 0;
@@ -32,6 +35,7 @@ export function FileTab() {
     const layout = context.getState(layoutStore);
     const layers = context.getState(workspaceStore).layers.filter(({id}) => layerIds.includes(id));
     setAddedLayers(layers);
+    context.getState(recentFileStore).remember(layers).catch(context.reportError);
     if (context.getState(importStore).failures.length > 0 || layers.some(hasOmissions)) {
       layout.openDataSheet('file');
     } else if (layerIds.length > 0 && layout.openDataTab === 'file') {
@@ -43,15 +47,17 @@ export function FileTab() {
     }
   }
 
-  const picking = useAsyncAction(async () => {
+  const picking = useAsyncAction(async (_control, recentFiles: PickedFile[] | null) => {
     const startDirectory = context.getState(settingsStore).defaultDirectories.file ?? null;
-    const files = await context.services.documentPicker.pickFiles({startDirectory});
+    const files =
+      recentFiles ?? (await context.services.documentPicker.pickFiles({startDirectory}));
     if (files.length > 0) {
       setAddedLayers([]);
       finishImport(await openFiles(files));
     }
   });
 
+  const isWorking = picking.working || activity !== null;
   if (question) {
     return <ImportQuestionStep question={question} />;
   }
@@ -61,8 +67,8 @@ export function FileTab() {
         <Button
           grow
           label={t('openData.chooseFiles')}
-          working={picking.working || activity !== null}
-          onPress={picking.run}
+          working={isWorking}
+          onPress={() => picking.run(null)}
         />
       }
     >
@@ -87,6 +93,7 @@ export function FileTab() {
       {failures.map((failure, index) => (
         <ImportFailureCard key={index} failure={failure} />
       ))}
+      <RecentFileList disabled={isWorking} onOpen={picking.run} />
       <FormatList />
     </OpenDataTabBody>
   );

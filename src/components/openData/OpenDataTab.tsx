@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {theme} from '../../theme';
+import {Footer, ScrollArea} from '../controls';
 
 export interface OpenDataTabProps {
   /** Closes the sheet once the layers have been added. */
@@ -11,14 +12,10 @@ export interface OpenDataTabProps {
 export function OpenDataTabBody({children, footer}: {children: ReactNode; footer?: ReactNode}) {
   return (
     <>
-      <ScrollView
-        style={styles.scroll}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
+      <ScrollArea isAboveFooter style={styles.scroll} contentStyle={styles.content}>
         {children}
-      </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </ScrollArea>
+      <Footer>{footer}</Footer>
     </>
   );
 }
@@ -29,12 +26,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: 14,
     paddingHorizontal: theme.spacing.lg,
-    paddingBottom: theme.spacing.md,
-  },
-  footer: {
-    flexDirection: 'row',
-    gap: theme.spacing.sm,
-    paddingHorizontal: theme.spacing.lg,
-    paddingBottom: theme.spacing.md,
+    paddingBottom: theme.spacing.sm,
   },
 });

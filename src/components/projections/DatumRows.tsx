@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {formatEditableNumber} from '../../i18n';
 import type {Crs} from '../../model/projections/crs';
 import {getDatumShift} from '../../model/projections/geographicBase';
 import {Divider, ListRow} from '../controls';
@@ -6,7 +7,7 @@ import {Divider, ListRow} from '../controls';
 /** The datum of an Earth system and its shift to WGS 84, as one child of a `ListGroup`. */
 export function DatumRows({crs}: {crs: Crs}) {
   const {t} = useTranslation('projections');
-  const shift = getDatumShift(crs);
+  const shift = getDatumShift(crs)?.map(formatEditableNumber);
   const lines = shift && [
     t('details.translation', {x: shift[0], y: shift[1], z: shift[2]}),
     ...(shift.length > 3

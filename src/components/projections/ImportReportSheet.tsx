@@ -7,6 +7,10 @@ import {theme} from '../../theme';
 import {Banner, Button, ListRow, Sheet} from '../controls';
 import {CardList} from './CardList';
 
+/** Of the sheet without its rows, and of a row of two lines. */
+const FRAME_HEIGHT = 240;
+const ROW_HEIGHT = 58;
+
 interface ImportReportSheetProps {
   report: ProjectionImport;
   onClose(): void;
@@ -25,6 +29,7 @@ export function ImportReportSheet({
       subtitle={t('import.added', {count: entries.length})}
       icon={FileInput}
       fullHeight
+      maxHeight={FRAME_HEIGHT + skippedLines.length * ROW_HEIGHT}
       scroll={false}
       top={
         <Banner

@@ -85,7 +85,6 @@ export function NewProjectionSheet({initialDefinition, onAdded, onClose}: NewPro
     <Sheet
       title={t('create.title')}
       icon={Plus}
-      fullHeight
       onClose={requestClose}
       footer={
         <Button

@@ -2,6 +2,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
+import {formatNumber} from '../../i18n';
 import type {Bounds} from '../../model/geometry';
 import {getCrsName} from '../../model/projections/displayName';
 import type {ProjectionEntry} from '../../model/projections/projectionsFile';
@@ -30,8 +31,10 @@ interface ProjectionDetailsSheetProps {
 }
 
 function formatAreaOfUse([west, south, east, north]: Bounds): string {
-  const formatLongitude = (value: number) => `${Math.abs(value)}°${value < 0 ? 'W' : 'E'}`;
-  const formatLatitude = (value: number) => `${Math.abs(value)}°${value < 0 ? 'S' : 'N'}`;
+  const formatLongitude = (value: number) =>
+    `${formatNumber(Math.abs(value))}°${value < 0 ? 'W' : 'E'}`;
+  const formatLatitude = (value: number) =>
+    `${formatNumber(Math.abs(value))}°${value < 0 ? 'S' : 'N'}`;
   return `${formatLongitude(west)} – ${formatLongitude(east)}\n${formatLatitude(
     south,
   )} – ${formatLatitude(north)}`;

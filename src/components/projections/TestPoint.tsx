@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {formatPosition} from '../../i18n';
 import {getAreaCenter} from '../../model/projections/areaOfUse';
-import {formatCoordinates, parseCoordinates} from '../../model/projections/coordinateText';
+import {parseCoordinates} from '../../model/projections/coordinateText';
 import {WGS84, type Crs} from '../../model/projections/crs';
 import {createTransformer} from '../../model/projections/transform';
 import {Card, Section, Text, TextField} from '../controls';
@@ -26,7 +27,7 @@ export function TestPoint({crs}: {crs: Crs | undefined}) {
     note = t('create.testPointNonEarth');
   } else if (crs && point) {
     const projected = createTransformer(WGS84, crs).transformPoint(...point);
-    result = Number.isNaN(projected[0]) ? null : formatCoordinates(projected, crs, 'dd');
+    result = Number.isNaN(projected[0]) ? null : formatPosition(projected, crs, 'dd');
     note = t('create.testPointOutside');
   }
 

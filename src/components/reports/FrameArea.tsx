@@ -36,6 +36,7 @@ export function FrameArea({frame, frames, box, onSelect, onPicture}: FrameAreaPr
       accessible
       role="button"
       aria-label={t('frameLabel', {name: t(`frames.${frame.type}`)})}
+      testID="reportFrame"
       aria-busy={isDrawing}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={onSelect}

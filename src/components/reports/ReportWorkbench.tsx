@@ -7,7 +7,6 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {changePageSetup} from '../../model/reports/pageLayout';
 import {FRAME_TYPES, type Report} from '../../model/reports/report';
 import {useWorkspaceContext} from '../../stores/context/useStore';
 import {getFrameExtent} from '../../stores/reports/frameExtent';
@@ -30,7 +29,7 @@ import {ActionTiles} from '../layers/ActionTiles';
 import {ExtentEditor} from './ExtentEditor';
 import {FrameBar} from './FrameBar';
 import {FRAME_ICONS} from './frameIcons';
-import {PageSetupFields} from './PageSetupFields';
+import {PageProperties} from './PageProperties';
 import {PageView} from './PageView';
 import {FrameProperties} from './properties/FrameProperties';
 import {ReportMenu} from './ReportMenu';
@@ -118,10 +117,7 @@ export function ReportWorkbench({report, onDelete}: {report: Report; onDelete():
                   onEditExtent={() => setOverlay('extent')}
                 />
               ) : (
-                <PageSetupFields
-                  value={report}
-                  onChange={setup => editor.change(changePageSetup(report, setup))}
-                />
+                <PageProperties editor={editor} onSelectFrame={editor.select} />
               )}
             </ScreenBody>
           )}
@@ -159,9 +155,12 @@ export function ReportWorkbench({report, onDelete}: {report: Report; onDelete():
       )}
       {overlay === 'pageSetup' && (
         <Sheet title={t('pageSetup')} onClose={closeOverlay}>
-          <PageSetupFields
-            value={report}
-            onChange={setup => editor.change(changePageSetup(report, setup))}
+          <PageProperties
+            editor={editor}
+            onSelectFrame={frameId => {
+              editor.select(frameId);
+              closeOverlay();
+            }}
           />
         </Sheet>
       )}

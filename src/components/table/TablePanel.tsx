@@ -27,7 +27,12 @@ export function TablePanel({active}: {active: boolean}) {
         icon={Table}
         title={t('noLayers.title')}
         message={t('noLayers.message')}
-        action={{icon: Plus, label: t('shell:layers.addData'), onPress: openDataSheet}}
+        action={{
+          variant: 'secondary',
+          icon: Plus,
+          label: t('shell:layers.addData'),
+          onPress: openDataSheet,
+        }}
       />
     </ScreenBody>
   );

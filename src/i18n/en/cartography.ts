@@ -142,7 +142,7 @@ export const messages = {
       layer: 'Layer',
       type: 'Kind of map',
       fields: 'Fields',
-      appearance: 'Classes and colours',
+      appearance: 'Appearance',
       preview: 'Preview',
     },
     previousStep: 'Previous',

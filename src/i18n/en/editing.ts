@@ -88,6 +88,7 @@ export const messages = {
     count: '{{count, number}} selected',
     oneLayerOnly: 'To edit, keep the features of one layer.',
     zoom: 'Zoom to the selection',
+    pan: 'Pan to the selection',
     hints: {tap: 'Tap features', rectangle: 'Drag a rectangle', polygon: 'Tap its corners'},
   },
   draw: {

@@ -124,6 +124,7 @@ export const messages = {
     clear: 'Clear cache',
     confirmTitle: 'Clear the map cache?',
     confirmMessage: 'Online layers will be empty offline until you view them again.',
+    clearing: 'Clearing the cache…',
     cleared: 'The cache has been cleared',
   },
   baseMap: {

@@ -21,6 +21,7 @@ export const messages = {
   orientations: {portrait: 'Portrait', landscape: 'Landscape'},
   editorHint: 'Tap a frame to edit it, or drag to move it. Pinch to zoom in.',
   frame: 'Frame',
+  frameList: 'Frames',
   addFrame: 'Add frame',
   frameLabel: 'Frame: {{name}}',
   frames: {

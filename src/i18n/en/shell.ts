@@ -132,6 +132,8 @@ export const messages = {
       reading: 'Reading {{name}}…',
     },
     hint: 'Pick all the files of a dataset together, or a ZIP that holds them. Your files are copied and never changed.',
+    recent: 'Recent',
+    recentNote: 'Each opens as it was on that date. For a newer version, choose the files again.',
     formats: 'Formats',
     vector: 'Vector',
     raster: 'Images',

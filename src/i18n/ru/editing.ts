@@ -91,6 +91,7 @@ export const messages: Translation<typeof english.messages> = {
     count: 'Выбрано: {{count, number}}',
     oneLayerOnly: 'Для правки оставьте объекты одного слоя.',
     zoom: 'Приблизить к выборке',
+    pan: 'Сдвинуть карту к выборке',
     hints: {tap: 'Коснитесь объектов', rectangle: 'Растяните рамку', polygon: 'Отметьте углы'},
   },
   draw: {
@@ -158,7 +159,7 @@ export const messages: Translation<typeof english.messages> = {
   form: {
     useLastValues: 'Подставить прошлые значения',
     lastValue: 'В прошлый раз: {{value}}',
-    saveAndNext: 'Сохранить и ещё',
+    saveAndNext: 'Сохранить и далее',
   },
   draft: {
     unfinished: 'Не сохранена правка в «{{name}}»',

@@ -5,7 +5,7 @@ import type {ErrorTexts, Translation} from '../types';
 export const messages: Translation<typeof english.messages> = {
   addLayer: 'Добавить слой',
   optional: 'Необязательно',
-  states: {offline: 'Нет связи', partial: 'Не весь', error: 'Ошибка', refused: 'Отказано'},
+  states: {offline: 'Нет связи', partial: 'Частично', error: 'Ошибка', refused: 'Отказано'},
   banner: {
     offline: 'Нет сети. Онлайн-слои показаны из кэша.',
     layer: '{{name}}: {{reason}}',
@@ -131,6 +131,7 @@ export const messages: Translation<typeof english.messages> = {
     clear: 'Очистить кэш',
     confirmTitle: 'Очистить кэш карт?',
     confirmMessage: 'Без сети онлайн-слои будут пустыми, пока вы не просмотрите их снова.',
+    clearing: 'Очистка кэша…',
     cleared: 'Кэш очищен',
   },
   baseMap: {
@@ -194,7 +195,7 @@ export const errors: ErrorTexts<OnlineErrorCode> = {
     body: 'Он больше {{limit, fileSize}}. Приблизьте карту или запросите меньше строк.',
   },
   replyUnexpected: {
-    title: 'Сервер {{host}} прислал не то',
+    title: 'Неожиданный ответ сервера {{host}}',
     body: 'Ответ не похож на данные такого источника. Проверьте адрес и вкладку.',
   },
   connectionRedirected: {

@@ -5,7 +5,7 @@ import type {ErrorTexts, Translation} from '../types';
 export const messages: Translation<typeof english.messages> = {
   details: {
     rasterTitle: 'Растр',
-    gridTitle: 'Грид',
+    gridTitle: 'Поверхность',
     size: 'Размер',
     pixelSize: '{{width, number}} × {{height, number}} пикс.',
     cellSize: 'Размер ячейки',
@@ -88,7 +88,7 @@ export const messages: Translation<typeof english.messages> = {
     collinear: 'Точки совпадают или лежат на одной прямой. Добавьте точку в стороне от неё.',
     exact: 'Готово. Начиная с четвёртой точки видна невязка каждой.',
     meanError: 'Средняя невязка {{error}} пикс.',
-    addPoint: 'Добавить',
+    addPoint: 'Точка',
     typePoint: 'Ввести координаты',
     point: 'Точка {{number}}',
     residual: '{{error}} пикс.',

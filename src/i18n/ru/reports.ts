@@ -20,8 +20,9 @@ export const messages: Translation<typeof english.messages> = {
   paper: 'Формат бумаги',
   orientation: 'Ориентация',
   orientations: {portrait: 'Книжная', landscape: 'Альбомная'},
-  editorHint: 'Коснитесь рамки, чтобы изменить её, или перетащите. Двумя пальцами — увеличить.',
+  editorHint: 'Коснитесь рамки или перетащите её. Масштаб — двумя пальцами.',
   frame: 'Рамка',
+  frameList: 'Рамки',
   addFrame: 'Добавить рамку',
   frameLabel: 'Рамка: {{name}}',
   frames: {
@@ -43,7 +44,7 @@ export const messages: Translation<typeof english.messages> = {
   rangeError: 'От {{min, number}} до {{max, number}}',
   box: {title: 'Положение и размер', x: 'Слева', y: 'Сверху', width: 'Ширина', height: 'Высота'},
   map: {
-    scale: 'Масштаб, 1 к',
+    scale: 'Масштаб 1:',
     extent: 'Охват карты',
     editExtent: 'Сдвинуть и приблизить',
     useMapView: 'Как на основной карте',

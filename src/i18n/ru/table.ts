@@ -84,8 +84,8 @@ export const messages: Translation<typeof english.messages> = {
     frequentValues: 'Самые частые',
   },
   selection: {
-    clear: 'Отменить выборку',
-    hint: 'Нажмите ячейку, чтобы изменить',
+    clear: 'Отменить выбор',
+    hint: 'Коснитесь ячейки, чтобы изменить',
     zoom: 'Показать выборку на карте',
     delete: 'Удалить выбранные объекты',
     edit: 'Изменить выборку',

@@ -53,7 +53,7 @@ export function SignGrid({signs, selectedCode, onPick}: SignGridProps) {
           {name}
         </Text>
         {otherName !== name && (
-          <Text variant="tiny" color="textTertiary" numberOfLines={1}>
+          <Text variant="tiny" color="textTertiary" numberOfLines={3}>
             {otherName}
           </Text>
         )}

@@ -9,9 +9,9 @@ import {styleStore} from '../../../stores/cartography/styleStore';
 import {useStore, useWorkspaceContext} from '../../../stores/context/useStore';
 import {NO_SELECTION, selectionStore} from '../../../stores/workspace/selectionStore';
 import {
-  Banner,
   Button,
   Card,
+  EmptyState,
   ErrorCard,
   SegmentedTabs,
   SwitchRow,
@@ -161,7 +161,7 @@ export function StyleEditor({layer}: {layer: VectorLayer}) {
       }
     >
       {isPicking ? (
-        <Banner rounded tone="accent" icon={Pipette} message={t('styleAs.prompt')} />
+        <EmptyState icon={Pipette} title={t('styleAs.action')} message={t('styleAs.prompt')} />
       ) : (
         controls
       )}

@@ -42,7 +42,7 @@ function BoundFields({theme, summary, onChange}: RangesFieldsProps) {
   }
 
   return (
-    <Row style={styles.bounds}>
+    <Row wrap style={styles.bounds}>
       {bounds.map((bound, index) => {
         const isMissing = Number.isNaN(bound);
         const problem = t(isMissing ? 'common:numberRequired' : 'thematic.boundTooLow');
@@ -139,6 +139,6 @@ export function RangesFields(props: RangesFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  bounds: {flexWrap: 'wrap', alignItems: 'flex-start'},
+  bounds: {alignItems: 'flex-start'},
   bound: {flexBasis: '45%', flexGrow: 1},
 });

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import {formatPosition} from '../../../i18n';
 import {formatAttribute} from '../../../i18n/attributes';
 import type {VectorLayer} from '../../../model/layer';
-import {formatCoordinates} from '../../../model/projections/coordinateText';
 import type {FeatureDetails} from '../../../model/protocol/editing';
 import {useStore} from '../../../stores/context/useStore';
 import {settingsStore} from '../../../stores/shell/settingsStore';
@@ -26,7 +26,7 @@ export function FeatureSummary({layer, feature}: {layer: VectorLayer; feature: F
     length !== null && {name: t('measures.length'), text: formatLength(length, units)},
     feature.position !== null && {
       name: t('measures.coordinates'),
-      text: formatCoordinates(feature.position, layer.crs, coordinateFormat).replace('  ', '\n'),
+      text: formatPosition(feature.position, layer.crs, coordinateFormat).replace('  ', '\n'),
     },
   ].filter(row => row !== false);
 

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import Combine from 'lucide-react-native/icons/combine';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,6 +9,7 @@ import {featureEditStore} from '../../../stores/editing/featureEditStore';
 import {
   Button,
   ErrorCard,
+  Icon,
   ListGroup,
   LoadingView,
   Sheet,
@@ -67,6 +69,7 @@ export function MergeSheet({layerId, featureIds, onClose}: MergeSheetProps) {
             hit={hit}
             role="radio"
             checked={hit.featureId === keptId}
+            accessory={hit.featureId === keptId && <Icon icon={Check} color="accent" />}
             selected={hit.featureId === keptId}
             onPress={() => setKeptId(hit.featureId)}
           />

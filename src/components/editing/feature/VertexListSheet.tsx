@@ -4,9 +4,8 @@ import Share from 'lucide-react-native/icons/share';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {formatNumber} from '../../../i18n';
+import {formatNumber, formatPosition} from '../../../i18n';
 import type {VectorLayer} from '../../../model/layer';
-import {formatCoordinates} from '../../../model/projections/coordinateText';
 import {getCrsName} from '../../../model/projections/displayName';
 import {listVertices, type VertexRow} from '../../../model/protocol/editing';
 import {useStore, useWorkspaceContext} from '../../../stores/context/useStore';
@@ -27,6 +26,9 @@ import {
 import {formatLength} from '../measureText';
 
 const MAX_LISTED_VERTICES = 2000;
+/** Of the sheet without its rows, and of a row. */
+const FRAME_HEIGHT = 220;
+const ROW_HEIGHT = 55;
 const AZIMUTH_FORMAT = {minimumFractionDigits: 4, maximumFractionDigits: 4};
 
 interface VertexListSheetProps {
@@ -59,7 +61,7 @@ export function VertexListSheet({layer, featureId, vertexCount, onClose}: Vertex
         {hasParts ? `${item.partNumber}.${item.vertexNumber}` : item.vertexNumber}
       </Text>
       <Text selectable variant="mono" style={styles.coordinates}>
-        {formatCoordinates(item.position, layer.crs, coordinateFormat).replace('  ', '\n')}
+        {formatPosition(item.position, layer.crs, coordinateFormat).replace('  ', '\n')}
       </Text>
       {item.side && (
         <Text variant="cell" color="textSecondary" align="right">
@@ -75,6 +77,7 @@ export function VertexListSheet({layer, featureId, vertexCount, onClose}: Vertex
   return (
     <Sheet
       fullHeight
+      maxHeight={FRAME_HEIGHT + vertexCount * ROW_HEIGHT}
       scroll={false}
       icon={ListOrdered}
       title={t('feature.vertexList')}

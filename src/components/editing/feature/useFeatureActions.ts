@@ -39,6 +39,7 @@ export function useFeatureActions() {
     const {startMoving, startCutting, startVertexEditing} = context.getState(toolLaunchStore);
     const {zoomToFeatures, panToFeatures} = context.getState(mapViewStore);
     const closeSheet = context.getState(identifyStore).close;
+    const isSingle = countIds(featureIds) === 1;
 
     async function deleteFeatures(): Promise<void> {
       await context.getState(tableEditStore).deleteRows(layerId, featureIds);
@@ -54,12 +55,12 @@ export function useFeatureActions() {
 
     const viewActions: MenuAction[] = [
       {
-        label: t('actions.zoom'),
+        label: t(isSingle ? 'actions.zoom' : 'select.zoom'),
         icon: ScanSearch,
         onPress: () => zoomToFeatures(layerId, featureIds).then(closeSheet),
       },
       {
-        label: t('actions.pan'),
+        label: t(isSingle ? 'actions.pan' : 'select.pan'),
         icon: Crosshair,
         onPress: () => panToFeatures(layerId, featureIds).then(closeSheet),
       },
@@ -93,7 +94,7 @@ export function useFeatureActions() {
       destructive: true,
       onPress: () => deleteFeatures().catch(toast.showError),
     };
-    const vertexAction: MenuAction | false = countIds(featureIds) === 1 && {
+    const vertexAction: MenuAction | false = isSingle && {
       label: t('feature.editVerticesLabel'),
       icon: Spline,
       onPress: () => guardDraft(() => startVertexEditing(layerId, listIds(featureIds, 1)[0])),

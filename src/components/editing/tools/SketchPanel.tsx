@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Undo from 'lucide-react-native/icons/undo-2';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {formatPosition} from '../../../i18n';
 import {measureShape} from '../../../model/editing/measureShape';
 import {
   buildSketchGeometry,
@@ -9,7 +10,6 @@ import {
   type DrawDraft,
   type MeasureTool,
 } from '../../../model/editing/tool';
-import {formatCoordinates} from '../../../model/projections/coordinateText';
 import {useStore} from '../../../stores/context/useStore';
 import {sketchStore} from '../../../stores/editing/sketchStore';
 import {toolStore} from '../../../stores/editing/toolStore';
@@ -84,7 +84,7 @@ export function SketchPanel({tool, camera, hasProblem}: SketchPanelProps) {
       {kind === 'point' ? (
         <PanelHint
           text={
-            lastVertex ? formatCoordinates(lastVertex, crs, coordinateFormat) : t('tool.pointHint')
+            lastVertex ? formatPosition(lastVertex, crs, coordinateFormat) : t('tool.pointHint')
           }
         />
       ) : (

@@ -1,7 +1,6 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useTranslation} from 'react-i18next';
-import {formatNumber} from '../../../i18n';
-import {formatCoordinates} from '../../../model/projections/coordinateText';
+import {formatNumber, formatPosition} from '../../../i18n';
 import type {Crs} from '../../../model/projections/crs';
 import type {ControlPoint} from '../../../model/raster/geoTransform';
 import {getRootMeanSquare, type Placement} from '../../../model/raster/placement';
@@ -63,7 +62,7 @@ export function ControlPointList({
             <ListRow
               key={index}
               title={t('placement.point', {number: index + 1})}
-              subtitle={formatCoordinates([x, y], crs, coordinateFormat)}
+              subtitle={formatPosition([x, y], crs, coordinateFormat)}
               accessory={
                 residuals && (
                   <Tag

@@ -1,4 +1,5 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
+import Plus from 'lucide-react-native/icons/plus';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -114,6 +115,7 @@ export function PlacementEditor({layer}: {layer: RasterLayer}) {
           <Button
             grow
             variant="secondary"
+            icon={Plus}
             label={t('placement.addPoint')}
             onPress={hasReferenceLayers ? addAimedPoint : startTypedPoint}
           />

@@ -1,6 +1,7 @@
 import type {AttributeValue, FieldType} from '../../../model/feature';
 
-export const ROW_HEIGHT = 44;
+/** A 44 dp touch target and the line under it. */
+export const ROW_HEIGHT = 45;
 export const CHECKBOX_COLUMN_WIDTH = 44;
 
 export interface GridColumn {
