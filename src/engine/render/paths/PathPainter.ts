@@ -13,8 +13,9 @@ import {containsPoint, visitStations} from '../shapes/walkPaths';
 import {PathBatches} from './PathBatches';
 import {formatLines, formatPolygon} from './pathData';
 
-/** The app's painting time grows with the vertices. Up to this error, outlines look the same. */
-const TOLERANCE_PIXELS = 0.75;
+/** The app's painting time grows with the vertices. The larger of these errors is not visible. */
+const TOLERANCE_PIXELS = 0.4;
+const TOLERANCE_DP = 0.25;
 /** Thinning only spares `simplifyShape` the densest vertices, so it may add little error. */
 const THINNING_TOLERANCE_PIXELS = 0.1;
 const MIN_MARKER_INTERVAL_DP = 2;
@@ -81,11 +82,9 @@ export class PathPainter implements Painter {
   }
 
   private simplify(shape: ScreenShape): ScreenShape {
+    const tolerance = Math.max(TOLERANCE_DP, TOLERANCE_PIXELS / this.viewport.pixelRatio);
     // A feature of about a pixel would collapse, although it must stay visible.
-    simplifyShape(
-      shape,
-      Math.min(TOLERANCE_PIXELS / this.viewport.pixelRatio, shape.getExtent() / 8),
-    );
+    simplifyShape(shape, Math.min(tolerance, shape.getExtent() / 8));
     this.elementCount += shape.coordinateCount / 2;
     return shape;
   }
