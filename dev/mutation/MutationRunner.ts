@@ -40,6 +40,9 @@ export class MutationRunner {
     try {
       return await this.checkWithinLimits(batch);
     } catch (error) {
+      if (!this.browser.isConnected()) {
+        throw error;
+      }
       await this.closeSession();
       if (seeds.length === 1 && isNewWorker) {
         return [`seed=${seeds[0]}: ${getErrorMessage(error).split('\n')[0]}`];

@@ -2,6 +2,7 @@ import path from 'node:path';
 import {assignFeatures, deleteFeatures, updateFeatures} from '../../src/model/changes/buildChanges';
 import {deserializeError} from '../../src/model/errors/AppError';
 import type {Layer, VectorLayer} from '../../src/model/layer';
+import {BYTES_PER_MEGABYTE} from '../../src/model/limits';
 import {analysisStore} from '../../src/stores/analysis/analysisStore';
 import type {WorkspaceContext} from '../../src/stores/context';
 import {pyramidStore} from '../../src/stores/raster/pyramidStore';
@@ -10,7 +11,7 @@ import {sqlStore} from '../../src/stores/sql/sqlStore';
 import {workspaceListStore} from '../../src/stores/workspace/workspaceListStore';
 import {workspaceStore} from '../../src/stores/workspace/workspaceStore';
 import {createRequest, shareExport} from '../export/exportSteps';
-import {importFiles, listSiblings, type HeadlessApp} from '../headless';
+import {importFiles, importGeoJson, listSiblings, type HeadlessApp} from '../headless';
 import {attachPython} from '../headless/attachPython';
 import {launchWebViewBrowser} from '../headless/headlessWebView';
 
@@ -26,6 +27,12 @@ marks.add({"type": "Point", "coordinates": [38.77, 55.1]}, {"name": "first"})
 mensula.commit()
 `;
 
+/** Enough text for three parts of a snapshot. */
+const LARGE_FEATURES = Array.from({length: 10}, (_, index) => ({
+  geometry: {type: 'Point' as const, coordinates: [38 + index / 10, 55]},
+  properties: {text: String(index).padEnd(BYTES_PER_MEGABYTE, '.')},
+}));
+
 const importSample = (context: WorkspaceContext, fileName: string) =>
   importFiles(context, listSiblings(path.join(__dirname, '../sample-data', fileName)));
 
@@ -36,6 +43,15 @@ const getParcels = (context: WorkspaceContext) => findLayer(context, 'parcels') 
 
 const listIds = ({lastFeatureId}: VectorLayer) =>
   Array.from({length: lastFeatureId}, (_, index) => index + 1);
+
+async function runStatement(context: WorkspaceContext, sql: string): Promise<void> {
+  context.getState(sqlStore).setText(sql);
+  await context.getState(sqlStore).runQuery();
+  const {run} = context.getState(sqlStore);
+  if ('error' in run) {
+    throw deserializeError(run.error);
+  }
+}
 
 /** Makes the workspace that every job starts from. Its last edit deleted ten parcels. */
 export async function prepareWorkspace(app: HeadlessApp): Promise<WorkspaceContext> {
@@ -69,14 +85,7 @@ export const JOBS: Record<string, Job> = {
 
   undo: context => context.getState(workspaceStore).undo(),
 
-  async sqlUpdate(context) {
-    context.getState(sqlStore).setText('UPDATE parcels SET pop = pop + 1');
-    await context.getState(sqlStore).runQuery();
-    const {run} = context.getState(sqlStore);
-    if ('error' in run) {
-      throw deserializeError(run.error);
-    }
-  },
+  sqlUpdate: context => runStatement(context, 'UPDATE parcels SET pop = pop + 1'),
 
   async scriptCommit(context) {
     const browser = await launchWebViewBrowser();
@@ -119,4 +128,10 @@ export const JOBS: Record<string, Job> = {
   removeLayer: context => context.getState(workspaceStore).removeLayer(getParcels(context).id),
 
   deleteWorkspace: context => context.getState(workspaceListStore).remove(context.workspaceId),
+
+  importInParts: context => importGeoJson(context, 'notes', LARGE_FEATURES),
+
+  // Its rows are too large for one message, and are staged in a table.
+  sqlUpdateInParts: context =>
+    runStatement(context, 'UPDATE parcels SET geom = ST_Buffer(geom, 5, 64)'),
 };
