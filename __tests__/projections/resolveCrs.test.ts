@@ -129,3 +129,7 @@ test.each([
     expect.objectContaining({code, parameters: {line, token}}),
   );
 });
+
+test('a declared system that cannot be computed is unknown', () => {
+  expect(resolveText('+proj=tmerc +lon_0=39 +a=6371000 +rf=0.3')).toBeNull();
+});

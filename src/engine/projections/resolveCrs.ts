@@ -1,4 +1,6 @@
-import {AppError} from '../../model/errors/AppError';
+import proj4 from 'proj4';
+
+import {AppError, getErrorMessage} from '../../model/errors/AppError';
 import {WEB_MERCATOR, WGS84, type Crs, type CrsDeclaration} from '../../model/projections/crs';
 import {isArcInfoPrj, parseArcInfoPrj} from './arcInfoPrj';
 import {getCatalog, type AssetReader} from './catalog';
@@ -86,10 +88,26 @@ function resolveDerived(
   return identifyCrs({definition, epsg: baseEpsg, datumCode: base.datumCode}, catalog);
 }
 
+/** proj4 throws for some parameters, such as the ellipsoid of a damaged file. */
+function assertComputable({proj4: projString}: Crs): void {
+  try {
+    if (projString !== null) {
+      proj4(projString);
+    }
+  } catch (error) {
+    const message = `The projection cannot be computed: ${getErrorMessage(error)}`;
+    throw new AppError('projectionNotComputable', message);
+  }
+}
+
 /** A declaration that cannot be read is an unknown system, for which the user picks one. */
 function ignoreParseError(resolve: () => Crs | null): Crs | null {
   try {
-    return resolve();
+    const crs = resolve();
+    if (crs) {
+      assertComputable(crs);
+    }
+    return crs;
   } catch (error) {
     if (error instanceof AppError && error.code.startsWith('projection')) {
       return null;
