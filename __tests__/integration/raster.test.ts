@@ -1,5 +1,6 @@
 import {existsSync, readdirSync, truncateSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
+import {buildSync} from 'esbuild';
 import {PNG} from 'pngjs';
 import {importFiles, listSiblings, openHeadlessApp} from '../../dev/headless';
 import {PROJECT_DIRECTORY} from '../../scripts/build/buildStep';
@@ -76,6 +77,37 @@ test.each([
     .readCells(applyGeoTransform(layer.geoTransform, 4.5, 5.5));
 
   expect(cell.values).toEqual(expectedValues.map(value => expect.closeTo(value, -1)));
+});
+
+test('a scaled copy of a bitmap equals its block, subsampled', async () => {
+  const {outputFiles} = buildSync({
+    entryPoints: [path.join(PROJECT_DIRECTORY, 'src/engine/raster/codecs/platformImage.ts')],
+    bundle: true,
+    write: false,
+    globalName: 'platformImage',
+  });
+  const size = 32;
+  const pixels = Array.from({length: size * size}, (_, index) => [
+    index % size,
+    index >> 5,
+    9,
+    255,
+  ]);
+  const block = {left: 16, top: 16, width: 16, height: 16};
+  const sampling = {columns: [2, 6, 10, 14], rows: [10, 14]};
+
+  const samples = await app.enginePage.page.evaluate(`${outputFiles[0].text}
+    createImageBitmap(new ImageData(Uint8ClampedArray.of(${pixels.flat()}), ${size})).then(bitmap => [
+      ...platformImage.readBitmapBlock(bitmap, ${JSON.stringify(block)}, 4, ${JSON.stringify(
+    sampling,
+  )}),
+    ])`);
+
+  expect(samples).toEqual(
+    sampling.rows.flatMap(row =>
+      sampling.columns.flatMap(column => [16 + column, 16 + row, 9, 255]),
+    ),
+  );
 });
 
 test('a pyramid is used after a restart', async () => {

@@ -9,6 +9,8 @@ test.each([
   'noiseLzw.tif',
   'zstd.tif',
   'lerc.tif',
+  'planar.tif',
+  'rotated.tif',
   'bilevelGroup4.tif',
 ])('the subsampled blocks of %s equal its whole blocks, subsampled', async fileName => {
   const reader = await openFiles(fileName);

@@ -67,7 +67,9 @@ export const onlineHandlers: Handler[] = [
   }),
 
   handle(listViewTiles, findViewTiles),
-  handle(renderTiles, ({tiles, ...view}, context) => drawTiles(context, view, tiles)),
+  handle(renderTiles, ({tiles, medium, ...view}, context) =>
+    drawTiles(context, view, tiles, medium),
+  ),
   handle(getViewBox, ({viewport, crs, marginDp}) => findViewBox(viewport, crs, marginDp)),
   handle(summarizePage, (params, context) => summarizeLastPage(context, params)),
   handle(

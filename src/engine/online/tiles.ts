@@ -4,12 +4,20 @@ import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import type {TileAddress, TileGrid} from '../../model/online/tileGrid';
 import type {Crs} from '../../model/projections/crs';
 import type {Viewport} from '../../model/viewport';
+import type {RenderTarget} from '../../model/protocol/map';
 import {readAllBytes} from '../io/ByteSource';
+import {releaseBytes} from '../io/releaseBytes';
 import {ByteLimitedCache} from '../raster/ByteLimitedCache';
 import {decodeImage, type RgbaImage} from '../raster/codecs/platformImage';
 import {encodeFrame} from '../raster/warp/encodeFrame';
 import {warpImages, type PlacedImage} from '../raster/warp/warpImage';
-import {createWarpMesh, type WarpCell, type WarpMesh} from '../raster/warp/warpMesh';
+import {
+  createWarpMesh,
+  SCREEN_BAND_PIXEL_COUNT,
+  splitMesh,
+  type WarpCell,
+  type WarpMesh,
+} from '../raster/warp/warpMesh';
 import {wrapLongitude} from '../render/projection/searchBoxes';
 import type {FileAccess} from '../runtime/EngineContext';
 
@@ -104,6 +112,7 @@ export async function drawTiles(
   files: FileAccess,
   view: GridView,
   tiles: (TileAddress & {path: string})[],
+  medium: RenderTarget['medium'],
 ): Promise<{displayList: DisplayList; unreadablePaths: string[]}> {
   const mesh = createGridMesh(view);
   if (!mesh) {
@@ -113,9 +122,16 @@ export async function drawTiles(
   const images = results.flatMap((result, index): PlacedImage[] =>
     result.status === 'fulfilled' ? [{...result.value, bounds: getSourceBounds(tiles[index])}] : [],
   );
-  const options = {window: mesh.window, pixelRatio: view.viewport.pixelRatio, allowsLossy: true};
+  const options = {pixelRatio: view.viewport.pixelRatio, allowsLossy: true};
+  const items: DisplayList['items'] = [];
+  // In a PDF, bands would show seams.
+  for (const band of splitMesh(mesh, medium === 'screen' ? SCREEN_BAND_PIXEL_COUNT : Infinity)) {
+    const image = warpImages(band, images, 'bilinear');
+    items.push(...(await encodeFrame(image, {...options, window: band.window})).items);
+    releaseBytes(image.pixels);
+  }
   return {
-    displayList: await encodeFrame(warpImages(mesh, images, 'bilinear'), options),
+    displayList: {items},
     unreadablePaths: tiles
       .filter((_, index) => results[index].status === 'rejected')
       .map(tile => tile.path),

@@ -14,14 +14,18 @@ import {openRaster, openRasterSource} from './openRaster';
 import {generatePyramid} from './pyramid/generatePyramid';
 import {readCell} from './readCell';
 import {encodeFrame} from './warp/encodeFrame';
-
-const BAND_PIXEL_COUNT = 200_000;
+import {SCREEN_BAND_PIXEL_COUNT} from './warp/warpMesh';
 
 export const rasterHandlers: Handler[] = [
   handle(renderRasterLayer, async ({layer, viewport, sendsParts}, context) => {
     const reader = await openRaster(context, layer);
     const options = {pixelRatio: viewport.pixelRatio, allowsLossy: reader.colorModel !== 'palette'};
-    const bands = drawRaster(reader, layer, viewport, sendsParts ? BAND_PIXEL_COUNT : Infinity);
+    const bands = drawRaster(
+      reader,
+      layer,
+      viewport,
+      sendsParts ? SCREEN_BAND_PIXEL_COUNT : Infinity,
+    );
     for await (const {image, window} of bands) {
       const displayList = await encodeFrame(image, {...options, window});
       releaseBytes(image.pixels);

@@ -8,7 +8,8 @@ import {subsampleBlock} from './subsampleBlock';
 const MAX_CACHED_BYTES = 96 * BYTES_PER_MEGABYTE;
 /** Enough blocks are decoded at a time to keep the codec workers busy while the file is read. */
 const MAX_CONCURRENT_BLOCK_COUNT = 1024;
-const MAX_CONCURRENT_BYTES = 48 * BYTES_PER_MEGABYTE;
+/** Of decoded blocks. Those that a format subsamples are never all in memory at their full size. */
+const MAX_CONCURRENT_BYTES = {whole: 12 * BYTES_PER_MEGABYTE, subsampled: 48 * BYTES_PER_MEGABYTE};
 
 export interface PixelWindow extends RasterSize {
   left: number;
@@ -148,10 +149,11 @@ export async function readWindow(
     }
   }
   const blockBytes = level.blockWidth * level.blockHeight * bandCount * output.BYTES_PER_ELEMENT;
+  const blockKind = step > 1 && level.readSubsampledBlock ? 'subsampled' : 'whole';
   const concurrency = Math.min(
     blockCount,
     MAX_CONCURRENT_BLOCK_COUNT,
-    Math.ceil(MAX_CONCURRENT_BYTES / blockBytes),
+    Math.ceil(MAX_CONCURRENT_BYTES[blockKind] / blockBytes),
   );
   await Promise.all(Array.from({length: concurrency}, copyRemainingBlocks));
   return output;

@@ -80,7 +80,7 @@ export const explainReply = defineMethod<{base64: string; host: string}, Seriali
 export const listViewTiles = defineMethod<GridView, TileAddress[]>('listViewTiles', 'raster');
 
 export const renderTiles = defineMethod<
-  GridView & {tiles: (TileAddress & {path: string})[]},
+  GridView & Pick<RenderTarget, 'medium'> & {tiles: (TileAddress & {path: string})[]},
   {displayList: DisplayList; unreadablePaths: string[]}
 >('renderTiles', 'raster');
 

@@ -154,14 +154,14 @@ class TileFrameLoader {
   }
 
   private async draw(viewTiles: TileAddress[]): Promise<DisplayList> {
-    const {context, signal} = this.request;
+    const {context, signal, medium} = this.request;
     const tiles = this.listDrawnTiles(viewTiles);
     if (tiles.length === 0) {
       return EMPTY_DISPLAY_LIST;
     }
     const {displayList, unreadablePaths} = await context.engine.call(
       renderTiles,
-      {...this.gridView, tiles},
+      {...this.gridView, tiles, medium},
       {signal},
     );
     // A tile that was replaced or evicted meanwhile is not a damaged one.

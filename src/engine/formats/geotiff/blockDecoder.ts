@@ -5,7 +5,7 @@ import type {RasterSize} from '../../../model/raster/geoTransform';
 import {decodeCcitt} from '../../raster/codecs/ccitt';
 import {inflateZlib} from '../../raster/codecs/inflate';
 import {decodeLzw} from '../../raster/codecs/lzw';
-import {assertImageSize, decodeImage, extractBands} from '../../raster/codecs/platformImage';
+import {assertImageSize, readBitmapBlock, readTile} from '../../raster/codecs/platformImage';
 import {decompressZstd} from '../../raster/codecs/zstd';
 import {halveBlock} from '../../raster/pyramid/halveRows';
 import type {AveragingRules, BlockSampling, Samples} from '../../raster/RasterReader';
@@ -42,8 +42,17 @@ async function decompressBytes(
   return new Uint8Array(await decoder.decode(new Uint8Array(bytes).buffer));
 }
 
-function listPictureParts(bytes: Uint8Array, codec: BlockCodec): Uint8Array[] {
-  return codec.kind === 'jpeg' ? [...codec.header, bytes.subarray(JPEG_MARKER_BYTES)] : [bytes];
+function decodePicture(
+  bytes: Uint8Array,
+  {codec, layout, rowCount}: BlockOptions,
+  sampling?: BlockSampling,
+): Promise<Samples> {
+  const parts =
+    codec.kind === 'jpeg' ? [...codec.header, bytes.subarray(JPEG_MARKER_BYTES)] : [bytes];
+  const block = {left: 0, top: 0, width: layout.blockWidth, height: rowCount};
+  return readTile(parts, block, bitmap =>
+    readBitmapBlock(bitmap, block, layout.bandsPerBlock, sampling),
+  );
 }
 
 export async function decodeTiffBlock(
@@ -57,11 +66,8 @@ export async function decodeTiffBlock(
       return decodeStoredBlock(STREAM_DECODERS[codec.kind](bytes, output), layout, rowCount);
     }
     case 'jpeg':
-    case 'webp': {
-      const size = {width: layout.blockWidth, height: rowCount};
-      const image = await decodeImage(listPictureParts(bytes, codec), size);
-      return extractBands(image, layout.bandsPerBlock);
-    }
+    case 'webp':
+      return decodePicture(bytes, {codec, layout, rowCount});
     case 'ccitt':
       return decodeCcitt(bytes, codec.scheme, layout.blockWidth, rowCount);
     case 'lerc':
@@ -85,6 +91,9 @@ export async function subsampleTiffBlock(
   }
   if (codec.kind === 'zstd' || codec.kind === 'geotiff') {
     return subsampleStoredBlock(await decompressBytes(bytes, codec, layout), layout, sampling);
+  }
+  if (codec.kind === 'jpeg' || codec.kind === 'webp') {
+    return decodePicture(bytes, options, sampling);
   }
   const sampleLayout = {bandCount: layout.bandsPerBlock, dataType: layout.dataType};
   return subsampleBlock(

@@ -5,6 +5,7 @@ import {runCodecTask} from '../../raster/pool/codecPool';
 import {halveBlock} from '../../raster/pyramid/halveRows';
 import type {AveragingRules, BlockSampling, RasterLevel, Samples} from '../../raster/RasterReader';
 import {createSamples, interleaveBands} from '../../raster/samples';
+import {subsampleBlock} from '../../raster/subsampleBlock';
 import {readExactly} from '../common/binary';
 import {createDamagedError, createTruncatedError} from '../common/errors';
 import {assertRasterSize} from '../rasterCommon/rasterDriver';
@@ -126,7 +127,9 @@ export async function createTiffLevel(
     }
     const bytes = readStoredBytes(index);
     if (!codec) {
-      return decodeStoredBlock(bytes, layout, rowCount);
+      const samples = decodeStoredBlock(bytes, layout, rowCount);
+      const sampleLayout = {bandCount: bandsPerBlock, dataType};
+      return sampling ? subsampleBlock(samples, blockWidth, sampleLayout, sampling) : samples;
     }
     return sampling
       ? runCodecTask('subsampleTiffBlock', bytes, {codec, layout, rowCount, sampling})
@@ -173,7 +176,7 @@ export async function createTiffLevel(
     blockWidth,
     blockHeight,
     readBlock,
-    readSubsampledBlock: codec ? readBlock : undefined,
+    readSubsampledBlock: readBlock,
     readHalvedBlock: codec && isHalvable ? readHalvedBlock : undefined,
   };
 }

@@ -1,12 +1,8 @@
 /** JPEG (ITU-T T.81), decoded by the web engine. */
 import type {RasterSize} from '../../../model/raster/geoTransform';
 import type {ByteSource} from '../../io/ByteSource';
-import {
-  decodeBitmap,
-  extractBands,
-  readBitmap,
-  RGBA_BAND_COUNT,
-} from '../../raster/codecs/platformImage';
+import {decodeBitmap, readBitmapBlock, RGBA_BAND_COUNT} from '../../raster/codecs/platformImage';
+import type {BlockSampling} from '../../raster/RasterReader';
 import {createDataView, readExactly} from '../common/binary';
 import {createDamagedError, createTruncatedError, createUnsupportedError} from '../common/errors';
 import {getExtension} from '../common/siblings';
@@ -85,18 +81,13 @@ export const jpegDriver = defineRasterDriver({
     const bandCount = frame.getUint8(FRAME.componentCount) === 1 ? 1 : 3;
     let bitmap: Promise<ImageBitmap> | undefined;
 
-    async function readBlock(column: number, row: number) {
+    async function readBlock(column: number, row: number, sampling?: BlockSampling) {
       bitmap ??= decodeBitmap([
         ...segments,
         source.readRange(scanOffset, source.size - scanOffset),
       ]);
-      const image = readBitmap(
-        await bitmap,
-        column * BLOCK_SIZE.width,
-        row * BLOCK_SIZE.height,
-        BLOCK_SIZE,
-      );
-      return extractBands(image, bandCount);
+      const block = {left: column * BLOCK_SIZE.width, top: row * BLOCK_SIZE.height, ...BLOCK_SIZE};
+      return readBitmapBlock(await bitmap, block, bandCount, sampling);
     }
 
     const level = {
@@ -104,6 +95,7 @@ export const jpegDriver = defineRasterDriver({
       blockWidth: BLOCK_SIZE.width,
       blockHeight: BLOCK_SIZE.height,
       readBlock,
+      readSubsampledBlock: readBlock,
     };
     return {dataType: 'Byte', bandCount, levels: [level]};
   },

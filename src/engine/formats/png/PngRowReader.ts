@@ -2,6 +2,7 @@ import {Unzlib} from 'fflate';
 
 import type {ByteSource} from '../../io/ByteSource';
 import {createTruncatedError} from '../common/errors';
+import {undoFilter} from './pngFilters';
 
 export interface ByteRange {
   offset: number;
@@ -10,41 +11,6 @@ export interface ByteRange {
 
 /** Deflate expands up to 1,032 times, so this bounds the memory of one step. */
 const INPUT_STEP_BYTES = 32 * 1024;
-const FILTER = {none: 0, sub: 1, up: 2, average: 3, paeth: 4};
-
-function predictPaeth(left: number, above: number, aboveLeft: number): number {
-  const leftDistance = Math.abs(above - aboveLeft);
-  const aboveDistance = Math.abs(left - aboveLeft);
-  const cornerDistance = Math.abs(left + above - 2 * aboveLeft);
-  if (leftDistance <= aboveDistance && leftDistance <= cornerDistance) {
-    return left;
-  }
-  return aboveDistance <= cornerDistance ? above : aboveLeft;
-}
-
-function undoFilter(
-  filter: number,
-  row: Uint8Array,
-  previous: Uint8Array,
-  pixelBytes: number,
-): void {
-  if (filter > FILTER.paeth) {
-    throw new Error(`unknown PNG filter ${filter}`);
-  }
-  for (let index = 0; filter !== FILTER.none && index < row.length; index++) {
-    const hasLeft = index >= pixelBytes;
-    const left = hasLeft ? row[index - pixelBytes] : 0;
-    if (filter === FILTER.sub) {
-      row[index] += left;
-    } else if (filter === FILTER.up) {
-      row[index] += previous[index];
-    } else if (filter === FILTER.average) {
-      row[index] += (left + previous[index]) >> 1;
-    } else {
-      row[index] += predictPaeth(left, previous[index], hasLeft ? previous[index - pixelBytes] : 0);
-    }
-  }
-}
 
 function* readInput(source: ByteSource, chunks: ByteRange[]): Generator<Uint8Array, void> {
   for (const {offset, length} of chunks) {

@@ -61,7 +61,9 @@ export function createTable(symbolCount: number): Int32Array {
 /** Returns each symbol's code in the order of the stream, least significant bit first. */
 export function assignCanonicalCodes(lengths: Uint8Array): number[] {
   const counts = new Array<number>(MAX_CODE_BIT_COUNT + 1).fill(0);
-  lengths.forEach(length => counts[length]++);
+  for (let symbol = 0; symbol < lengths.length; symbol++) {
+    counts[lengths[symbol]]++;
+  }
   const nextCodes = [0];
   for (let length = 1, code = 0; length <= MAX_CODE_BIT_COUNT; length++, code <<= 1) {
     nextCodes.push(code);
@@ -70,8 +72,11 @@ export function assignCanonicalCodes(lengths: Uint8Array): number[] {
       throw new Error(`a Huffman code has too many symbols: length=${length}`);
     }
   }
-  const codes: number[] = [];
-  lengths.forEach(length => codes.push(length && reverseBits(nextCodes[length]++, length)));
+  const codes = new Array<number>(lengths.length);
+  for (let symbol = 0; symbol < lengths.length; symbol++) {
+    const length = lengths[symbol];
+    codes[symbol] = length && reverseBits(nextCodes[length]++, length);
+  }
   return codes;
 }
 

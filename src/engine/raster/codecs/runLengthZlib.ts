@@ -4,22 +4,18 @@
  */
 
 import {releaseBytes} from '../../io/releaseBytes';
+import {computeAdler32} from './adler32';
+import {assignCanonicalCodes, MAX_CODE_BIT_COUNT, reverseBits} from './huffmanTable';
+import {CODE_LENGTH_ORDER, END_OF_BLOCK, FIRST_LENGTH_SYMBOL} from './inflate';
 
 const ZLIB_HEADER = [0x78, 0x01];
-const END_OF_BLOCK = 256;
-const FIRST_LENGTH_SYMBOL = 257;
 const SYMBOL_COUNT = 286;
-const MAX_CODE_BIT_COUNT = 15;
 /** Two words. Shorter runs cost more than their literals. */
 const MIN_RUN_LENGTH = 8;
 const MAX_RUN_LENGTH = 257;
 const BIT_COUNT_WIDTH = 5;
-const CODE_LENGTH_ORDER = [16, 17, 18, 0, 8, 7, 9, 6, 10, 5, 11, 4, 12, 3, 13, 2, 14, 1, 15];
 /** Bounds the zlib header, the code table and the checksum. */
 const MAX_OVERHEAD_BYTES = 256;
-const ADLER_MODULUS = 65521;
-/** The checksum's sums stay within 31 bits for this many bytes. */
-const ADLER_STEP_BYTES = 3800;
 
 class BitWriter {
   length = 0;
@@ -177,28 +173,6 @@ function computeCodeLengths(counts: Uint32Array): Uint8Array {
     : computeCodeLengths(counts.map(count => Math.ceil(count / 8)));
 }
 
-function reverseBits(value: number, bitCount: number): number {
-  let reversed = 0;
-  for (let bit = 0; bit < bitCount; bit++) {
-    reversed = (reversed << 1) | ((value >> bit) & 1);
-  }
-  return reversed;
-}
-
-function assignCanonicalCodes(lengths: Uint8Array): Uint16Array {
-  const codes = new Uint16Array(SYMBOL_COUNT);
-  for (let length = 1, code = 0; length <= MAX_CODE_BIT_COUNT; length++, code <<= 1) {
-    for (
-      let symbol = lengths.indexOf(length);
-      symbol >= 0;
-      symbol = lengths.indexOf(length, symbol + 1)
-    ) {
-      codes[symbol] = reverseBits(code++, length);
-    }
-  }
-  return codes;
-}
-
 /** Starts the only block. Every code length is stored as itself, in four bits. */
 function writeBlockHeader(writer: BitWriter, lengths: Uint8Array): void {
   const isFinalDynamicBlock = 0b101;
@@ -213,21 +187,6 @@ function writeBlockHeader(writer: BitWriter, lengths: Uint8Array): void {
   );
 }
 
-function computeAdlerChecksum(bytes: Uint8Array): number[] {
-  let low = 1;
-  let high = 0;
-  for (let start = 0; start < bytes.length; start += ADLER_STEP_BYTES) {
-    const end = Math.min(bytes.length, start + ADLER_STEP_BYTES);
-    for (let offset = start; offset < end; offset++) {
-      low += bytes[offset];
-      high += low;
-    }
-    low %= ADLER_MODULUS;
-    high %= ADLER_MODULUS;
-  }
-  return [high >> 8, high & 0xff, low >> 8, low & 0xff];
-}
-
 /** @param bytes At least one byte. */
 export function compressZlib(bytes: Uint8Array): Uint8Array {
   const runs = findRuns(bytes);
@@ -237,7 +196,8 @@ export function compressZlib(bytes: Uint8Array): Uint8Array {
   writeBlockHeader(writer, lengths);
   writeSymbols(writer, bytes, runs, lengths);
   writer.alignToByte();
-  computeAdlerChecksum(bytes).forEach(byte => writer.writeBits(byte, 8));
+  const checksum = computeAdler32(bytes);
+  [24, 16, 8, 0].forEach(shift => writer.writeBits((checksum >>> shift) & 0xff, 8));
   writer.alignToByte();
   const compressed = writer.bytes.slice(0, writer.length);
   releaseBytes(writer.bytes);

@@ -1,5 +1,5 @@
 import type {RasterLevel} from '../RasterReader';
-import {cropMesh, INITIAL_CELL_PIXELS, type WarpMesh} from '../warp/warpMesh';
+import {splitMesh, type WarpMesh} from '../warp/warpMesh';
 import {getLevelWindow, type LevelWindow} from './chooseWindow';
 
 /** The bands of a rotated raster need overlapping windows, and each colours its own. */
@@ -26,21 +26,13 @@ export function splitIntoBands(
   maxPixelCount: number,
 ): FrameBand[] {
   const {mesh, level, step} = frame;
-  const {top, width, height} = mesh.window;
-  const bandHeight = Math.ceil(maxPixelCount / width / INITIAL_CELL_PIXELS) * INITIAL_CELL_PIXELS;
-  if (bandHeight >= height || level.blockWidth * level.blockHeight > MAX_BLOCK_PIXEL_COUNT) {
+  if (level.blockWidth * level.blockHeight > MAX_BLOCK_PIXEL_COUNT) {
     return [frame];
   }
-  const bands: FrameBand[] = [];
-  for (let row = top - (top % INITIAL_CELL_PIXELS); row < top + height; row += bandHeight) {
-    const bandMesh = cropMesh(mesh, row, row + bandHeight);
-    if (bandMesh) {
-      bands.push({
-        ...getLevelWindow(baseLevel, level, step, bandMesh.sourceBounds),
-        mesh: bandMesh,
-      });
-    }
-  }
+  const bands = splitMesh(mesh, maxPixelCount).map(bandMesh => ({
+    ...getLevelWindow(baseLevel, level, step, bandMesh.sourceBounds),
+    mesh: bandMesh,
+  }));
   const cellCount = bands.reduce((sum, band) => sum + countCells(band), 0);
   // A PNG is one stream, which starts again for every step upward.
   const readsDownward = bands

@@ -4,9 +4,11 @@ import {createTransformer} from '../../../model/projections/transform';
 import {screenToMap, type Point, type Viewport} from '../../../model/viewport';
 import type {PixelWindow} from '../readWindow';
 
+/** The app decodes an image in one task, so a frame for the screen comes in bands of this size. */
+export const SCREEN_BAND_PIXEL_COUNT = 200_000;
 /** The largest error of interpolation within a cell, in output pixels. */
 const MAX_ERROR_PIXELS = 0.125;
-export const INITIAL_CELL_PIXELS = 64;
+const INITIAL_CELL_PIXELS = 64;
 const MIN_CELL_PIXELS = 2;
 /** Centre and edge midpoints, as fractions of a cell. */
 const TEST_FRACTIONS = [
@@ -193,14 +195,22 @@ function createMesh(cells: WarpCell[], outputClip: Bounds, sourceClip: Bounds): 
   };
 }
 
-/** Keeps the output rows from `top` to `bottom`, both multiples of `INITIAL_CELL_PIXELS`. */
-export function cropMesh(mesh: WarpMesh, top: number, bottom: number): WarpMesh | null {
-  const {window} = mesh;
-  return createMesh(
-    mesh.cells.filter(cell => cell.top >= top && cell.top < bottom),
-    [window.left, window.top, window.left + window.width, window.top + window.height],
-    mesh.sourceBounds,
-  );
+/** Splits a mesh into bands of whole rows, of about `maxPixelCount` pixels each, topmost first. */
+export function splitMesh(mesh: WarpMesh, maxPixelCount: number): WarpMesh[] {
+  const {left, top, width, height} = mesh.window;
+  const bandHeight = Math.ceil(maxPixelCount / width / INITIAL_CELL_PIXELS) * INITIAL_CELL_PIXELS;
+  if (bandHeight >= height) {
+    return [mesh];
+  }
+  const bands: WarpMesh[] = [];
+  for (let row = top - (top % INITIAL_CELL_PIXELS); row < top + height; row += bandHeight) {
+    const cells = mesh.cells.filter(cell => cell.top >= row && cell.top < row + bandHeight);
+    const band = createMesh(cells, [left, top, left + width, top + height], mesh.sourceBounds);
+    if (band) {
+      bands.push(band);
+    }
+  }
+  return bands;
 }
 
 /** Divides a viewport until interpolation is exact enough. Null when the source is not visible. */
