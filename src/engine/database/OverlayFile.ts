@@ -1,4 +1,3 @@
-import type {BlockSource} from '../io/blockSource';
 import type {ByteSource} from '../io/ByteSource';
 import {releaseBytes} from '../io/releaseBytes';
 
@@ -14,7 +13,7 @@ export class OverlayFile {
   size: number;
   private readonly blocks = new Map<number, Uint8Array>();
 
-  constructor(private readonly base: ByteSource | BlockSource | null) {
+  constructor(private readonly base: ByteSource | null) {
     this.size = base?.size ?? 0;
   }
 
@@ -68,7 +67,7 @@ export class OverlayFile {
 
   /** Returns the number of bytes that the base has at `offset`. */
   private readBase(target: Uint8Array, offset: number): number {
-    if (this.base && 'readInto' in this.base) {
+    if (this.base?.readInto) {
       return this.base.readInto(target, offset);
     }
     const bytes = this.base?.readRange(offset, target.length) ?? [];

@@ -106,6 +106,11 @@ export class Statement {
     return this.getHeapBytes(this.functions.sqlite3_column_blob(this.pointer, column), column);
   }
 
+  /** Returns where a blob is in the WebAssembly memory, or 0 for null. It allocates nothing. */
+  getBlobAddress(column: number): number {
+    return this.functions.sqlite3_column_blob(this.pointer, column);
+  }
+
   /** An integer outside the safe range is returned as its decimal text. */
   getValue(column: number, blobPool?: BlobPool): ColumnValue {
     const {capi} = this.sqlite;

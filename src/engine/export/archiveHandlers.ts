@@ -3,6 +3,7 @@ import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import {compressArchive, decompressArchive} from '../../model/protocol/archive';
 import type {ByteSource} from '../io/ByteSource';
 import {handle, type EngineContext} from '../runtime/EngineContext';
+import {MAX_CHUNK_BYTES} from '../runtime/FileWriter';
 
 /** Deflate expands at most 1,032 times, which bounds what one step unpacks. */
 const READ_STEP_BYTES = BYTES_PER_MEGABYTE / 8;
@@ -15,29 +16,34 @@ function streamFile(source: ByteSource, context: EngineContext): ReadableStream<
         controller.close();
         return;
       }
-      controller.enqueue(source.readRange(offset, READ_STEP_BYTES).slice());
+      controller.enqueue(source.readRange(offset, READ_STEP_BYTES) as Uint8Array<ArrayBuffer>);
       context.reportProgress(offset / source.size);
       offset += READ_STEP_BYTES;
     },
   });
 }
 
-/** Joins the small pieces of a stream, since each written chunk is a round trip to the app. */
+/**
+ * Joins the small pieces of a stream, since each written chunk is a round trip to the app.
+ * Each chunk is valid until the next is requested.
+ */
 async function* readLargeChunks(stream: ReadableStream<Uint8Array>): AsyncGenerator<Uint8Array> {
   const reader = stream.getReader();
-  let pieces: BlobPart[] = [];
-  let size = 0;
-  for (let isDone = false; !isDone; ) {
-    const {done, value = new Uint8Array(0)} = await reader.read();
-    isDone = done;
-    pieces.push(value as BlobPart);
-    size += value.length;
-    if (isDone || size >= BYTES_PER_MEGABYTE) {
-      yield new Uint8Array(await new Blob(pieces).arrayBuffer());
-      pieces = [];
-      size = 0;
+  const chunk = new Uint8Array(MAX_CHUNK_BYTES);
+  let length = 0;
+  for (let step = await reader.read(); !step.done; step = await reader.read()) {
+    for (let offset = 0; offset < step.value.length; ) {
+      const bytes = step.value.subarray(offset, offset + chunk.length - length);
+      chunk.set(bytes, length);
+      offset += bytes.length;
+      length += bytes.length;
+      if (length === chunk.length) {
+        yield chunk;
+        length = 0;
+      }
     }
   }
+  yield chunk.subarray(0, length);
 }
 
 export const archiveHandlers = [

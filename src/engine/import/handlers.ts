@@ -1,4 +1,5 @@
 import {buildSnapshot, inspectFiles, preloadGeometry} from '../../model/protocol/import';
+import {createPauser} from '../runtime/createPauser';
 import {handle} from '../runtime/EngineContext';
 import {inspectFileSet} from './inspectFileSet';
 import {openVectorSource, readDataset} from './openSource';
@@ -9,11 +10,11 @@ export const importHandlers = [
   handle(inspectFiles, (pick, context) => inspectFileSet(context, pick)),
 
   handle(preloadGeometry, async ({layerId, source}, context) => {
-    const {reader, store, styles} = await readSourceGeometry(
-      context,
-      source,
-      context.reportProgress,
-    );
+    const pause = createPauser();
+    const {reader, store, styles} = await readSourceGeometry(context, source, fraction => {
+      context.reportProgress(fraction);
+      return pause();
+    });
     const summary = {
       ...store.computeExtent(),
       fields: reader.fields,

@@ -25,14 +25,14 @@ function assertFeatureCount(fileName: string, featureCount: number): void {
 export async function readSourceGeometry(
   files: FileAccess,
   source: FileSource,
-  reportProgress?: (fraction: number) => void,
+  onProgress?: (fraction: number) => Promise<void>,
 ): Promise<{reader: VectorReader; store: GeometryStore; styles: Record<string, FeatureStyle>}> {
   const reader = await openVectorSource(files, source);
   assertFeatureCount(source.entry, reader.estimatedCount);
   const store = createGeometryStore(source.files.reduce((sum, {size}) => sum + size, 0));
   store.reserveFeatures(reader.estimatedCount);
   const registry = new StyleRegistry();
-  await readDataset(source.entry, () => {
+  await readDataset(source.entry, async () => {
     const features =
       reader.readPackedFeatures?.(store) ?? reader.readFeatures({withAttributes: false});
     for (const {geometry, style, textObject} of features) {
@@ -43,8 +43,8 @@ export async function readSourceGeometry(
         styleId: registry.getStyleId(style),
         textObject,
       });
-      if (store.count % PROGRESS_INTERVAL_FEATURES === 0) {
-        reportProgress?.(store.count / reader.estimatedCount);
+      if (onProgress && store.count % PROGRESS_INTERVAL_FEATURES === 0) {
+        await onProgress(store.count / reader.estimatedCount);
       }
     }
   });

@@ -11,13 +11,8 @@ interface BlockSourceOptions {
   releasesBlocks?: boolean;
 }
 
-export interface BlockSource extends ByteSource {
-  /** Like `readRange`, but writes into `target` and allocates nothing. Returns the byte count. */
-  readInto(target: Uint8Array, offset: number): number;
-}
-
 /** Serves ranges from fixed-size blocks, keeping the most recently used ones. */
-export function createBlockSource(options: BlockSourceOptions): BlockSource {
+export function createBlockSource(options: BlockSourceOptions): ByteSource {
   const {name, size, blockSize, cachedBlockCount, readBlock, releasesBlocks} = options;
   const blocks = new Map<number, Uint8Array>();
   let lastIndex = -1;

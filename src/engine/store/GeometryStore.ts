@@ -2,7 +2,7 @@ import Flatbush from 'flatbush';
 import type {LabelOverride, TextObject} from '../../model/feature';
 import type {Bounds, Geometry} from '../../model/geometry';
 import {forEachPart, GEOMETRY_KIND_BY_PART, type GeometryExtent} from '../../model/geometryParts';
-import {appendWkbParts} from './appendWkbParts';
+import {appendWkbParts, type WkbLocation} from './appendWkbParts';
 import {assembleGeometry} from './assembleGeometry';
 import {ensureCapacity, PackedGeometries, type PackedPart} from './PackedGeometries';
 
@@ -13,7 +13,7 @@ const SPARE_CAPACITY_SHARE = 0.02;
 
 /** What the map needs of one feature. The geometry may be little-endian ISO WKB. */
 export interface StoreEntry {
-  geometry: Geometry | Uint8Array | PackedPart | null;
+  geometry: Geometry | WkbLocation | PackedPart | null;
   styleId?: string | null;
   labelOverride?: LabelOverride | null;
   textObject?: TextObject | null;
@@ -141,7 +141,7 @@ export class GeometryStore extends PackedGeometries {
 
   private setGeometry(index: number, geometry: StoreEntry['geometry']): void {
     this.beginFeature(index);
-    if (geometry instanceof Uint8Array) {
+    if (geometry && 'byteOffset' in geometry) {
       appendWkbParts(this, geometry);
     } else if (geometry && 'bytes' in geometry) {
       this.appendPackedPart(geometry);

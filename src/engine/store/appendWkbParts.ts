@@ -8,6 +8,9 @@ import {
 } from '../../model/wkb/wkbTypes';
 import type {PackedGeometries} from './PackedGeometries';
 
+/** Where WKB starts. A `Uint8Array` of the WKB is one. */
+export type WkbLocation = Pick<Uint8Array, 'buffer' | 'byteOffset'>;
+
 type PartTarget = Pick<PackedGeometries, 'coordinates' | 'appendPart'>;
 
 /** By the thousands of an ISO type code: XY, XYZ, XYM, XYZM. */
@@ -19,7 +22,7 @@ let cachedView: DataView = new DataView(new ArrayBuffer(0));
  * Copies the parts of little-endian ISO WKB into the open feature. This is the fast path of
  * loading a snapshot: unlike `decodeWkb`, it creates no array for a vertex.
  */
-export function appendWkbParts(target: PartTarget, wkb: Uint8Array): void {
+export function appendWkbParts(target: PartTarget, wkb: WkbLocation): void {
   if (cachedView.buffer !== wkb.buffer) {
     cachedView = new DataView(wkb.buffer);
   }

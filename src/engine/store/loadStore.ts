@@ -5,7 +5,7 @@ import {MAX_FEATURE_COUNT} from '../../model/limits';
 import {readJsonColumn, type LayerDatabase} from '../database/LayerDatabase';
 import type {Statement} from '../database/Statement';
 import {createSearchStore, type StoreFactory} from './createStore';
-import type {GeometryStore} from './GeometryStore';
+import type {GeometryStore, StoreEntry} from './GeometryStore';
 import {BYTES_PER_VERTEX} from './PackedGeometries';
 
 const STORE_COLUMNS = SYSTEM_COLUMNS.join(', ');
@@ -17,15 +17,23 @@ export function provideStoreFactory(factory: StoreFactory): void {
   createStore = factory;
 }
 
-/** Copies a row of `fid` and the system columns into the store. */
-function copyRow(statement: Statement, store: GeometryStore): void {
-  store.setFeature(statement.getNumber(0), {
-    styleId: statement.getText(2),
-    labelOverride: readJsonColumn(statement, 3),
-    textObject: readJsonColumn(statement, 4),
-    // Last, because the view is valid only until the next allocation in SQLite.
-    geometry: statement.getBlobView(1),
-  });
+/**
+ * Returns a function that copies the statement's row of `fid` and the system columns into the
+ * store. It reuses its objects, whose garbage would otherwise be larger than a store of points.
+ */
+function createRowCopier({sqlite}: LayerDatabase, statement: Statement, store: GeometryStore) {
+  const wkb = {buffer: sqlite.wasm.heap8u().buffer, byteOffset: 0};
+  const entry: StoreEntry = {geometry: null};
+  return () => {
+    entry.styleId = statement.getText(2);
+    entry.labelOverride = readJsonColumn(statement, 3);
+    entry.textObject = readJsonColumn(statement, 4);
+    // Last, because the address and the buffer are valid only until the next allocation in SQLite.
+    wkb.byteOffset = statement.getBlobAddress(1);
+    wkb.buffer = sqlite.wasm.heap8u().buffer;
+    entry.geometry = wkb.byteOffset === 0 ? null : wkb;
+    store.setFeature(statement.getNumber(0), entry);
+  };
 }
 
 export function loadGeometryStore(database: LayerDatabase): GeometryStore {
@@ -38,9 +46,10 @@ export function loadGeometryStore(database: LayerDatabase): GeometryStore {
   store.reserveFeatures(Math.min(Number(lastId), MAX_FEATURE_COUNT));
   store.reserveVertices(Math.ceil(byteCount / BYTES_PER_VERTEX));
   const statement = database.prepare(`SELECT fid, ${STORE_COLUMNS} FROM ${SNAPSHOT_TABLE}`);
+  const copyRow = createRowCopier(database, statement, store);
   try {
     while (statement.step()) {
-      copyRow(statement, store);
+      copyRow();
     }
   } finally {
     statement.finalize();
@@ -69,13 +78,14 @@ export function refreshGeometryStore(
     `WITH changed(id) AS (${changedIds.sql})
      SELECT id, ${STORE_COLUMNS}, fid IS NULL FROM changed LEFT JOIN ${SNAPSHOT_TABLE} ON fid = id`,
   );
+  const copyRow = createRowCopier(database, statement, store);
   try {
     statement.bindAll(changedIds.parameters);
     while (statement.step()) {
       if (statement.getNumber(isDeletedColumn)) {
         store.deleteFeature(statement.getNumber(0));
       } else {
-        copyRow(statement, store);
+        copyRow();
       }
     }
   } finally {

@@ -2,7 +2,7 @@ import {parseShp} from 'shpjs';
 
 import {getErrorMessage} from '../../../model/errors/AppError';
 import type {Geometry} from '../../../model/geometry';
-import type {ByteSource} from '../../io/ByteSource';
+import {reuseRangeBuffer, type ByteSource} from '../../io/ByteSource';
 import type {GeometryStore} from '../../store/GeometryStore';
 import {loadFileInPlace} from '../../store/loadFileInPlace';
 import type {PackedPart} from '../../store/PackedGeometries';
@@ -97,7 +97,9 @@ export class ShpFile {
     );
   }
 
-  private *splitRecords(shp: ByteSource): Generator<RecordSlice> {
+  /** The bytes of a slice are valid until the next is read. */
+  private *splitRecords(file: ByteSource): Generator<RecordSlice> {
+    const shp = reuseRangeBuffer(file);
     const indexLength = this.recordCount * SHP_RECORD_HEADER.size;
     const index = createDataView(readExactly(this.shx, SHP_HEADER.size, indexLength));
     for (let firstIndex = 0; firstIndex < this.recordCount; ) {
