@@ -6,6 +6,7 @@ import {createDbf} from '../formats/shapefileFixture';
 const SHAPE_HEADER_BYTES = 100;
 const INDEX_RECORD_BYTES = 8;
 const POINT_TYPE = 1;
+const DBF_HEADER_BYTES = 65;
 const DBF_RECORD_BYTES = 21;
 
 function createShapeFile(contentBytes: number): Buffer {
@@ -18,7 +19,7 @@ function createShapeFile(contentBytes: number): Buffer {
 
 test('a shapefile with one feature too many is refused', async () => {
   const count = MAX_FEATURE_COUNT + 1;
-  const dbf = Buffer.concat([createDbf([]), Buffer.alloc(count * DBF_RECORD_BYTES, ' ')]);
+  const dbf = Buffer.concat([createDbf([])], DBF_HEADER_BYTES + count * DBF_RECORD_BYTES);
   dbf.writeUInt32LE(count, 4);
   const bytesByName = {
     'wells.shp': createShapeFile(0),

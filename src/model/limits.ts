@@ -3,7 +3,7 @@
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_FILE_SIZE_BYTES = 500 * BYTES_PER_MEGABYTE;
 /** Of an opened layer. Each takes about 100 bytes in each worker that draws or searches it. */
-export const MAX_FEATURE_COUNT = 2_000_000;
+export const MAX_FEATURE_COUNT = 5_000_000;
 export const MAX_TILE_CACHE_BYTES = 200 * BYTES_PER_MEGABYTE;
 export const MAX_SIGN_FILE_BYTES = BYTES_PER_MEGABYTE;
 
