@@ -1,7 +1,7 @@
 import {getErrorMessage} from '../../../model/errors/AppError';
 import {readAllBytes} from '../../io/ByteSource';
+import {releaseBytes} from '../../io/releaseBytes';
 import {CODEC_WORKER_ASSET_NAME, getRasterAssets} from '../rasterAssets';
-import {concatenateBytes} from '../samples';
 import {executeCodecTask} from './codecTasks';
 import type {
   CodecOptions,
@@ -18,6 +18,9 @@ const MAX_WORKER_COUNT = 4;
 const IDLE_TIMEOUT_MS = 20_000;
 /** A message costs as much as decoding 10 KB, so tasks are posted in batches. */
 const MAX_BATCH_BYTES = 384 * 1024;
+/** Holds most batches, whose last task exceeds `MAX_BATCH_BYTES`. */
+const REUSED_BUFFER_BYTES = 2 * MAX_BATCH_BYTES;
+const MAX_FREE_BUFFER_COUNT = 32;
 const MAX_BATCH_TASK_COUNT = 16;
 /** A batch with less input is done sooner than a worker starts. */
 const MIN_POOLED_BYTES = 2048;
@@ -31,14 +34,35 @@ let scriptUrl: string | undefined;
 let lastRequestId = 0;
 const workers = new Set<CodecWorker>();
 const queue: QueuedTask[] = [];
+/** Buffers of answered requests. Filling new memory takes several times as long. */
+const freeBuffers: Uint8Array[] = [];
 
-function createRequest(tasks: CodecTask[]): CodecRequest {
-  const buffer = concatenateBytes(tasks.map(task => task.bytes));
+function countBytes(batch: QueuedTask[]): number {
+  return batch.reduce((sum, {task}) => sum + task.bytes.length, 0);
+}
+
+function takeBuffer(minLength: number): Uint8Array {
+  return minLength > REUSED_BUFFER_BYTES
+    ? new Uint8Array(minLength)
+    : freeBuffers.pop() ?? new Uint8Array(REUSED_BUFFER_BYTES);
+}
+
+function returnBuffer(buffer: Uint8Array): void {
+  if (buffer.length === REUSED_BUFFER_BYTES && freeBuffers.length < MAX_FREE_BUFFER_COUNT) {
+    freeBuffers.push(buffer);
+  } else {
+    releaseBytes(buffer);
+  }
+}
+
+function createRequest(batch: QueuedTask[]): CodecRequest {
+  const buffer = takeBuffer(countBytes(batch));
   let offset = 0;
   return {
     id: ++lastRequestId,
-    tasks: tasks.map(task => {
+    tasks: batch.map(({task}) => {
       const bytes = buffer.subarray(offset, offset + task.bytes.length);
+      bytes.set(task.bytes);
       offset += bytes.length;
       return {...task, bytes};
     }),
@@ -68,7 +92,7 @@ class CodecWorker {
 
   send(batch: QueuedTask[]): void {
     clearTimeout(this.idleTimer);
-    const request = createRequest(batch.map(({task}) => task));
+    const request = createRequest(batch);
     this.worker.postMessage(request, [request.buffer.buffer as ArrayBuffer]);
     this.pendingBatches.set(
       request.id,
@@ -76,7 +100,8 @@ class CodecWorker {
     );
   }
 
-  private receive({id, outcomes}: CodecResponse): void {
+  private receive({id, outcomes, buffer}: CodecResponse): void {
+    returnBuffer(buffer);
     this.pendingBatches.get(id)?.forEach((resolve, index) => resolve(outcomes[index]));
     this.pendingBatches.delete(id);
     if (this.pendingBatches.size === 0) {
@@ -87,6 +112,7 @@ class CodecWorker {
   private stop(errorMessage: string): void {
     workers.delete(this);
     this.worker.terminate();
+    freeBuffers.splice(0).forEach(releaseBytes);
     [...this.pendingBatches.values()].flat().forEach(resolve => resolve({errorMessage}));
   }
 }
@@ -102,10 +128,6 @@ function chooseWorker(): CodecWorker {
   const worker = new CodecWorker();
   workers.add(worker);
   return worker;
-}
-
-function countBytes(batch: QueuedTask[]): number {
-  return batch.reduce((sum, {task}) => sum + task.bytes.length, 0);
 }
 
 function runBatch(batch: QueuedTask[]): void {

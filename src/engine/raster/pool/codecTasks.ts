@@ -40,6 +40,8 @@ export interface CodecResponse {
   id: number;
   /** In the order of the request's tasks. */
   outcomes: CodecOutcome[];
+  /** That of the request. */
+  buffer: Uint8Array;
 }
 
 export async function executeCodecTask({name, bytes, options}: CodecTask): Promise<CodecOutcome> {
