@@ -1,4 +1,5 @@
 const {existsSync, readFileSync} = require('node:fs');
+const {availableParallelism} = require('node:os');
 const path = require('node:path');
 const {packages} = require('./package-lock.json');
 
@@ -17,6 +18,8 @@ module.exports = {
   globalSetup: '<rootDir>/dev/jest/buildEngineSetup.js',
   setupFiles: ['<rootDir>/dev/jest/workerGlobals.js'],
   testTimeout: 60000,
+  // Jest's default is one worker on two cores, which leaves one idle while a test waits.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   transform: {'\\.(ts|tsx|js|mjs)$': '<rootDir>/dev/jest/esbuildTransformer.js'},
   transformIgnorePatterns: [
     `<rootDir>/(?!(${listEsModulePackages().join('|')})/)node_modules/.*\\.js$`,

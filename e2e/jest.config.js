@@ -1,3 +1,4 @@
+const {availableParallelism} = require('node:os');
 const {transform, transformIgnorePatterns} = require('../jest.config');
 
 module.exports = {
@@ -9,6 +10,6 @@ module.exports = {
   transformIgnorePatterns,
   globalSetup: '<rootDir>/e2e/support/globalSetup.js',
   testTimeout: 120000,
-  // Each worker drives a Chromium, which itself uses several cores.
-  maxWorkers: '50%',
+  // Each worker drives a Chromium, which uses more than one core.
+  maxWorkers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
 };

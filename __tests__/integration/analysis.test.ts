@@ -1,4 +1,4 @@
-import {importGeoJson, openHeadlessApp} from '../../dev/headless';
+import {clearWorkspace, importGeoJson, openHeadlessApp} from '../../dev/headless';
 import {getFeatures} from '../../src/model/protocol/features';
 import {analysisStore} from '../../src/stores/analysis/analysisStore';
 import {selectionStore} from '../../src/stores/workspace/selectionStore';
@@ -35,7 +35,7 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  context = await app.createWorkspace();
+  context = await clearWorkspace(app, context);
   layerId = (await importGeoJson(context, 'wells', WELLS, UTM_37N_EPSG)).id;
 });
 

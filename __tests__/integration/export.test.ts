@@ -8,7 +8,7 @@ import {
   resolveCrsText,
   shareExport,
 } from '../../dev/export/exportSteps';
-import {importFiles, openHeadlessApp} from '../../dev/headless';
+import {clearWorkspace, importFiles, openHeadlessApp} from '../../dev/headless';
 import {insertFeatures} from '../../src/model/changes/buildChanges';
 import {WEB_MERCATOR, WGS84} from '../../src/model/projections/crs';
 import {getFeatures} from '../../src/model/protocol/features';
@@ -83,7 +83,7 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  context = await app.createWorkspace();
+  context = await clearWorkspace(app, context);
 });
 
 afterAll(() => app.close());

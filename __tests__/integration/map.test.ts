@@ -1,4 +1,4 @@
-import {importGeoJson, openHeadlessApp, waitForState} from '../../dev/headless';
+import {clearWorkspace, importGeoJson, openHeadlessApp, waitForState} from '../../dev/headless';
 import {assignFeatures, insertFeatures, setFields} from '../../src/model/changes/buildChanges';
 import {getViewportBounds} from '../../src/model/viewport';
 import {mapViewStore} from '../../src/stores/map/mapViewStore';
@@ -93,7 +93,7 @@ describe('a thematic map', () => {
   const listColors = items => items.map(item => [item.color, item.placements.length / 3]);
 
   beforeEach(async () => {
-    context = await app.createWorkspace();
+    context = await clearWorkspace(app, context);
     await importGeoJson(context, 'wells', WELLS);
     await drawMap([createDepthMap()]);
   });

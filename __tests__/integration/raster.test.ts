@@ -2,7 +2,7 @@ import {existsSync, readdirSync, truncateSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {buildSync} from 'esbuild';
 import {PNG} from 'pngjs';
-import {importFiles, listSiblings, openHeadlessApp} from '../../dev/headless';
+import {clearWorkspace, importFiles, listSiblings, openHeadlessApp} from '../../dev/headless';
 import {PROJECT_DIRECTORY} from '../../scripts/build/buildStep';
 import {getLayerDirectory} from '../../src/model/paths';
 import {WGS84} from '../../src/model/projections/crs';
@@ -57,7 +57,7 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  context = await app.createWorkspace();
+  context = await clearWorkspace(app, context);
 });
 
 afterAll(() => app.close());

@@ -1,4 +1,4 @@
-import {importGeoJson, openHeadlessApp, type HeadlessApp} from '../../dev/headless';
+import {clearWorkspace, importGeoJson, openHeadlessApp, type HeadlessApp} from '../../dev/headless';
 import type {VectorLayer} from '../../src/model/layer';
 import type {TableQuery} from '../../src/model/protocol/table';
 import type {WorkspaceContext} from '../../src/stores/context';
@@ -39,7 +39,7 @@ async function loadColumn(columnIndex: number, options?: Partial<TableQuery>) {
 }
 
 async function openTowns(): Promise<void> {
-  context = await app.createWorkspace();
+  context = await clearWorkspace(app, context);
   const features = TOWNS.map(properties => ({
     geometry: {type: 'Point' as const, coordinates: [38, 55]},
     properties,

@@ -2,8 +2,10 @@ import {openHeadlessApp} from '../../dev/headless';
 import {addNamedServiceLayer} from '../../dev/onlineLayers';
 import {startLoopbackServer} from '../../dev/servers/loopbackServer';
 import {serveTown} from '../../dev/servers/townServer';
+import {legendTexts} from '../../src/i18n/legendTexts';
 import {createDefaultLabelRule} from '../../src/model/defaultStyle';
 import {getLayer} from '../../src/model/layer';
+import {createLegend} from '../../src/model/legend/legend';
 import {countTableRows, getTableRows} from '../../src/model/protocol/table';
 import {mapViewStore} from '../../src/stores/map/mapViewStore';
 import {
@@ -53,6 +55,12 @@ describe('after a close view', () => {
   test('the table has the features of that view', async () => {
     const {extent, layer} = await loadPagesLayer(context, parcels);
     expect([extent, layer.featureCount < PARCEL_COUNT]).toEqual(['view', true]);
+  });
+
+  test('the legend has a swatch of the loaded geometry', () => {
+    const {layers} = context.repository.state;
+    const {swatch} = createLegend(getLayer(layers, parcels.id), layers, legendTexts);
+    expect(swatch.geometryKind).toBe('polygon');
   });
 
   test('the whole layer can be loaded', async () => {

@@ -7,6 +7,16 @@ const MACOS_EXECUTABLES = [
   '/Applications/Chromium.app/Contents/MacOS/Chromium',
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
+/**
+ * The address bar's popups take a second of CPU time for each window, even headless. The switch
+ * replaces Playwright's own list, so the features that tests need off are repeated.
+ */
+const DISABLED_FEATURES = [
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'AimEnabled', 'LensOverlay', 'MediaRouter'],
+  ...['OptimizationHints', 'NetworkTimeServiceQuerying', 'PreconnectToSearch', 'HttpsUpgrades'],
+  ...['HttpsFirstBalancedModeAutoEnable', 'DestroyProfileOnBrowserClose', 'PaintHolding'],
+  ...['AvoidUnnecessaryBeforeUnloadCheckSync', 'AvoidCorsURLLoaderRestartOnRedirect'],
+];
 
 /** Returns `CHROMIUM_PATH`, or else the first Chromium or Chrome on `PATH`. */
 function findChromium(): string {
@@ -27,5 +37,6 @@ function findChromium(): string {
 
 /** Launches the system's Chromium, headless unless `options` says otherwise. */
 export function launchChromium(options: LaunchOptions = {}): Promise<Browser> {
-  return chromium.launch({executablePath: findChromium(), ...options});
+  const args = [`--disable-features=${DISABLED_FEATURES.join()}`, ...(options.args ?? [])];
+  return chromium.launch({executablePath: findChromium(), ...options, args});
 }

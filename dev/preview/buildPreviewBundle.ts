@@ -4,10 +4,10 @@ import {build} from 'esbuild';
 import {PREVIEW_BUNDLE_DIRECTORY, PROJECT_DIRECTORY} from '../projectPaths';
 import {workletsPlugin} from './workletsPlugin';
 
+export type PreviewMode = 'development' | 'production';
+
 /** Bundles `App` with the browser stand-ins and every file of `actions/` into `build/preview`. */
-export async function buildPreviewBundle(
-  mode: 'development' | 'production' = 'development',
-): Promise<void> {
+export async function buildPreviewBundle(mode: PreviewMode): Promise<void> {
   const actionModules = readdirSync(path.join(__dirname, 'actions')).map(
     fileName => `./actions/${fileName}`,
   );

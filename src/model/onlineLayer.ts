@@ -1,3 +1,4 @@
+import type {GeometryKind} from './geometry';
 import type {Layer, LayerBase} from './layer';
 import type {LabelRule, Style} from './style';
 
@@ -78,6 +79,8 @@ export interface OnlineLabels {
 interface FeatureLayerBase extends LayerBase {
   defaultStyle: Style;
   labels?: OnlineLabels;
+  /** Of the first features that were loaded, for the legend. */
+  geometryKinds?: GeometryKind[];
 }
 
 export interface WfsLayer extends FeatureLayerBase {

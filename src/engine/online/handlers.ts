@@ -8,6 +8,7 @@ import {
   getPagesFeatureBounds,
   getViewBox,
   identifyInPages,
+  listPagesGeometryKinds,
   listViewTiles,
   readCapabilities,
   readFeatureInfo,
@@ -75,6 +76,10 @@ export const onlineHandlers: Handler[] = [
   handle(
     getPagesBounds,
     (params, context) => getPagesStore(context, params).computeExtent().bounds,
+  ),
+  handle(
+    listPagesGeometryKinds,
+    (params, context) => getPagesStore(context, params).computeExtent().geometryKinds,
   ),
 
   handle(renderPages, async (params, context) => {

@@ -2,6 +2,7 @@
 import {insertFeatures} from '../../model/changes/buildChanges';
 import {createVectorLayer} from '../../model/createLayer';
 import type {FieldDefinition} from '../../model/feature';
+import {createEmptyExtent, mergeExtents} from '../../model/geometryParts';
 import type {Layer} from '../../model/layer';
 import type {FeaturePages} from '../../model/protocol/online';
 import type {EngineContext} from '../runtime/EngineContext';
@@ -20,15 +21,6 @@ interface PagesLayerRequest {
 
 /** In the order of their last use. */
 const cacheByLayerId = new Map<string, {key: string; workspace: EngineWorkspace}>();
-
-const EMPTY_UPDATE = {
-  layerIds: [],
-  addedLayerIds: [],
-  changedLayers: [],
-  mapProjection: null,
-  changedSelection: {},
-  changes: [],
-};
 
 function createWorkspace(
   context: EngineContext,
@@ -50,19 +42,25 @@ function createWorkspace(
     ),
   }));
   const changes = insertFeatures(layer, features);
+  const extent = changes.reduce(
+    (merged, change) => mergeExtents(merged, change.extent),
+    createEmptyExtent(),
+  );
   const featureCount = features.length;
   const workspace = new EngineWorkspace(context);
   workspace.applyUpdate({
-    ...EMPTY_UPDATE,
     layerIds: [id],
-    changedLayers: [{...layer, ...changes[0]?.extent, featureCount, lastFeatureId: featureCount}],
+    addedLayerIds: [id],
+    mapProjection: null,
+    changedSelection: {},
+    changedLayers: [{...layer, ...extent, featureCount, lastFeatureId: featureCount}],
     changes: changes.map(change => ({revision: 0, change})),
   });
   return workspace;
 }
 
 function closeWorkspace(layerId: string): void {
-  cacheByLayerId.get(layerId)?.workspace.applyUpdate(EMPTY_UPDATE);
+  cacheByLayerId.get(layerId)?.workspace.close();
   cacheByLayerId.delete(layerId);
 }
 

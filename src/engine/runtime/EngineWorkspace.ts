@@ -87,6 +87,12 @@ export class EngineWorkspace {
     }
   }
 
+  /** Closes the layers' databases. */
+  close(): void {
+    this.dataByLayerId.forEach(data => data.close());
+    this.dataByLayerId.clear();
+  }
+
   private updateData(layer: VectorLayer): void {
     const data = this.dataByLayerId.get(layer.id);
     // A preloaded store holds the source, which equals the layer until its first edit.

@@ -1,6 +1,7 @@
 import type {AttributeValue} from '../feature';
 import type {GeometryKind} from '../geometry';
 import {getVectorLayer, type Layer, type VectorLayer} from '../layer';
+import {isOnlineFeatureLayer, type OnlineLayer} from '../onlineLayer';
 import {getRampColors} from '../raster/rasterStyle';
 import type {RasterLayer} from '../rasterLayer';
 import type {Style} from '../style';
@@ -23,7 +24,7 @@ export interface Legend {
   title: string;
   /** The field of a theme, or what the size of a chart stands for. */
   subtitle: string | null;
-  /** Stands for the whole layer. Null for a picture or an online layer. */
+  /** Stands for the whole layer. Null for a picture, and before an online layer has loaded. */
   swatch: Swatch | null;
   /** Empty where `swatch` and `title` say it all. */
   entries: LegendEntry[];
@@ -43,6 +44,8 @@ export interface LegendTexts {
 
 type LegendContent = Pick<Legend, 'swatch' | 'entries'>;
 
+type StyledLayer = Pick<VectorLayer, 'geometryKinds' | 'defaultStyle' | 'styles'>;
+
 const KINDS_BY_PROMINENCE: GeometryKind[] = ['polygon', 'line', 'point'];
 const MAIN_PARTS = {polygon: 'fill', line: 'line', point: 'symbol'} as const;
 const SIZE_SAMPLE_FRACTIONS = [1, 0.4, 0.1];
@@ -50,7 +53,7 @@ const MAX_SUMMARY_COLOR_COUNT = 5;
 const NEGATIVE_SAMPLE_SIZE = 12;
 
 /** Returns the kind that stands for a layer of mixed geometries. */
-export function getMainGeometryKind({geometryKinds}: VectorLayer): GeometryKind {
+export function getMainGeometryKind({geometryKinds}: StyledLayer): GeometryKind {
   return KINDS_BY_PROMINENCE.find(kind => geometryKinds.includes(kind)) ?? 'polygon';
 }
 
@@ -58,13 +61,13 @@ export function getMainGeometryKind({geometryKinds}: VectorLayer): GeometryKind 
  * A file with styles (TAB, MIF, KML, DXF) has one for each object, so the first stands for the
  * layer. Imported styles have serial numbers as ids, unlike those that the user makes.
  */
-export function getTypicalStyle({defaultStyle, styles}: VectorLayer, kind: GeometryKind): Style {
+export function getTypicalStyle({defaultStyle, styles}: StyledLayer, kind: GeometryKind): Style {
   const [, firstStyle] =
     Object.entries(styles).find(([id, style]) => /^\d+$/.test(id) && style[MAIN_PARTS[kind]]) ?? [];
   return {...defaultStyle, ...firstStyle};
 }
 
-function describeVectorLayer(layer: VectorLayer, texts: LegendTexts): LegendContent {
+function describeVectorLayer(layer: StyledLayer, texts: LegendTexts): LegendContent {
   const createSwatch = (geometryKind: GeometryKind): Swatch => ({
     type: 'style',
     geometryKind,
@@ -78,6 +81,14 @@ function describeVectorLayer(layer: VectorLayer, texts: LegendTexts): LegendCont
     swatch: createSwatch(getMainGeometryKind(layer)),
     entries: entries.length > 1 ? entries : [],
   };
+}
+
+function describeOnlineLayer(layer: OnlineLayer, texts: LegendTexts): LegendContent {
+  if (!isOnlineFeatureLayer(layer) || !layer.geometryKinds) {
+    return {swatch: null, entries: []};
+  }
+  const {geometryKinds, defaultStyle} = layer;
+  return describeVectorLayer({geometryKinds, defaultStyle, styles: {}}, texts);
 }
 
 /** True for a grid, or an image with a color ramp or named classes: a picture needs no legend. */
@@ -199,7 +210,7 @@ export function createLegend(layer: Layer, layers: Layer[], texts: LegendTexts):
       return {...heading, subtitle, ...describeTheme(layer.theme, base, texts)};
     }
     default:
-      return {...heading, swatch: null, entries: []};
+      return {...heading, ...describeOnlineLayer(layer, texts)};
   }
 }
 

@@ -1,7 +1,7 @@
 import type {DisplayList} from '../displayList';
 import type {SerializedError} from '../errors/AppError';
 import type {AttributeValue} from '../feature';
-import type {Bounds} from '../geometry';
+import type {Bounds, GeometryKind} from '../geometry';
 import type {VectorLayer} from '../layer';
 import type {Capabilities, ServiceType} from '../online/capabilities';
 import type {TileAddress, TileGrid} from '../online/tileGrid';
@@ -94,6 +94,11 @@ export const getViewBox = defineMethod<
 export const summarizePage = defineMethod<FeaturePages, PageSummary>('summarizePage', 'raster');
 
 export const getPagesBounds = defineMethod<FeaturePages, Bounds | null>('getPagesBounds', 'raster');
+
+export const listPagesGeometryKinds = defineMethod<FeaturePages, GeometryKind[]>(
+  'listPagesGeometryKinds',
+  'raster',
+);
 
 export const renderPages = defineMethod<
   FeaturePages & RenderTarget & {layerId: string; style: Style; labels?: OnlineLabels},

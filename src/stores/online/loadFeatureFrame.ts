@@ -2,9 +2,11 @@ import {EMPTY_DISPLAY_LIST, type DisplayList} from '../../model/displayList';
 import {AppError, serializeError, type SerializedError} from '../../model/errors/AppError';
 import {doBoundsContain, type Bounds} from '../../model/geometry';
 import {DEVICE_OFFLINE} from '../../model/online/problems';
-import type {OnlineFeatureLayer} from '../../model/onlineLayer';
-import {getViewBox, renderPages} from '../../model/protocol/online';
+import {isOnlineFeatureLayer, type OnlineFeatureLayer} from '../../model/onlineLayer';
+import {getViewBox, listPagesGeometryKinds, renderPages} from '../../model/protocol/online';
 import {isLabeledAt} from '../../model/styleRules';
+import type {WorkspaceContext} from '../context';
+import {workspaceStore} from '../workspace/workspaceStore';
 import {coverageStore, type Coverage} from './coverageStore';
 import {isSurroundings, toProblem, type OnlineFrame, type OnlineRequest} from './onlineFrame';
 import {getFeatureDecoding, isReadByView} from './readLayerFeatures';
@@ -32,6 +34,21 @@ function describeTruncation(layer: OnlineFeatureLayer, coverage: Coverage): Seri
       );
 }
 
+/** Stores the geometry kinds of the first coverage that has features. */
+async function recordGeometryKinds(
+  context: WorkspaceContext,
+  layerId: string,
+  {pages, featureCount}: Coverage,
+): Promise<void> {
+  const {layers, updateLayer} = context.getState(workspaceStore);
+  const layer = layers.filter(isOnlineFeatureLayer).find(({id}) => id === layerId);
+  if (layer && !layer.geometryKinds && featureCount > 0) {
+    const params = {pages, decoding: getFeatureDecoding(layer)};
+    const geometryKinds = await context.engine.call(listPagesGeometryKinds, params);
+    await updateLayer<OnlineFeatureLayer>(layerId, {geometryKinds});
+  }
+}
+
 export async function loadFeatureFrame(
   layer: OnlineFeatureLayer,
   request: OnlineRequest,
@@ -46,6 +63,9 @@ export async function loadFeatureFrame(
   }
 
   async function draw(coverage: Coverage | undefined): Promise<DisplayList> {
+    if (!coverage) {
+      return EMPTY_DISPLAY_LIST;
+    }
     const params = {
       viewport,
       medium,
@@ -54,9 +74,8 @@ export async function loadFeatureFrame(
       style: layer.defaultStyle,
       labels: isLabeled ? layer.labels : undefined,
     };
-    return coverage
-      ? context.engine.call(renderPages, {...params, pages: coverage.pages}, {signal})
-      : EMPTY_DISPLAY_LIST;
+    await recordGeometryKinds(context, layer.id, coverage).catch(context.reportError);
+    return context.engine.call(renderPages, {...params, pages: coverage.pages}, {signal});
   }
 
   const [coverages, viewBox, loadBox] = await Promise.all([
