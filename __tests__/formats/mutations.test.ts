@@ -30,5 +30,7 @@ test.each(NODE_TARGETS)(
 );
 
 test('a damaged workspace archive is imported whole or gives an error that names it', async () => {
-  expect(await checkArchiveMutations(listSeeds(1, 10))).toEqual([]);
+  const regressionSeeds = [426, 859, 1171, 2754, 6196];
+  const seeds = [...regressionSeeds, ...listSeeds(1, 6)];
+  expect(await checkArchiveMutations(seeds)).toEqual([]);
 });

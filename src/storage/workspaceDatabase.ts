@@ -7,6 +7,8 @@ import {WORKSPACE_MIGRATIONS} from './migrations';
 import {readWorkspaceState} from './workspaceState';
 import type {WorkspaceState} from './WorkspaceTransaction';
 
+/** The smallest page that SQLite has. */
+const MIN_DATABASE_BYTES = 512;
 const MISSING_SCHEMA_PATTERN = /no such (table|column)/;
 
 export function getWorkspaceDatabasePath(workspaceId: string): string {
@@ -32,7 +34,7 @@ export async function openWorkspaceDatabase(
 ): Promise<Database> {
   const path = getWorkspaceDatabasePath(workspaceId);
   // SQLite would take a missing or empty file for a new database.
-  if (!(await files.exists(path)) || (await files.getSize(path)) === 0) {
+  if (!(await files.exists(path)) || (await files.getSize(path)) < MIN_DATABASE_BYTES) {
     throw createDamagedError(workspaceId, 'the database is missing or empty');
   }
   return Database.open(database, path, WORKSPACE_MIGRATIONS).catch(error => {

@@ -9,10 +9,9 @@ import type {SignCatalog} from '../../model/symbols';
 import {getUniqueName} from '../../model/uniqueName';
 import type {FileSystem} from '../../services/fileSystem';
 import type {Catalog, StorageServices} from '../Catalog';
-import {Database} from '../Database';
-import {WORKSPACE_MIGRATIONS} from '../migrations';
 import {extractEmbeddedCatalogs} from '../signCatalogs';
 import {refreshSnapshot} from '../snapshots';
+import {openWorkspaceDatabase, toWorkspaceError} from '../workspaceDatabase';
 import {WorkspaceRepository} from '../WorkspaceRepository';
 import {readWorkspaceState} from '../workspaceState';
 import {
@@ -43,6 +42,13 @@ function createInvalidError(archive: ArchiveFile, detail: string): AppError {
   );
 }
 
+/** Blames the archive for what is wrong with its database. A full disk stays a storage error. */
+function toArchiveError({code, message, parameters}: AppError, archive: ArchiveFile): AppError {
+  return code === 'workspaceDamaged'
+    ? createInvalidError(archive, message)
+    : new AppError(code, message, code === 'storageFailed' ? parameters : {fileName: archive.name});
+}
+
 async function readManifest(
   files: FileSystem,
   archive: ArchiveFile,
@@ -66,11 +72,15 @@ async function readManifest(
 
 /** The app deletes a layer's paths and puts its id and columns into SQL, so none may stray. */
 function assertLayerContained(layer: Layer, directory: string): void {
-  const identifiers = [
-    layer.id,
-    ...(isVectorLayer(layer) ? layer.fields.map(field => field.column) : []),
-  ];
-  if (!identifiers.every(identifier => IDENTIFIER.test(identifier))) {
+  const fields = isVectorLayer(layer) ? layer.fields : [];
+  if (![layer, ...fields].every(({name}) => typeof name === 'string')) {
+    throw new Error(`a layer or field has no name: layerId=${layer.id}`);
+  }
+  if (isVectorLayer(layer) && layer.snapshot && typeof layer.snapshot.file.path !== 'string') {
+    throw new Error(`a snapshot has no path: layerId=${layer.id}`);
+  }
+  const identifiers = [layer.id, ...fields.map(field => field.column)];
+  if (!identifiers.every(name => typeof name === 'string' && IDENTIFIER.test(name))) {
     throw new Error(`invalid identifier in layer ${layer.name}`);
   }
   JSON.stringify(layer, (property, value) => {
@@ -89,11 +99,7 @@ async function adoptDatabase(
   workspaceId: string,
 ): Promise<SignCatalog[]> {
   const directory = getWorkspaceDirectory(workspaceId);
-  const database = await Database.open(
-    services.database,
-    `${directory}/${WORKSPACE_DATABASE_NAME}`,
-    WORKSPACE_MIGRATIONS,
-  );
+  const database = await openWorkspaceDatabase(services, workspaceId);
   try {
     const [{quick_check: result}] = await database.execute<{quick_check: string}>(
       'PRAGMA quick_check(1)',
@@ -162,18 +168,14 @@ export async function readArchive(
       await files.makeDirectory(getParentDirectory(path));
       await extractTarEntry(files, archive.path, entry, path, onChunk);
     }
-    if (!entries.some(entry => entry.name === WORKSPACE_DATABASE_NAME)) {
-      throw createInvalidError(archive, 'no database');
+    try {
+      const signCatalogs = await adoptDatabase(services, manifest.workspaceId, workspaceId);
+      const layerCount = await rebuildSnapshots(services, workspaceId);
+      await options.saveSignCatalogs(signCatalogs);
+      return layerCount;
+    } catch (error) {
+      throw toArchiveError(toWorkspaceError(error, workspaceId), archive);
     }
-    const signCatalogs = await adoptDatabase(services, manifest.workspaceId, workspaceId).catch(
-      error => {
-        const isNewer = error instanceof AppError && error.code === 'newerStorageVersion';
-        throw isNewer ? error : createInvalidError(archive, getErrorMessage(error));
-      },
-    );
-    const layerCount = await rebuildSnapshots(services, workspaceId);
-    await options.saveSignCatalogs(signCatalogs);
-    return layerCount;
   });
   return name;
 }
