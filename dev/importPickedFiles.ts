@@ -22,14 +22,14 @@ export function waitForState<State>(
   isReached: (state: State) => boolean,
 ): Promise<State> {
   return new Promise(resolve => {
-    const check = (state: State) => {
+    const checkState = (state: State) => {
       if (isReached(state)) {
         unsubscribe();
         resolve(state);
       }
     };
-    const unsubscribe = store.subscribe(check);
-    check(store.getState());
+    const unsubscribe = store.subscribe(checkState);
+    checkState(store.getState());
   });
 }
 
@@ -53,7 +53,7 @@ export async function importPickedFiles(
   const store = context.getStore(importStore);
   const namesWithoutCrs: string[] = [];
 
-  function answerByDefault(question: ImportQuestion): ImportCandidate[] {
+  function chooseDefaultCandidates(question: ImportQuestion): ImportCandidate[] {
     if (question.type === 'chooseLayers') {
       return question.candidates;
     }
@@ -66,7 +66,7 @@ export async function importPickedFiles(
 
   const unsubscribe = store.subscribe(({question, answerQuestion}) => {
     if (question) {
-      answerQuestion((options.answerQuestion ?? answerByDefault)(question));
+      answerQuestion((options.answerQuestion ?? chooseDefaultCandidates)(question));
     }
   });
   const layerIds = await store.getState().openFiles(pickedFiles);

@@ -10,7 +10,7 @@ import {getClassIndex} from '../../src/model/thematicLayer';
 
 const METHODS = ['equal', 'quantile', 'natural'] as const;
 
-function classify(values: number[], method: (typeof METHODS)[number], classCount: number) {
+function classifyValues(values: number[], method: (typeof METHODS)[number], classCount: number) {
   return computeBreaks(Float64Array.from(values), method, classCount);
 }
 
@@ -33,31 +33,31 @@ function findLeastDeviation(values: number[], classCount: number): number {
 }
 
 test('equal intervals span negative and positive values', () => {
-  expect(classify([-10, -3, 0, 7, 30], 'equal', 4)).toEqual([-10, 0, 10, 20, 30]);
+  expect(classifyValues([-10, -3, 0, 7, 30], 'equal', 4)).toEqual([-10, 0, 10, 20, 30]);
 });
 
 test('equal intervals of decimal values have no binary rounding error', () => {
-  expect(classify([0.1, 0.2, 0.3, 0.4], 'equal', 3)).toEqual([0.1, 0.2, 0.3, 0.4]);
+  expect(classifyValues([0.1, 0.2, 0.3, 0.4], 'equal', 3)).toEqual([0.1, 0.2, 0.3, 0.4]);
 });
 
 test('quantiles give each class the same count', () => {
   const squares = Array.from({length: 100}, (_, index) => (index + 1) ** 2);
-  expect(classify(squares, 'quantile', 5)).toEqual([1, 400, 1600, 3600, 6400, 10_000]);
+  expect(classifyValues(squares, 'quantile', 5)).toEqual([1, 400, 1600, 3600, 6400, 10_000]);
 });
 
 test('a very frequent value leaves no quantile class empty', () => {
   const values = [...new Array(94).fill(0), 1, 2, 3, 4, 5, 6];
-  const theme = createRangesTheme('c1', classify(values, 'quantile', 4));
+  const theme = createRangesTheme('c1', classifyValues(values, 'quantile', 4));
   expect(countClasses(values, theme)).toEqual([94, 2, 2, 2]);
 });
 
 test('natural breaks fall in the gaps between clusters', () => {
-  expect(classify([50, 1, 2, 3, 20, 21, 22, 51], 'natural', 3)).toEqual([1, 3, 22, 51]);
+  expect(classifyValues([50, 1, 2, 3, 20, 21, 22, 51], 'natural', 3)).toEqual([1, 3, 22, 51]);
 });
 
 test('natural breaks are not affected by a large common offset', () => {
   const values = [1, 2, 3, 20, 21, 22, 50, 51].map(value => value + 1e12);
-  expect(classify(values, 'natural', 3).map(bound => bound - 1e12)).toEqual([1, 3, 22, 51]);
+  expect(classifyValues(values, 'natural', 3).map(bound => bound - 1e12)).toEqual([1, 3, 22, 51]);
 });
 
 test.each([1, 2, 3, 4, 5, 6, 7, 8])(
@@ -66,7 +66,7 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
     const random = createRandom(seed);
     const values = Array.from({length: 22}, () => Math.round(random() ** 2 * 60) - 10);
     values.sort((first, second) => first - second);
-    const breaks = classify(values, 'natural', 5);
+    const breaks = classifyValues(values, 'natural', 5);
 
     const deviation = [0, 1, 2, 3, 4]
       .map(index => values.filter(value => getClassIndex(breaks, value) === index))
@@ -77,11 +77,11 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
 );
 
 test.each(METHODS)('%s gives no more classes than distinct values', method => {
-  expect(classify([5, 5, 9, 9, 9], method, 6)).toHaveLength(3);
+  expect(classifyValues([5, 5, 9, 9, 9], method, 6)).toHaveLength(3);
 });
 
 test.each(METHODS)('%s gives one class for one value', method => {
-  expect(classify([7, 7], method, 5)).toEqual([7, 7]);
+  expect(classifyValues([7, 7], method, 5)).toEqual([7, 7]);
 });
 
 test('a summary counts nulls apart from the values', () => {

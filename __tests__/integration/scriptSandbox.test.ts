@@ -20,7 +20,7 @@ let server;
 let serverUrl;
 let connectionCount = 0;
 
-const run = (code: string, timeoutMs?: number) => runPython(context, code, timeoutMs);
+const runCode = (code: string, timeoutMs?: number) => runPython(context, code, timeoutMs);
 const waitUntilLooping = () =>
   waitForState(
     context.getStore(scriptRunStore),
@@ -60,18 +60,18 @@ describe('the network', () => {
     ['urllib', () => `import urllib.request\nurllib.request.urlopen("${serverUrl}", timeout=0.1)`],
     ['XMLHttpRequest', () => readWithJavaScript(serverUrl)],
   ])('is not reached by %s', async (_title, getCode) => {
-    expect((await run(getCode())).status).toBe('error');
+    expect((await runCode(getCode())).status).toBe('error');
     expect(connectionCount).toBe(0);
   });
 
   test('is not reached by fetch or import', async () => {
     const requests = `Promise.allSettled([fetch('${serverUrl}'), import('${serverUrl}')])`;
-    await run(
+    await runCode(
       `import js\njs.eval("${requests}.then(results => globalThis.statuses = results.map(r => r.status).join())")`,
     );
     let text = '';
     while (text === '') {
-      ({text} = await run('import js\nprint(getattr(js, "statuses", ""))'));
+      ({text} = await runCode('import js\nprint(getattr(js, "statuses", ""))'));
     }
 
     expect(text).toBe('rejected,rejected');
@@ -88,48 +88,50 @@ describe('the network', () => {
 
 describe("the app's files", () => {
   test('are not read by open()', async () => {
-    const {error} = await run(`print(open("${app.dataDirectory}/private.txt").read())`);
+    const {error} = await runCode(`print(open("${app.dataDirectory}/private.txt").read())`);
     expect(error.message).toMatch(/^FileNotFoundError/);
   });
 
   test('are not read through JavaScript', async () => {
-    expect(await run(readWithJavaScript(app.services.files.getUrl('private.txt')))).toMatchObject({
+    expect(
+      await runCode(readWithJavaScript(app.services.files.getUrl('private.txt'))),
+    ).toMatchObject({
       status: 'error',
       text: '',
     });
   });
 
   test("are not reached through the app's bridge", async () => {
-    expect((await run('import js\nprint(hasattr(js, "ReactNativeWebView"), js.origin)')).text).toBe(
-      'False null',
-    );
+    expect(
+      (await runCode('import js\nprint(hasattr(js, "ReactNativeWebView"), js.origin)')).text,
+    ).toBe('False null');
   });
 });
 
 describe('limits', () => {
   test('an endless loop stops at the timeout, on its own line', async () => {
-    const {error} = await run('count = 0\nwhile True: count += 1', SHORT_TIMEOUT_MS);
+    const {error} = await runCode('count = 0\nwhile True: count += 1', SHORT_TIMEOUT_MS);
     expect(error).toMatchObject({line: 2, cause: {code: 'scriptTimeout'}});
   });
 
   test('endless printing keeps only the last lines', async () => {
-    const {output} = await run('while True: print("line")', SHORT_TIMEOUT_MS);
+    const {output} = await runCode('while True: print("line")', SHORT_TIMEOUT_MS);
     expect(output.isTruncated).toBe(true);
     expect(output.lines.length).toBeLessThanOrEqual(MAX_CONSOLE_LINE_COUNT);
   });
 
   test('endless allocation ends in a memory error', async () => {
-    const {error} = await run('blocks = []\nwhile True: blocks.append(bytes(100_000_000))');
+    const {error} = await runCode('blocks = []\nwhile True: blocks.append(bytes(100_000_000))');
     expect(error).toMatchObject({line: 2, cause: {code: 'scriptOutOfMemory'}});
   });
 
   test('a loop that Python cannot interrupt ends with its page', async () => {
-    const {error} = await run('import js\njs.eval("for (;;);")', SHORT_TIMEOUT_MS);
+    const {error} = await runCode('import js\njs.eval("for (;;);")', SHORT_TIMEOUT_MS);
     expect(error).toMatchObject({line: null, cause: {code: 'scriptTimeout'}});
   });
 
   test('Stop ends a script whose output has streamed, and saves what it committed', async () => {
-    const running = run(COMMIT_THEN_LOOP);
+    const running = runCode(COMMIT_THEN_LOOP);
     await waitUntilLooping();
     context.getState(scriptRunStore).stop();
 
@@ -138,11 +140,11 @@ describe('limits', () => {
   });
 
   test('the next run works', async () => {
-    expect((await run('print(6 * 7)')).text).toBe('42');
+    expect((await runCode('print(6 * 7)')).text).toBe('42');
   });
 
   test('commits that are lost to the closing of the workspace are reported', async () => {
-    const running = run(COMMIT_THEN_LOOP);
+    const running = runCode(COMMIT_THEN_LOOP);
     await waitUntilLooping();
     await app.createWorkspace('Other');
     await running;

@@ -17,9 +17,9 @@ const PREAMBLE = 'import mensula\nwells = mensula.get_layer("wells")\n';
 let app;
 let context;
 
-const run = (code: string) => runPython(context, PREAMBLE + code);
+const runCode = (code: string) => runPython(context, PREAMBLE + code);
 const getWorkspace = () => context.getState(workspaceStore);
-const select = async sql => (await context.engine.call(selectRows, {sql, limit: 100})).rows;
+const queryRows = async sql => (await context.engine.call(selectRows, {sql, limit: 100})).rows;
 
 async function undoAll(): Promise<void> {
   while (getWorkspace().canUndo) {
@@ -111,7 +111,7 @@ describe('the mensula module', () => {
       '[(314,), (314,)]',
     ],
   ])('%s', async (_title, code, text) => {
-    expect(await run(code)).toMatchObject({error: null, text});
+    expect(await runCode(code)).toMatchObject({error: null, text});
   });
 
   test.each([
@@ -121,28 +121,28 @@ describe('the mensula module', () => {
     ['wells.add({"type": "Circle", "coordinates": [1, 2]})', 'scriptInvalidGeometry'],
     ['mensula.run_sql("DROP TABLE wells")', 'sqlStatementRefused'],
   ])('%s fails on its own line with %s', async (code, expectedCode) => {
-    expect((await run(code)).error).toMatchObject({line: 3, cause: {code: expectedCode}});
+    expect((await runCode(code)).error).toMatchObject({line: 3, cause: {code: expectedCode}});
   });
 
   test('an error in a function names the line in that function', async () => {
-    const {error} = await run('def divide():\n    return 1 / 0\ndivide()');
+    const {error} = await runCode('def divide():\n    return 1 / 0\ndivide()');
     expect(error).toEqual({line: 4, message: 'ZeroDivisionError: division by zero', cause: null});
   });
 
   test('a syntax error names its line', async () => {
-    expect((await run('\nif wells\n    pass')).error).toMatchObject({
+    expect((await runCode('\nif wells\n    pass')).error).toMatchObject({
       line: 4,
       message: "SyntaxError: expected ':'",
     });
   });
 
   test('variables do not outlive their run', async () => {
-    await run('total = 1');
-    expect((await run('print(total)')).error.message).toMatch(/^NameError/);
+    await runCode('total = 1');
+    expect((await runCode('print(total)')).error.message).toMatch(/^NameError/);
   });
 
   test('without commit the workspace is unchanged', async () => {
-    const {hasDroppedChanges} = await run(
+    const {hasDroppedChanges} = await runCode(
       'wells.delete(1)\nwells.select([2])\nmensula.create_layer("new")',
     );
 
@@ -152,8 +152,8 @@ describe('the mensula module', () => {
   });
 
   test('changes after the last commit are dropped, and those before it survive an error', async () => {
-    await run('wells.delete(1)\nmensula.commit()\nwells.delete(2)\nraise ValueError()');
-    expect(await select('SELECT fid FROM wells')).toEqual([[2], [3]]);
+    await runCode('wells.delete(1)\nmensula.commit()\nwells.delete(2)\nraise ValueError()');
+    expect(await queryRows('SELECT fid FROM wells')).toEqual([[2], [3]]);
   });
 
   const MIXED_EDITS = `wells.add_field("ok", bool)
@@ -165,8 +165,8 @@ copy.update(copy.add(None, {"depth": 1}), {"ok": False})
 mensula.commit()`;
 
   test('committed fields, layers and features are saved', async () => {
-    await run(MIXED_EDITS);
-    expect(await select('SELECT depth, ok, ST_X(geom) FROM copy')).toEqual([
+    await runCode(MIXED_EDITS);
+    expect(await queryRows('SELECT depth, ok, ST_X(geom) FROM copy')).toEqual([
       [20, true, 501000],
       [30, true, 502000],
       [1, false, null],
@@ -174,7 +174,7 @@ mensula.commit()`;
   });
 
   test('all commits of a run are one undo step', async () => {
-    await run(MIXED_EDITS);
+    await runCode(MIXED_EDITS);
     await getWorkspace().undo();
     expect(getWorkspace().layers.map(layer => layer.fields.length)).toEqual([2]);
   });
@@ -187,29 +187,29 @@ for index in range(60):
 `;
 
   test('a large insert is saved whole', async () => {
-    await run(`${LARGE_INSERT}mensula.commit()`);
-    expect(await select('SELECT count(*), sum(length(body)), sum(ST_X(geom)) FROM notes')).toEqual([
-      [60, 6_000_000, 1770],
-    ]);
+    await runCode(`${LARGE_INSERT}mensula.commit()`);
+    expect(
+      await queryRows('SELECT count(*), sum(length(body)), sum(ST_X(geom)) FROM notes'),
+    ).toEqual([[60, 6_000_000, 1770]]);
   });
 
   test('a large insert gives its layer the bounds of all features', async () => {
-    await run(`${LARGE_INSERT}mensula.commit()`);
+    await runCode(`${LARGE_INSERT}mensula.commit()`);
     expect(getWorkspace().layers[0].bounds).toEqual([0, 1, 59, 1]);
   });
 
   test('of two large updates of a feature, the later one is saved', async () => {
-    await run(`${LARGE_INSERT}for letter in "yz":
+    await runCode(`${LARGE_INSERT}for letter in "yz":
     for feature_id in range(1, 23):
         notes.update(feature_id, {"body": letter * 100_000})
 mensula.commit()`);
-    expect(await select("SELECT count(*) FROM notes WHERE substr(body, 1, 1) = 'z'")).toEqual([
+    expect(await queryRows("SELECT count(*) FROM notes WHERE substr(body, 1, 1) = 'z'")).toEqual([
       [22],
     ]);
   });
 
   test('a large insert leaves no staging table', async () => {
-    await run(`${LARGE_INSERT}mensula.commit()`);
+    await runCode(`${LARGE_INSERT}mensula.commit()`);
     expect(
       await context.repository.database.execute(
         "SELECT name FROM sqlite_master WHERE name GLOB 'staging_*'",
@@ -218,19 +218,19 @@ mensula.commit()`);
   });
 
   test('a committed selection is shared with the app', async () => {
-    await run('wells.select(wells.filter("depth > 10"))\nmensula.commit()');
-    expect(await select('SELECT fid FROM Selection')).toEqual([[2], [3]]);
+    await runCode('wells.select(wells.filter("depth > 10"))\nmensula.commit()');
+    expect(await queryRows('SELECT fid FROM Selection')).toEqual([[2], [3]]);
   });
 
   test('a committed view moves the map', async () => {
-    await run('mensula.set_view(500100, 6000200, 2000)\nmensula.commit()');
+    await runCode('mensula.set_view(500100, 6000200, 2000)\nmensula.commit()');
 
     expect(context.getState(mapViewStore).view).toMatchObject({centerX: 500100, centerY: 6000200});
-    expect((await run('print(round(mensula.get_view().scale))')).text).toBe('2000');
+    expect((await runCode('print(round(mensula.get_view().scale))')).text).toBe('2000');
   });
 
   test('the in-app reference lists exactly the public names', async () => {
-    const {text} = await run(`import json
+    const {text} = await runCode(`import json
 list_public = lambda owner: sorted(name for name in dir(owner) if name[0].islower())
 functions = sorted(name for name in mensula.__all__ if name[0].islower())
 print(json.dumps([functions, list_public(mensula.Layer), list_public(mensula.Feature)]))`);

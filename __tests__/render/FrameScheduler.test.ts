@@ -16,13 +16,22 @@ afterEach(() => jest.useRealTimers());
 /** A source whose requests the test answers. */
 function createSource(id, queue = 'view') {
   const requests = [];
-  const render = request =>
+  const renderFrame = request =>
     new Promise((resolve, reject) => requests.push({...request, resolve, reject}));
-  const answer = async index => {
+  const resolveRequest = async index => {
     requests[index].resolve({items: [id]});
     await jest.advanceTimersByTimeAsync(0);
   };
-  return {id, dependencies: [], opacity: 1, queue, group: '', render, requests, answer};
+  return {
+    id,
+    dependencies: [],
+    opacity: 1,
+    queue,
+    group: '',
+    render: renderFrame,
+    requests,
+    answer: resolveRequest,
+  };
 }
 
 const panTo = centerX => ({...VIEWPORT, centerX});

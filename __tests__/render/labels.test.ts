@@ -199,9 +199,10 @@ describe('collisions', () => {
 
     const {runs} = await labelLayers([{features}]);
 
-    const overlaps = (a, b) => a !== b && Math.abs(a.x - b.x) < 26 && Math.abs(a.y - b.y) < 12;
+    const doLabelsOverlap = (a, b) =>
+      a !== b && Math.abs(a.x - b.x) < 26 && Math.abs(a.y - b.y) < 12;
     expect(runs.length).toBeGreaterThan(12);
-    expect(runs.filter(run => runs.some(other => overlaps(run, other)))).toEqual([]);
+    expect(runs.filter(run => runs.some(other => doLabelsOverlap(run, other)))).toEqual([]);
   });
 
   test('a label stays when panning brings a rival of higher priority into range', async () => {

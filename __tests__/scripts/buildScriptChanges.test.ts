@@ -22,7 +22,7 @@ const NEW_LAYER = {
   fields: [],
 };
 
-const build = (...edits) => buildScriptChanges(edits, [LAYER], [WGS84]);
+const buildChanges = (...edits) => buildScriptChanges(edits, [LAYER], [WGS84]);
 
 test.each([
   [
@@ -42,16 +42,18 @@ test.each([
   ['a taken layer id', {...NEW_LAYER, layerId: 'wells'}],
   ['an unknown field type', {type: 'addField', layerId: 'wells', field: {...FIELD, type: 'blob'}}],
 ])('%s is refused', (_title, edit) => {
-  expect(() => build(edit)).toThrow(expect.objectContaining({code: 'scriptChangesRefused'}));
+  expect(() => buildChanges(edit)).toThrow(expect.objectContaining({code: 'scriptChangesRefused'}));
 });
 
 test('a new layer takes no snapshot from the script', () => {
   expect(
-    build({...NEW_LAYER, snapshot: {file: {path: 'catalog.sqlite'}}})[0].layer.snapshot,
+    buildChanges({...NEW_LAYER, snapshot: {file: {path: 'catalog.sqlite'}}})[0].layer.snapshot,
   ).toBeNull();
 });
 
 test('a field that the script added can be written', () => {
   const update = {type: 'update', layerId: 'wells', columns: ['c2'], rowsJson: '[[1,5]]'};
-  expect(build({type: 'addField', layerId: 'wells', field: FIELD}, update)[1]).toEqual(update);
+  expect(buildChanges({type: 'addField', layerId: 'wells', field: FIELD}, update)[1]).toEqual(
+    update,
+  );
 });

@@ -79,22 +79,22 @@ export async function openSqlFixture(tables: Record<string, TableFixture>) {
   });
 
   const context = {workspace, openAsset: files.openAsset};
-  const run = (sql: string, timeoutMs?: number) =>
+  const runSql = (sql: string, timeoutMs?: number) =>
     runStatement(createEnvironment(context, sqlite, timeoutMs), sql);
-  const select = (sql: string) => runSelect(createEnvironment(context, sqlite), sql);
+  const runQuery = (sql: string) => runSelect(createEnvironment(context, sqlite), sql);
   const getRows = (sql: string) =>
-    select(sql).rows.map(row => row.map(value => formatResultValue(value, 'wkt')));
+    runQuery(sql).rows.map(row => row.map(value => formatResultValue(value, 'wkt')));
   return {
     context,
-    run,
-    select,
+    run: runSql,
+    select: runQuery,
     getRows,
     getColumn: (sql: string) => getRows(sql).map(row => row[0]),
     getValue: (expression: string) => getRows(`SELECT ${expression}`)[0][0],
     /** Returns the error's code and parameters, and the text that it points at. */
     getError(sql: string) {
       try {
-        run(sql);
+        runSql(sql);
       } catch ({code, parameters}) {
         return {code, ...parameters, markedText: sql.slice(parameters?.start, parameters?.end)};
       }

@@ -17,27 +17,27 @@ afterEach(() => {
   rmSync(directory, {recursive: true});
 });
 
-async function execute(sql: string, parameters?: SqlValue[]) {
+async function executeSql(sql: string, parameters?: SqlValue[]) {
   return (await services.database.open('test.db')).execute(sql, parameters);
 }
 
 describe('database', () => {
   test('binds a whole number as an integer', async () => {
-    expect(await execute('SELECT ? / 2 AS half', [5])).toEqual([{half: 2}]);
+    expect(await executeSql('SELECT ? / 2 AS half', [5])).toEqual([{half: 2}]);
   });
 
   test('does not keep the order of columns', async () => {
-    const [row] = await execute('SELECT 1 AS a, 2 AS b');
+    const [row] = await executeSql('SELECT 1 AS a, 2 AS b');
     expect(Object.keys(row)).not.toEqual(['a', 'b']);
   });
 
   test('keeps the last of two columns with one name', async () => {
-    expect(await execute('SELECT 1 AS a, 2 AS a')).toEqual([{a: 2}]);
+    expect(await executeSql('SELECT 1 AS a, 2 AS a')).toEqual([{a: 2}]);
   });
 
   test('refuses a typed array', async () => {
     const parameter = new Uint8Array(1) as unknown as ArrayBuffer;
-    await expect(execute('SELECT ?', [parameter])).rejects.toThrow('SQL parameter 1');
+    await expect(executeSql('SELECT ?', [parameter])).rejects.toThrow('SQL parameter 1');
   });
 
   test.each([
@@ -45,7 +45,7 @@ describe('database', () => {
     ['CREATE VIRTUAL TABLE t USING rtree(id, x0, x1)', 'no such module: rtree'],
     ['CREATE VIRTUAL TABLE t USING fts5(name)', 'no such module: fts5'],
   ])('refuses %s', async (sql, expectedMessage) => {
-    await expect(execute(sql)).rejects.toThrow(expectedMessage);
+    await expect(executeSql(sql)).rejects.toThrow(expectedMessage);
   });
 
   test('refuses to open a file twice', async () => {
@@ -55,12 +55,12 @@ describe('database', () => {
 
   test('attaches a file of the data directory', async () => {
     const filePath = services.files.getAbsolutePath('other.db');
-    expect(await execute('ATTACH DATABASE ? AS other', [filePath])).toEqual([]);
+    expect(await executeSql('ATTACH DATABASE ? AS other', [filePath])).toEqual([]);
   });
 
   test('refuses to attach a file outside the data directory', async () => {
     const filePath = path.join(directory, 'other.db');
-    await expect(execute('ATTACH DATABASE ? AS other', [filePath])).rejects.toThrow('inside');
+    await expect(executeSql('ATTACH DATABASE ? AS other', [filePath])).rejects.toThrow('inside');
   });
 });
 

@@ -178,9 +178,9 @@ function compareFields(
 }
 
 function isSameJson(actual: AttributeValue, expected: unknown): boolean {
-  const compact = (value: unknown) =>
+  const formatCompactText = (value: unknown) =>
     (typeof value === 'string' ? value : JSON.stringify(value)).replace(/\s/g, '');
-  return /^[[{]/.test(String(actual)) && compact(actual) === compact(expected);
+  return /^[[{]/.test(String(actual)) && formatCompactText(actual) === formatCompactText(expected);
 }
 
 function isSameValue(
@@ -204,11 +204,11 @@ function isSameValue(
     return [actual ? 'T' : 'F', String(actual), String(Number(actual))].includes(String(expected));
   }
   if (field.type === 'date') {
-    const normalize = (value: unknown) =>
+    const normalizeDateText = (value: unknown) =>
       String(value)
         .replace(/(?<=:\d\d(?:\.\d+)?)(?:Z|[+-][\d:]+)$/, '')
         .replace(/\.0+$/, '');
-    return normalize(actual) === normalize(expected);
+    return normalizeDateText(actual) === normalizeDateText(expected);
   }
   const isNumeric =
     rules.hasInferredTypes || (typeof expected === 'number' && field.type !== 'char');

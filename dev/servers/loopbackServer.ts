@@ -81,8 +81,8 @@ export async function startLoopbackServer(
       response.writeHead(500).end(String(error));
     }
   });
-  const listen = (port: number) => once(httpServer.listen(port, '127.0.0.1'), 'listening');
-  await listen(preferredPort).catch(() => listen(0));
+  const listenOnPort = (port: number) => once(httpServer.listen(port, '127.0.0.1'), 'listening');
+  await listenOnPort(preferredPort).catch(() => listenOnPort(0));
   const server: LoopbackServer = {
     url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,
     handler,

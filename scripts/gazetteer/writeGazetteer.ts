@@ -60,13 +60,13 @@ function describeRegion(
   countryCode: string,
   seat: SourcePlace | undefined,
 ): [en: string, ru: string] {
-  const describe = (language: string, seatName: string | undefined) =>
+  const formatRegion = (language: string, seatName: string | undefined) =>
     [new Intl.DisplayNames(language, {type: 'region'}).of(countryCode), seatName]
       .filter(Boolean)
       .join(' · ');
   return [
-    describe('en', seat?.latinNames[0]),
-    describe('ru', seat?.russianNames[0] ?? seat?.latinNames[0]),
+    formatRegion('en', seat?.latinNames[0]),
+    formatRegion('ru', seat?.russianNames[0] ?? seat?.latinNames[0]),
   ];
 }
 

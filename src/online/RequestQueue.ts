@@ -20,23 +20,23 @@ export class RequestQueue {
 
   private acquireSlot(signal?: AbortSignal): Promise<void> {
     return new Promise((resolve, reject) => {
-      const cancel = () => {
-        this.waitingStarts.delete(start);
+      const cancelRequest = () => {
+        this.waitingStarts.delete(startRequest);
         reject(createCancellation());
       };
-      const start = () => {
-        this.waitingStarts.delete(start);
-        signal?.removeEventListener('abort', cancel);
+      const startRequest = () => {
+        this.waitingStarts.delete(startRequest);
+        signal?.removeEventListener('abort', cancelRequest);
         this.runningCount++;
         resolve();
       };
       if (signal?.aborted) {
-        cancel();
+        cancelRequest();
       } else if (this.runningCount < this.maxRunningCount) {
-        start();
+        startRequest();
       } else {
-        this.waitingStarts.add(start);
-        signal?.addEventListener('abort', cancel);
+        this.waitingStarts.add(startRequest);
+        signal?.addEventListener('abort', cancelRequest);
       }
     });
   }

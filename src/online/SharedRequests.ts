@@ -24,13 +24,15 @@ export class SharedRequests<Result> {
     const request = this.requests.get(key) ?? this.startRequest(key, start);
     request.waiterCount++;
     return new Promise((resolve, reject) => {
-      const leave = () => {
+      const removeWaiter = () => {
         request.waiterCount--;
         setTimeout(() => this.cancelIfUnclaimed(key, request), CANCELLATION_DELAY_MS);
         reject(createCancellation());
       };
-      signal.addEventListener('abort', leave);
-      request.result.then(resolve, reject).then(() => signal.removeEventListener('abort', leave));
+      signal.addEventListener('abort', removeWaiter);
+      request.result
+        .then(resolve, reject)
+        .then(() => signal.removeEventListener('abort', removeWaiter));
     });
   }
 

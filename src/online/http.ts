@@ -31,18 +31,19 @@ async function sendNow({url, body, authorization, signal}: HttpRequest): Promise
   const controller = new AbortController();
   let abortCause: AppError | null = null;
   let hasReceivedBytes = false;
-  function abort(cause: AppError): void {
+  function abortRequest(cause: AppError): void {
     abortCause ??= cause;
     controller.abort();
   }
-  const cancel = () => abort(createCancellation());
-  signal?.addEventListener('abort', cancel);
+  const cancelRequest = () => abortRequest(createCancellation());
+  signal?.addEventListener('abort', cancelRequest);
   if (signal?.aborted) {
-    cancel();
+    cancelRequest();
   }
   // The timeout of axios covers the whole call on Android but only idle time on iOS.
   const cancelTimeout = startActiveTimeout(
-    () => abort(createServerError('serverTimeout', host, {seconds: NETWORK_TIMEOUT_MS / 1000})),
+    () =>
+      abortRequest(createServerError('serverTimeout', host, {seconds: NETWORK_TIMEOUT_MS / 1000})),
     NETWORK_TIMEOUT_MS,
   );
   try {
@@ -58,7 +59,7 @@ async function sendNow({url, body, authorization, signal}: HttpRequest): Promise
       onDownloadProgress({loaded, total = 0}) {
         hasReceivedBytes ||= loaded > 0;
         if (Math.max(loaded, total) > MAX_REPLY_BYTES) {
-          abort(createServerError('replyTooLarge', host, {limit: MAX_REPLY_BYTES}));
+          abortRequest(createServerError('replyTooLarge', host, {limit: MAX_REPLY_BYTES}));
         }
       },
     });
@@ -69,7 +70,7 @@ async function sendNow({url, body, authorization, signal}: HttpRequest): Promise
     throw abortCause ?? createServerError(isCutOff ? 'replyCutOff' : 'serverUnreachable', host);
   } finally {
     cancelTimeout();
-    signal?.removeEventListener('abort', cancel);
+    signal?.removeEventListener('abort', cancelRequest);
   }
 }
 

@@ -55,7 +55,7 @@ export function ConnectionScreen({route}: ScreenProps<'Connection'>) {
     leave();
   });
 
-  function edit(patch: Partial<ConnectionForm>) {
+  function editForm(patch: Partial<ConnectionForm>) {
     testing.clearError();
     setEdits({...edits, ...patch});
   }
@@ -115,7 +115,7 @@ export function ConnectionScreen({route}: ScreenProps<'Connection'>) {
         label={t('common:name')}
         value={typed.name}
         error={isEdited && form.name === '' ? t('common:nameRequired') : null}
-        onChangeText={name => edit({name})}
+        onChangeText={name => editForm({name})}
       />
       <SelectField
         disabled
@@ -130,14 +130,14 @@ export function ConnectionScreen({route}: ScreenProps<'Connection'>) {
         hint={t('connections.urlHint')}
         value={typed.url}
         problem={urlProblem}
-        onChangeText={url => edit({url})}
+        onChangeText={url => editForm({url})}
       />
       <TextField
         label={t('connections.user')}
         value={typed.user}
         autoCapitalize="none"
         autoCorrect={false}
-        onChangeText={user => edit({user})}
+        onChangeText={user => editForm({user})}
       />
       <TextField
         secureTextEntry
@@ -146,7 +146,7 @@ export function ConnectionScreen({route}: ScreenProps<'Connection'>) {
         value={typed.secret}
         autoCapitalize="none"
         autoCorrect={false}
-        onChangeText={secret => edit({secret})}
+        onChangeText={secret => editForm({secret})}
       />
       {/^http:/i.test(form.url) && form.secret !== '' && (
         <Banner rounded message={t('connections.unencrypted')} />

@@ -82,12 +82,12 @@ export function DialogProvider({children}: {children: ReactNode}) {
         setOpenDialogs(current => [...current, {id, element}]);
       });
     }
-    const confirm = (options: ConfirmOptions) =>
+    const requestConfirmation = (options: ConfirmOptions) =>
       openDialog<boolean>(finish => <ConfirmDialog {...options} onFinish={finish} />);
     return {
-      confirm,
+      confirm: requestConfirmation,
       confirmDiscard: () =>
-        confirm({
+        requestConfirmation({
           title: t('discardChanges.title'),
           message: t('discardChanges.message'),
           confirmLabel: t('discard'),

@@ -28,7 +28,7 @@ export function useAsyncAction<Args extends unknown[], Result>(
   const [error, setError] = useState<unknown>(null);
   const runningController = useRef<AbortController | null>(null);
 
-  async function run(...args: Args): Promise<Result | undefined> {
+  async function runAction(...args: Args): Promise<Result | undefined> {
     if (runningController.current) {
       return undefined;
     }
@@ -49,7 +49,7 @@ export function useAsyncAction<Args extends unknown[], Result>(
   }
 
   return {
-    run,
+    run: runAction,
     cancel: () => runningController.current?.abort(),
     working,
     progress,

@@ -25,13 +25,13 @@ export function useLatestResult<Value>(
 
   useEffect(() => {
     let isLatest = true;
-    const settle = (result: Omit<Outcome<Value>, 'load'>) =>
+    const storeOutcome = (result: Omit<Outcome<Value>, 'load'>) =>
       isLatest && setOutcome({load, ...result});
     const timer = setTimeout(
       () =>
         load().then(
-          value => settle({value}),
-          error => settle({error}),
+          value => storeOutcome({value}),
+          error => storeOutcome({error}),
         ),
       delayMs,
     );

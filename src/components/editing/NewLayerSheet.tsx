@@ -45,7 +45,7 @@ export function NewLayerSheet({onClose, onCreated}: NewLayerSheetProps) {
   };
   const name = form.name.trim();
   const isNameTaken = layers.some(layer => isSameName(layer.name, name));
-  const update = (patch: Partial<NewLayerForm>) => setForm({...form, ...patch});
+  const updateForm = (patch: Partial<NewLayerForm>) => setForm({...form, ...patch});
 
   const create = useAsyncAction(async () => {
     const layerId = await createLayer(form);
@@ -78,14 +78,14 @@ export function NewLayerSheet({onClose, onCreated}: NewLayerSheetProps) {
           label={t('common:name')}
           value={form.name}
           error={isNameTaken && !create.working ? t('layer.nameTaken') : null}
-          onChangeText={text => update({name: text})}
+          onChangeText={text => updateForm({name: text})}
         />
         <FieldFrame label={t('layer.geometry')}>
           <SegmentedTabs
             label={t('layer.geometry')}
             options={GEOMETRY_KINDS.map(value => ({value, label: t(`kinds.${value}`)}))}
             value={form.kind}
-            onChange={kind => update({kind})}
+            onChange={kind => updateForm({kind})}
           />
         </FieldFrame>
         <PickerField
@@ -96,21 +96,21 @@ export function NewLayerSheet({onClose, onCreated}: NewLayerSheetProps) {
         <FieldList
           title={t('fields.title')}
           fields={form.fields}
-          onAdd={definition => update({fields: [...form.fields, definition]})}
+          onAdd={definition => updateForm({fields: [...form.fields, definition]})}
           onRename={(renamed, newName) =>
-            update({
+            updateForm({
               fields: form.fields.map(field =>
                 field === renamed ? {...field, name: newName} : field,
               ),
             })
           }
-          onDelete={deleted => update({fields: form.fields.filter(field => field !== deleted)})}
+          onDelete={deleted => updateForm({fields: form.fields.filter(field => field !== deleted)})}
         />
       </Sheet>
       <ProjectionPicker
         visible={isPickingCrs}
         onSelect={crs => {
-          update({crs});
+          updateForm({crs});
           setPickingCrs(false);
         }}
         onClose={() => setPickingCrs(false)}

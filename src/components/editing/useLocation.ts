@@ -36,12 +36,12 @@ export function useMapLocation(crs: Crs | undefined): MapLocation | null {
   const {fix, refreshPermission, stop} = useStore(locationStore, state => state);
 
   useEffect(() => {
-    const refresh = () => refreshPermission().catch(reportError);
-    refresh();
+    const reloadPermission = () => refreshPermission().catch(reportError);
+    reloadPermission();
     // The permission may have been changed in the system's settings.
     const subscription = AppState.addEventListener(
       'change',
-      state => state === 'active' && refresh(),
+      state => state === 'active' && reloadPermission(),
     );
     return () => {
       subscription.remove();

@@ -84,9 +84,9 @@ export function CodeEditor({
     (command: EditorCommand) => page.current?.postMessage(JSON.stringify(command)),
     [],
   );
-  const insert = (snippet: Snippet, replacedLength = 0) =>
+  const insertSnippet = (snippet: Snippet, replacedLength = 0) =>
     send({type: 'insert', text: snippet.text, cursorOffset: snippet.cursorOffset, replacedLength});
-  useImperativeHandle(ref, () => ({send, insert}));
+  useImperativeHandle(ref, () => ({send, insert: insertSnippet}));
   const editingKeys = useEditingKeys(send, () =>
     latestText.current.slice(selection.current.start, selection.current.end),
   );
@@ -158,7 +158,7 @@ export function CodeEditor({
       <EditorKeyRow
         keys={keys}
         completionKeys={createCompletionKeys(completions.items, item =>
-          insert(item, completions.replacedLength),
+          insertSnippet(item, completions.replacedLength),
         )}
         editingKeys={editingKeys}
         onHideKeyboard={() => send({type: 'blur'})}

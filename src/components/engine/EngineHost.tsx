@@ -27,7 +27,7 @@ export function EngineHost() {
   // The client outlives this component, and holds new calls until the next page is ready.
   useEffect(() => () => engineClient.handlePageFailure(), [engineClient]);
 
-  function restart() {
+  function restartPage() {
     engineClient.handlePageFailure();
     setUrl(null);
     setAttempt(attempt + 1);
@@ -41,7 +41,7 @@ export function EngineHost() {
           url={url}
           style={styles.page}
           onMessage={message => engineClient.receive(message)}
-          onTerminate={restart}
+          onTerminate={restartPage}
         />
       )}
     </View>

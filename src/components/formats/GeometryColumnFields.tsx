@@ -23,7 +23,7 @@ function CoordinateColumnFields({columns, value, onChange}: GeometryColumnFields
   const [draft, setDraft] = useState<{x?: string; y?: string}>({});
   const {x, y} = value && 'x' in value ? value : draft;
 
-  function choose(next: {x?: string; y?: string}) {
+  function chooseColumns(next: {x?: string; y?: string}) {
     // Choosing the other axis's column exchanges the two.
     const pair = next.x === next.y ? {x: y, y: x} : next;
     setDraft(pair);
@@ -39,20 +39,20 @@ function CoordinateColumnFields({columns, value, onChange}: GeometryColumnFields
         label={t('axes.easting')}
         options={options}
         value={x ?? null}
-        onChange={name => choose({x: name, y})}
+        onChange={name => chooseColumns({x: name, y})}
         style={styles.field}
       />
       <IconButton
         icon={ArrowLeftRight}
         label={t('axes.swap')}
         disabled={!x || !y}
-        onPress={() => choose({x: y, y: x})}
+        onPress={() => chooseColumns({x: y, y: x})}
       />
       <SelectField
         label={t('axes.northing')}
         options={options}
         value={y ?? null}
-        onChange={name => choose({x, y: name})}
+        onChange={name => chooseColumns({x, y: name})}
         style={styles.field}
       />
     </Row>

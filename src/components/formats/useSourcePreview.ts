@@ -17,14 +17,14 @@ export function useSourcePreview(source: FileSource): PreviewState {
   const [result, setResult] = useState<Omit<PreviewState, 'isLoading'> & {source: FileSource}>();
   useEffect(() => {
     const controller = new AbortController();
-    const finish = (preview: SourcePreview | null, error: SerializedError | null) => {
+    const finishLoading = (preview: SourcePreview | null, error: SerializedError | null) => {
       if (!controller.signal.aborted) {
         setResult({source, preview, error});
       }
     };
     engine.call(previewSource, {source}, {signal: controller.signal}).then(
-      preview => finish(preview, preview.error),
-      error => finish(null, serializeError(error)),
+      preview => finishLoading(preview, preview.error),
+      error => finishLoading(null, serializeError(error)),
     );
     return () => controller.abort();
   }, [engine, source]);

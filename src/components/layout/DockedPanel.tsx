@@ -30,12 +30,12 @@ export function DockedPanel() {
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION;
   const [height, setHeight] = useState(DEFAULT_HEIGHT);
   const shownTab = isDockOpen && !isMapToolActive ? dockedTab : null;
-  const resize = (deltaY: number) =>
+  const resizePanel = (deltaY: number) =>
     setHeight(current => Math.max(MIN_HEIGHT, Math.min(maxHeight, current - deltaY)));
 
   return (
     <View style={[styles.panel, isDockOpen && {height}, isMapToolActive && styles.hidden]}>
-      {isDockOpen && <ResizeHandle label={t('dock.resize')} onDrag={resize} />}
+      {isDockOpen && <ResizeHandle label={t('dock.resize')} onDrag={resizePanel} />}
       <Row gap="sm" style={[styles.bar, !isDockOpen && styles.collapsedBar]}>
         <Row role="tablist" gap="sm" style={styles.tabs}>
           <Chip

@@ -9,13 +9,18 @@ export function ShareWorkspaceButton() {
   const {t} = useTranslation('shell');
   const workspace = useOpenWorkspace();
   const [isOpen, setOpen] = useState(false);
-  const close = () => setOpen(false);
+  const closeMenu = () => setOpen(false);
   return (
     <>
       <IconButton icon={Share} label={t('workspaces.share')} onPress={() => setOpen(true)} />
       {isOpen && workspace && (
-        <Sheet icon={Share} title={t('workspaces.share')} subtitle={workspace.name} onClose={close}>
-          <WorkspaceArchiveActions workspace={workspace} onDone={close} />
+        <Sheet
+          icon={Share}
+          title={t('workspaces.share')}
+          subtitle={workspace.name}
+          onClose={closeMenu}
+        >
+          <WorkspaceArchiveActions workspace={workspace} onDone={closeMenu} />
         </Sheet>
       )}
     </>

@@ -51,7 +51,7 @@ function TablesStep({
     }
   });
 
-  function search(text: string) {
+  function changeSearchText(text: string) {
     adding.clearError();
     setSearchText(text);
   }
@@ -84,7 +84,11 @@ function TablesStep({
         subtitle={t('database.tableCount', {count: tables.length})}
         onBack={onBack}
       />
-      <SearchField placeholder={t('database.search')} value={searchText} onChangeText={search} />
+      <SearchField
+        placeholder={t('database.search')}
+        value={searchText}
+        onChangeText={changeSearchText}
+      />
       <ProgressCard
         working={adding.working}
         label={t('database.opening')}

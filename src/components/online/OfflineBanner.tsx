@@ -21,8 +21,8 @@ function BaseMapBanner() {
     all => all,
   );
   if (state === 'noKey' && !isKeyBannerDismissed) {
-    const dismiss = () => update({isKeyBannerDismissed: true}).catch(reportError);
-    return <Banner icon={CloudOff} message={t('banner.baseMap')} onDismiss={dismiss} />;
+    const dismissKeyBanner = () => update({isKeyBannerDismissed: true}).catch(reportError);
+    return <Banner icon={CloudOff} message={t('banner.baseMap')} onDismiss={dismissKeyBanner} />;
   }
   if ((state === 'offline' || state === 'slow') && !isBannerDismissed) {
     return (

@@ -27,7 +27,7 @@ function AddressStep({type, onConnect}: {type: ServiceType; onConnect(service: S
     setDraft({[type]: url});
     onConnect({url, capabilities: await connect(type, url, signal)});
   });
-  const submit = () => problem === null && connecting.run(typedUrl);
+  const submitUrl = () => problem === null && connecting.run(typedUrl);
   return (
     <OpenDataTabBody
       footer={
@@ -36,7 +36,7 @@ function AddressStep({type, onConnect}: {type: ServiceType; onConnect(service: S
           label={t('service.connect')}
           disabled={problem !== null}
           working={connecting.working}
-          onPress={submit}
+          onPress={submitUrl}
         />
       }
     >
@@ -48,7 +48,7 @@ function AddressStep({type, onConnect}: {type: ServiceType; onConnect(service: S
         problem={problem}
         returnKeyType="go"
         onChangeText={text => setDraft({[type]: text})}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitUrl}
       />
       <ProgressCard
         working={connecting.working}

@@ -15,7 +15,7 @@ export function TilesTab({onDone}: OpenDataTabProps) {
   const context = useWorkspaceContext();
   const draft = useStore(sourceStore, state => state.drafts.tiles);
   const setDraft = useStore(sourceStore, state => state.setDraft);
-  const update = (patch: Partial<TileDefinition>) => setDraft({tiles: {...draft, ...patch}});
+  const updateDraft = (patch: Partial<TileDefinition>) => setDraft({tiles: {...draft, ...patch}});
   const template = draft.template.trim();
   const problem = findTemplateProblem(template);
 
@@ -43,7 +43,7 @@ export function TilesTab({onDone}: OpenDataTabProps) {
         hint={t('tiles.templateHint')}
         value={draft.template}
         problem={problem}
-        onChangeText={text => update({template: text})}
+        onChangeText={text => updateDraft({template: text})}
       />
       <ErrorCard error={adding.error} />
       {problem === null ? (
@@ -52,20 +52,20 @@ export function TilesTab({onDone}: OpenDataTabProps) {
             label={t('common:name')}
             placeholder={t('optional')}
             value={draft.name}
-            onChangeText={name => update({name})}
+            onChangeText={name => updateDraft({name})}
           />
           <TextField
             label={t('tiles.attribution')}
             placeholder={t('optional')}
             value={draft.attribution}
-            onChangeText={attribution => update({attribution})}
+            onChangeText={attribution => updateDraft({attribution})}
           />
-          <TileOptions source={draft} onChange={update} />
+          <TileOptions source={draft} onChange={updateDraft} />
         </>
       ) : (
         <RecentSources
           type="tiles"
-          onSelect={definition => definition.type === 'tiles' && update(definition)}
+          onSelect={definition => definition.type === 'tiles' && updateDraft(definition)}
         />
       )}
     </OpenDataTabBody>

@@ -32,7 +32,7 @@ export function OpenDataSheet() {
     return null;
   }
 
-  function close() {
+  function closeSheet() {
     if (hasQuestion) {
       cancelImport();
     }
@@ -50,7 +50,7 @@ export function OpenDataSheet() {
           : t('openData.noDefaultDirectory')
       }
       scroll={false}
-      onClose={close}
+      onClose={closeSheet}
       top={
         !hasQuestion && (
           <SegmentedTabs
@@ -62,7 +62,7 @@ export function OpenDataSheet() {
         )
       }
     >
-      <TabContent tab={tab} onDone={close} />
+      <TabContent tab={tab} onDone={closeSheet} />
     </Sheet>
   );
 }

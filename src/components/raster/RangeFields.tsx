@@ -21,9 +21,9 @@ interface RangeInput {
 
 /** Drops the digits that a 32-bit sample gains as a double. */
 function toInput({min, max}: ValueRange): RangeInput {
-  const round = (value: number) =>
+  const roundValue = (value: number) =>
     Number.isInteger(value) ? value : Number(value.toPrecision(DISPLAYED_DIGITS));
-  return {min: round(min), max: round(max)};
+  return {min: roundValue(min), max: roundValue(max)};
 }
 
 export function RangeFields({range, defaultRange, onChange}: RangeFieldsProps) {

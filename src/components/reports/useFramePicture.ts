@@ -46,7 +46,7 @@ export function useFramePicture(
   useEffect(() => {
     const controller = new AbortController();
     const {signal} = controller;
-    async function redraw(): Promise<void> {
+    async function redrawPicture(): Promise<void> {
       const source = latest.current;
       const target = {medium: 'screen', pixelRatio: PIXEL_RATIO, signal} as const;
       const {drawing, problems} = await drawFrame(context, source.frame, source.frames, target);
@@ -58,7 +58,7 @@ export function useFramePicture(
       }
     }
     const timer = setTimeout(async () => {
-      await redraw().catch(context.reportError);
+      await redrawPicture().catch(context.reportError);
       if (!signal.aborted) {
         setFinishedKey(key);
       }

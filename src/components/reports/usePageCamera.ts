@@ -21,7 +21,7 @@ export function usePageCamera(page: Size, view: Size) {
     ),
   );
 
-  function constrain({zoom, offsetX, offsetY}: typeof state): typeof state {
+  function constrainCamera({zoom, offsetX, offsetY}: typeof state): typeof state {
     const limitOffset = (offset: number, side: keyof Size) => {
       const limit = Math.max(0, (page[side] * fitScale * zoom - view[side]) / 2 + PADDING_DP);
       return Math.max(-limit, Math.min(limit, offset));
@@ -29,7 +29,7 @@ export function usePageCamera(page: Size, view: Size) {
     return {zoom, offsetX: limitOffset(offsetX, 'width'), offsetY: limitOffset(offsetY, 'height')};
   }
 
-  const current = constrain(state);
+  const current = constrainCamera(state);
   const scale = fitScale * current.zoom;
   const left = (view.width - page.width * scale) / 2 + current.offsetX;
   const top = (view.height - page.height * scale) / 2 + current.offsetY;
@@ -47,7 +47,7 @@ export function usePageCamera(page: Size, view: Size) {
 
     panBy(deltaX: number, deltaY: number) {
       setState(({zoom, offsetX, offsetY}) =>
-        constrain({zoom, offsetX: offsetX + deltaX, offsetY: offsetY + deltaY}),
+        constrainCamera({zoom, offsetX: offsetX + deltaX, offsetY: offsetY + deltaY}),
       );
     },
 
@@ -57,7 +57,7 @@ export function usePageCamera(page: Size, view: Size) {
       setState(previous => {
         const zoom = Math.max(1, Math.min(MAX_ZOOM, previous.zoom * factor));
         const ratio = zoom / previous.zoom;
-        return constrain({
+        return constrainCamera({
           zoom,
           offsetX: focusX + (previous.offsetX - focusX) * ratio,
           offsetY: focusY + (previous.offsetY - focusY) * ratio,

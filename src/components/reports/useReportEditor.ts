@@ -24,7 +24,7 @@ export function useReportEditor(report: Report) {
   }
 
   /** Consecutive changes with one `mergeKey`, such as keystrokes, are undone together. */
-  function change(next: Report, mergeKey: string | null = null): void {
+  function changeReport(next: Report, mergeKey: string | null = null): void {
     if (mergeKey === null || mergeKey !== lastMergeKey.current) {
       setHistory([...history, report].slice(-MAX_UNDO_COUNT));
     }
@@ -38,7 +38,7 @@ export function useReportEditor(report: Report) {
     canUndo: history.length > 0,
     saveError,
     select,
-    change,
+    change: changeReport,
     retrySave: () => saveReport(report),
 
     undo() {
@@ -49,22 +49,25 @@ export function useReportEditor(report: Report) {
 
     addFrame(type: FrameType) {
       const frame = createFrame(context, type, getNewFrameBox(type, report));
-      change({...report, frames: [...frames, frame]});
+      changeReport({...report, frames: [...frames, frame]});
       select(frame.id);
     },
 
     replaceFrame(frame: ReportFrame, mergeKey?: string) {
       const newFrames = frames.map(other => (other.id === frame.id ? frame : other));
-      change({...report, frames: newFrames}, mergeKey ? `${frame.id} ${mergeKey}` : null);
+      changeReport({...report, frames: newFrames}, mergeKey ? `${frame.id} ${mergeKey}` : null);
     },
 
     removeFrame(frame: ReportFrame) {
-      change({...report, frames: frames.filter(other => other !== frame)});
+      changeReport({...report, frames: frames.filter(other => other !== frame)});
     },
 
     reorderFrame(frame: ReportFrame, position: 'front' | 'back') {
       const others = frames.filter(other => other !== frame);
-      change({...report, frames: position === 'front' ? [...others, frame] : [frame, ...others]});
+      changeReport({
+        ...report,
+        frames: position === 'front' ? [...others, frame] : [frame, ...others],
+      });
     },
   };
 }

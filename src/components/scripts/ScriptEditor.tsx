@@ -63,7 +63,7 @@ export function ScriptEditor({
     [code, errorLine],
   );
   const [isReferenceOpen, setReferenceOpen] = useState(false);
-  const insert = (snippet: Snippet) => editorRef.current?.insert(snippet);
+  const insertSnippet = (snippet: Snippet) => editorRef.current?.insert(snippet);
   return (
     <>
       <CodeEditor
@@ -94,12 +94,12 @@ export function ScriptEditor({
             icon: ListIndentDecrease,
             onPress: () => editorRef.current?.send({type: 'outdent'}),
           },
-          ...createSymbolKeys(SYMBOLS, insert),
+          ...createSymbolKeys(SYMBOLS, insertSnippet),
         ]}
         style={style}
       />
       {isReferenceOpen && (
-        <ReferenceSheet onPick={insert} onClose={() => setReferenceOpen(false)} />
+        <ReferenceSheet onPick={insertSnippet} onClose={() => setReferenceOpen(false)} />
       )}
     </>
   );

@@ -35,7 +35,7 @@ export function ExpressionField({layer, value, onChangeText, ...field}: Expressi
   const {start, end} = reportedRange ?? {start: value.length, end: value.length};
   const completions = completeSql(value, end, [table]);
 
-  function insert({text, cursorOffset = 0}: Snippet, replacedLength = 0): void {
+  function insertSnippet({text, cursorOffset = 0}: Snippet, replacedLength = 0): void {
     const head = value.slice(0, start - replacedLength) + text;
     const cursor = {start: head.length + cursorOffset, end: head.length + cursorOffset};
     onChangeText(head + value.slice(end));
@@ -54,14 +54,16 @@ export function ExpressionField({layer, value, onChangeText, ...field}: Expressi
 
   const nameKeys =
     reportedRange && start === end && completions.items.length > 0
-      ? createCompletionKeys(completions.items, item => insert(item, completions.replacedLength))
+      ? createCompletionKeys(completions.items, item =>
+          insertSnippet(item, completions.replacedLength),
+        )
       : table.columnNames.map(label => ({
           label,
-          onPress: () => insert({label, text: formatName(label)}),
+          onPress: () => insertSnippet({label, text: formatName(label)}),
         }));
   const symbolKeys = [
     {label: t('functions'), onPress: () => setFunctionSheetOpen(true)},
-    ...createSymbolKeys(SYMBOLS, insert),
+    ...createSymbolKeys(SYMBOLS, insertSnippet),
   ];
   return (
     <Column gap="xs">
@@ -91,7 +93,7 @@ export function ExpressionField({layer, value, onChangeText, ...field}: Expressi
         </ScrollView>
       ))}
       {isFunctionSheetOpen && (
-        <FunctionSheet onPick={insert} onClose={() => setFunctionSheetOpen(false)} />
+        <FunctionSheet onPick={insertSnippet} onClose={() => setFunctionSheetOpen(false)} />
       )}
     </Column>
   );

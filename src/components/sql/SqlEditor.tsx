@@ -27,7 +27,7 @@ export function SqlEditor({editorRef, style}: SqlEditorProps) {
   const [sheet, setSheet] = useState<'tables' | 'fields' | 'functions' | null>(null);
   const error = run.status === 'failed' && run.sql === text ? run.error : null;
   const errorRange = useMemo(() => error && getErrorRange(error), [error]);
-  const insert = (snippet: Snippet) => editorRef.current?.insert(snippet);
+  const insertSnippet = (snippet: Snippet) => editorRef.current?.insert(snippet);
   const {reportError} = useAppContext();
   useEffect(() => {
     prepareEngine().catch(reportError);
@@ -50,19 +50,19 @@ export function SqlEditor({editorRef, style}: SqlEditorProps) {
           {label: t('tables'), onPress: () => setSheet('tables')},
           {label: t('fields'), onPress: () => setSheet('fields')},
           {label: t('functions'), icon: SquareFunction, onPress: () => setSheet('functions')},
-          ...createSymbolKeys(SYMBOLS, insert),
+          ...createSymbolKeys(SYMBOLS, insertSnippet),
         ]}
         style={style}
       />
-      {sheet === 'functions' && <FunctionSheet onPick={insert} onClose={closeSheet} />}
+      {sheet === 'functions' && <FunctionSheet onPick={insertSnippet} onClose={closeSheet} />}
       {sheet === 'tables' && (
-        <NameSheet kind={sheet} tables={tables} onPick={insert} onClose={closeSheet} />
+        <NameSheet kind={sheet} tables={tables} onPick={insertSnippet} onClose={closeSheet} />
       )}
       {sheet === 'fields' && (
         <NameSheet
           kind={sheet}
           tables={findTablesInScope(text, tables)}
-          onPick={insert}
+          onPick={insertSnippet}
           onClose={closeSheet}
         />
       )}

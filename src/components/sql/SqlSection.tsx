@@ -56,7 +56,7 @@ export function SqlSection({docked, active}: SqlSectionProps) {
     }
   }, [active, refreshTargets, reportError]);
 
-  function run(): void {
+  function submitQuery(): void {
     editor.current?.send({type: 'blur'});
     runQuery();
   }
@@ -78,7 +78,7 @@ export function SqlSection({docked, active}: SqlSectionProps) {
         label={tCommon('run')}
         disabled={!hasText}
         working={isRunning}
-        onPress={run}
+        onPress={submitQuery}
       />
     </>
   );

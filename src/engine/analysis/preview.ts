@@ -114,7 +114,7 @@ function sampleFeatures(
     return sample;
   }
   const allowedIds = featureIds && new Set(featureIds);
-  const search = (window: Bounds) =>
+  const searchWindow = (window: Bounds) =>
     store.search(window).filter(index => !allowedIds || allowedIds.has(store.featureIds[index]));
   const [x, y] = [(extent[0] + extent[2]) / 2, (extent[1] + extent[3]) / 2];
   const size = Math.max(extent[2] - extent[0], extent[3] - extent[1]);
@@ -125,7 +125,7 @@ function sampleFeatures(
     fraction *= 2
   ) {
     const window = padBounds([x, y, x, y], size * fraction);
-    indices = search(
+    indices = searchWindow(
       window.map((value, side) => (side < 2 ? Math.max : Math.min)(value, extent[side])) as Bounds,
     );
   }

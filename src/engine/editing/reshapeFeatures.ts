@@ -103,15 +103,20 @@ function buildMoveChanges(
   {type, featureIds, from, to}: ReshapeOf<'move' | 'duplicate'>,
 ): Change[] {
   // In this order of operations, a vertex at `from` lands exactly on `to`.
-  const shift = ([x, y]: Position): [number, number] => [x - from[0] + to[0], y - from[1] + to[1]];
+  const shiftPosition = ([x, y]: Position): [number, number] => [
+    x - from[0] + to[0],
+    y - from[1] + to[1],
+  ];
   function* generatePatches() {
     for (const feature of iterateFeatures(database, layer, listIds(featureIds))) {
       const {id, geometry, labelOverride} = feature;
       yield {
         ...(type === 'move' ? {id} : feature),
-        geometry: mapPositions(geometry, position => withOrdinatesOf(shift(position), position)),
+        geometry: mapPositions(geometry, position =>
+          withOrdinatesOf(shiftPosition(position), position),
+        ),
         labelOverride: labelOverride?.position
-          ? {...labelOverride, position: shift(labelOverride.position)}
+          ? {...labelOverride, position: shiftPosition(labelOverride.position)}
           : labelOverride,
       };
     }

@@ -66,12 +66,12 @@ export function densifyPath(path: Position[], maxLength: number): Position[] {
 
 export function densifyGeometry(geometry: Geometry, maxLength: number): Geometry {
   const {points, lines, polygons} = getParts(geometry);
-  const densify = (path: Position[]) => densifyPath(path, maxLength);
+  const densifyLine = (path: Position[]) => densifyPath(path, maxLength);
   return (
     buildGeometry({
       points,
-      lines: lines.map(densify),
-      polygons: polygons.map(rings => rings.map(densify)),
+      lines: lines.map(densifyLine),
+      polygons: polygons.map(rings => rings.map(densifyLine)),
     }) ?? geometry
   );
 }

@@ -6,7 +6,7 @@ export function postAppMessage(message: string): void {
 }
 
 export function addAppMessageListener(listener: (message: string) => void): void {
-  function receive(event: Event): void {
+  function receiveMessage(event: Event): void {
     const {source, data} = event as MessageEvent<unknown>;
     // The app's events have no source window; those of a frame or of the page itself have one.
     if (source === null && typeof data === 'string') {
@@ -14,6 +14,6 @@ export function addAppMessageListener(listener: (message: string) => void): void
     }
   }
   // The event is dispatched on `document` on Android and on `window` on iOS.
-  document.addEventListener('message', receive);
-  window.addEventListener('message', receive);
+  document.addEventListener('message', receiveMessage);
+  window.addEventListener('message', receiveMessage);
 }

@@ -24,13 +24,16 @@ export async function paintPageLabels(
   features: FeatureSet,
   {rule, fieldNames}: OnlineLabels,
 ): Promise<DisplayItem[]> {
-  const evaluate = (featureIds: number[]) =>
+  const evaluateLabels = (featureIds: number[]) =>
     evaluateExpression(
       getPagesContext(context, {layerId, featurePages: {pages, decoding}, fieldNames}),
       layerId,
       rule.expression,
       featureIds,
     );
-  const source = await createLabelSource({layerId, features, rule, style, evaluate}, viewport);
+  const source = await createLabelSource(
+    {layerId, features, rule, style, evaluate: evaluateLabels},
+    viewport,
+  );
   return placeLabels([source], getFontMetrics(context), []).items;
 }

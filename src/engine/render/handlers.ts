@@ -39,9 +39,11 @@ async function loadLabelSources(
     return [];
   }
   const features = await getVisibleFeatures(context, layer);
-  const evaluate = (featureIds: number[]) =>
+  const evaluateLabels = (featureIds: number[]) =>
     evaluateExpression(context, layerId, rule.expression, featureIds);
-  return [await createLabelSource({layerId, features, rule, style, evaluate}, viewport)];
+  return [
+    await createLabelSource({layerId, features, rule, style, evaluate: evaluateLabels}, viewport),
+  ];
 }
 
 export const renderHandlers: Handler[] = [

@@ -28,18 +28,18 @@ function formatRectangle(element: XmlElement): string {
 
 /** Returns the equivalent path of an SVG shape, or null for any other element (SVG 2, chapter 10). */
 export function getPathData(element: XmlElement): string | null {
-  const get = (name: string) => getNumberAttribute(element, name);
+  const getNumber = (name: string) => getNumberAttribute(element, name);
   switch (element.localName) {
     case 'path':
       return element.getAttribute('d') ?? '';
     case 'rect':
       return formatRectangle(element);
     case 'circle':
-      return formatEllipse(get('cx'), get('cy'), get('r'), get('r'));
+      return formatEllipse(getNumber('cx'), getNumber('cy'), getNumber('r'), getNumber('r'));
     case 'ellipse':
-      return formatEllipse(get('cx'), get('cy'), get('rx'), get('ry'));
+      return formatEllipse(getNumber('cx'), getNumber('cy'), getNumber('rx'), getNumber('ry'));
     case 'line':
-      return `M${get('x1')} ${get('y1')}L${get('x2')} ${get('y2')}`;
+      return `M${getNumber('x1')} ${getNumber('y1')}L${getNumber('x2')} ${getNumber('y2')}`;
     case 'polyline':
       return `M${element.getAttribute('points')}`;
     case 'polygon':

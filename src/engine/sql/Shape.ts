@@ -100,9 +100,9 @@ let cachedByteCount = 0;
 
 /** Decodes a geometry value, or returns the shape of an equal value that was read recently. */
 export function readShape(value: Uint8Array): Shape {
-  const decode = () => new Shape(decodeGeometryValue(value), getGeometryCrs(value));
+  const decodeShape = () => new Shape(decodeGeometryValue(value), getGeometryCrs(value));
   if (value.length < MIN_CACHED_VALUE_BYTES) {
-    return decode();
+    return decodeShape();
   }
   const hash = value
     .subarray(-HASH_SAMPLE_COUNT)
@@ -112,7 +112,7 @@ export function readShape(value: Uint8Array): Shape {
       clearShapeCache();
     }
     seenHashes.add(hash);
-    return decode();
+    return decodeShape();
   }
   let entry = cachedShapes.get(hash);
   if (!entry || !areBytesEqual(entry.value, value)) {
@@ -120,7 +120,7 @@ export function readShape(value: Uint8Array): Shape {
       cachedShapes.clear();
       cachedByteCount = 0;
     }
-    entry = {value: value.slice(), shape: decode()};
+    entry = {value: value.slice(), shape: decodeShape()};
     cachedShapes.set(hash, entry);
     cachedByteCount += value.length;
   }

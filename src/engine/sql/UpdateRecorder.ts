@@ -28,12 +28,12 @@ export class UpdateRecorder {
 
   install(sqlite: Sqlite3Static, database: Database): void {
     const {table, columns} = this;
-    const record = ([featureId, columnIndex, value]: SqlValue[]) => {
+    const recordValues = ([featureId, columnIndex, value]: SqlValue[]) => {
       this.recordAssignment(Number(featureId), columns[Number(columnIndex)], value);
       return null;
     };
     registerFunctions(sqlite, database, [
-      {name: RECORD_FUNCTION, argumentCounts: [3], hasSideEffects: true, call: record},
+      {name: RECORD_FUNCTION, argumentCounts: [3], hasSideEffects: true, call: recordValues},
     ]);
     const select = formatTableSelect(table, {columns, hasIdColumn: true});
     database.exec(`CREATE TEMP VIEW ${UPDATE_VIEW} AS ${select}`);

@@ -80,12 +80,12 @@ export async function sampleExpression(
   const layer = context.workspace.getVectorLayer(layerId);
   const environment = restrictToLayer(await loadEnvironment(context), layer);
   const table = quoteName(layer.name);
-  const select = (sql: string) => runSelect(environment, sql).rows;
+  const selectRows = (sql: string) => runSelect(environment, sql).rows;
   // SQLite refuses aggregate and window functions in a WHERE clause.
-  embedExpression([`SELECT 1 FROM ${table} WHERE `, expression, ' LIMIT 0'], select);
+  embedExpression([`SELECT 1 FROM ${table} WHERE `, expression, ' LIMIT 0'], selectRows);
   const rows = embedExpression(
     ['SELECT ', expression, ` FROM ${table} LIMIT ${SAMPLE_COUNT}`],
-    select,
+    selectRows,
   );
   return rows.map(([value]) => formatResultValue(value, 'type'));
 }

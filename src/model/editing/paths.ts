@@ -33,7 +33,7 @@ export function replacePaths(geometry: Geometry, paths: VertexPath[]): Geometry 
     const isStartKept = vertices[0] === ring[0] && openRing(ring) !== ring;
     return isStartKept ? [...vertices, ...ring.slice(-1)] : [...vertices, ...vertices.slice(0, 1)];
   };
-  function rebuild(part: Geometry): Geometry {
+  function rebuildPart(part: Geometry): Geometry {
     switch (part.type) {
       case 'Point':
         return {...part, coordinates: takePoint(part.coordinates)};
@@ -48,10 +48,10 @@ export function replacePaths(geometry: Geometry, paths: VertexPath[]): Geometry 
       case 'MultiPolygon':
         return {...part, coordinates: part.coordinates.map(rings => rings.map(takeRing))};
       case 'GeometryCollection':
-        return {...part, geometries: part.geometries.map(rebuild)};
+        return {...part, geometries: part.geometries.map(rebuildPart)};
     }
   }
-  return rebuild(geometry);
+  return rebuildPart(geometry);
 }
 
 /** Returns the vertex `offset` steps from `index`; a ring wraps around and a line ends. */

@@ -33,14 +33,14 @@ export const locationStore = defineAppStore<LocationState>(({services}, set, get
   let firstFix: Promise<LocationFix> | null = null;
   let stopWatching: ((reason: AppError) => void) | null = null;
 
-  function stop(reason: AppError): void {
+  function stopLocation(reason: AppError): void {
     stopWatching?.(reason);
     stopWatching = null;
     firstFix = null;
     set({isWatching: false, fix: null});
   }
 
-  function watch(): Promise<LocationFix> {
+  function watchLocation(): Promise<LocationFix> {
     set({isWatching: true});
     return new Promise((resolve, reject) => {
       const unsubscribe = location.watchPosition(
@@ -49,7 +49,7 @@ export const locationStore = defineAppStore<LocationState>(({services}, set, get
           resolve(fix);
         },
         // After the first fix, a lost signal shows as the growing age of the last one.
-        error => !get().fix && stop(createUnavailableError(getErrorMessage(error))),
+        error => !get().fix && stopLocation(createUnavailableError(getErrorMessage(error))),
       );
       stopWatching = reason => {
         unsubscribe();
@@ -72,10 +72,10 @@ export const locationStore = defineAppStore<LocationState>(({services}, set, get
       if (get().permission !== 'granted') {
         throw createUnavailableError(`permission is ${get().permission}`);
       }
-      firstFix ??= watch();
+      firstFix ??= watchLocation();
       return get().fix ?? firstFix;
     },
 
-    stop: () => stop(createCancellation()),
+    stop: () => stopLocation(createCancellation()),
   };
 });

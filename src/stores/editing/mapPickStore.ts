@@ -23,7 +23,7 @@ interface MapPickActions {
 export const mapPickStore = defineWorkspaceStore<MapPickActions>(context => {
   let answer: PickResult = {};
 
-  function request(tool: PickTool): Promise<PickResult> {
+  function requestPick(tool: PickTool): Promise<PickResult> {
     context.getState(toolStore).start(tool);
     answer = {};
     return new Promise(resolve => {
@@ -41,12 +41,18 @@ export const mapPickStore = defineWorkspaceStore<MapPickActions>(context => {
       const crs = context.repository.state.mapProjection?.crs;
       const result =
         crs &&
-        (await request({type: 'pick', target: 'feature', title, layerId: layerId ?? null, crs}));
+        (await requestPick({
+          type: 'pick',
+          target: 'feature',
+          title,
+          layerId: layerId ?? null,
+          crs,
+        }));
       return result?.feature ?? null;
     },
 
     async pickPosition(title, crs) {
-      const {position} = await request({
+      const {position} = await requestPick({
         type: 'pick',
         target: 'position',
         title,

@@ -66,7 +66,7 @@ export const toolStore = defineWorkspaceStore<ToolState>((context, set, get) => 
     return layerId === null || repository.state.layers.some(({id}) => id === layerId) ? tool : null;
   }
 
-  async function restore(): Promise<void> {
+  async function restoreState(): Promise<void> {
     const options = await documents.get<ToolOptions>(OPTIONS_KIND, '');
     const draft = await documents.get<Draft>(DRAFT_KIND, '');
     set({options: options ?? get().options, tool: get().tool ?? keepIfLayerExists(draft)});
@@ -86,7 +86,7 @@ export const toolStore = defineWorkspaceStore<ToolState>((context, set, get) => 
     tool: null,
     suspendedDraft: null,
     options: {isSnapping: true, isMaskShown: false, movesSharedVertices: true},
-    restored: restore().catch(reportError),
+    restored: restoreState().catch(reportError),
 
     start(tool) {
       setTools({tool, suspendedDraft: isDraft(tool) ? null : getUnsavedDraft(get())});

@@ -72,7 +72,7 @@ export const mapViewStore = defineWorkspaceStore<MapViewState>((context, set, ge
   /** True while the view shows no layer on purpose, so that the next one is zoomed to. */
   let isUnframed = false;
 
-  function save(): void {
+  function saveView(): void {
     const crsId = repository.state.mapProjection?.crs.id ?? '';
     const stored: StoredView = {
       crsId,
@@ -82,7 +82,7 @@ export const mapViewStore = defineWorkspaceStore<MapViewState>((context, set, ge
     documents.put(DOCUMENT_KIND, '', stored).catch(reportError);
   }
 
-  function fit(bounds: Bounds | null, paddingDp?: number): void {
+  function fitView(bounds: Bounds | null, paddingDp?: number): void {
     const {mapProjection} = repository.state;
     if (bounds && mapProjection) {
       const {size, setView} = get();
@@ -114,7 +114,7 @@ export const mapViewStore = defineWorkspaceStore<MapViewState>((context, set, ge
   }
 
   async function fitLayers(layers: Layer[]): Promise<void> {
-    fit(mergeAllBounds(await Promise.all(layers.map(layer => findBounds(layer.id, null)))));
+    fitView(mergeAllBounds(await Promise.all(layers.map(layer => findBounds(layer.id, null)))));
   }
 
   /** Gives a map whose projection is new its first view. */
@@ -134,7 +134,7 @@ export const mapViewStore = defineWorkspaceStore<MapViewState>((context, set, ge
     return layers.every(layer => layer.kind === 'tiles') && metersPerDp > WORLD_VIEW_METERS_PER_DP;
   }
 
-  async function restore(): Promise<void> {
+  async function restoreView(): Promise<void> {
     const stored = await documents.get<StoredView>(DOCUMENT_KIND, '');
     const isCurrent = stored !== null && stored.crsId === repository.state.mapProjection?.crs.id;
     if (isCurrent) {
@@ -145,7 +145,7 @@ export const mapViewStore = defineWorkspaceStore<MapViewState>((context, set, ge
   repository.subscribe(({mapProjection, layers}, previous) => {
     if (mapProjection?.crs.id !== previous.mapProjection?.crs.id) {
       set({view: null, readoutCrs: null});
-      frameNewMap().then(save);
+      frameNewMap().then(saveView);
     } else if (
       layers.length > previous.layers.length &&
       (isUnframed || isWorldOfTiles(previous.layers))
@@ -158,7 +158,7 @@ export const mapViewStore = defineWorkspaceStore<MapViewState>((context, set, ge
     view: null,
     size: null,
     readoutCrs: null,
-    restored: restore()
+    restored: restoreView()
       .catch(reportError)
       .then(() => (get().view ? undefined : frameNewMap())),
 
@@ -167,24 +167,24 @@ export const mapViewStore = defineWorkspaceStore<MapViewState>((context, set, ge
       isUnframed = false;
       set({view});
       if (!isMoving) {
-        save();
+        saveView();
       }
     },
 
     setSize(size) {
       set({size});
       if (provisionalFit) {
-        fit(provisionalFit.bounds, provisionalFit.paddingDp);
+        fitView(provisionalFit.bounds, provisionalFit.paddingDp);
       }
     },
 
     setReadoutCrs(crs) {
       const mapCrs = repository.state.mapProjection?.crs ?? crs;
       set({readoutCrs: createTransformer(mapCrs, crs).isIdentity ? null : crs});
-      save();
+      saveView();
     },
 
-    zoomToBounds: (bounds, crs, paddingDp) => fit(toMapBounds(bounds, crs), paddingDp),
+    zoomToBounds: (bounds, crs, paddingDp) => fitView(toMapBounds(bounds, crs), paddingDp),
 
     panTo([x, y], crs) {
       const {view, setView} = get();
@@ -204,13 +204,13 @@ export const mapViewStore = defineWorkspaceStore<MapViewState>((context, set, ge
       }
     },
 
-    zoomToLayer: layerId => findBounds(layerId, null).then(fit).catch(reportError),
+    zoomToLayer: layerId => findBounds(layerId, null).then(fitView).catch(reportError),
 
     zoomToAll: () => fitLayers(listFramedLayers(repository.state.layers)).catch(reportError),
 
     zoomToFeatures: (layerId, featureIds) =>
       findBounds(layerId, featureIds)
-        .then(bounds => fit(bounds, FEATURE_PADDING_DP))
+        .then(bounds => fitView(bounds, FEATURE_PADDING_DP))
         .catch(reportError),
 
     panToFeatures: (layerId, featureIds) =>

@@ -50,7 +50,7 @@ export const connectionStore = defineAppStore<ConnectionState>((context, set, ge
     return (secretRef && (await services.secrets.get(secretRef))) || '';
   }
 
-  async function store(connection: Connection): Promise<void> {
+  async function storeConnection(connection: Connection): Promise<void> {
     await appDocuments.put(DOCUMENT_KIND, connection.id, connection);
     await get().load();
   }
@@ -58,7 +58,7 @@ export const connectionStore = defineAppStore<ConnectionState>((context, set, ge
   async function recordOutcome(connectionId: string, lastTestOk: boolean): Promise<void> {
     const connection = await findConnection(connectionId);
     if (connection && connection.lastTestOk !== lastTestOk) {
-      await store({...connection, lastTestOk});
+      await storeConnection({...connection, lastTestOk});
     }
   }
 
@@ -81,7 +81,7 @@ export const connectionStore = defineAppStore<ConnectionState>((context, set, ge
         secretRef = `connection.${createId()}`;
         await services.secrets.set(secretRef, secret);
       }
-      await store({id, name, kind: 'restSql', url, user, secretRef, lastTestOk});
+      await storeConnection({id, name, kind: 'restSql', url, user, secretRef, lastTestOk});
       if (previous?.secretRef && previous.secretRef !== secretRef) {
         await services.secrets.remove(previous.secretRef);
       }

@@ -48,7 +48,7 @@ export const coverageStore = defineWorkspaceStore<CoverageState>(context => {
     return (await documents.get<Coverage[]>(DOCUMENT_KIND, layerId)) ?? [];
   }
 
-  async function store(layerId: string, coverage: Coverage): Promise<void> {
+  async function storeCoverage(layerId: string, coverage: Coverage): Promise<void> {
     const coverages = [coverage, ...(await readStored(layerId))];
     const droppedCoverages = coverages.splice(
       coverage.box === null && coverage.isComplete ? 1 : MAX_COVERAGE_COUNT,
@@ -57,7 +57,7 @@ export const coverageStore = defineWorkspaceStore<CoverageState>(context => {
     await cache.remove(droppedCoverages.flatMap(dropped => dropped.cacheKeys));
   }
 
-  async function download(
+  async function downloadCoverage(
     layer: OnlineFeatureLayer,
     box: Bounds | null,
     signal: AbortSignal,
@@ -87,7 +87,7 @@ export const coverageStore = defineWorkspaceStore<CoverageState>(context => {
         loadedAt: Date.now(),
       };
       if (!context.closeSignal.aborted) {
-        await store(layer.id, coverage);
+        await storeCoverage(layer.id, coverage);
       }
       return coverage;
     } finally {
@@ -108,7 +108,7 @@ export const coverageStore = defineWorkspaceStore<CoverageState>(context => {
     loadCoverage: (layer, box, signal) =>
       downloads.join(
         JSON.stringify([layer.id, layer.source, box]),
-        sharedSignal => download(layer, box, sharedSignal),
+        sharedSignal => downloadCoverage(layer, box, sharedSignal),
         signal,
       ),
   };

@@ -62,7 +62,7 @@ export async function loadFeatureFrame(
     return isReadByView(layer) ? context.engine.call(getViewBox, params, {signal}) : null;
   }
 
-  async function draw(coverage: Coverage | undefined): Promise<DisplayList> {
+  async function drawCoverage(coverage: Coverage | undefined): Promise<DisplayList> {
     if (!coverage) {
       return EMPTY_DISPLAY_LIST;
     }
@@ -87,7 +87,7 @@ export async function loadFeatureFrame(
   const cached = coverages.find(({box, isComplete}) =>
     isComplete ? containsBox(box, viewBox) : String(box) === String(loadBox),
   );
-  const cachedList = await draw(cached ?? coverages[0]);
+  const cachedList = await drawCoverage(cached ?? coverages[0]);
   const isFresh = (cached?.loadedAt ?? 0) > Math.max(request.reloadTime, Date.now() - MAX_AGE_MS);
   if (!request.usesNetwork || (isFresh && !request.isProbe)) {
     return {
@@ -101,7 +101,10 @@ export async function loadFeatureFrame(
   }
   try {
     const coverage = await loadCoverage(layer, loadBox, signal);
-    return {displayList: await draw(coverage), problem: describeTruncation(layer, coverage)};
+    return {
+      displayList: await drawCoverage(coverage),
+      problem: describeTruncation(layer, coverage),
+    };
   } catch (error) {
     return {displayList: cachedList, problem: toProblem(error)};
   }

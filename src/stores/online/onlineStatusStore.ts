@@ -43,7 +43,7 @@ export const onlineStatusStore = defineWorkspaceStore<OnlineStatus>((context, se
     });
   }
 
-  function redraw(layerIds: string[]): void {
+  function redrawLayers(layerIds: string[]): void {
     const attempts = get().attemptsByLayerId;
     const nextAttempts = layerIds.map(layerId => [layerId, (attempts[layerId] ?? 0) + 1]);
     set({attemptsByLayerId: {...attempts, ...Object.fromEntries(nextAttempts)}});
@@ -57,14 +57,14 @@ export const onlineStatusStore = defineWorkspaceStore<OnlineStatus>((context, se
     retryTimer ??= setTimeout(() => {
       retryTimer = undefined;
       retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
-      redraw(listLayerIds(isTransientProblem));
+      redrawLayers(listLayerIds(isTransientProblem));
     }, retryDelayMs);
   }
 
   const unsubscribe = network.subscribe(({isOnline}, previous) => {
     if (isOnline !== previous.isOnline) {
       set({isOnline, problemsByLayerId: {}});
-      redraw(listOnlineLayerIds());
+      redrawLayers(listOnlineLayerIds());
     }
   });
   context.closeSignal.addEventListener('abort', () => {
@@ -92,12 +92,12 @@ export const onlineStatusStore = defineWorkspaceStore<OnlineStatus>((context, se
         const problems = listOnlineLayerIds().map(layerId => [layerId, DEVICE_OFFLINE]);
         set({isOnline: true, problemsByLayerId: Object.fromEntries(problems)});
       }
-      redraw(listLayerIds(() => true));
+      redrawLayers(listLayerIds(() => true));
     },
 
     reload(layerId) {
       set({reloadTimesByLayerId: {...get().reloadTimesByLayerId, [layerId]: Date.now()}});
-      redraw([layerId]);
+      redrawLayers([layerId]);
     },
   };
 });

@@ -73,7 +73,7 @@ export const scriptRunStore = defineWorkspaceStore<ScriptRunState>((context, set
   context.closeSignal.addEventListener('abort', () => get().stop());
   let startTime = 0;
 
-  async function execute(
+  async function executeScript(
     {name, code}: ScriptRun['script'],
     timeoutMs: number,
     edits: ReceivedEdits<ScriptEdit>,
@@ -131,7 +131,7 @@ export const scriptRunStore = defineWorkspaceStore<ScriptRunState>((context, set
       startTime = Date.now();
       const releasePage = holdPage();
       const edits = new ReceivedEdits<ScriptEdit>(context.repository.database);
-      const {commits, error, hasUncommittedChanges} = await execute(
+      const {commits, error, hasUncommittedChanges} = await executeScript(
         script,
         timeoutMs,
         edits,

@@ -55,7 +55,7 @@ export const importStore = defineWorkspaceStore<ImportState>((context, set, get)
     };
   }
 
-  async function ask(
+  async function askQuestion(
     question: ImportQuestion | null,
     candidates: ImportCandidate[],
   ): Promise<ImportCandidate[]> {
@@ -73,11 +73,12 @@ export const importStore = defineWorkspaceStore<ImportState>((context, set, get)
 
   async function addCandidate(original: ImportCandidate, layerIds: string[]): Promise<void> {
     const axisQuestion = createAxisQuestion(original);
-    let [candidate] = await ask(axisQuestion, [original]);
+    let [candidate] = await askQuestion(axisQuestion, [original]);
     if (candidate && !(axisQuestion && candidate.crs)) {
-      [candidate] = await ask(createCrsQuestion(candidate, repository.state.mapProjection), [
-        candidate,
-      ]);
+      [candidate] = await askQuestion(
+        createCrsQuestion(candidate, repository.state.mapProjection),
+        [candidate],
+      );
     }
     if (candidate?.crs) {
       const options = startStep('reading', candidate.name);
@@ -115,7 +116,7 @@ export const importStore = defineWorkspaceStore<ImportState>((context, set, get)
     for (const candidates of datasets) {
       const question: ImportQuestion | null =
         candidates.length > 1 ? {type: 'chooseLayers', candidates} : null;
-      for (const candidate of await ask(question, candidates)) {
+      for (const candidate of await askQuestion(question, candidates)) {
         await addCandidate(candidate, layerIds).catch(addFailure);
       }
     }

@@ -105,11 +105,11 @@ export async function openWorkspaceContext(
   context.getState(snapshotStore).refreshStaleSnapshots();
   context.getState(layerImportStore).resumeImports();
 
-  async function close(): Promise<void> {
+  async function closeContext(): Promise<void> {
     closeController.abort();
     app.engineClient.setWorkspace(null);
     await repository.close();
   }
 
-  return {context, close};
+  return {context, close: closeContext};
 }

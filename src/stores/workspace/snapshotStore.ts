@@ -25,7 +25,7 @@ export const snapshotStore = defineWorkspaceStore<SnapshotState>(context => {
   /** By layer id: the workspace's revision at its latest repair, which is not tried twice. */
   const repairedRevisions = new Map<string, number>();
 
-  function refresh(layerId: string): Promise<void> {
+  function refreshOnce(layerId: string): Promise<void> {
     const running =
       refreshes.get(layerId) ??
       refreshSnapshot(repository, layerId).finally(() => refreshes.delete(layerId));
@@ -46,14 +46,14 @@ export const snapshotStore = defineWorkspaceStore<SnapshotState>(context => {
         .filter(isVectorLayer)
         .filter(layer => isSnapshotBehind(state, layer));
       // The log serves until a snapshot succeeds, and the next edit tries again.
-      Promise.allSettled(layers.map(layer => refresh(layer.id)));
+      Promise.allSettled(layers.map(layer => refreshOnce(layer.id)));
     },
 
     hasOversizedChange: () => findOversizedChange() !== undefined,
 
     async absorbOversizedChanges() {
       for (let entry = findOversizedChange(); entry; entry = findOversizedChange()) {
-        const [{status}] = await Promise.allSettled([refresh(entry.change.layerId)]);
+        const [{status}] = await Promise.allSettled([refreshOnce(entry.change.layerId)]);
         if (status === 'rejected') {
           // The other layers must keep working; the engine reports this one when it is read.
           return;
@@ -68,7 +68,7 @@ export const snapshotStore = defineWorkspaceStore<SnapshotState>(context => {
         return;
       }
       repairedRevisions.set(layerId, revision);
-      await refresh(layerId).catch(() => {
+      await refreshOnce(layerId).catch(() => {
         repairedRevisions.delete(layerId);
         throw error;
       });

@@ -25,7 +25,7 @@ export const workspaceListStore = defineAppStore<WorkspaceListState>((context, s
   let transition: Promise<unknown> = Promise.resolve();
 
   /** Opening, closing and deleting take turns. */
-  function enqueue<Result>(run: () => Promise<Result>): Promise<Result> {
+  function enqueueTransition<Result>(run: () => Promise<Result>): Promise<Result> {
     const result = transition.then(run);
     transition = Promise.allSettled([result]);
     return result;
@@ -84,7 +84,7 @@ export const workspaceListStore = defineAppStore<WorkspaceListState>((context, s
     },
 
     remove: workspaceId =>
-      enqueue(async () => {
+      enqueueTransition(async () => {
         if (openWorkspace?.context.workspaceId === workspaceId) {
           await closeWorkspace();
         }
@@ -92,7 +92,7 @@ export const workspaceListStore = defineAppStore<WorkspaceListState>((context, s
         await get().load();
       }),
 
-    open: workspaceId => enqueue(() => switchWorkspace(workspaceId)),
-    close: () => enqueue(closeWorkspace),
+    open: workspaceId => enqueueTransition(() => switchWorkspace(workspaceId)),
+    close: () => enqueueTransition(closeWorkspace),
   };
 });

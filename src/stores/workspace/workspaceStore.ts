@@ -80,7 +80,7 @@ export const workspaceStore = defineWorkspaceStore<WorkspaceState & WorkspaceAct
     const {repository} = context;
     repository.subscribe(state => set(state));
 
-    async function edit(
+    async function commitEdit(
       apply: (transaction: WorkspaceTransaction) => Promise<Change[]>,
     ): Promise<void> {
       const changes = await repository.update(apply);
@@ -151,7 +151,7 @@ export const workspaceStore = defineWorkspaceStore<WorkspaceState & WorkspaceAct
       },
 
       applyChanges: (changesOrBuilder, {expectedRevisions = {}, updateDocuments} = {}) =>
-        edit(async transaction => {
+        commitEdit(async transaction => {
           assertRevisions(transaction, expectedRevisions);
           const changes =
             typeof changesOrBuilder === 'function'
@@ -164,8 +164,8 @@ export const workspaceStore = defineWorkspaceStore<WorkspaceState & WorkspaceAct
           return changes;
         }),
 
-      undo: () => edit(transaction => revertStep(transaction, 'undo')),
-      redo: () => edit(transaction => revertStep(transaction, 'redo')),
+      undo: () => commitEdit(transaction => revertStep(transaction, 'undo')),
+      redo: () => commitEdit(transaction => revertStep(transaction, 'redo')),
     };
   },
 );

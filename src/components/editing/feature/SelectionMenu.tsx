@@ -27,7 +27,7 @@ export function SelectionMenu({onClose}: {onClose(): void}) {
   const title = t('select.count', {count: countSelected(selection)});
 
   if (layers.length !== 1) {
-    const zoom = () => zoomToSelection().then(onClose, toast.showError);
+    const zoomAndClose = () => zoomToSelection().then(onClose, toast.showError);
     return (
       <Sheet title={title} subtitle={t('select.oneLayerOnly')} onClose={onClose}>
         <ListGroup>
@@ -41,7 +41,7 @@ export function SelectionMenu({onClose}: {onClose(): void}) {
               onPress={() => setSelection({[layer.id]: selection[layer.id]})}
             />
           ))}
-          <ListRow icon={ScanSearch} title={t('select.zoom')} onPress={zoom} />
+          <ListRow icon={ScanSearch} title={t('select.zoom')} onPress={zoomAndClose} />
         </ListGroup>
       </Sheet>
     );

@@ -25,13 +25,13 @@ export function DrawLayerSheet({onClose}: {onClose(): void}) {
   const startDrawing = useStore(toolLaunchStore, state => state.startDrawing);
   const [isCreating, setCreating] = useState(false);
 
-  function draw(layerId: string, kind: GeometryKind): void {
+  function drawInLayer(layerId: string, kind: GeometryKind): void {
     onClose();
     startDrawing(layerId, kind).catch(toast.showError);
   }
 
   if (isCreating) {
-    return <NewLayerSheet onClose={onClose} onCreated={draw} />;
+    return <NewLayerSheet onClose={onClose} onCreated={drawInLayer} />;
   }
   const footer = (
     <Button
@@ -59,7 +59,7 @@ export function DrawLayerSheet({onClose}: {onClose(): void}) {
                 icon={getLayerIcon({...layer, geometryKinds: [kind]})}
                 title={layer.name}
                 value={t(`kinds.${kind}`)}
-                onPress={() => draw(layer.id, kind)}
+                onPress={() => drawInLayer(layer.id, kind)}
               />
             )),
           )}

@@ -23,7 +23,7 @@ export function ShapeFigures({kind, geometry, crs, vertexCount}: ShapeFiguresPro
   const {t} = useTranslation('editing');
   const units = useStore(settingsStore, state => state.units);
   const {area, perimeter, length} = useMemo(() => measureShape(geometry, crs), [geometry, crs]);
-  const describe = (
+  const describeMeasure = (
     name: 'area' | 'hectares' | 'perimeter' | 'length',
     value: number | null,
     format: typeof formatLength,
@@ -33,12 +33,15 @@ export function ShapeFigures({kind, geometry, crs, vertexCount}: ShapeFiguresPro
   });
   const figures =
     kind === 'line'
-      ? [describe('length', length, formatLength)]
-      : [describe('area', area, formatArea), describe('perimeter', perimeter, formatLength)];
+      ? [describeMeasure('length', length, formatLength)]
+      : [
+          describeMeasure('area', area, formatArea),
+          describeMeasure('perimeter', perimeter, formatLength),
+        ];
   if (vertexCount !== undefined) {
     figures.push({label: t('measures.vertices'), text: formatNumber(vertexCount)});
   } else if (kind === 'polygon') {
-    figures.push(describe('hectares', area, formatHectares));
+    figures.push(describeMeasure('hectares', area, formatHectares));
   }
   return <PanelFigures figures={figures} />;
 }

@@ -33,7 +33,7 @@ export function TypedPositionButton({
   const [isOpen, setOpen] = useState(false);
   const [entry, setEntry] = useState(EMPTY_ENTRY);
 
-  async function submit(position: Position): Promise<void> {
+  async function submitPosition(position: Position): Promise<void> {
     await onPosition(position);
     panTo(position, crs);
   }
@@ -53,7 +53,7 @@ export function TypedPositionButton({
           origin={origin}
           submitLabel={submitLabel}
           onChange={setEntry}
-          onSubmit={submit}
+          onSubmit={submitPosition}
           onClose={() => setOpen(false)}
         />
       )}

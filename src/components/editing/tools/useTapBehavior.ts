@@ -28,8 +28,8 @@ function usePreparedIdentify(): void {
   const layerCount = useStore(workspaceStore, state => listEditableLayers(state.layers).length);
   useEffect(() => {
     // A layer that cannot be read is reported by the map and by the tap itself.
-    const prepare = () => Promise.allSettled([context.getState(identifyStore).prepare()]);
-    const timer = setTimeout(prepare, PREPARE_DELAY_MS);
+    const prepareIdentify = () => Promise.allSettled([context.getState(identifyStore).prepare()]);
+    const timer = setTimeout(prepareIdentify, PREPARE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [context, layerCount]);
 }
@@ -64,7 +64,7 @@ export function useTapBehavior(
     }
   }
 
-  async function pick({target, layerId}: PickTool, touch: MapTouch): Promise<void> {
+  async function pickAtTouch({target, layerId}: PickTool, touch: MapTouch): Promise<void> {
     const {finish} = context.getState(mapPickStore);
     if (target === 'position') {
       finish({position: await context.getState(sketchStore).resolvePosition(touch)});
@@ -80,7 +80,7 @@ export function useTapBehavior(
   async function handleTap(touch: MapTouch): Promise<void> {
     const probe = {position: touch.position, scale: touch.scale};
     if (tool?.type === 'pick') {
-      await pick(tool, touch);
+      await pickAtTouch(tool, touch);
     } else if (isMapInFront) {
       await context.getState(identifyStore).identify(probe);
       if (context.getState(identifyStore).result?.hits.length) {

@@ -40,7 +40,7 @@ export function ControlPointSheet({
       ? null
       : {column, row, x, y};
 
-  async function close(): Promise<void> {
+  async function closeSheet(): Promise<void> {
     if (input === initialInput || (await dialogs.confirmDiscard())) {
       onClose();
     }
@@ -64,7 +64,7 @@ export function ControlPointSheet({
     <Sheet
       title={title}
       subtitle={getCrsName(crs, getLanguage())}
-      onClose={close}
+      onClose={closeSheet}
       footer={
         <Button
           grow

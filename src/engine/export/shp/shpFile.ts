@@ -82,12 +82,12 @@ function getPaths({geometry}: ExportFeature, kind: GeometryKind): Position[][] {
       : [];
   const paths = {point: points.length > 0 ? [points] : [], line: lines, polygon: rings}[kind];
   const hasM = geometry?.hasM === true;
-  const expand = (position: Position) => {
+  const expandPosition = (position: Position) => {
     const measure = hasM ? position[position.length - 1] : NaN;
     const z = position.length > (hasM ? 3 : 2) ? position[2] : 0;
     return [position[0], position[1], z, Number.isFinite(measure) ? measure : NO_MEASURE];
   };
-  return paths.map(path => path.map(expand));
+  return paths.map(path => path.map(expandPosition));
 }
 
 function writeShape(

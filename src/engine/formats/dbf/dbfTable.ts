@@ -113,7 +113,7 @@ function createColumn(
 ): TableColumn {
   const {offset, length} = column;
   const name = decode(column.nameBytes);
-  const define = (type: FieldDefinition['type'], readValue: ValueReader, extra = {}) => ({
+  const defineColumn = (type: FieldDefinition['type'], readValue: ValueReader, extra = {}) => ({
     field: {name, type, width: null, ...extra},
     readValue,
   });
@@ -121,16 +121,16 @@ function createColumn(
     const type = isIntegerColumn(file, column) ? 'int' : 'float';
     const precision = type === 'float' ? {precision: column.decimalCount} : {};
     const readValue: ValueReader = record => parseNumericText(readAsciiField(record, column), type);
-    return define(type, readValue, {width: length, ...precision});
+    return defineColumn(type, readValue, {width: length, ...precision});
   }
   if (column.type === 'D') {
-    return define('date', record => parseCompactDate(readAsciiField(record, column)));
+    return defineColumn('date', record => parseCompactDate(readAsciiField(record, column)));
   }
   if (column.type === 'L') {
-    return define('logical', record => parseLogicalText(readAsciiField(record, column)));
+    return defineColumn('logical', record => parseLogicalText(readAsciiField(record, column)));
   }
   if (column.type === MEMO_TYPE) {
-    return define('char', record => {
+    return defineColumn('char', record => {
       // Visual FoxPro stores the block index as a binary integer.
       const blockIndex =
         length === 4
@@ -141,23 +141,25 @@ function createColumn(
   }
   // Visual FoxPro's binary types.
   if (column.type === 'Y' && length === 8) {
-    return define(
+    return defineColumn(
       'float',
       ({view, start}) => Number(view.getBigInt64(start + offset, true)) / CURRENCY_SCALE,
     );
   }
   if (column.type === 'I' && length === 4) {
-    return define('int', ({view, start}) => view.getInt32(start + offset, true));
+    return defineColumn('int', ({view, start}) => view.getInt32(start + offset, true));
   }
   if (column.type === 'B' && length === 8) {
-    return define('float', ({view, start}) => view.getFloat64(start + offset, true));
+    return defineColumn('float', ({view, start}) => view.getFloat64(start + offset, true));
   }
   if (column.type === 'T' && length === 8) {
-    return define('date', record => readJulianDateTime(record, offset), {dateKind: 'dateTime'});
+    return defineColumn('date', record => readJulianDateTime(record, offset), {
+      dateKind: 'dateTime',
+    });
   }
   const readText: ValueReader = ({bytes, start}) =>
     decode(trimFieldBytes(bytes, start + offset, length)).trimStart() || null;
-  return define('char', readText, {width: length});
+  return defineColumn('char', readText, {width: length});
 }
 
 function isIntegerColumn(file: DbfFile, column: DbfColumn): boolean {

@@ -81,21 +81,21 @@ export class EntityExpander {
       const block = this.findBlock(entity, placement);
       return block
         ? this.expandBlock(block, placement)
-        : drawDimension(entity).map(content => this.place(entity, content, placement));
+        : drawDimension(entity).map(content => this.placeContent(entity, content, placement));
     }
     if (MULTILEADER_TYPES.includes(entity.type)) {
-      return drawMultiLeader(entity).map(content => this.place(entity, content, placement));
+      return drawMultiLeader(entity).map(content => this.placeContent(entity, content, placement));
     }
     const content = TEXT_TYPES.includes(entity.type) ? readTextFrame(entity) : readShape(entity);
-    return content ? [this.place(entity, content, placement)] : [];
+    return content ? [this.placeContent(entity, content, placement)] : [];
   }
 
-  private place(
+  private placeContent(
     entity: DxfEntity,
     content: Geometry | TextFrame,
     {transform, layer, color}: Placement,
   ): DrawnItem {
-    const convert = (position: Position) => {
+    const convertPosition = (position: Position) => {
       this.countVertices(1);
       const converted = transform(position);
       if (!converted.every(Number.isFinite)) {
@@ -105,8 +105,8 @@ export class EntityExpander {
     };
     const placed =
       'text' in content
-        ? {...content, points: content.points.map(convert)}
-        : mapPositions(content, convert);
+        ? {...content, points: content.points.map(convertPosition)}
+        : mapPositions(content, convertPosition);
     return {entity, content: placed, layer, color};
   }
 

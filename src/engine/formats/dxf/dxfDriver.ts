@@ -132,11 +132,11 @@ function getValues(
 function createTextObject({text, points: [anchor, ahead, above]}: TextFrame): TextObject {
   const angle = (Math.atan2(ahead[1] - anchor[1], ahead[0] - anchor[0]) * 180) / Math.PI;
   // Far from the origin, differences of coordinates carry rounding noise.
-  const round = (value: number) => Number(value.toFixed(6));
+  const roundValue = (value: number) => Number(value.toFixed(6));
   return {
     text,
-    angle: round(angle),
-    height: round(Math.hypot(above[0] - anchor[0], above[1] - anchor[1])),
+    angle: roundValue(angle),
+    height: roundValue(Math.hypot(above[0] - anchor[0], above[1] - anchor[1])),
   };
 }
 

@@ -88,24 +88,24 @@ function createLevel(
   reductionCount: number,
 ): RasterLevel {
   const factor = 2 ** reductionCount;
-  const reduce = (length: number) => Math.ceil(length / factor);
-  const blockWidth = reduce(stream.blockSize.width);
+  const reduceLength = (length: number) => Math.ceil(length / factor);
+  const blockWidth = reduceLength(stream.blockSize.width);
   return {
-    width: reduce(stream.width),
-    height: reduce(stream.height),
+    width: reduceLength(stream.width),
+    height: reduceLength(stream.height),
     blockWidth,
-    blockHeight: reduce(stream.blockSize.height),
+    blockHeight: reduceLength(stream.blockSize.height),
     // A reduced sample is centred on the first pixel that it replaces.
     alignment: {factor, columnOffset: 0.5 - 0.5 / factor, rowOffset: 0.5 - 0.5 / factor},
     async readBlock(column, row) {
       const block = stream.readBlock(column, row);
       const decoded = await decodeCodestream(stream, block, dataType, reductionCount);
-      const decodedRowLength = reduce(block.size.width) * stream.componentCount;
+      const decodedRowLength = reduceLength(block.size.width) * stream.componentCount;
       const rowLength = blockWidth * stream.componentCount;
       if (decodedRowLength === rowLength) {
         return decoded;
       }
-      const samples = createSamples(dataType, rowLength * reduce(block.size.height));
+      const samples = createSamples(dataType, rowLength * reduceLength(block.size.height));
       for (let from = 0, to = 0; from < decoded.length; from += decodedRowLength, to += rowLength) {
         samples.set(decoded.subarray(from, from + decodedRowLength), to);
       }

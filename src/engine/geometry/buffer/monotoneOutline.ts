@@ -20,11 +20,12 @@ export function traceMonotoneOutline(line: Position[], offsetCurve: Ring): Ring 
   const axisY = Math.sin(heading);
   let first = 0;
   let last = 0;
-  const project = (index: number) => offsetCurve[index][0] * axisX + offsetCurve[index][1] * axisY;
+  const projectOnAxis = (index: number) =>
+    offsetCurve[index][0] * axisX + offsetCurve[index][1] * axisY;
   for (let index = 1; index < offsetCurve.length - 1; index++) {
-    const advance = project(index);
-    first = advance < project(first) ? index : first;
-    last = advance > project(last) ? index : last;
+    const advance = projectOnAxis(index);
+    first = advance < projectOnAxis(first) ? index : first;
+    last = advance > projectOnAxis(last) ? index : last;
   }
   const outline = [offsetCurve[first]];
   const isTraced =

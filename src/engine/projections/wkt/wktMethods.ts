@@ -90,7 +90,7 @@ export function getWktProjection(definition: CrsDefinition, dialect: WktDialect)
   if (CENTERED_METHODS[dialect].includes(method)) {
     Object.assign(names, {lat_0: 'Latitude_Of_Center', lon_0: 'Longitude_Of_Center'});
   }
-  const build = (
+  const buildMethod = (
     name: string,
     omitted: ParameterName[] = [],
     extra: Record<string, number> = {},
@@ -106,13 +106,13 @@ export function getWktProjection(definition: CrsDefinition, dialect: WktDialect)
   const defaultName = METHOD_NAMES[method][isEsri ? 1 : 0];
 
   if (flags.includes(WEB_MERCATOR_FLAG) && isEsri) {
-    return build('Mercator_Auxiliary_Sphere', ['k'], {
+    return buildMethod('Mercator_Auxiliary_Sphere', ['k'], {
       Standard_Parallel_1: 0,
       Auxiliary_Sphere_Type: 0,
     });
   }
   if (method === 'merc' && (values.lat_ts !== undefined || (isEsri && values.k === 1))) {
-    return build(isEsri ? 'Mercator' : 'Mercator_2SP', ['k', 'lat_ts'], {
+    return buildMethod(isEsri ? 'Mercator' : 'Mercator_2SP', ['k', 'lat_ts'], {
       Standard_Parallel_1: values.lat_ts ?? 0,
     });
   }
@@ -120,24 +120,28 @@ export function getWktProjection(definition: CrsDefinition, dialect: WktDialect)
     const isOneParallel = values.lat_1 === values.lat_2 && values.lat_1 === values.lat_0;
     if (isOneParallel) {
       return isEsri
-        ? build(defaultName, ['lat_2'])
-        : build('Lambert_Conformal_Conic_1SP', ['lat_1', 'lat_2']);
+        ? buildMethod(defaultName, ['lat_2'])
+        : buildMethod('Lambert_Conformal_Conic_1SP', ['lat_1', 'lat_2']);
     }
-    return build(defaultName, values.k === 1 ? ['k'] : []);
+    return buildMethod(defaultName, values.k === 1 ? ['k'] : []);
   }
   if (method === 'stere' && values.lat_ts !== undefined) {
     return isEsri
-      ? build(`Stereographic_${values.lat_ts < 0 ? 'South' : 'North'}_Pole`, ['k', 'lat_0'])
-      : build('Polar_Stereographic', ['k', 'lat_0', 'lat_ts'], {Latitude_Of_Origin: values.lat_ts});
+      ? buildMethod(`Stereographic_${values.lat_ts < 0 ? 'South' : 'North'}_Pole`, ['k', 'lat_0'])
+      : buildMethod('Polar_Stereographic', ['k', 'lat_0', 'lat_ts'], {
+          Latitude_Of_Origin: values.lat_ts,
+        });
   }
   if (method === 'stere' && !isEsri && Math.abs(values.lat_0 ?? 0) === 90) {
-    return build('Polar_Stereographic');
+    return buildMethod('Polar_Stereographic');
   }
   if (method === 'omerc' && flags.includes('no_uoff')) {
-    return build(isEsri ? 'Rectified_Skew_Orthomorphic_Natural_Origin' : 'Hotine_Oblique_Mercator');
+    return buildMethod(
+      isEsri ? 'Rectified_Skew_Orthomorphic_Natural_Origin' : 'Hotine_Oblique_Mercator',
+    );
   }
   if (method === 'somerc') {
-    return build(defaultName, [], {Azimuth: 90, ...(!isEsri && {Rectified_Grid_Angle: 90})});
+    return buildMethod(defaultName, [], {Azimuth: 90, ...(!isEsri && {Rectified_Grid_Angle: 90})});
   }
   if (method === 'krovak') {
     const isSouthOriented = flags.includes('axis=swu');
@@ -146,10 +150,12 @@ export function getWktProjection(definition: CrsDefinition, dialect: WktDialect)
       Y_Scale: 1,
       XY_Plane_Rotation: isSouthOriented ? 0 : 90,
     };
-    return build(defaultName, [], {
+    return buildMethod(defaultName, [], {
       Pseudo_Standard_Parallel_1: KROVAK_PSEUDO_PARALLEL,
       ...(isEsri && orientation),
     });
   }
-  return build(flags.includes('axis=wsu') ? 'Transverse_Mercator_South_Orientated' : defaultName);
+  return buildMethod(
+    flags.includes('axis=wsu') ? 'Transverse_Mercator_South_Orientated' : defaultName,
+  );
 }

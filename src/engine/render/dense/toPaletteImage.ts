@@ -95,7 +95,7 @@ function blendColors(area: Rgba, ink: Rgba, coverage: number): Rgba {
   const inkWeight = ink[3] * coverage;
   const areaWeight = area[3] * (1 - coverage);
   const alpha = inkWeight + areaWeight;
-  const mix = (channel: number) =>
+  const mixChannel = (channel: number) =>
     alpha > 0 ? Math.round((ink[channel] * inkWeight + area[channel] * areaWeight) / alpha) : 0;
-  return [mix(0), mix(1), mix(2), Math.round(alpha)];
+  return [mixChannel(0), mixChannel(1), mixChannel(2), Math.round(alpha)];
 }

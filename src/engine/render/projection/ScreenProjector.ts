@@ -186,17 +186,17 @@ export class ScreenProjector {
 
   /** Where the projection tears the segment apart, ends the path there and starts another. */
   private splitAtSeam(shape: ScreenShape, from: Point, to: Point): void {
-    const project = (source: Point) => {
+    const projectSource = (source: Point) => {
       this.projectPoint(...source);
       return {source, x: this.point[0], y: this.point[1]};
     };
-    let before = project(from);
-    let after = project(to);
+    let before = projectSource(from);
+    let after = projectSource(to);
     const getDistance = (first: typeof before, second: typeof before) =>
       Math.hypot(second.x - first.x, second.y - first.y);
     const length = getDistance(before, after);
     for (let step = 0; step < SEAM_BISECTION_COUNT; step++) {
-      const middle = project([
+      const middle = projectSource([
         (before.source[0] + after.source[0]) / 2,
         (before.source[1] + after.source[1]) / 2,
       ]);

@@ -86,13 +86,16 @@ function compareIgnoringCase(
 }
 
 export function registerCollations({capi, wasm}: Sqlite3Static, connection: Database): void {
-  const install = (compare: typeof compareUtf8) =>
+  const installComparator = (compare: typeof compareUtf8) =>
     wasm.installFunction(
       'i(pipip)',
       (_data: number, firstLength: number, first: number, secondLength: number, second: number) =>
         compare(wasm.heap8u(), first, first + firstLength, second, second + secondLength),
     );
-  comparators ??= {[TEXT_COLLATION]: install(compareUtf8), NOCASE: install(compareIgnoringCase)};
+  comparators ??= {
+    [TEXT_COLLATION]: installComparator(compareUtf8),
+    NOCASE: installComparator(compareIgnoringCase),
+  };
   for (const [name, comparator] of Object.entries(comparators)) {
     connection.checkRc(
       capi.sqlite3_create_collation_v2(connection, name, capi.SQLITE_UTF8, 0, comparator, 0),

@@ -52,14 +52,18 @@ function getPlaneCrs({metersPerUnit}: Crs): Crs {
 
 /** @param usedMethods Receives each method by which a result is measured. */
 export function createMeasureFunctions(usedMethods: Set<MeasureMethod>): FunctionDefinition[] {
-  function measure(call: CallArguments, quantity: Quantity, getCrs = (crs: Crs) => crs): number {
+  function measureQuantity(
+    call: CallArguments,
+    quantity: Quantity,
+    getCrs = (crs: Crs) => crs,
+  ): number {
     const {geometry, crs} = call.getShape(0);
     const {value, method} = getMeasurer(getCrs(crs))[quantity](geometry);
     usedMethods.add(method);
     return value / getUnitSize(call, quantity);
   }
   const defineMeasure = (name: SqlFunctionName, argumentCounts: number[], quantity: Quantity) =>
-    defineFunction(name, argumentCounts, call => measure(call, quantity));
+    defineFunction(name, argumentCounts, call => measureQuantity(call, quantity));
   const defineOrdinate = (name: SqlFunctionName, axis: 0 | 1) =>
     defineFunction(name, [1], call => {
       const {geometry} = call.getShape(0);
@@ -82,7 +86,9 @@ export function createMeasureFunctions(usedMethods: Set<MeasureMethod>): Functio
     defineMeasure('ObjectLen', [1, 2], 'measureLength'),
     defineMeasure('Perimeter', [1, 2], 'measurePerimeter'),
     defineFunction('CartesianArea', [1, 2], call =>
-      call.getShape(0).crs.kind === 'geographic' ? null : measure(call, 'measureArea', getPlaneCrs),
+      call.getShape(0).crs.kind === 'geographic'
+        ? null
+        : measureQuantity(call, 'measureArea', getPlaneCrs),
     ),
     defineFunction('ST_Distance', [2], call => {
       const [first, second] = alignShapes(call.getShape(0), call.getShape(1));

@@ -51,15 +51,15 @@ export function resolveBlock(
 ): ResolvedBlock {
   const references = block.from.flatMap(flattenNestedJoin);
   const hasStar = block.resultColumns.some(column => column.length === 1 && isStar(column));
-  const resolve = (reference: TableReference, localNames: Set<string>): Source => {
+  const resolveSource = (reference: TableReference, localNames: Set<string>): Source => {
     const table = resolveReference(reference, resolver, localNames);
     const qualifier = getQualifier(reference) ?? ` subquery${reference.nodes[0].start}`;
     return {reference, table, subquery: null, columns: table?.columns ?? [], qualifier};
   };
   return {
     ...block,
-    sources: references.map(reference => resolve(reference, commonTableNames)),
-    target: block.updateTarget && resolve(block.updateTarget, new Set()),
+    sources: references.map(reference => resolveSource(reference, commonTableNames)),
+    target: block.updateTarget && resolveSource(block.updateTarget, new Set()),
     hasHiddenColumns:
       !block.from.some(isNestedJoin) &&
       !references.some(item => item.joinWords.includes('NATURAL') || (item.hasUsing && hasStar)),

@@ -212,13 +212,13 @@ export function rewriteSearchCondition(plan: SearchPlan, searchIndex: number, re
   );
   const qualifier = quoteName(plan.source.qualifier);
   const searchQualifier = plan.isIdList ? SEARCH_TABLE : qualifier;
-  const compare = (prefix: string, column: string, argument: SyntaxNode[]) => {
+  const insertComparison = (prefix: string, column: string, argument: SyntaxNode[]) => {
     rewriter.insertBefore(argument[0], `${prefix} ${searchQualifier}.${column} = (`);
     rewriter.insertAfter(argument[argument.length - 1], ')');
   };
-  compare('', PROBE_COLUMN, probe);
+  insertComparison('', PROBE_COLUMN, probe);
   if (distance) {
-    compare('AND', DISTANCE_COLUMN, distance);
+    insertComparison('AND', DISTANCE_COLUMN, distance);
   } else {
     rewriter.insertAfter(probe[probe.length - 1], ` AND ${searchQualifier}.${DISTANCE_COLUMN} = 0`);
   }
