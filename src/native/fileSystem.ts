@@ -41,6 +41,7 @@ async function copyAndroidAssets(assetDirectory: string, destinationDirectory: s
 }
 
 export const fileSystem: FileSystem = {
+  isLoadedByWebKit: Platform.OS === 'ios',
   getAbsolutePath,
   getUrl: path => getFileUrl(getAbsolutePath(path)),
   exists: path => RNFS.exists(getAbsolutePath(path)),
