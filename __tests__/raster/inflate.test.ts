@@ -1,5 +1,6 @@
 import {constants, deflateSync, inflateSync, type ZlibOptions} from 'node:zlib';
 import {inflateZlib} from '../../src/engine/raster/codecs/inflate';
+import {ZlibReader} from '../../src/engine/raster/codecs/ZlibReader';
 
 function createBytes(length: number, getByte: (index: number) => number): Buffer {
   return Buffer.from(Uint8Array.from({length}, (_, index) => getByte(index)));
@@ -11,6 +12,14 @@ function hashIndex(index: number): number {
 
 function inflateBytes(compressed: Uint8Array, maxLength: number): Buffer {
   return Buffer.from(inflateZlib(compressed, new Uint8Array(maxLength)));
+}
+
+function openReader(compressed: Uint8Array): ZlibReader {
+  const chunkLength = 8191;
+  const chunks = Array.from({length: Math.ceil(compressed.length / chunkLength)}, (_, index) =>
+    compressed.subarray(index * chunkLength, (index + 1) * chunkLength),
+  );
+  return new ZlibReader(chunks.values());
 }
 
 const INPUTS: [string, Buffer][] = [
@@ -29,6 +38,12 @@ const ENCODINGS: [string, ZlibOptions][] = [
   ['the best compression', {level: 9}],
 ];
 const TEXT = createBytes(2000, index => 97 + (hashIndex(index >> 1) % 7));
+/** Several times the buffers of a `ZlibReader`. */
+const LONG_BYTES = Buffer.concat(
+  Array(8)
+    .fill(INPUTS.map(([, bytes]) => bytes))
+    .flat(),
+);
 
 describe.each(ENCODINGS)('a stream of %s', (_encoding, options) => {
   test.each(INPUTS)('inflates to %s', (_name, bytes) => {
@@ -39,11 +54,33 @@ describe.each(ENCODINGS)('a stream of %s', (_encoding, options) => {
     expect(inflateBytes(deflateSync(TEXT, options), 1001)).toEqual(TEXT.subarray(0, 1001));
   });
 
+  test('is read piece by piece', () => {
+    const reader = openReader(deflateSync(LONG_BYTES, options));
+    const pieces = Array.from({length: 64}, () => Buffer.alloc(LONG_BYTES.length / 64));
+
+    pieces.forEach(piece => reader.readInto(piece));
+
+    expect(Buffer.concat(pieces).equals(LONG_BYTES)).toBe(true);
+  });
+
+  test('does not fill a piece when it is cut off', () => {
+    const reader = openReader(deflateSync(TEXT, options).subarray(0, -9));
+
+    expect(reader.readInto(Buffer.alloc(TEXT.length))).toBe(false);
+  });
+
   test('is refused when it is cut off', () => {
     const compressed = deflateSync(TEXT, options);
 
     expect(() => inflateBytes(compressed.subarray(0, -9), TEXT.length)).toThrow('cut off');
   });
+});
+
+test('a reader gives nothing more after it has found its stream cut off', () => {
+  const reader = openReader(deflateSync(TEXT, {level: 0}).subarray(0, 100));
+  reader.readInto(Buffer.alloc(10));
+
+  expect(reader.readInto(Buffer.alloc(10))).toBe(false);
 });
 
 test('a stream that is shorter than the output returns only its bytes', () => {

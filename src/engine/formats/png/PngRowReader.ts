@@ -1,6 +1,5 @@
-import {Unzlib} from 'fflate';
-
 import type {ByteSource} from '../../io/ByteSource';
+import {ZlibReader} from '../../raster/codecs/ZlibReader';
 import {createTruncatedError} from '../common/errors';
 import {undoFilter} from './pngFilters';
 
@@ -9,7 +8,6 @@ export interface ByteRange {
   length: number;
 }
 
-/** Deflate expands up to 1,032 times, so this bounds the memory of one step. */
 const INPUT_STEP_BYTES = 32 * 1024;
 
 function* readInput(source: ByteSource, chunks: ByteRange[]): Generator<Uint8Array, void> {
@@ -22,52 +20,35 @@ function* readInput(source: ByteSource, chunks: ByteRange[]): Generator<Uint8Arr
 
 /** Decompresses and unfilters the rows of a PNG in their stored order. */
 export class PngRowReader {
-  private readonly input: Generator<Uint8Array, void>;
-  private readonly pending: Uint8Array[] = [];
-  private readonly inflater = new Unzlib(bytes => this.pending.push(bytes));
-  private previousRow = new Uint8Array(0);
+  private readonly stream: ZlibReader;
+  /** Each is a filter type and a row. */
+  private current = new Uint8Array(0);
+  private previous = new Uint8Array(0);
 
   constructor(
     private readonly source: ByteSource,
     dataChunks: ByteRange[],
     private readonly pixelBitCount: number,
   ) {
-    this.input = readInput(source, dataChunks);
+    this.stream = new ZlibReader(readInput(source, dataChunks));
   }
 
-  /** The first row of an image or interlace pass has no row above it. */
+  /**
+   * The result is valid until the next call.
+   * @param isFirstRow Of an image or an interlace pass, whose other rows have the same `width`.
+   */
   readRow(width: number, isFirstRow: boolean): Uint8Array {
-    const stored = this.readBytes(1 + Math.ceil((width * this.pixelBitCount) / 8));
-    const row = stored.subarray(1);
-    const previous = isFirstRow ? new Uint8Array(row.length) : this.previousRow;
-    undoFilter(stored[0], row, previous, Math.ceil(this.pixelBitCount / 8));
-    this.previousRow = row;
-    return row;
-  }
-
-  private readBytes(length: number): Uint8Array<ArrayBuffer> {
-    const bytes = new Uint8Array(length);
-    for (let filled = 0; filled < length; ) {
-      const available = this.pending.shift();
-      if (!available) {
-        this.inflateNextInput();
-        continue;
-      }
-      const taken = available.subarray(0, length - filled);
-      bytes.set(taken, filled);
-      filled += taken.length;
-      if (taken.length < available.length) {
-        this.pending.unshift(available.subarray(taken.length));
-      }
+    if (isFirstRow) {
+      const length = 1 + Math.ceil((width * this.pixelBitCount) / 8);
+      [this.current, this.previous] = [new Uint8Array(length), new Uint8Array(length)];
+    } else {
+      [this.current, this.previous] = [this.previous, this.current];
     }
-    return bytes;
-  }
-
-  private inflateNextInput(): void {
-    const next = this.input.next();
-    if (next.done) {
+    if (!this.stream.readInto(this.current)) {
       throw createTruncatedError(this.source.name);
     }
-    this.inflater.push(next.value);
+    const row = this.current.subarray(1);
+    undoFilter(this.current[0], row, this.previous.subarray(1), Math.ceil(this.pixelBitCount / 8));
+    return row;
   }
 }

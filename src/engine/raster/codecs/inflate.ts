@@ -1,5 +1,5 @@
 /**
- * A zlib decoder (RFC 1950, RFC 1951) for blocks of a known size. Inflating is most of a raster's
+ * A zlib decoder (RFC 1950, RFC 1951) for rasters. Inflating is most of a raster's
  * first frame, and no library is fast enough. For a 256-pixel RGB tile in Chromium, this takes
  * 0.5 ms; `DecompressionStream` 0.8; pako, fflate and miniz_oxide as WebAssembly 1.4 to 1.5.
  */
@@ -57,43 +57,69 @@ const DISTANCE_ENTRIES = Int32Array.from({length: 32}, (_, symbol) => createDist
 const FIXED_LITERAL_LENGTHS = new Uint8Array(288).fill(8).fill(9, 144, 256).fill(7, 256, 280);
 const FIXED_DISTANCE_LENGTHS = new Uint8Array(32).fill(5);
 
-const literalTable = createTable(LITERAL_ENTRIES.length);
-const distanceTable = createTable(DISTANCE_ENTRIES.length);
+export function createTables() {
+  return {
+    literalTable: createTable(LITERAL_ENTRIES.length),
+    distanceTable: createTable(DISTANCE_ENTRIES.length),
+  };
+}
+
+const sharedTables = createTables();
 
 /** Returns at least 25 bits. The checksum after the last block keeps the read within the input. */
 function peekBits(input: DataView, bitOffset: number): number {
   return input.getInt32(bitOffset >>> 3, true) >> (bitOffset & 7);
 }
 
-class Inflater {
+export class Inflater {
   /** Exceeds the length of `output` when the stream holds more. */
   outputLength = 0;
-  private bitOffset = 0;
+  bitOffset = 0;
+  private hasHeader = false;
+  private isInBlock = false;
+  private isFinalBlock = false;
   private readonly inputView: DataView;
   private readonly outputView: DataView;
 
-  constructor(private readonly input: Uint8Array, private readonly output: Uint8Array) {
+  /** @param tables In use until the stream has ended. */
+  constructor(
+    private readonly input: Uint8Array,
+    private readonly output: Uint8Array,
+    private readonly tables: ReturnType<typeof createTables>,
+  ) {
     this.inputView = createDataView(input);
     this.outputView = createDataView(output);
   }
 
-  readStream(): void {
+  get hasEnded(): boolean {
+    return this.isFinalBlock && !this.isInBlock;
+  }
+
+  /** Reads a header or a stored block, or else symbols until `outputLength` exceeds `maxLength`. */
+  readStep(maxLength: number): void {
+    try {
+      if (!this.hasHeader) {
+        this.readHeader();
+      } else if (this.isInBlock) {
+        this.readSymbols(maxLength);
+      } else {
+        this.startBlock();
+      }
+    } catch (error) {
+      // The views check every offset, so the loop of `readSymbols` does not.
+      throw error instanceof RangeError
+        ? new Error('a zlib stream is cut off, or refers to data before its start')
+        : error;
+    }
+  }
+
+  private readHeader(): void {
     const header = this.inputView.getUint16(0);
     if (header % 31 !== 0 || ((header >> 8) & 0xf) !== DEFLATE_METHOD || header & DICTIONARY_FLAG) {
       throw new Error(`invalid zlib header: header=${header}`);
     }
     this.bitOffset = 16;
-    for (let isFinalBlock = false; !isFinalBlock; ) {
-      isFinalBlock = this.readBits(1) === 1;
-      this.readBlock(this.readBits(2));
-      if (this.outputLength > this.output.length) {
-        return;
-      }
-    }
-    const checksum = this.inputView.getUint32((this.bitOffset + 7) >>> 3);
-    if (checksum !== computeAdler32(this.output.subarray(0, this.outputLength))) {
-      throw new Error(`zlib checksum mismatch: checksum=${checksum}`);
-    }
+    this.hasHeader = true;
   }
 
   private readBits(bitCount: number): number {
@@ -102,16 +128,17 @@ class Inflater {
     return bits;
   }
 
-  private readBlock(blockType: number): void {
+  private startBlock(): void {
+    this.isFinalBlock = this.readBits(1) === 1;
+    const blockType = this.readBits(2);
+    this.isInBlock = blockType !== BLOCK_TYPE.stored;
     if (blockType === BLOCK_TYPE.stored) {
       this.readStoredBytes();
     } else if (blockType === BLOCK_TYPE.fixed) {
-      fillTable(literalTable, FIXED_LITERAL_LENGTHS, LITERAL_ENTRIES);
-      fillTable(distanceTable, FIXED_DISTANCE_LENGTHS, DISTANCE_ENTRIES);
-      this.readSymbols();
+      fillTable(this.tables.literalTable, FIXED_LITERAL_LENGTHS, LITERAL_ENTRIES);
+      fillTable(this.tables.distanceTable, FIXED_DISTANCE_LENGTHS, DISTANCE_ENTRIES);
     } else if (blockType === BLOCK_TYPE.dynamic) {
       this.readTables();
-      this.readSymbols();
     } else {
       throw new Error(`invalid Deflate block: blockType=${blockType}`);
     }
@@ -134,6 +161,7 @@ class Inflater {
   }
 
   private readTables(): void {
+    const {literalTable, distanceTable} = this.tables;
     const literalCount = FIRST_LENGTH_SYMBOL + this.readBits(5);
     const lengths = new Uint8Array(literalCount + 1 + this.readBits(5));
     const lengthCodeLengths = new Uint8Array(CODE_LENGTH_ORDER.length);
@@ -162,10 +190,9 @@ class Inflater {
     fillTable(distanceTable, lengths.subarray(literalCount), DISTANCE_ENTRIES);
   }
 
-  /** Ends at the end of the block, or at the first symbol that does not fit in the output. */
-  private readSymbols(): void {
+  private readSymbols(maxLength: number): void {
     const {inputView, output, outputView} = this;
-    const maxLength = output.length;
+    const {literalTable, distanceTable} = this.tables;
     let bitOffset = this.bitOffset | 0;
     let outputLength = this.outputLength | 0;
     let entry = 0;
@@ -197,7 +224,7 @@ class Inflater {
           from = (from + COPY_STEP_BYTES) | 0;
         } while (to < outputLength);
       } else if (distance > 0) {
-        for (const end = Math.min(outputLength, maxLength); to < end; ) {
+        for (const end = Math.min(outputLength, output.length); to < end; ) {
           outputView.setUint8(to++, outputView.getUint8(from++));
         }
       } else {
@@ -207,6 +234,7 @@ class Inflater {
     }
     this.bitOffset = bitOffset;
     this.outputLength = outputLength;
+    this.isInBlock = !(entry & END_FLAG);
     if (!(entry & (LITERAL_FLAG | MATCH_FLAG | END_FLAG))) {
       throw new Error(`invalid Deflate code: outputLength=${outputLength}`);
     }
@@ -215,14 +243,16 @@ class Inflater {
 
 /** Decodes as much of a zlib stream as fits in `output`, and returns that part of `output`. */
 export function inflateZlib(input: Uint8Array, output: Uint8Array): Uint8Array {
-  const inflater = new Inflater(input, output);
-  try {
-    inflater.readStream();
-  } catch (error) {
-    // The views check every offset, so the loop of `readSymbols` does not.
-    throw error instanceof RangeError
-      ? new Error('a zlib stream is cut off, or refers to data before its start')
-      : error;
+  const inflater = new Inflater(input, output, sharedTables);
+  while (!inflater.hasEnded && inflater.outputLength <= output.length) {
+    inflater.readStep(output.length);
   }
-  return output.subarray(0, inflater.outputLength);
+  const bytes = output.subarray(0, inflater.outputLength);
+  if (inflater.outputLength <= output.length) {
+    const checksum = createDataView(input).getUint32((inflater.bitOffset + 7) >>> 3);
+    if (checksum !== computeAdler32(bytes)) {
+      throw new Error(`zlib checksum mismatch: checksum=${checksum}`);
+    }
+  }
+  return bytes;
 }
