@@ -1,4 +1,4 @@
-import {createStreamSource} from '../../src/engine/io/streamSource';
+import {createStreamSource, StreamCache} from '../../src/engine/io/streamSource';
 import {BYTES_PER_MEGABYTE} from '../../src/model/limits';
 
 /** More than the source's cache, in pieces that straddle its blocks. */
@@ -12,8 +12,10 @@ function* openStream() {
   }
 }
 
+const createSource = open => createStreamSource('file', SIZE, open, new StreamCache(SIZE));
+
 test('a file can be scanned twice', () => {
-  const source = createStreamSource('file', SIZE, openStream);
+  const source = createSource(openStream);
 
   const scans = [source.readRange(0, SIZE), source.readRange(0, SIZE)];
 
@@ -21,7 +23,7 @@ test('a file can be scanned twice', () => {
 });
 
 test('ranges can be read in any order', () => {
-  const source = createStreamSource('file', SIZE, openStream);
+  const source = createSource(openStream);
   const offsets = [SIZE - 1, 3_000_000, 0, 9_000_000];
 
   expect(offsets.map(offset => source.readRange(offset, 1)[0])).toEqual(
@@ -30,10 +32,20 @@ test('ranges can be read in any order', () => {
 });
 
 test('damage at the end of the file fails the read of its first byte', () => {
-  const source = createStreamSource('file', SIZE, function* openDamagedStream() {
+  const source = createSource(function* openDamagedStream() {
     yield* openStream();
     throw new Error('checksum mismatch');
   });
 
   expect(() => source.readRange(0, 1)).toThrow('checksum mismatch');
+});
+
+test('a full cache drops its oldest file and keeps the last four', () => {
+  const cache = new StreamCache(1);
+  const openers = [1, 2, 3, 4, 5].map(byte => jest.fn(() => [Uint8Array.of(byte)].values()));
+  openers.forEach(open => cache.load(open, 1));
+
+  [...openers].reverse().forEach(open => cache.load(open, 1));
+
+  expect(openers.map(open => open.mock.calls.length)).toEqual([2, 1, 1, 1, 1]);
 });

@@ -1,5 +1,4 @@
 import {AppError, serializeError} from '../../model/errors/AppError';
-import {assertFileSize} from '../../model/fileSize';
 import type {ImportCandidate, Inspection} from '../../model/protocol/import';
 import type {FileSource, StoredFile} from '../../model/source';
 import type {FileSet, FormatDriver, LayerReader} from '../formats/driver';
@@ -59,21 +58,9 @@ async function describeDataset(
   return candidates;
 }
 
-/** Unpacked members stay in memory, so the limit of a file applies to all of an archive's. */
-function assertUnpackedSize(archiveName: string, fileSet: FileSet): void {
-  const sizes = fileSet.names
-    .filter(name => name.startsWith(`${archiveName}/`))
-    .map(name => fileSet.find(name)?.size ?? 0);
-  assertFileSize(
-    archiveName,
-    sizes.reduce((sum, size) => sum + size, 0),
-  );
-}
-
 /** Opens every dataset of the pick. One that fails does not keep the others from opening. */
 export async function inspectFileSet(access: FileAccess, pick: PickedFiles): Promise<Inspection> {
   const fileSet = openFileSet(access, pick.files);
-  pick.files.forEach(({name}) => assertUnpackedSize(name, fileSet));
   const inspection: Inspection = {datasets: [], failures: []};
   for (const entry of fileSet.names) {
     try {

@@ -5,9 +5,8 @@ import {AppError, getErrorMessage} from '../../model/errors/AppError';
 import {assertFileSize} from '../../model/fileSize';
 import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import {createDamagedError} from '../formats/common/errors';
-import {createBlockSource} from '../io/blockSource';
 import type {ByteSource} from '../io/ByteSource';
-import {createStreamSource, drainStream} from '../io/streamSource';
+import {createStreamSource, StreamCache} from '../io/streamSource';
 
 const END_RECORD = {signature: 0x06054b50, size: 22, entryCount: 10, directoryOffset: 16};
 const DIRECTORY_ENTRY = {
@@ -31,6 +30,8 @@ const ENCRYPTED_FLAG = 1;
 const INFLATE_STEP_BYTES = 65536;
 /** A larger member is unpacked again for each scan, which takes longer but little memory. */
 const MAX_WHOLE_MEMBER_BYTES = 100 * BYTES_PER_MEGABYTE;
+/** Of the members that are held whole, however many an archive has. */
+const MAX_UNPACKED_BYTES = 200 * BYTES_PER_MEGABYTE;
 
 /** The resource forks that macOS adds look like datasets. */
 const IGNORED_MEMBER_PATTERN = /(^|\/)(__MACOSX\/|\._)|\/$/;
@@ -138,7 +139,12 @@ function* unpackMember(archive: ByteSource, member: Member): Generator<Uint8Arra
   }
 }
 
-function openMember(archive: ByteSource, member: Member, name: string): ByteSource {
+function openMember(
+  archive: ByteSource,
+  member: Member,
+  name: string,
+  cache: StreamCache,
+): ByteSource {
   const size = member.unpackedSize;
   function* openStream(): Generator<Uint8Array> {
     try {
@@ -148,24 +154,22 @@ function openMember(archive: ByteSource, member: Member, name: string): ByteSour
     }
   }
   if (size > MAX_WHOLE_MEMBER_BYTES) {
-    return createStreamSource(name, size, openStream);
+    return createStreamSource(name, size, openStream, cache);
   }
-  return createBlockSource({
+  return {
     name,
     size,
-    blockSize: size,
-    cachedBlockCount: 1,
-    readBlock() {
-      const bytes = new Uint8Array(size);
-      drainStream(openStream, bytes);
-      return bytes;
-    },
-  });
+    readRange: (offset, length) =>
+      offset >= 0 && offset < size && length > 0
+        ? cache.load(openStream, size).subarray(offset, offset + length)
+        : new Uint8Array(0),
+  };
 }
 
 /** Returns the members, named `<archive name>/<path>`. Each is unpacked on its first read. */
 export function listArchiveMembers(archive: ByteSource): ByteSource[] {
   const members = readDirectory(archive).filter(({path}) => !IGNORED_MEMBER_PATTERN.test(path));
+  const cache = new StreamCache(MAX_UNPACKED_BYTES);
   return members.map(member => {
     const name = `${archive.name}/${member.path}`;
     if (UNSAFE_PATH_PATTERN.test(member.path)) {
@@ -175,6 +179,6 @@ export function listArchiveMembers(archive: ByteSource): ByteSource[] {
       });
     }
     assertFileSize(name, member.unpackedSize);
-    return openMember(archive, member, name);
+    return openMember(archive, member, name, cache);
   });
 }

@@ -2,8 +2,8 @@ import {deserializeError, type SerializedError} from '../../model/errors/AppErro
 
 /** Its base64 text is 1 MiB. */
 export const MAX_CHUNK_BYTES = 768 * 1024;
-/** One crosses the bridge while the app writes the other. More would delay the map's frames. */
-const MAX_PENDING_CHUNK_COUNT = 2;
+/** Enough to keep the bridge busy while the app writes. Each delays a map frame by about 25 ms. */
+const MAX_PENDING_CHUNK_COUNT = 4;
 
 /**
  * Sends the files of one request to the app, which acknowledges their chunks in order. A file may
