@@ -1,6 +1,11 @@
 import type {FeatureChange} from '../../model/changes/change';
 import {getChangedIdsStatement} from '../../model/changes/changeSql';
-import {getAttributeTable, SNAPSHOT_TABLE, SYSTEM_COLUMNS} from '../../model/featureTable';
+import {
+  getAttributeTable,
+  getGeometryTable,
+  SNAPSHOT_TABLE,
+  SYSTEM_COLUMNS,
+} from '../../model/featureTable';
 import {MAX_FEATURE_COUNT} from '../../model/limits';
 import {readJsonColumn, type LayerDatabase} from '../database/LayerDatabase';
 import type {Statement} from '../database/Statement';
@@ -9,6 +14,8 @@ import type {GeometryStore, StoreEntry} from './GeometryStore';
 import {BYTES_PER_VERTEX} from './PackedGeometries';
 
 const STORE_COLUMNS = SYSTEM_COLUMNS.join(', ');
+/** Null for most features of most layers. */
+const DETAIL_COLUMNS = SYSTEM_COLUMNS.slice(1).join(', ');
 
 let createStore: StoreFactory = createSearchStore;
 
@@ -18,21 +25,26 @@ export function provideStoreFactory(factory: StoreFactory): void {
 }
 
 /**
- * Returns a function that copies the statement's row of `fid` and the system columns into the
- * store. It reuses its objects, whose garbage would otherwise be larger than a store of points.
+ * Returns a function that copies a feature into the store: `geom` from the row of
+ * `statement`, and the other system columns from that of `details`, or none. It reuses its objects,
+ * whose garbage would otherwise be larger than a store of points.
  */
 function createRowCopier({sqlite}: LayerDatabase, statement: Statement, store: GeometryStore) {
-  const wkb = {buffer: sqlite.wasm.heap8u().buffer, byteOffset: 0};
+  let heap = sqlite.wasm.heap8u();
+  const wkb = {buffer: heap.buffer, byteOffset: 0};
   const entry: StoreEntry = {geometry: null};
-  return () => {
-    entry.styleId = statement.getText(2);
-    entry.labelOverride = readJsonColumn(statement, 3);
-    entry.textObject = readJsonColumn(statement, 4);
+  return (featureId: number, details: Statement | null) => {
+    entry.styleId = details && details.getText(2);
+    entry.labelOverride = details && readJsonColumn(details, 3);
+    entry.textObject = details && readJsonColumn(details, 4);
     // Last, because the address and the buffer are valid only until the next allocation in SQLite.
     wkb.byteOffset = statement.getBlobAddress(1);
-    wkb.buffer = sqlite.wasm.heap8u().buffer;
+    if (heap.length === 0) {
+      heap = sqlite.wasm.heap8u();
+      wkb.buffer = heap.buffer;
+    }
     entry.geometry = wkb.byteOffset === 0 ? null : wkb;
-    store.setFeature(statement.getNumber(0), entry);
+    store.setFeature(featureId, entry);
   };
 }
 
@@ -45,14 +57,28 @@ export function loadGeometryStore(database: LayerDatabase): GeometryStore {
   // Capacity that is never written takes no memory. Ids are 1 to the count until rows are deleted.
   store.reserveFeatures(Math.min(Number(lastId), MAX_FEATURE_COUNT));
   store.reserveVertices(Math.ceil(byteCount / BYTES_PER_VERTEX));
-  const statement = database.prepare(`SELECT fid, ${STORE_COLUMNS} FROM ${SNAPSHOT_TABLE}`);
-  const copyRow = createRowCopier(database, statement, store);
+  // The view would look up each geometry. Here both tables are read in the order of their ids.
+  const geometries = database.prepare(
+    `SELECT fid, geom FROM ${getGeometryTable(SNAPSHOT_TABLE)} ORDER BY fid`,
+  );
+  const details = database.prepare(
+    `SELECT fid, NULL, ${DETAIL_COLUMNS} FROM ${getAttributeTable(SNAPSHOT_TABLE)}
+     WHERE coalesce(${DETAIL_COLUMNS}) IS NOT NULL ORDER BY fid`,
+  );
+  const stepDetails = () => (details.step() ? details.getNumber(0) : Infinity);
+  const copyRow = createRowCopier(database, geometries, store);
   try {
-    while (statement.step()) {
-      copyRow();
+    let detailedId = stepDetails();
+    while (geometries.step()) {
+      const featureId = geometries.getNumber(0);
+      while (detailedId < featureId) {
+        detailedId = stepDetails();
+      }
+      copyRow(featureId, detailedId === featureId ? details : null);
     }
   } finally {
-    statement.finalize();
+    geometries.finalize();
+    details.finalize();
   }
   return store;
 }
@@ -85,7 +111,7 @@ export function refreshGeometryStore(
       if (statement.getNumber(isDeletedColumn)) {
         store.deleteFeature(statement.getNumber(0));
       } else {
-        copyRow();
+        copyRow(statement.getNumber(0), statement);
       }
     }
   } finally {
