@@ -1,6 +1,6 @@
 const APP_FILES = ['App.tsx', 'index.js', 'src/**'];
 
-/** Globals that Node and browsers have and Hermes lacks, so tests would conceal their use. */
+/** Globals that Node and browsers have and Hermes lacks, so tests would not detect their use. */
 const GLOBALS_MISSING_IN_HERMES = [
   'Buffer',
   'CompressionStream',

@@ -145,7 +145,7 @@ test('a circle equals the jsts buffer of a point', () => {
   expect(measureMismatch(actual, expected)).toBeCloseTo(0, 8);
 });
 
-test('an offset curve has the area of the jsts buffer of a tangled line', () => {
+test('an offset curve has the area of the jsts buffer of a self-intersecting line', () => {
   for (const line of createMany(20, () => createLine(2.5))) {
     const [actual, expected] = [bufferInPlane, bufferWithJsts].map(buffer =>
       toMultiPolygon(buffer(line, 4, 16)),

@@ -205,7 +205,7 @@ describe('collisions', () => {
     expect(runs.filter(run => runs.some(other => doLabelsOverlap(run, other)))).toEqual([]);
   });
 
-  test('a label stays when panning brings a rival of higher priority into range', async () => {
+  test('a label stays when panning brings an overlapping label of higher priority into range', async () => {
     const layers = [
       {features: [createPoint(170, 50), createPoint(160, 50)], texts: ['rival', 'shown']},
     ];

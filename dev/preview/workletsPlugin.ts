@@ -45,7 +45,7 @@ async function loadFile(filePath: string) {
   return {contents: readFileSync(cachePath, 'utf8'), loader: 'js' as const};
 }
 
-/** Applies the phone's Babel worklets plugin, from which Reanimated learns a hook's inputs. */
+/** Applies the phone's Babel worklets plugin, from which Reanimated gets a hook's inputs. */
 export const workletsPlugin: Plugin = {
   name: 'worklets',
   setup(build) {

@@ -59,7 +59,7 @@ test('Cancel ends an endless query', async () => {
   await app.waitFor('The query was cancelled. Nothing was changed.');
 });
 
-test('the text is back after the editor’s process has died', async () => {
+test('the text is back after the editor’s process was terminated', async () => {
   await runQuery(app, 'SELECT 42');
   await app.waitFor('1 row');
   await app.page.locator('iframe[src$="editor.html"]').dispatchEvent('terminate');

@@ -38,7 +38,8 @@ function parsePlace(line: string): SourcePlace {
   const name = cells[COLUMNS.name];
   const alternateNames = cells[COLUMNS.alternateNames].split(',');
   const russianNames = rankRussianNames(alternateNames, name);
-  // Moskva for Moscow. The other Latin alternates are in every language, and would crowd the results.
+  // Moskva for Moscow. The other Latin alternates are in every language, and would add irrelevant
+  // matches.
   const romanizedKeys = russianNames.map(russianName =>
     toSearchKey(transliterateName(russianName)),
   );

@@ -4,7 +4,7 @@ import type {TextStyle} from './style';
 /**
  * What one layer looks like in one `Viewport`. The Skia canvas and the SVG of a report both draw
  * it. Coordinates and sizes are dp from the top left of the viewport, with Y downward. Items may
- * reach beyond the viewport; whoever draws them clips. The layer's opacity is not included.
+ * reach beyond the viewport; the painter clips them. The layer's opacity is not included.
  */
 export interface DisplayList {
   /** Bottom first. */

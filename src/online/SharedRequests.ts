@@ -9,7 +9,7 @@ interface SharedRequest<Result> {
   waiterCount: number;
 }
 
-/** Lets callers share the running request of a key. One that nobody awaits is cancelled. */
+/** Lets callers share the running request of a key. One without a waiting caller is cancelled. */
 export class SharedRequests<Result> {
   private readonly requests = new Map<string, SharedRequest<Result>>();
 

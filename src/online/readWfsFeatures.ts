@@ -93,7 +93,7 @@ async function findUnreadFeatures(
   return false;
 }
 
-/** Reads all that a server without paging gives, and judges whether a cap cut it short. */
+/** Reads all that a server without paging gives, and determines whether a cap cut it short. */
 async function readUnpaged(
   reader: PageReader,
   layer: WfsLayer,

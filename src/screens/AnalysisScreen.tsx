@@ -29,7 +29,7 @@ export function AnalysisScreen({route}: ScreenProps<'Analysis'>) {
       updateForm({input: createLayerChoice(layerId)});
     }
   }, [layerId, updateForm]);
-  // A result that the user has seen does not greet the next visit.
+  // A result that the user has seen is cleared when the screen closes.
   useEffect(() => dismissOutcome, [dismissOutcome]);
 
   function addData(): void {

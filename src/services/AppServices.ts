@@ -13,7 +13,7 @@ import type {Geocoder} from './geocoder';
 import type {PdfExporter, ShareSheet} from './output';
 import type {BaseMapComponent, WebViewComponent} from './views';
 
-/** Everything that the app needs from the platform. The entry point hands it to `App`. */
+/** Everything that the app needs from the platform. The entry point passes it to `App`. */
 export interface AppServices {
   database: DatabaseService;
   files: FileSystem;

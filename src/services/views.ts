@@ -14,7 +14,7 @@ export interface WebViewProps {
   style?: StyleProp<ViewStyle>;
   /** Receives what the page passes to `window.ReactNativeWebView.postMessage`. */
   onMessage(message: string): void;
-  /** The page failed to load or its process died; remount to restart it. */
+  /** The page failed to load or its process was terminated; remount to restart it. */
   onTerminate(): void;
 }
 

@@ -36,7 +36,7 @@ export async function runTransaction<Result>(
     await sql.execute('COMMIT');
     return result;
   } catch (error) {
-    // After a full disk SQLite has rolled back by itself, and ROLLBACK fails without harm.
+    // After a full disk SQLite has rolled back by itself, and ROLLBACK fails without effect.
     await Promise.allSettled([sql.execute('ROLLBACK')]);
     throw error;
   }

@@ -58,7 +58,10 @@ export class WorkspaceRepository {
     return () => this.listeners.delete(listener);
   }
 
-  /** Runs `change` in one transaction. Listeners learn of the new state only after the commit. */
+  /**
+   * Runs `change` in one transaction. Listeners are notified of the new state only after the
+   * commit.
+   */
   update<Result>(
     change: (transaction: WorkspaceTransaction) => Promise<Result> | Result,
   ): Promise<Result> {

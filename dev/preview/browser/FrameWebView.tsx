@@ -42,7 +42,7 @@ export function FrameWebView({
       }
     }
     window.addEventListener('message', receiveMessage);
-    // Tests dispatch this event to simulate the death of the WebView's process.
+    // Tests dispatch this event to simulate the termination of the WebView's process.
     frame?.addEventListener('terminate', onTerminate);
     return () => {
       window.removeEventListener('message', receiveMessage);

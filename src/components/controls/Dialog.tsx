@@ -13,7 +13,7 @@ interface DialogProps {
   message?: string;
   buttons: ReactNode;
   onClose(): void;
-  /** False where a stray tap would lose typed text. */
+  /** False where an accidental tap would lose typed text. */
   closeOnBackdrop?: boolean;
   children?: ReactNode;
 }

@@ -28,7 +28,7 @@ import {useMapCamera, type MapCamera} from './useMapCamera';
 import {useGestureOptions, type MapGestureHandlers} from './useMapGestures';
 import {useMapScene} from './useMapScene';
 
-/** Finer pixels cost memory and time, and nobody sees them. */
+/** Finer pixels cost memory and time, and are not visible. */
 const MAX_PIXEL_RATIO = 3;
 
 export interface MapCanvasProps extends MapGestureHandlers {

@@ -37,7 +37,9 @@ function BaseMapBanner() {
   return null;
 }
 
-/** Shown under the header of the map and of the layer list. It names one problem, the gravest. */
+/**
+ * Shown under the header of the map and of the layer list. It names one problem, the most severe.
+ */
 export function OfflineBanner() {
   const {t} = useTranslation(['online', 'common']);
   const layers = useStore(workspaceStore, state => state.layers);

@@ -17,7 +17,7 @@ interface QueryOutputProps {
   onGoTo(offset: number): void;
 }
 
-/** What the last run gave: rows, an update, an error, or an invitation to start. */
+/** What the last run gave: rows, an update, an error, or the empty state. */
 export function QueryOutput({compact, onShowExamples, onGoTo}: QueryOutputProps) {
   const {t} = useTranslation('sql');
   const run = useStore(sqlStore, state => state.run);

@@ -1,6 +1,6 @@
 const INITIAL_CAPACITY = 1024;
 
-/** The size at which a writer hands its bytes on. */
+/** The size at which a writer flushes its bytes. */
 export const CHUNK_BYTES = 512 * 1024;
 
 /** Appends numbers, little-endian unless named otherwise, to a buffer that grows. */

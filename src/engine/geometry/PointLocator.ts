@@ -6,7 +6,7 @@ import {getSide} from './segments';
 
 export type PointLocation = 'interior' | 'boundary' | 'exterior';
 
-/** The grid pays off only for a polygon that is queried many times. */
+/** The grid is faster only for a polygon that is queried many times. */
 const QUERY_COUNT_BEFORE_GRID = 64;
 const MAX_GRID_SIZE = 256;
 

@@ -1,7 +1,7 @@
 import type {OutputChunk, PythonEvent} from '../../model/scripts/protocol';
 
 const INTERVAL_MS = 200;
-/** A script that prints little sees each line at once. One that floods is sent in batches. */
+/** A script that prints little sees each line at once. High-rate output is sent in batches. */
 const MAX_MESSAGES_PER_INTERVAL = 4;
 const MAX_BUFFERED_LENGTH = 64_000;
 const MAX_BUFFERED_CHUNK_COUNT = 1000;
@@ -36,7 +36,7 @@ export class OutputBuffer {
   flushIfDue(): void {
     const now = Date.now();
     if (now - this.intervalStart >= INTERVAL_MS) {
-      // After a flood, one message in each interval is enough.
+      // Above the rate limit, one message in each interval is enough.
       const isRateLimited =
         this.messageCount >= MAX_MESSAGES_PER_INTERVAL && this.chunks.length > 0;
       this.messageCount = isRateLimited ? MAX_MESSAGES_PER_INTERVAL - 1 : 0;

@@ -9,7 +9,7 @@ export const SANDBOX_ASSET_NAMES = [
   PROJECTIONS_ASSET_NAME,
 ];
 
-/** The sandbox can load nothing, so the page hands it every file as a Blob. */
+/** The sandbox can load nothing, so the page passes it every file as a Blob. */
 export type SandboxMessage =
   | {type: 'start'; assets: Map<string, Blob>}
   | {type: 'run'; request: ScriptRequest; snapshots: Map<string, Blob>};

@@ -94,7 +94,7 @@ function hasNaN(geometry: Geometry): boolean {
 }
 
 const cachedShapes = new Map<number, {value: Uint8Array; shape: Shape}>();
-/** Most values come once, and keeping their shapes would only burden the garbage collector. */
+/** Most values come once, and keeping their shapes would only add garbage collection work. */
 const seenHashes = new Set<number>();
 let cachedByteCount = 0;
 

@@ -33,7 +33,7 @@ function findMaxTotal(columns: AttributeValue[][]): number {
   return maxTotal;
 }
 
-/** A few far outliers would squeeze all the other values into one bin. */
+/** A few far outliers would put all the other values into one bin. */
 function computeHistogram(sorted: Float64Array): Histogram {
   const getQuantile = (fraction: number) => sorted[Math.round(fraction * (sorted.length - 1))];
   const margin = OUTLIER_DISTANCE * (getQuantile(0.75) - getQuantile(0.25)) || Infinity;

@@ -2,7 +2,10 @@ import type {Bounds} from '../geometry';
 import type {Crs} from '../projections/crs';
 import type {AnalysisOperation} from './operation';
 
-/** Data wider than this does not fit the projection of a zone, which tears or folds it. */
+/**
+ * Data wider than this does not fit the projection of a zone, which is discontinuous or not
+ * invertible there.
+ */
 export const MAX_ZONE_EXTENT_METERS = 3_000_000;
 
 interface LayerExtent {

@@ -2,7 +2,7 @@ import type {Bounds} from '../geometry';
 import type {MapProjection} from '../workspace';
 import type {Crs} from './crs';
 
-/** Beyond this latitude the longitude scale would squeeze the rest of the map to a strip. */
+/** Beyond this latitude the longitude scale would compress the rest of the map to a strip. */
 const MAX_REFERENCE_LATITUDE = 80;
 
 /** Returns the map plane for a first layer in `crs` with `bounds` (null for an empty layer). */

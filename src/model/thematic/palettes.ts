@@ -53,7 +53,7 @@ export function getClassColors({name, isReversed}: RampChoice, count: number): s
   return isReversed ? colors.reverse() : colors;
 }
 
-/** Returns the ramp that gives exactly `colors`, or null for colors that were set by hand. */
+/** Returns the ramp that gives exactly `colors`, or null for colors that were set manually. */
 export function findRamp(colors: string[]): RampChoice | null {
   const choices = [false, true].flatMap(isReversed =>
     THEME_RAMP_NAMES.map(name => ({name, isReversed})),

@@ -70,7 +70,7 @@ async function readManifest(
   }
 }
 
-/** The app deletes a layer's paths and puts its id and columns into SQL, so none may stray. */
+/** The app deletes a layer's paths and puts its id and columns into SQL, so each is validated. */
 function assertLayerContained(layer: Layer, directory: string): void {
   const fields = isVectorLayer(layer) ? layer.fields : [];
   if (![layer, ...fields].every(({name}) => typeof name === 'string')) {

@@ -18,7 +18,7 @@ export interface AppContext {
   /** For a workspace store, that of this context's workspace or else of the open one. */
   getStore<State>(definition: StoreDefinition<State>): StoreApi<State>;
   getState<State>(definition: StoreDefinition<State>): State;
-  /** Shows the user the failure of work that nobody awaits. Cancellations are ignored. */
+  /** Shows the user the failure of work that no caller awaits. Cancellations are ignored. */
   reportError(error: unknown): void;
 }
 

@@ -23,7 +23,7 @@ import {getFeatureDecoding, isReadByView} from './readLayerFeatures';
 import {listCrsChoices} from './serviceCrsChoices';
 import {sourceStore} from './sourceStore';
 
-/** A wider extent is cut to a system's area of use, far outside which coordinates are nonsense. */
+/** A wider extent is cut to a system's area of use, far outside which coordinates are invalid. */
 const MAX_UNCLIPPED_DEGREES = 30;
 
 function projectBounds(bounds: Bounds | null, crs: Crs): Bounds | null {

@@ -7,7 +7,7 @@ export interface OnlineRequest extends FrameRequest {
   context: WorkspaceContext;
   /** False draws only what is cached. */
   usesNetwork: boolean;
-  /** Sends a request even when the cache has everything, to learn whether the server is back. */
+  /** Sends a request even when the cache has everything, to detect that the server has recovered. */
   isProbe: boolean;
   /** What was cached before this time is requested again. */
   reloadTime: number;

@@ -42,7 +42,10 @@ async function printPage(
   }
 }
 
-/** Prints the report as a one-page PDF and hands it over. Resolves to false if the user declines. */
+/**
+ * Prints the report as a one-page PDF and shares or saves it. Resolves to false if the user
+ * declines.
+ */
 export async function exportReport(
   context: WorkspaceContext,
   report: Report,

@@ -16,7 +16,7 @@ const MIN_WARM_UP_FILE_BYTES = 16 * BYTES_PER_MEGABYTE;
 
 interface ImportActivity {
   step: 'copying' | 'inspecting' | 'reading';
-  /** The file or layer in hand. */
+  /** The file or layer being imported. */
   name: string;
   fraction: number | null;
 }
@@ -30,7 +30,7 @@ interface ImportState {
   /** Resolves to the ids of the added layers once they can be drawn. It never rejects. */
   openFiles(pickedFiles: PickedFile[]): Promise<string[]>;
   answerQuestion(candidates: ImportCandidate[]): void;
-  /** Stops the pick in hand. Layers that it has added stay. */
+  /** Stops the running import. Layers that it has added stay. */
   cancel(): void;
   clearFailures(): void;
 }

@@ -12,7 +12,7 @@ interface Page {
   source: LoadRows;
 }
 
-/** Keeps the pages around the first visible row loaded, and forgets the others. */
+/** Keeps the pages around the first visible row loaded, and evicts the others. */
 export function usePagedRows(loadRows: LoadRows, rowCount: number, columnCount: number) {
   const pageSize = Math.max(
     MIN_PAGE_ROW_COUNT,

@@ -1,7 +1,7 @@
 import type {Bounds, Position} from '../../../model/geometry';
 import {closeRing} from './rings';
 
-/** Curves become chords of this angle, which stray from them by 0.015% of the radius. */
+/** Curves become chords of this angle, which deviate from them by 0.015% of the radius. */
 const STEP_RADIANS = (2 * Math.PI) / 180;
 export const FULL_TURN = 2 * Math.PI;
 

@@ -103,7 +103,7 @@ export function detectEncoding(chunks: Iterable<Uint8Array>): string {
   return findEncoding(encoding ?? UTF_8) ?? UTF_8;
 }
 
-/** Collects the words with non-ASCII bytes: numbers and keywords would drown their statistics. */
+/** Collects the words with non-ASCII bytes: numbers and keywords would dominate the statistics. */
 function sampleNonAsciiWords(chunks: Iterable<Uint8Array>): Uint8Array {
   const sample: number[] = [];
   let isInWord = false;

@@ -44,7 +44,9 @@ export function createCellError(
   );
 }
 
-/** Learns the type and spelling of a column from all of its cells. Any doubt leaves it as text. */
+/**
+ * Infers the type and spelling of a column from all of its cells. An ambiguous column stays text.
+ */
 export class ColumnProfile {
   readonly usage: SeparatorUsage = {decimal: new Set(), group: new Set()};
   private readonly location: {fileName: string; columnName: string};

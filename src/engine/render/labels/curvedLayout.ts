@@ -6,7 +6,7 @@ import {roundToTenth} from '../Painter';
 import {BASELINE_OFFSET, LINE_HEIGHT} from './textLayout';
 import type {TextLayout, TextMeasurer} from './textLayout';
 
-/** A sharper turn between two characters makes them overlap or gape. */
+/** A sharper turn between two characters makes them overlap or leave a gap. */
 const MAX_TURN_RADIANS = 0.45;
 /** No character leans further from upright. */
 const MAX_LEAN_RADIANS = 1.9;

@@ -184,7 +184,10 @@ export class ScreenProjector {
     return 0;
   }
 
-  /** Where the projection tears the segment apart, ends the path there and starts another. */
+  /**
+   * Where the projection is discontinuous along the segment, ends the path there and starts
+   * another.
+   */
   private splitAtSeam(shape: ScreenShape, from: Point, to: Point): void {
     const projectSource = (source: Point) => {
       this.projectPoint(...source);

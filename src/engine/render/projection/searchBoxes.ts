@@ -48,7 +48,10 @@ function transformViewBounds(mapBounds: Bounds, mapCrs: Crs, layerCrs: Crs): Bou
   return box;
 }
 
-/** False when a corner of the view is outside a domain, where an inverse returns nonsense. */
+/**
+ * False when a corner of the view is outside a domain, where an inverse returns invalid
+ * coordinates.
+ */
 function isInvertible([minX, minY, maxX, maxY]: Bounds, mapCrs: Crs, layerCrs: Crs): boolean {
   const toLayer = createTransformer(mapCrs, layerCrs);
   const toMap = createTransformer(layerCrs, mapCrs);

@@ -47,7 +47,9 @@ export interface SearchPlan extends SpatialSearch {
   condition: SyntaxNode[];
   probe: SyntaxNode[];
   distance: SyntaxNode[] | null;
-  /** For an outer join, a subquery or an OR, the search is a list of ids instead of a joined table. */
+  /**
+   * For an outer join, a subquery or an OR, the search is a list of ids instead of a joined table.
+   */
   isIdList: boolean;
 }
 
@@ -202,7 +204,7 @@ export function readsSearchedFeatures(block: ResolvedBlock, plan: SearchPlan): b
   );
 }
 
-/** Replaces the predicate call with the comparisons that hand its arguments to the search. */
+/** Replaces the predicate call with the comparisons that pass its arguments to the search. */
 export function rewriteSearchCondition(plan: SearchPlan, searchIndex: number, rewriter: Rewriter) {
   const {condition, probe, distance} = plan;
   const argumentTokens = new Set(listTokens([...probe, ...(distance ?? [])]));

@@ -1,5 +1,5 @@
 /**
- * A subquery or WITH table whose rows stand for the features of one layer hands their ids up, so
+ * A subquery or WITH table whose rows stand for the features of one layer exposes their ids, so
  * that the enclosing query can search the layer's index and select the features on the map.
  */
 import {foldName, quoteName, unquoteToken} from '../../../model/sql/names';
@@ -123,7 +123,9 @@ function describeResultColumn(
   return [{name: unquoteToken(lastToken), role, isHidden: false}];
 }
 
-/** True when SQLite merges `subquery` into the enclosing query, and so can look its rows up by id. */
+/**
+ * True when SQLite merges `subquery` into the enclosing query, and so can look its rows up by id.
+ */
 export function isLayerFilter({block, rowSource, commonTable}: Subquery): boolean {
   const hasWindowOrRandom = listTokens(block.nodes).some(token =>
     isKeyword(token, 'OVER', 'RANDOM'),
