@@ -48,6 +48,14 @@ describe('the mensula module', () => {
 
   afterEach(undoAll);
 
+  test('Run twice runs a script once', async () => {
+    const code = 'for well in wells:\n    well["depth"] += 1\nmensula.commit()';
+
+    await Promise.all([run(code), run(code)]);
+
+    expect(await select('SELECT depth FROM wells')).toEqual([[11], [21], [31]]);
+  });
+
   test.each([
     [
       'describes a layer',
