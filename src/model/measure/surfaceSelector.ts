@@ -5,7 +5,7 @@ import {createPlaneSurface} from './planeSurface';
 import type {Surface} from './surface';
 
 /** A projection is measured on the ellipsoid where its scale is off by more than this fraction. */
-export const MAX_PLANE_SCALE_ERROR = 0.005;
+const MAX_PLANE_SCALE_ERROR = 0.005;
 
 /** The scale error is evaluated once for each cell of this size, at the cell's center. */
 const CELL_SIZE_METERS = 5000;

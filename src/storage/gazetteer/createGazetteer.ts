@@ -19,10 +19,7 @@ const SEARCH_SQL = `
   ORDER BY places.id`;
 
 /** Finds places by the start of their name, larger ones first, in the alphabet of `text`. */
-export async function searchGazetteer(
-  connection: DatabaseConnection,
-  text: string,
-): Promise<Place[]> {
+async function searchGazetteer(connection: DatabaseConnection, text: string): Promise<Place[]> {
   const key = toSearchKey(text);
   const rows = key === '' ? [] : await connection.execute(SEARCH_SQL, [key, key + KEY_RANGE_END]);
   return rows.map(row => ({
