@@ -9,6 +9,9 @@ import {createSearchCondition} from './searchCondition';
 
 /** Up to here, skipping rows with OFFSET is faster than listing all the ids. */
 const MAX_SKIPPED_ROW_COUNT = 10_000;
+/** Rows are read ahead up to both of these counts. */
+const MAX_READ_AHEAD_ROW_COUNT = 2000;
+const MAX_READ_AHEAD_VALUE_COUNT = 60_000;
 
 export interface TableViewInput {
   database: LayerDatabase;
@@ -29,6 +32,8 @@ export class TableView {
   readonly conditions: SqlCondition[];
   private readonly sortField: Field | undefined;
   private ids: number[] | null = null;
+  /** The rows from index `start` up to `end`, or to the end of the table. */
+  private window = {start: 0, end: 0, rows: [] as TableRow[]};
 
   constructor(readonly input: TableViewInput) {
     const {layer, query, filteredIds, selectedIds} = input;
@@ -66,18 +71,39 @@ export class TableView {
     return this.ids;
   }
 
+  /**
+   * The rows of a sorted page are spread over the whole file, so a page costs as much to read as
+   * twenty. They are therefore read ahead, in the direction of scrolling.
+   */
   readRows(offset: number, limit: number): TableRow[] {
+    if (!this.sortField) {
+      return this.readRowsById(this.listPageIds(offset, limit));
+    }
+    if (offset < this.window.start || offset + limit > this.window.end) {
+      const aheadCount = Math.min(
+        MAX_READ_AHEAD_ROW_COUNT,
+        Math.floor(MAX_READ_AHEAD_VALUE_COUNT / this.input.layer.fields.length),
+      );
+      const start = offset < this.window.start ? Math.max(0, offset - aheadCount) : offset;
+      const end = start + aheadCount + limit;
+      this.window = {start, end, rows: this.readRowsById(this.listIds().slice(start, end))};
+    }
+    const index = offset - this.window.start;
+    return this.window.rows.slice(index, index + limit);
+  }
+
+  private readRowsById(ids: number[]): TableRow[] {
     const {database, layer} = this.input;
-    const pageIds = this.listPageIds(offset, limit);
     const columns = ['fid', ...layer.fields.map(({column}) => column)].join(', ');
     const rows = scanRows(
-      {database, columns, conditions: [createIdCondition(pageIds)], tail: ''},
+      {database, columns, conditions: [createIdCondition(ids)], tail: ''},
       statement => ({
         id: statement.getNumber(0),
         values: layer.fields.map((field, index) => readAttribute(statement, index + 1, field)),
       }),
     );
-    return rows.sort((first, second) => pageIds.indexOf(first.id) - pageIds.indexOf(second.id));
+    const rowsById = new Map(rows.map(row => [row.id, row]));
+    return ids.flatMap(id => rowsById.get(id) ?? []);
   }
 
   private isWholeLayer(): boolean {

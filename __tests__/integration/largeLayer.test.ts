@@ -6,6 +6,7 @@ import type {WorkspaceContext} from '../../src/stores/context';
 import {featureEditStore} from '../../src/stores/editing/featureEditStore';
 import {mapSelectionStore} from '../../src/stores/editing/mapSelectionStore';
 import {tableEditStore} from '../../src/stores/table/tableEditStore';
+import {tableStore} from '../../src/stores/table/tableStore';
 import {selectionStore} from '../../src/stores/workspace/selectionStore';
 import {workspaceStore} from '../../src/stores/workspace/workspaceStore';
 
@@ -73,6 +74,24 @@ test('deleting a bitset deselects it', async () => {
   await context.getState(tableEditStore).deleteRows(layerId, getSelectedIds());
 
   expect(getSelectedIds()).toBeUndefined();
+});
+
+test('pages of a sorted table are right wherever the previous page was', async () => {
+  const query = {
+    layerId,
+    sort: {column: 'c1', isDescending: false},
+    searchText: '',
+    onlySelection: false,
+  };
+  const pages: number[][] = [];
+
+  for (const offset of [0, 2000, 2001, 9000, 8999, 7000, 10]) {
+    const rows = await context.getState(tableStore).loadRows(query, offset, 2);
+    pages.push(rows.map(row => row.id - offset));
+  }
+
+  // All values are equal, so the rows are in id order.
+  expect(pages).toEqual(new Array(7).fill([1, 2]));
 });
 
 describe('an expression whose rows are too large to hold as text', () => {
