@@ -33,6 +33,9 @@ export const DEMO_POPULATION_BREAKS = [0, 5, 15, 100, 400, 2100];
 /** The middle of the town, in UTM 37N. */
 export const DEMO_VIEW_BOUNDS: Bounds = [483350, 6104850, 484750, 6106850];
 
+/** Inside a parcel and its building, in UTM 37N. */
+export const PARCEL_CENTER = {centerX: 484_217, centerY: 6_105_968};
+
 const BASE_STYLE = createDefaultStyle(0);
 
 function createAreaStyle(fillColor: string, outlineColor: string): Style {

@@ -1,11 +1,10 @@
 import type {AppDriver} from '../../e2e/support/AppDriver';
 import {setMapView} from '../preview/actions/map';
 import {openSampleWorkspace} from '../preview/actions/workspace';
+import {PARCEL_CENTER} from '../preview/demoWorkspace';
 import type {ScreenshotScenarios} from '../screenshotScenario';
 
 const PARCEL_SCALE = 0.35;
-/** Inside a parcel, in UTM 37N. */
-const PARCEL_CENTER = {centerX: 484_235, centerY: 6_105_952};
 
 async function openParcels(app: AppDriver): Promise<void> {
   await app.run(openSampleWorkspace, {datasets: ['parcels', 'buildings', 'streets']});
@@ -85,7 +84,7 @@ export const scenarios: ScreenshotScenarios = {
 
   async overlappingFeatures(app, capture) {
     const t = app.getTranslator('editing');
-    await app.run(openSampleWorkspace, {datasets: ['parcels', 'districts']});
+    await app.run(openSampleWorkspace, {datasets: ['parcels', 'buildings']});
     await app.waitFor(t('tools.draw'));
     await app.run(setMapView, {...PARCEL_CENTER, scale: PARCEL_SCALE});
     await app.waitForIdle();

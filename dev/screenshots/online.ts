@@ -1,7 +1,9 @@
 import {showLayers} from '../../e2e/shell/steps';
 import type {AppDriver} from '../../e2e/support/AppDriver';
+import {setMapView} from '../preview/actions/map';
 import {addOnlineLayer, reloadOnlineLayers, saveConnection} from '../preview/actions/online';
 import {openSampleWorkspace} from '../preview/actions/workspace';
+import {PARCEL_CENTER} from '../preview/demoWorkspace';
 import type {ScreenshotScenarios} from '../screenshotScenario';
 import {startLoopbackServer, type LoopbackServer} from '../servers/loopbackServer';
 import {serveTown} from '../servers/townServer';
@@ -46,8 +48,9 @@ export const scenarios: ScreenshotScenarios = {
       await app.tap(t('baseMap.provider'));
       await showMap(app);
       await capture('map-online');
-      const {x, y} = await app.getCenter(app.getTranslator('map')('canvas'));
-      await app.touch.tap({x: x - 90, y: y - 115});
+      await app.run(setMapView, {...PARCEL_CENTER, scale: 2});
+      await app.waitForIdle();
+      await app.tap(app.getTranslator('map')('canvas'));
       await app.waitFor('cad_num');
       await capture('map-feature-info');
       await app.pressBack();

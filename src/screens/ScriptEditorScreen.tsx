@@ -91,9 +91,16 @@ function OpenScript({script, initialLine}: {script: Script; initialLine?: number
         <>
           <IconButton icon={Ellipsis} label={tCommon('more')} onPress={() => setMenuOpen(true)} />
           {isRunActive(lastRun) ? (
-            <Button compact variant="danger" icon={Square} label={t('stop')} onPress={stop} />
+            <Button
+              compact
+              collapsible
+              variant="danger"
+              icon={Square}
+              label={t('stop')}
+              onPress={stop}
+            />
           ) : (
-            <Button compact icon={Play} label={tCommon('run')} onPress={startRun} />
+            <Button compact collapsible icon={Play} label={tCommon('run')} onPress={startRun} />
           )}
         </>
       }

@@ -10,6 +10,8 @@ const CONTROL_SELECTOR = `${FIELD_SELECTOR}, [tabindex="0"], [role="button"], [r
 const TEXT_SELECTOR = ':is(div, h1)[dir]';
 /** Glyphs overhang their line by up to this many pixels without being cut. */
 const MAX_OVERHANG = 4;
+/** Measuring each word of a console or a licence would take many seconds. */
+const MAX_CHECKED_TEXT_LENGTH = 500;
 
 function findExposedElements(selector: string): HTMLElement[] {
   return [...document.querySelectorAll<HTMLElement>(`#root :is(${selector})`)].filter(
@@ -35,7 +37,7 @@ function isTruncated({scrollWidth, clientWidth, scrollHeight, clientHeight}: HTM
 }
 
 function hasBrokenWord({firstChild}: HTMLElement): boolean {
-  if (!(firstChild instanceof Text)) {
+  if (!(firstChild instanceof Text) || firstChild.length > MAX_CHECKED_TEXT_LENGTH) {
     return false;
   }
   return [...firstChild.data.matchAll(/\p{L}+/gu)].some(({0: word, index}) => {

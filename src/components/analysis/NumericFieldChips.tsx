@@ -1,4 +1,3 @@
-import {StyleSheet} from 'react-native';
 import {listNumericFields} from '../../model/analysis/form';
 import type {VectorLayer} from '../../model/layer';
 import {Chip, FieldFrame, Row} from '../controls';
@@ -33,9 +32,7 @@ export function NumericFieldChips({label, hint, sources}: NumericFieldChipsProps
   }
   return (
     <FieldFrame label={label} hint={hint}>
-      <Row style={styles.chips}>{chips}</Row>
+      <Row wrap>{chips}</Row>
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({chips: {flexWrap: 'wrap', rowGap: 0}});

@@ -6,6 +6,7 @@ import {Icon, type IconComponent} from './Icon';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 import {TONES, type Tone} from './tones';
+import {useIsNarrow} from './useIsTablet';
 
 interface BannerProps {
   message: string;
@@ -20,12 +21,13 @@ interface BannerProps {
 export function Banner({message, tone = 'warning', icon, action, onDismiss, rounded}: BannerProps) {
   const {t} = useTranslation();
   const {fill, content} = TONES[tone];
+  const isNarrow = useIsNarrow();
   return (
     <View
       role="status"
       style={[styles.banner, rounded && styles.rounded, {backgroundColor: theme.colors[fill]}]}
     >
-      {icon && <Icon icon={icon} size={18} color={content} />}
+      {icon && !isNarrow && <Icon icon={icon} size={18} color={content} />}
       <Text variant="secondary" color={content} style={styles.message}>
         {message}
       </Text>

@@ -8,6 +8,7 @@ import {
 import {theme, type ColorName} from '../../theme';
 import {Icon, type IconComponent} from './Icon';
 import {Text} from './Text';
+import {useIsNarrow} from './useIsTablet';
 
 interface ButtonColors {
   fill: ColorName;
@@ -40,6 +41,8 @@ export interface ButtonProps {
   icon?: IconComponent;
   /** 44 dp high instead of 50, for headers and bars. */
   compact?: boolean;
+  /** On a narrow screen, keeps the icon and drops the label instead of the reverse. */
+  collapsible?: boolean;
   /** Takes the free width of a row. */
   grow?: boolean;
   disabled?: boolean;
@@ -55,6 +58,7 @@ export function Button({
   variant = 'primary',
   icon,
   compact,
+  collapsible,
   grow,
   disabled,
   working,
@@ -62,6 +66,9 @@ export function Button({
   style,
 }: ButtonProps) {
   const {fill, pressedFill, border, content} = VARIANTS[variant];
+  const isNarrow = useIsNarrow();
+  const showsIcon = !isNarrow || collapsible;
+  const showsLabel = !isNarrow || !collapsible;
   return (
     <Pressable
       role="button"
@@ -84,11 +91,19 @@ export function Button({
       {working ? (
         <ActivityIndicator size="small" color={theme.colors[content]} />
       ) : (
-        icon && <Icon icon={icon} size={18} color={content} />
+        icon && showsIcon && <Icon icon={icon} size={18} color={content} />
       )}
-      <Text variant="button" color={content} align="center" numberOfLines={2} style={styles.label}>
-        {label}
-      </Text>
+      {showsLabel && (
+        <Text
+          variant="button"
+          color={content}
+          align="center"
+          numberOfLines={2}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      )}
     </Pressable>
   );
 }
@@ -111,5 +126,5 @@ const styles = StyleSheet.create({
   },
   grow: {flexGrow: 1, flexShrink: 1, paddingHorizontal: theme.spacing.sm},
   disabled: {opacity: theme.disabledOpacity},
-  label: {flexShrink: 1},
+  label: {flexShrink: 1, paddingVertical: 2},
 });

@@ -150,9 +150,11 @@ const styles = StyleSheet.create({
     borderRadius: theme.radii.sm,
     borderWidth: 1,
   },
-  paletteRow: {flexDirection: 'row'},
+  // On a small phone the row extends into the sheet's margins.
+  paletteRow: {flexDirection: 'row', justifyContent: 'center'},
   paletteCell: {
     flex: 1,
+    minWidth: theme.sizes.touchTarget,
     height: theme.sizes.touchTarget,
     padding: 2,
     borderColor: theme.colors.transparent,

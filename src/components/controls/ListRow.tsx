@@ -41,7 +41,7 @@ function ListRowContent({
       {icon && <Icon icon={icon} color={destructive ? 'error' : 'textSecondary'} />}
       {leading}
       <View style={styles.texts}>
-        <Text variant="label" color={destructive ? 'error' : 'text'} numberOfLines={2}>
+        <Text variant="label" color={destructive ? 'error' : 'text'} numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (

@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Pressable, StyleSheet} from 'react-native';
+import {theme} from '../../theme';
 import {FieldFrame, fieldBoxStyles, type FieldFrameProps} from './FieldFrame';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -45,7 +46,7 @@ export function PickerField({
         {leading}
         <Text
           color={valueText === null ? 'textTertiary' : 'text'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.value}
         >
           {valueText ?? placeholder ?? t('choose')}
@@ -56,4 +57,4 @@ export function PickerField({
   );
 }
 
-const styles = StyleSheet.create({value: {flex: 1}});
+const styles = StyleSheet.create({value: {flex: 1, paddingVertical: theme.spacing.xs}});

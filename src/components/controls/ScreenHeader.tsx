@@ -8,6 +8,7 @@ import {theme} from '../../theme';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
+import {useIsNarrow} from './useIsTablet';
 import {useIsCramped} from './useKeyboardVisible';
 
 export interface ScreenHeaderProps {
@@ -39,6 +40,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const {t} = useTranslation();
   const isCramped = useIsCramped();
+  const isNarrow = useIsNarrow();
   const hasButton = Boolean(onBack ?? onClose);
   const titles = (
     <>
@@ -61,7 +63,7 @@ export function ScreenHeader({
       {onBack && !onClose && (
         <IconButton icon={ChevronLeft} label={t('back')} variant="plain" onPress={onBack} />
       )}
-      {!hasButton && leading}
+      {!hasButton && !isNarrow && leading}
       {titleAction ? (
         <Pressable
           role="button"

@@ -16,7 +16,7 @@ import {IconButton} from './IconButton';
 import {useOverlayProgress} from './Overlay';
 import {ScrollArea} from './ScrollArea';
 import {Text} from './Text';
-import {useIsWide} from './useIsTablet';
+import {useFontScale, useIsNarrow, useIsWide} from './useIsTablet';
 import {useBottomInset, useIsCramped} from './useKeyboardVisible';
 
 const DISMISS_DISTANCE = 80;
@@ -67,7 +67,9 @@ export function SheetPanel({
   const bottomInset = useBottomInset();
   const isCramped = useIsCramped();
   const isSideSheet = useIsWide() && !modal;
-  const {height: windowHeight, fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrow();
+  const fontScale = useFontScale();
+  const windowHeight = useWindowDimensions().height;
   const progress = useOverlayProgress();
   const panelHeight = useSharedValue(windowHeight);
   const dragOffset = useSharedValue(0);
@@ -118,9 +120,9 @@ export function SheetPanel({
           <View collapsable={false}>
             <View style={styles.handle} />
             <View style={[styles.header, isCramped && styles.hidden]}>
-              {icon && <IconTile icon={icon} />}
+              {icon && !isNarrow && <IconTile icon={icon} />}
               <View style={styles.fill}>
-                <Text role="heading" variant="heading" numberOfLines={2}>
+                <Text role="heading" variant="heading" numberOfLines={3}>
                   {title}
                 </Text>
                 {subtitle ? (

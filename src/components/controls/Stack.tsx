@@ -12,7 +12,7 @@ export function Column({gap = 'md', grow, style, ...props}: StackProps) {
   return <View style={[{gap: theme.spacing[gap]}, grow && styles.grow, style]} {...props} />;
 }
 
-/** Lays its children out from left to right, centred vertically. */
+/** Lays its children out from left to right, centred vertically. Wrapped rows have no gap. */
 export function Row({gap = 'sm', grow, wrap, style, ...props}: StackProps & {wrap?: boolean}) {
   return (
     <View
@@ -31,5 +31,5 @@ export function Row({gap = 'sm', grow, wrap, style, ...props}: StackProps & {wra
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
   grow: {flex: 1, minWidth: 0},
-  wrap: {flexWrap: 'wrap', rowGap: theme.spacing.sm},
+  wrap: {flexWrap: 'wrap'},
 });

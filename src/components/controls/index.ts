@@ -41,6 +41,6 @@ export {ToastProvider, useToast} from './ToastProvider';
 export {useAsyncAction, type ActionControl, type AsyncAction} from './useAsyncAction';
 export {BackButtonContext, useBackHandler} from './useBackHandler';
 export {useDiscardGuard} from './useDiscardGuard';
-export {useIsTablet, useIsWide} from './useIsTablet';
+export {useFontScale, useIsNarrow, useIsTablet, useIsWide} from './useIsTablet';
 export {useBottomInset, useKeyboardVisible} from './useKeyboardVisible';
 export {useLatestResult, type LatestResult} from './useLatestResult';

@@ -7,7 +7,7 @@ import {
   useState,
   type Ref,
 } from 'react';
-import {StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {NO_COMPLETIONS, type CompletionList, type Snippet} from '../../model/editor/completion';
 import {
   EDITOR_PAGE_NAME,
@@ -20,7 +20,7 @@ import type {WebViewHandle} from '../../services/views';
 import {useAppContext} from '../../stores/context/useStore';
 import {theme} from '../../theme';
 import {editorColors} from '../../theme/editorColors';
-import {LoadingView} from '../controls';
+import {LoadingView, useFontScale} from '../controls';
 import {createCompletionKeys} from './completionKeys';
 import type {EditorKeyProps} from './EditorKey';
 import {EditorKeyRow} from './EditorKeyRow';
@@ -70,7 +70,7 @@ export function CodeEditor({
 }: CodeEditorProps) {
   const {services} = useAppContext();
   const url = useAssetUrl(EDITOR_PAGE_NAME);
-  const fontScale = Math.min(useWindowDimensions().fontScale, theme.maxFontScale);
+  const fontScale = useFontScale();
   const fontSize = Math.round(theme.typography.cell.fontSize * fontScale);
   const page = useRef<WebViewHandle>(null);
   const latestText = useRef(text);

@@ -2,7 +2,6 @@ import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import {useCallback, useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {WGS84, type Crs} from '../../model/projections/crs';
 import {getCrsName} from '../../model/projections/displayName';
 import {EXPORT_FORMATS, type ExportFormat, type ExportSource} from '../../model/protocol/export';
@@ -130,7 +129,7 @@ export function ExportForm({
     >
       {children}
       <Section title={t('format')} note={t(`formats.${format}`)}>
-        <Row gap="sm" style={styles.formats}>
+        <Row gap="sm" wrap>
           {FORMATS.map(value => (
             <Chip
               key={value}
@@ -176,7 +175,3 @@ export function ExportForm({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  formats: {flexWrap: 'wrap', rowGap: 0},
-});

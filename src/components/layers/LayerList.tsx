@@ -1,10 +1,9 @@
 import {useCallback, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useStore} from '../../stores/context/useStore';
 import {workspaceStore} from '../../stores/workspace/workspaceStore';
-import {theme} from '../../theme';
-import {useToast} from '../controls';
+import {useFontScale, useToast} from '../controls';
 import {LayerMenu} from './LayerMenu';
 import {LayerRow} from './LayerRow';
 import {LayerSheet, type LayerSheetName} from './LayerSheet';
@@ -20,9 +19,7 @@ export function LayerList() {
   const toast = useToast();
   const layers = useStore(workspaceStore, state => state.layers);
   const moveLayer = useStore(workspaceStore, state => state.moveLayer);
-  const rowHeight = Math.round(
-    ROW_HEIGHT * Math.max(1, Math.min(useWindowDimensions().fontScale, theme.maxFontScale)),
-  );
+  const rowHeight = Math.round(ROW_HEIGHT * Math.max(1, useFontScale()));
   const drag = useRowDrag(layers.length, rowHeight);
   const {position, draggedIndex} = drag;
   const {start, end} = useRenderedRange(rowHeight);

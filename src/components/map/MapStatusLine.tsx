@@ -12,7 +12,7 @@ import {mapViewStore} from '../../stores/map/mapViewStore';
 import {settingsStore} from '../../stores/shell/settingsStore';
 import {workspaceStore} from '../../stores/workspace/workspaceStore';
 import {theme} from '../../theme';
-import {Text, useToast} from '../controls';
+import {Text, useIsNarrow, useToast} from '../controls';
 import {ProjectionPicker} from '../projections/ProjectionPicker';
 
 const HEIGHT = 30;
@@ -25,6 +25,7 @@ function ViewReadout({crs, projection}: {crs: Crs; projection: MapProjection}) {
   const {t} = useTranslation('map');
   const view = useStore(mapViewStore, state => state.view);
   const format = useStore(settingsStore, state => state.coordinateFormat);
+  const isNarrow = useIsNarrow();
   if (!view) {
     return null;
   }
@@ -37,10 +38,14 @@ function ViewReadout({crs, projection}: {crs: Crs; projection: MapProjection}) {
   );
   return (
     <>
-      <Text variant="smallMono" color="textSecondary" style={styles.coordinates}>
+      <Text
+        variant="smallMono"
+        color="textSecondary"
+        style={[styles.coordinates, isNarrow && styles.ownRow]}
+      >
         {formatPosition(position, crs, format)}
       </Text>
-      <Text variant="tiny" color="textTertiary" numberOfLines={1}>
+      <Text variant="tiny" color="textTertiary">
         {t('scale', {denominator})}
       </Text>
     </>
@@ -55,6 +60,7 @@ export function MapStatusLine() {
   const readoutCrs = useStore(mapViewStore, state => state.readoutCrs);
   const setReadoutCrs = useStore(mapViewStore, state => state.setReadoutCrs);
   const projection = useStore(workspaceStore, state => state.mapProjection);
+  const isNarrow = useIsNarrow();
   const [isPicking, setPicking] = useState(false);
   if (!hasView || !projection) {
     return null;
@@ -79,7 +85,7 @@ export function MapStatusLine() {
         style={styles.touchArea}
       >
         {({pressed}) => (
-          <View style={[styles.line, pressed && styles.pressed]}>
+          <View style={[styles.line, isNarrow && styles.twoRows, pressed && styles.pressed]}>
             <ViewReadout crs={crs} projection={projection} />
             <Text variant="tiny" color="activeText" numberOfLines={1} style={styles.crsName}>
               {getShortCrsName(crs, i18n.language)}
@@ -102,11 +108,13 @@ const styles = StyleSheet.create({
     minHeight: HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: theme.spacing.sm,
+    columnGap: theme.spacing.sm,
     paddingHorizontal: theme.spacing.md,
     overflow: 'hidden',
     backgroundColor: theme.colors.background,
   },
+  twoRows: {flexWrap: 'wrap', paddingVertical: 2},
+  ownRow: {width: '100%'},
   pressed: {backgroundColor: theme.colors.pressed},
   coordinates: {flexGrow: 1, flexShrink: 0},
   crsName: {flexShrink: 1},

@@ -74,6 +74,7 @@ export function SqlSection({docked, active}: SqlSectionProps) {
       />
       <Button
         compact
+        collapsible
         icon={Play}
         label={tCommon('run')}
         disabled={!hasText}

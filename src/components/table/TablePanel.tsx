@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {isVectorLayer} from '../../model/layer';
 import {useStore} from '../../stores/context/useStore';
 import {layoutStore} from '../../stores/shell/layoutStore';
-import {EmptyState, ScreenBody} from '../controls';
+import {EmptyState, ScreenBody, useIsTablet} from '../controls';
 import {LayerTable} from './LayerTable';
 import {OnlineTable} from './OnlineTable';
 import {useTableLayer} from './useTableLayer';
@@ -14,6 +14,7 @@ export function TablePanel({active}: {active: boolean}) {
   const {t} = useTranslation(['table', 'shell']);
   const layer = useTableLayer();
   const openDataSheet = useStore(layoutStore, state => state.openDataSheet);
+  const isTablet = useIsTablet();
   if (layer) {
     return isVectorLayer(layer) ? (
       <LayerTable key={layer.id} layer={layer} active={active} />
@@ -28,7 +29,8 @@ export function TablePanel({active}: {active: boolean}) {
         title={t('noLayers.title')}
         message={t('noLayers.message')}
         action={{
-          variant: 'secondary',
+          // A tablet's empty map shows the same button.
+          variant: isTablet ? 'secondary' : 'primary',
           icon: Plus,
           label: t('shell:layers.addData'),
           onPress: openDataSheet,

@@ -2,17 +2,18 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {theme} from '../../theme';
-import {IconTile, ScreenBody, ScreenHeader, Text} from '../controls';
+import {IconTile, ScreenBody, ScreenHeader, Text, useFontScale} from '../controls';
 import {useOpenWorkspace} from '../layout/useOpenWorkspace';
 import {TOOLS} from './toolList';
 
-/** The longest Russian word still fits a card on a 360 dp screen. */
-const MAX_TITLE_FONT_SCALE = 1.15;
+const MAX_GRID_FONT_SCALE = 1.15;
 
 export function ToolsSection({onBack}: {onBack(): void}) {
   const {t} = useTranslation('shell');
   const navigation = useNavigation();
   const workspace = useOpenWorkspace();
+  // Larger text would break the longest Russian word in a half-width card.
+  const isSingleColumn = useFontScale() > MAX_GRID_FONT_SCALE;
   return (
     <>
       <ScreenHeader title={t('sections.tools')} subtitle={workspace?.name} onBack={onBack} />
@@ -27,15 +28,13 @@ export function ToolsSection({onBack}: {onBack(): void}) {
               onPress={() => navigation.navigate(route)}
               style={({pressed}) => [
                 styles.card,
-                key === 'settings' && styles.wideCard,
+                (isSingleColumn || key === 'settings') && styles.wideCard,
                 pressed && styles.pressed,
               ]}
             >
               <IconTile icon={icon} />
               <View style={styles.texts}>
-                <Text variant="button" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
-                  {t(`tools.${key}.title`)}
-                </Text>
+                <Text variant="button">{t(`tools.${key}.title`)}</Text>
                 <Text variant="caption" color="textTertiary">
                   {t(`tools.${key}.description`)}
                 </Text>

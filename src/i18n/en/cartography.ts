@@ -84,7 +84,7 @@ export const messages = {
   },
   signs: {
     title: 'Sign catalogue',
-    search: 'Search in English or Russian',
+    search: 'Name of a sign',
     all: 'All',
     point_one: '{{count, number}} point sign',
     point_other: '{{count, number}} point signs',

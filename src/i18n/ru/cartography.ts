@@ -85,7 +85,7 @@ export const messages: Translation<typeof english.messages> = {
   },
   signs: {
     title: 'Каталог знаков',
-    search: 'Поиск по-русски или по-английски',
+    search: 'Название знака',
     all: 'Все',
     point_one: '{{count, number}} точечный знак',
     point_few: '{{count, number}} точечных знака',
@@ -182,7 +182,7 @@ export const messages: Translation<typeof english.messages> = {
     },
     classCount: 'Классы',
     bound: 'Класс {{classNumber}} до',
-    boundTooLow: 'Нужно больше, чем в предыдущем классе',
+    boundTooLow: 'Увеличьте границу',
     fewValues_one: 'В поле одно значение, поэтому класс один.',
     fewValues_few: 'В поле всего {{count}} разных значения, поэтому классов {{count}}.',
     fewValues_many: 'В поле всего {{count}} разных значений, поэтому классов {{count}}.',

@@ -159,10 +159,10 @@ export const messages: Translation<typeof english.messages> = {
   form: {
     useLastValues: 'Подставить прошлые значения',
     lastValue: 'В прошлый раз: {{value}}',
-    saveAndNext: 'Сохранить и далее',
+    saveAndNext: 'Сохранить и ещё',
   },
   draft: {
-    unfinished: 'Не сохранена правка в «{{name}}»',
+    unfinished: 'Черновик в «{{name}}»',
     resume: 'Продолжить',
   },
   merge: {

@@ -69,7 +69,7 @@ export const messages: Translation<typeof english.messages> = {
   },
   connections: {
     title: 'Подключения',
-    subtitle: 'Базы данных с доступом через REST SQL',
+    subtitle: 'Базы данных через REST SQL',
     one: 'Подключение',
     new: 'Новое подключение',
     emptyTitle: 'Подключений пока нет',

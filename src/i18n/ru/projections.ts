@@ -29,7 +29,7 @@ export const messages: Translation<typeof english.messages> = {
     nonEarth: 'План-схема',
     datum: 'Датум',
     customDatum: 'Свой',
-    area: 'Область применения',
+    area: 'Область',
     shift: 'Переход к WGS 84',
     noShift: 'Нет',
     translation: 'ΔX {{x}}; ΔY {{y}}; ΔZ {{z}} м',

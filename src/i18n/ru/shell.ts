@@ -42,7 +42,7 @@ export const messages: Translation<typeof english.messages> = {
   },
   layers: {
     mapProjection: 'Проекция карты: {{name}}',
-    noMapProjection: 'Проекцию карты задаст первый слой',
+    noMapProjection: 'Проекция не задана',
     addData: 'Добавить данные',
     newLayer: 'Новый слой',
     zoomToAll: 'Показать все слои целиком',

@@ -36,7 +36,7 @@ export const messages: Translation<typeof english.messages> = {
   rowCount_few: '{{count, number}} строки',
   rowCount_many: '{{count, number}} строк',
   rowCount_other: '{{count, number}} строки',
-  shownRowCount: 'Строк: {{shown, number}} из {{total, number}}',
+  shownRowCount: '{{shown, number}} из {{total, number}}',
   selectedCount: 'выбрано {{count, number}}',
   chooseLayer: 'Выбрать слой',
   search: 'Поиск по таблице',

@@ -4,10 +4,10 @@ import {FlatList, Pressable, StyleSheet, View} from 'react-native';
 import {getLanguage} from '../../../i18n';
 import type {Sign} from '../../../model/symbols';
 import {theme} from '../../../theme';
-import {Text} from '../../controls';
+import {Text, useFontScale} from '../../controls';
 import {SignSwatch} from './SignSwatch';
 
-const MIN_CELL_WIDTH = 108;
+const MIN_CELL_WIDTH = 120;
 const CELL_PADDING = 4;
 const CELL_BORDER_WIDTH = 2;
 const SWATCH_HEIGHT = 56;
@@ -23,7 +23,7 @@ interface SignGridProps {
 export function SignGrid({signs, selectedCode, onPick}: SignGridProps) {
   const {t} = useTranslation('cartography');
   const [width, setWidth] = useState(0);
-  const columnCount = Math.max(2, Math.floor(width / MIN_CELL_WIDTH));
+  const columnCount = Math.max(2, Math.floor(width / (MIN_CELL_WIDTH * useFontScale())));
   const cellWidth = Math.floor(width / columnCount);
   const language = getLanguage();
 

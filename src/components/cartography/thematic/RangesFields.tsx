@@ -14,6 +14,7 @@ import {
 import type {ClassificationMethod, RangesTheme, Theme} from '../../../model/thematicLayer';
 import {thematicStore} from '../../../stores/cartography/thematicStore';
 import {useStore} from '../../../stores/context/useStore';
+import {theme as appTheme} from '../../../theme';
 import {Banner, Column, NumberField, Row, SegmentedTabs, Stepper, useToast} from '../../controls';
 import {ClassList} from './ClassList';
 import {Histogram} from './Histogram';
@@ -139,6 +140,6 @@ export function RangesFields(props: RangesFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  bounds: {alignItems: 'flex-start'},
+  bounds: {rowGap: appTheme.spacing.sm, alignItems: 'flex-start'},
   bound: {flexBasis: '45%', flexGrow: 1},
 });

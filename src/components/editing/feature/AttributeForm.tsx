@@ -75,6 +75,7 @@ export function AttributeForm({draft, layer}: AttributeFormProps) {
         <>
           {isNew && (
             <Button
+              grow
               variant="secondary"
               label={t('form.saveAndNext')}
               disabled={isDisabled || save.working}

@@ -10,5 +10,5 @@ export function HitRow({
 }: {hit: FeatureHit} & Omit<ListRowProps, 'title' | 'subtitle'>) {
   const {t} = useTranslation('editing');
   const idText = t('feature.untitled', {id: hit.featureId});
-  return <ListRow {...row} title={hit.title ?? idText} value={hit.title ? idText : undefined} />;
+  return <ListRow {...row} title={hit.title ?? idText} subtitle={hit.title ? idText : undefined} />;
 }

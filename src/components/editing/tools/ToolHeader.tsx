@@ -26,7 +26,7 @@ const TITLE_KEYS = {
   split: 'actions.split',
   move: 'actions.move',
   duplicate: 'actions.duplicate',
-  vertices: 'feature.editVerticesLabel',
+  vertices: 'feature.editVertices',
 } as const;
 const ALL_LAYERS = '';
 

@@ -62,7 +62,7 @@ export function ControlPointList({
             <ListRow
               key={index}
               title={t('placement.point', {number: index + 1})}
-              subtitle={formatPosition([x, y], crs, coordinateFormat)}
+              subtitle={formatPosition([x, y], crs, coordinateFormat).replace('  ', '\n')}
               accessory={
                 residuals && (
                   <Tag
