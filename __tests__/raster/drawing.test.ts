@@ -234,6 +234,31 @@ describe('a frame in bands', () => {
     expect(new Set(reader.readBlocks.map(String)).size).toBe(reader.readBlocks.length);
   });
 
+  test('reads large blocks from the top down', async () => {
+    const grid = createGridReader(600, 600, getElevation);
+    const layer = await createLayer(grid, UTM, GRAY_STYLE);
+    const blockRows = [];
+    const level = {
+      ...grid.levels[0],
+      blockWidth: 1_000_000,
+      blockHeight: 2,
+      async readBlock(_column, row) {
+        blockRows.push(row);
+        return new Float32Array(600);
+      },
+    };
+
+    await listBands(
+      {...grid, levels: [level]},
+      layer,
+      createViewport(UTM, 409000, 6171000, 30, SIZE),
+      BAND_PIXEL_COUNT,
+    );
+
+    expect(blockRows.length).toBeGreaterThan(SIZE / 2);
+    expect(blockRows).toEqual([...blockRows].sort((first, second) => first - second));
+  });
+
   test('is one band when the raster is stored from the bottom up', async () => {
     const reader = createGridReader(600, 600, getElevation, {
       geoTransform: [400000, 30, 0, 6162000, 0, 30],

@@ -2,14 +2,15 @@ import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import type {RasterSize} from '../../model/raster/geoTransform';
 import {ByteLimitedCache} from './ByteLimitedCache';
 import type {RasterLevel, RasterReader, Samples} from './RasterReader';
-import {createSamples} from './samples';
+import {createSamples, getSampleSize} from './samples';
 import {subsampleBlock} from './subsampleBlock';
+import {TaskQueue} from './TaskQueue';
 
 const MAX_CACHED_BYTES = 96 * BYTES_PER_MEGABYTE;
 /** Enough blocks are decoded at a time to keep the codec workers busy while the file is read. */
 const MAX_CONCURRENT_BLOCK_COUNT = 1024;
 /** Of decoded blocks. Those that a format subsamples are never all in memory at their full size. */
-const MAX_CONCURRENT_BYTES = {whole: 12 * BYTES_PER_MEGABYTE, subsampled: 48 * BYTES_PER_MEGABYTE};
+const MAX_CONCURRENT_BYTES = {whole: 16 * BYTES_PER_MEGABYTE, subsampled: 64 * BYTES_PER_MEGABYTE};
 
 export interface PixelWindow extends RasterSize {
   left: number;
@@ -29,6 +30,7 @@ interface BlockSpan {
 const blockCache = new ByteLimitedCache<Samples>(MAX_CACHED_BYTES);
 /** Windows that are read at the same time share the blocks along their common edge. */
 const pendingBlocks = new Map<string, Promise<Samples>>();
+const queuesByLevel = new WeakMap<RasterLevel, {whole?: TaskQueue; subsampled?: TaskQueue}>();
 const levelIds = new WeakMap<RasterLevel, number>();
 let lastLevelId = 0;
 
@@ -36,6 +38,20 @@ function getLevelId(level: RasterLevel): number {
   const id = levelIds.get(level) ?? ++lastLevelId;
   levelIds.set(level, id);
   return id;
+}
+
+/**
+ * Windows that are read at the same time share a queue, so that the file is still read from the top
+ * down. A PNG would start again for every step upward.
+ */
+function getQueue(level: RasterLevel, layout: SampleLayout, step: number): TaskQueue {
+  const blockKind = step > 1 && level.readSubsampledBlock ? 'subsampled' : 'whole';
+  const blockBytes =
+    level.blockWidth * level.blockHeight * layout.bandCount * getSampleSize(layout.dataType);
+  const blockCount = Math.ceil(MAX_CONCURRENT_BYTES[blockKind] / blockBytes);
+  const queues = queuesByLevel.get(level) ?? {};
+  queuesByLevel.set(level, queues);
+  return (queues[blockKind] ??= new TaskQueue(Math.min(MAX_CONCURRENT_BLOCK_COUNT, blockCount)));
 }
 
 /** A cell of `step` pixels takes the pixel at its middle; the last cell may be narrower. */
@@ -137,24 +153,9 @@ export async function readWindow(
     level.blockWidth,
   );
   const rowSpans = listBlockSpans(window.top, window.height, step, level.height, level.blockHeight);
-  const blockCount = columnSpans.length * rowSpans.length;
-  let nextIndex = 0;
-  async function copyRemainingBlocks(): Promise<void> {
-    while (nextIndex < blockCount) {
-      const index = nextIndex++;
-      await copyBlock(
-        columnSpans[index % columnSpans.length],
-        rowSpans[Math.floor(index / columnSpans.length)],
-      );
-    }
-  }
-  const blockBytes = level.blockWidth * level.blockHeight * bandCount * output.BYTES_PER_ELEMENT;
-  const blockKind = step > 1 && level.readSubsampledBlock ? 'subsampled' : 'whole';
-  const concurrency = Math.min(
-    blockCount,
-    MAX_CONCURRENT_BLOCK_COUNT,
-    Math.ceil(MAX_CONCURRENT_BYTES[blockKind] / blockBytes),
+  const queue = getQueue(level, layout, step);
+  await Promise.all(
+    rowSpans.flatMap(rows => columnSpans.map(columns => queue.run(() => copyBlock(columns, rows)))),
   );
-  await Promise.all(Array.from({length: concurrency}, copyRemainingBlocks));
   return output;
 }

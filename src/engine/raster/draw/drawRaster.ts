@@ -16,8 +16,8 @@ import {applyHillshade} from './hillshade';
 import {createPixelSource} from './pixelSource';
 import {splitIntoBands, type FrameBand} from './splitIntoBands';
 
-/** The codec workers decode one band while the file is read for the next. */
-const READ_AHEAD_BAND_COUNT = 2;
+/** Keeps the codec workers busy while this worker reads the file and draws a band. */
+const READ_AHEAD_BAND_COUNT = 3;
 
 export interface DrawnBand {
   image: RgbaImage;
