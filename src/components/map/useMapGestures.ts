@@ -130,7 +130,7 @@ export function useMapGestures(
     return {...view.get(), ...layout.get()};
   };
 
-  const emit = (kind: TouchKind, screenPoint: Point) => {
+  const emitTouch = (kind: TouchKind, screenPoint: Point) => {
     'worklet';
     const geometry = getGeometry();
     const position = screenToMap(geometry, screenPoint);
@@ -158,16 +158,16 @@ export function useMapGestures(
       hasDragged.set(true);
       panMode.set(isTaken ? 'tool' : 'map');
       if (isTaken) {
-        emit('dragStart', touchOrigin.get());
+        emitTouch('dragStart', touchOrigin.get());
       }
     },
     onUpdate: event => {
       'worklet';
       if (panMode.get() === 'tool' && event.numberOfPointers > 1) {
-        emit('dragCancel', [event.x, event.y]);
+        emitTouch('dragCancel', [event.x, event.y]);
         panMode.set('map');
       } else if (panMode.get() === 'tool') {
-        emit('dragMove', [event.x, event.y]);
+        emitTouch('dragMove', [event.x, event.y]);
       } else {
         lastMoveTime.set(event.changeX || event.changeY ? Date.now() : lastMoveTime.get());
         move(panView(getGeometry(), event.changeX, event.changeY));
@@ -178,7 +178,7 @@ export function useMapGestures(
       const hasRested = Date.now() - lastMoveTime.get() > MAX_FLING_REST_MS;
       const speed = hasRested ? 0 : Math.hypot(event.velocityX, event.velocityY);
       if (panMode.get() === 'tool') {
-        emit(event.canceled ? 'dragCancel' : 'dragEnd', [event.x, event.y]);
+        emitTouch(event.canceled ? 'dragCancel' : 'dragEnd', [event.x, event.y]);
       } else if (speed >= MIN_FLING_DP_PER_SECOND && !hasPinched.get() && !event.canceled) {
         const seconds =
           FLING_SECONDS_AT_FINGER_SPEED * Math.min(1, MAX_FLING_DP_PER_SECOND / speed);
@@ -236,7 +236,7 @@ export function useMapGestures(
     onActivate: event => {
       'worklet';
       if (isStationary()) {
-        emit('tap', [event.x, event.y]);
+        emitTouch('tap', [event.x, event.y]);
       }
     },
   });
@@ -246,7 +246,7 @@ export function useMapGestures(
     onActivate: event => {
       'worklet';
       if (isStationary()) {
-        emit('longPress', [event.x, event.y]);
+        emitTouch('longPress', [event.x, event.y]);
       }
     },
   });
