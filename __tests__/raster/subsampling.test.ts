@@ -10,7 +10,7 @@ test.each([
   'zstd.tif',
   'lerc.tif',
   'planar.tif',
-  'rotated.tif',
+  'rawTiles.tif',
   'bilevelGroup4.tif',
 ])('the subsampled blocks of %s equal its whole blocks, subsampled', async fileName => {
   const reader = await openFiles(fileName);
@@ -29,6 +29,7 @@ test.each([
 test.each([
   ['deflate.tif', null],
   ['deflate.tif', 15],
+  ['rawTiles.tif', null],
   ['noiseLzw.tif', null],
 ])('the halved blocks of %s with no-data %s equal the raster, halved', async (fileName, noData) => {
   const reader = await openFiles(fileName);

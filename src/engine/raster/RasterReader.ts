@@ -43,7 +43,7 @@ export interface RasterLevel extends RasterSize {
   ): Promise<Samples>;
   /**
    * A fast path for pyramids, for blocks of an even width and height: equals `halveBlock` of
-   * `readBlock`, but only the result leaves the codec worker.
+   * `readBlock`, but keeps and copies only the result.
    */
   readHalvedBlock?(blockColumn: number, blockRow: number, rules: AveragingRules): Promise<Samples>;
 }

@@ -1,10 +1,11 @@
 import type {GeoTIFFImage} from 'geotiff';
 
-import type {ByteSource} from '../../io/ByteSource';
+import {reuseRangeBuffer, type ByteSource} from '../../io/ByteSource';
 import {runCodecTask} from '../../raster/pool/codecPool';
 import {halveBlock} from '../../raster/pyramid/halveRows';
 import type {AveragingRules, BlockSampling, RasterLevel, Samples} from '../../raster/RasterReader';
 import {createSamples, interleaveBands} from '../../raster/samples';
+import {ScratchBuffer} from '../../raster/ScratchBuffer';
 import {subsampleBlock} from '../../raster/subsampleBlock';
 import {readExactly} from '../common/binary';
 import {createDamagedError, createTruncatedError} from '../common/errors';
@@ -16,6 +17,8 @@ import {COMPRESSION, getRowBytes, PHOTOMETRIC, type TiffLayout} from './tiffLayo
 
 /** An uncompressed image in a single strip is read this many rows at a time. */
 const SPLIT_STRIP_HEIGHT = 16;
+
+const scratchBuffer = new ScratchBuffer();
 
 interface BlockTable {
   blockHeight: number;
@@ -105,13 +108,23 @@ export async function createTiffLevel(
   }
   const codec = await chooseBlockCodec(image, layout);
 
+  const scanSource = reuseRangeBuffer(source);
+
   function countRows(row: number): number {
     return image.isTiled ? blockHeight : Math.min(blockHeight, height - row * blockHeight);
   }
 
-  function readStoredBytes(index: number): Uint8Array {
-    const stored = readExactly(source, offsets[index], byteCounts[index]);
+  function readStoredBytes(index: number, from = source): Uint8Array {
+    const stored = readExactly(from, offsets[index], byteCounts[index]);
     return layout.hasReversedBits ? stored.map(reverseBits) : stored;
+  }
+
+  /** Reads an uncompressed block without garbage. The next call overwrites the result. */
+  function readTemporaryBlock(index: number, rowCount: number): Samples {
+    const stored = readStoredBytes(index, scanSource);
+    const bytes = scratchBuffer.getBytes(stored.length);
+    bytes.set(stored);
+    return decodeStoredBlock(bytes, layout, rowCount);
   }
 
   async function readPlane(
@@ -125,12 +138,13 @@ export async function createTiffLevel(
         : blockWidth * rowCount;
       return createSamples(dataType, pixelCount * bandsPerBlock).fill(noData ?? 0);
     }
-    const bytes = readStoredBytes(index);
     if (!codec) {
-      const samples = decodeStoredBlock(bytes, layout, rowCount);
       const sampleLayout = {bandCount: bandsPerBlock, dataType};
-      return sampling ? subsampleBlock(samples, blockWidth, sampleLayout, sampling) : samples;
+      return sampling
+        ? subsampleBlock(readTemporaryBlock(index, rowCount), blockWidth, sampleLayout, sampling)
+        : decodeStoredBlock(readStoredBytes(index), layout, rowCount);
     }
+    const bytes = readStoredBytes(index);
     return sampling
       ? runCodecTask('subsampleTiffBlock', bytes, {codec, layout, rowCount, sampling})
       : runCodecTask('decodeTiffBlock', bytes, {codec, layout, rowCount});
@@ -158,8 +172,11 @@ export async function createTiffLevel(
       width: Math.min(blockWidth, width - column * blockWidth),
       height: Math.min(blockHeight, height - row * blockHeight),
     };
-    if (!codec || byteCounts[index] === 0) {
+    if (byteCounts[index] === 0) {
       return halveBlock(await readBlock(column, row), blockWidth, size, rules);
+    }
+    if (!codec) {
+      return halveBlock(readTemporaryBlock(index, countRows(row)), blockWidth, size, rules);
     }
     const options = {codec, layout, rowCount: countRows(row), size, rules};
     return runCodecTask('halveTiffBlock', readStoredBytes(index), options);
@@ -177,6 +194,6 @@ export async function createTiffLevel(
     blockHeight,
     readBlock,
     readSubsampledBlock: readBlock,
-    readHalvedBlock: codec && isHalvable ? readHalvedBlock : undefined,
+    readHalvedBlock: isHalvable ? readHalvedBlock : undefined,
   };
 }
