@@ -11,7 +11,7 @@ from osgeo import gdal, osr
 gdal.UseExceptions()
 
 GRID_SIZE = 892
-POINT_GRID_SIZE = 1414
+POINT_GRID_SIZE = 1000
 VERTEX_COUNT = 36
 CELL_METERS = 40
 IMAGE_PIXELS = 12_900

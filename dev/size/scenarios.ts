@@ -27,7 +27,7 @@ const [WEST, SOUTH] = [400_000, 6_150_000];
 const CLOSE_BOUNDS: Bounds = [420_000, 6_170_000, 420_800, 6_170_800];
 const CLOSE_AREA_SQL = `ST_GeomFromText('POLYGON((420000 6170000, 420800 6170000, 420800 6170800, 420000 6170800, 420000 6170000))', 32637)`;
 const PARCELS = {table: 'parcels', count: 892 ** 2, closeCount: 20 ** 2, center: 20};
-const POINTS = {table: 'points', count: 1414 ** 2, closeCount: 31 ** 2, center: 35_680 / 1414 / 2};
+const POINTS = {table: 'points', count: 1000 ** 2, closeCount: 22 ** 2, center: 17.84};
 
 /** `center` is the distance of the first feature from the west and the south edge, in meters. */
 type VectorDataset = typeof PARCELS;
