@@ -5,6 +5,7 @@ import {PARCEL_CENTER} from '../preview/demoWorkspace';
 import type {ScreenshotScenarios} from '../screenshotScenario';
 
 const PARCEL_SCALE = 0.35;
+const MIN_FULL_MAP_HEIGHT = 340;
 
 async function openParcels(app: AppDriver): Promise<void> {
   await app.run(openSampleWorkspace, {datasets: ['parcels', 'buildings', 'streets']});
@@ -13,11 +14,12 @@ async function openParcels(app: AppDriver): Promise<void> {
   await app.waitForIdle();
 }
 
-/** Offsets are in dp from the crosshair. */
+/** Offsets are in dp from the crosshair; a low map compresses them vertically. */
 async function tapMap(app: AppDriver, ...offsets: [number, number][]): Promise<void> {
-  const {x, y} = await app.getCenter(app.getTranslator('map')('canvas'));
+  const {x, y, width, height} = await app.getBounds(app.getTranslator('map')('canvas'));
+  const verticalScale = Math.min(1, height / MIN_FULL_MAP_HEIGHT);
   for (const [deltaX, deltaY] of offsets) {
-    await app.touch.tap({x: x + deltaX, y: y + deltaY});
+    await app.touch.tap({x: x + width / 2 + deltaX, y: y + height / 2 + deltaY * verticalScale});
   }
 }
 

@@ -85,7 +85,7 @@ export const scenarios: ScreenshotScenarios = {
       await capture('labels-wfs');
       await app.tap(common('save'));
       await openTile('table');
-      await app.waitFor('land_use');
+      await app.waitFor('50:57:0030001:1');
       await capture('table-wfs');
     }),
 

@@ -12,7 +12,7 @@ const AIMING_DRAGS = [
   {x: 0, y: -80},
   {x: 100, y: 0},
 ];
-const SCAN_SIZE = 200;
+const SCAN_SIZE = 150;
 
 export const scenarios: ScreenshotScenarios = {
   async grid(app, capture) {

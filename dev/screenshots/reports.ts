@@ -15,6 +15,11 @@ export const scenarios: ScreenshotScenarios = {
     await createReport(app);
     await capture('reports-editor-default');
 
+    await app.tap(tCommon('more'));
+    await app.tap(t('pageSetup'));
+    await capture('reports-page-setup');
+    await app.pressBack();
+
     await app.tap(getFrameLabel(app, 'map'));
     if (['phone', 'smallPhone'].includes(app.options.device)) {
       await app.tap(t('properties'));

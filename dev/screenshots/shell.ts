@@ -65,8 +65,9 @@ export const scenarios: ScreenshotScenarios = {
     await app.run(createEmptyWorkspaces, [t('workspaces.namePlaceholder')]);
     await app.run(loadDemoWorkspace);
     await showLayers(app);
-    await capture('layers-filled');
     const [{name}] = await app.run(getLayers);
+    await app.waitFor(common('actionsFor', {name}));
+    await capture('layers-filled');
     await app.tap(common('actionsFor', {name}));
     await capture('layers-menu');
     await app.tap(t('layers.properties'));

@@ -99,7 +99,7 @@ async function writeScreenshots(): Promise<void> {
   const queue = devices.flatMap(device =>
     languages.flatMap(language => scenarios.map(scenario => ({device, language, scenario}))),
   );
-  await buildPreview();
+  await buildPreview('production');
   const browser = await launchChromium();
 
   async function drainQueue(): Promise<void> {

@@ -120,7 +120,7 @@ async function printPlan(app: AppDriver): Promise<void> {
   await createReport(app);
   await app.tap(getFrameLabel(app, 'map'));
   await app.tap('Настройки рамки');
-  await app.type('Масштаб, 1 к', '2000');
+  await app.type('Масштаб 1:', '2000');
   await waitUntil(async () =>
     expect((await app.run(getReportFrames)).find(frame => frame.type === 'map')).toMatchObject({
       props: {extent: {denominator: 2000}},

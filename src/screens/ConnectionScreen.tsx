@@ -157,6 +157,7 @@ export function ConnectionScreen({route}: ScreenProps<'Connection'>) {
 
 const styles = StyleSheet.create({
   outcome: {
+    paddingBottom: theme.spacing.sm,
     width: '100%',
     maxWidth: theme.sizes.maxContentWidth,
     alignSelf: 'center',

@@ -10,7 +10,7 @@ import {legendStore} from '../../stores/cartography/legendStore';
 import {useStore} from '../../stores/context/useStore';
 import {workspaceStore} from '../../stores/workspace/workspaceStore';
 import {theme} from '../../theme';
-import {Icon, Text} from '../controls';
+import {Icon, Text, useKeyboardVisible} from '../controls';
 import {LegendBlock} from './legend/LegendBlock';
 
 /** Of the window's height. */
@@ -26,7 +26,8 @@ export function MapLegend() {
   const legends = listLegends(layers, legendTexts).sort(
     (first, second) => Number(second.entries.length > 0) - Number(first.entries.length > 0),
   );
-  if (legends.length === 0) {
+  const isKeyboardVisible = useKeyboardVisible();
+  if (legends.length === 0 || isKeyboardVisible) {
     return null;
   }
   return (

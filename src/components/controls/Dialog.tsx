@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {theme} from '../../theme';
 import {Backdrop} from './Backdrop';
 import {Overlay, useOverlayProgress} from './Overlay';
+import {ScrollArea} from './ScrollArea';
 import {Text} from './Text';
 import {useBackHandler} from './useBackHandler';
 
@@ -36,14 +37,14 @@ function DialogPanel({
     <View style={[styles.container, {paddingTop: top + theme.spacing.lg}]}>
       <Backdrop progress={progress} onPress={() => closeOnBackdrop && onClose()} />
       <Animated.View role="alertdialog" aria-label={title} style={[styles.panel, appearStyle]}>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <ScrollArea style={styles.scroll} contentStyle={styles.content}>
           <Text role="heading" variant="heading">
             {title}
           </Text>
           {message ? <Text color="textSecondary">{message}</Text> : null}
           {children}
           <View style={styles.buttons}>{buttons}</View>
-        </ScrollView>
+        </ScrollArea>
       </Animated.View>
     </View>
   );
@@ -70,6 +71,7 @@ const styles = StyleSheet.create({
     borderRadius: theme.radii.sheet,
     borderWidth: 1,
   },
+  scroll: {flexShrink: 1},
   content: {padding: 20, gap: theme.spacing.md},
   buttons: {
     flexDirection: 'row',

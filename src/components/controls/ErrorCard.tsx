@@ -1,11 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type {ReactNode} from 'react';
+import {useContext, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {describeError} from '../../i18n';
 import {theme} from '../../theme';
 import {Button} from './Button';
 import {Icon} from './Icon';
+import {ScrollContext} from './ScrollArea';
 import {Text} from './Text';
 
 interface ErrorCardProps {
@@ -18,12 +19,23 @@ interface ErrorCardProps {
 
 export function ErrorCard({error, onRetry, children}: ErrorCardProps) {
   const {t} = useTranslation();
+  const scroll = useContext(ScrollContext);
+  const cardRef = useRef<View>(null);
+  const revealedCard = useRef<View | null>(null);
   if (error === null || error === undefined) {
     return null;
   }
+
+  function revealOnce(): void {
+    if (revealedCard.current !== cardRef.current) {
+      revealedCard.current = cardRef.current;
+      scroll?.revealView(cardRef.current);
+    }
+  }
+
   const {title, body} = describeError(error);
   return (
-    <View role="alert" style={styles.card}>
+    <View ref={cardRef} role="alert" onLayout={revealOnce} style={styles.card}>
       <View style={styles.heading}>
         <Icon icon={CircleAlert} color="error" />
         <Text variant="button" color="error" style={styles.title}>

@@ -1,7 +1,7 @@
 import {useContext, useEffect, useRef, type ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {theme} from '../../theme';
-import {FocusedFieldContext} from './ScrollArea';
+import {ScrollContext} from './ScrollArea';
 import {Text} from './Text';
 
 export interface FieldFrameProps {
@@ -25,14 +25,14 @@ export function FieldFrame({
   children,
 }: FieldFrameProps & {focused?: boolean; children: ReactNode}) {
   const frameRef = useRef<View>(null);
-  const setFocusedField = useContext(FocusedFieldContext);
+  const scroll = useContext(ScrollContext);
   useEffect(() => {
     if (!focused) {
       return undefined;
     }
-    setFocusedField(frameRef.current);
-    return () => setFocusedField(null);
-  }, [focused, setFocusedField]);
+    scroll?.setFocusedField(frameRef.current);
+    return () => scroll?.setFocusedField(null);
+  }, [focused, scroll]);
 
   return (
     <View ref={frameRef} collapsable={false} style={[styles.frame, style]}>

@@ -1,11 +1,18 @@
-import {createContext, useCallback, useRef, useState, type ReactNode} from 'react';
+import {createContext, useCallback, useMemo, useRef, useState, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {theme} from '../../theme';
 
-const FIELD_MARGIN = theme.spacing.sm;
+const VIEW_MARGIN = theme.spacing.sm;
 
-/** Tells the nearest `ScrollArea` which field to keep in view; null when it loses the focus. */
-export const FocusedFieldContext = createContext<(field: View | null) => void>(() => {});
+interface ScrollControl {
+  /** Keeps `field` in view until it is called with null. */
+  setFocusedField(field: View | null): void;
+  /** Scrolls to `view` once, unless that could hide a focused field. */
+  revealView(view: View | null): void;
+}
+
+/** The nearest `ScrollArea`. */
+export const ScrollContext = createContext<ScrollControl | null>(null);
 
 interface ScrollAreaProps {
   style?: StyleProp<ViewStyle>;
@@ -15,7 +22,7 @@ interface ScrollAreaProps {
   children?: ReactNode;
 }
 
-/** Scrolls a form. The focused field stays in view, with its label and its error. */
+/** Scrolls a form. The focused field stays in view with its error, and a new error card is shown. */
 export function ScrollArea({style, contentStyle, isAboveFooter, children}: ScrollAreaProps) {
   const areaRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
@@ -24,19 +31,28 @@ export function ScrollArea({style, contentStyle, isAboveFooter, children}: Scrol
   const [areaHeight, setAreaHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
 
-  const revealField = useCallback((field: View | null) => {
-    focusedField.current = field;
+  const scrollToView = useCallback((view: View | null, canScrollUp = false) => {
     areaRef.current?.measureInWindow((_areaLeft, areaTop, _areaWidth, visibleHeight) =>
-      field?.measureInWindow((_left, top, _width, height) => {
+      view?.measureInWindow((_left, top, _width, height) => {
         const spaceAbove = top - areaTop;
-        const hiddenHeight = spaceAbove + height + FIELD_MARGIN - visibleHeight;
+        const hiddenHeight = Math.max(0, spaceAbove + height + VIEW_MARGIN - visibleHeight);
         const distance = Math.min(hiddenHeight, spaceAbove);
-        if (distance > 0) {
+        if (distance > 0 || (distance < 0 && canScrollUp)) {
           scrollRef.current?.scrollTo({y: scrollOffset.current + distance, animated: false});
         }
       }),
     );
   }, []);
+  const control = useMemo<ScrollControl>(
+    () => ({
+      setFocusedField(field) {
+        focusedField.current = field;
+        scrollToView(field);
+      },
+      revealView: view => scrollToView(focusedField.current ? null : view, true),
+    }),
+    [scrollToView],
+  );
 
   const hasLine = isAboveFooter && areaHeight > 0 && contentHeight > areaHeight + 1;
   return (
@@ -51,14 +67,14 @@ export function ScrollArea({style, contentStyle, isAboveFooter, children}: Scrol
         }}
         onLayout={({nativeEvent}) => {
           setAreaHeight(nativeEvent.layout.height);
-          revealField(focusedField.current);
+          scrollToView(focusedField.current);
         }}
         onContentSizeChange={(_width, height) => {
           setContentHeight(height);
-          revealField(focusedField.current);
+          scrollToView(focusedField.current);
         }}
       >
-        <FocusedFieldContext value={revealField}>{children}</FocusedFieldContext>
+        <ScrollContext value={control}>{children}</ScrollContext>
       </ScrollView>
       {hasLine && <View style={styles.line} />}
     </View>

@@ -42,5 +42,5 @@ export {useAsyncAction, type ActionControl, type AsyncAction} from './useAsyncAc
 export {BackButtonContext, useBackHandler} from './useBackHandler';
 export {useDiscardGuard} from './useDiscardGuard';
 export {useFontScale, useIsNarrow, useIsTablet, useIsWide} from './useIsTablet';
-export {useBottomInset, useKeyboardVisible} from './useKeyboardVisible';
+export {useBottomInset, useIsCramped, useKeyboardVisible} from './useKeyboardVisible';
 export {useLatestResult, type LatestResult} from './useLatestResult';

@@ -22,6 +22,7 @@ import {
   SearchField,
   Text,
   useBackHandler,
+  useIsCramped,
   useIsTablet,
   useLatestResult,
   useToast,
@@ -37,6 +38,7 @@ export function PlaceSearch({mapCrs}: {mapCrs: Crs}) {
   const panTo = useStore(mapViewStore, state => state.panTo);
   const readoutCrs = useStore(mapViewStore, state => state.readoutCrs ?? mapCrs);
   const coordinateFormat = useStore(settingsStore, state => state.coordinateFormat);
+  const isCramped = useIsCramped();
   const isTablet = useIsTablet();
   const isDockOpen = useStore(layoutStore, state => state.isDockOpen) && isTablet;
   const toggleDock = useStore(layoutStore, state => state.toggleDock);
@@ -104,7 +106,7 @@ export function PlaceSearch({mapCrs}: {mapCrs: Crs}) {
               </Text>
             )}
           </ScrollView>
-          {isPlaceQuery && results.length > 0 && (
+          {isPlaceQuery && results.length > 0 && !isCramped && (
             <Text variant="tiny" color="textTertiary" style={styles.credit}>
               {t('search.credit')}
             </Text>

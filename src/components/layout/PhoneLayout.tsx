@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from '../../stores/context/useStore';
 import {layoutStore} from '../../stores/shell/layoutStore';
 import {theme} from '../../theme';
-import {SafeFrame, useBackHandler, useIsWide, useKeyboardVisible} from '../controls';
+import {SafeFrame, useBackHandler, useIsCramped, useIsWide, useKeyboardVisible} from '../controls';
 import {LayersSection} from '../layers/LayersSection';
 import {MapSection} from '../map/MapSection';
 import {MapStatusLine} from '../map/MapStatusLine';
@@ -21,6 +21,7 @@ export function PhoneLayout() {
   const showSection = useStore(layoutStore, state => state.showSection);
   const isToolShown = useStore(layoutStore, state => state.isMapToolActive) && section === 'map';
   const isLandscape = useIsWide();
+  const isCramped = useIsCramped();
   const hasSectionBar = !useKeyboardVisible() && !isToolShown;
   const isTableShown = section === 'table';
   const isMapCovered = section !== 'map' && !isTableShown;
@@ -38,7 +39,7 @@ export function PhoneLayout() {
             <MapAboveTable isTableVisible={isTableShown} isLandscape={isLandscape}>
               <MapSection compact={isTableShown} />
             </MapAboveTable>
-            {!isTableShown && !isToolShown && <MapStatusLine />}
+            {!isTableShown && !isToolShown && !isCramped && <MapStatusLine />}
           </View>
           <RetainedView visible={section === 'layers'} style={styles.cover} onBack={showMap}>
             <LayersSection onBack={showMap} />

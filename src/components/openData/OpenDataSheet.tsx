@@ -4,7 +4,7 @@ import {useStore} from '../../stores/context/useStore';
 import {layoutStore} from '../../stores/shell/layoutStore';
 import {settingsStore, SOURCE_TYPES, type SourceType} from '../../stores/shell/settingsStore';
 import {importStore} from '../../stores/workspace/importStore';
-import {SegmentedTabs, Sheet} from '../controls';
+import {SegmentedTabs, Sheet, useIsCramped} from '../controls';
 import {DatabaseTab} from '../online/DatabaseTab';
 import {TilesTab} from '../online/TilesTab';
 import {WfsTab} from '../online/WfsTab';
@@ -26,6 +26,7 @@ export function OpenDataSheet() {
   const hasQuestion = useStore(importStore, state => state.question !== null);
   const cancelImport = useStore(importStore, state => state.cancel);
   const clearFailures = useStore(importStore, state => state.clearFailures);
+  const isCramped = useIsCramped();
   const tab = hasQuestion ? 'file' : openDataTab;
   const directory = useStore(settingsStore, state => tab && state.defaultDirectories[tab]);
   if (!tab) {
@@ -52,7 +53,8 @@ export function OpenDataSheet() {
       scroll={false}
       onClose={closeSheet}
       top={
-        !hasQuestion && (
+        !hasQuestion &&
+        !isCramped && (
           <SegmentedTabs
             label={t('openData.title')}
             options={SOURCE_TYPES.map(value => ({value, label: t(`openData.tabs.${value}`)}))}

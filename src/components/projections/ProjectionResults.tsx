@@ -9,7 +9,15 @@ import type {ProjectionQuery} from '../../model/protocol/projections';
 import {useStore} from '../../stores/context/useStore';
 import {projectionsStore} from '../../stores/projections/projectionsStore';
 import {theme} from '../../theme';
-import {EmptyState, ErrorCard, ListRow, LoadingView, Text, useLatestResult} from '../controls';
+import {
+  EmptyState,
+  ErrorCard,
+  ListRow,
+  LoadingView,
+  ScreenBody,
+  Text,
+  useLatestResult,
+} from '../controls';
 import {CardList} from './CardList';
 
 const PAGE_SIZE = 100;
@@ -43,14 +51,18 @@ export function ProjectionResults({text, category, onSelect}: ProjectionResultsP
     return <LoadingView />;
   }
   if (value.totalCount === 0) {
-    return value.text === '' ? (
-      <EmptyState
-        icon={Globe}
-        title={t('noUserProjections')}
-        message={t('noUserProjectionsHint')}
-      />
-    ) : (
-      <EmptyState icon={SearchX} title={t('nothingFound')} message={t('nothingFoundHint')} />
+    return (
+      <ScreenBody>
+        {value.text === '' ? (
+          <EmptyState
+            icon={Globe}
+            title={t('noUserProjections')}
+            message={t('noUserProjectionsHint')}
+          />
+        ) : (
+          <EmptyState icon={SearchX} title={t('nothingFound')} message={t('nothingFoundHint')} />
+        )}
+      </ScreenBody>
     );
   }
   const hasMore = isCurrent && value.entries.length < value.totalCount;

@@ -121,7 +121,13 @@ export function ReportWorkbench({report, onDelete}: {report: Report; onDelete():
               )}
             </ScreenBody>
           )}
-          <Column style={[styles.footer, isTyping && styles.hidden]}>
+          <Column
+            style={[
+              styles.footer,
+              (showsProperties || isWide) && styles.underPanel,
+              isTyping && styles.hidden,
+            ]}
+          >
             <ErrorCard error={editor.saveError} onRetry={editor.retrySave} />
             <ErrorCard error={exporter.error} />
             <ProgressCard
@@ -186,5 +192,6 @@ const styles = StyleSheet.create({
   sidePanel: {width: SIDE_PANEL_WIDTH, borderLeftWidth: 1, borderColor: theme.colors.border},
   openPanel: {flex: 1.4},
   typingPanel: {flex: 4},
+  underPanel: {borderTopWidth: 1, borderColor: theme.colors.border},
   footer: {paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.md},
 });

@@ -9,10 +9,10 @@ import {
   useState,
   type Ref,
 } from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {theme} from '../../theme';
-import {DeferredMount, ErrorCard, ScreenBody} from '../controls';
+import {DeferredMount, ErrorCard, ScreenBody, useFontScale} from '../controls';
 import {FastScroller} from './grid/FastScroller';
 import {GridHeader} from './grid/GridHeader';
 import {
@@ -66,7 +66,7 @@ export function DataGrid({
   isRowSelected,
   ...rowHandlers
 }: DataGridProps) {
-  const fontScale = Math.min(useWindowDimensions().fontScale, theme.maxFontScale);
+  const fontScale = useFontScale();
   const [viewportWidth, setViewportWidth] = useState(0);
   const [bandIndex, setBandIndex] = useState(0);
   const list = useRef<FlashListRef<number>>(null);

@@ -88,7 +88,7 @@ export const messages: Translation<typeof english.messages> = {
     collinear: 'Точки совпадают или лежат на одной прямой. Добавьте точку в стороне от неё.',
     exact: 'Готово. Начиная с четвёртой точки видна невязка каждой.',
     meanError: 'Средняя невязка {{error}} пикс.',
-    addPoint: 'Точка',
+    addPoint: 'Добавить',
     typePoint: 'Ввести координаты',
     point: 'Точка {{number}}',
     residual: '{{error}} пикс.',

@@ -181,6 +181,6 @@ const styles = StyleSheet.create({
   panes: {flex: 1, gap: theme.spacing.xs},
   // Fixed, so that adding a point does not resize the panes.
   bottomList: {flexGrow: 0, height: '28%'},
-  sideList: {flexGrow: 0, width: '32%'},
+  sideList: {flexGrow: 0, width: '32%', minWidth: 300},
   listContent: {padding: theme.spacing.lg, paddingBottom: theme.spacing.sm, gap: theme.spacing.sm},
 });
