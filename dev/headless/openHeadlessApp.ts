@@ -25,6 +25,7 @@ export class HeadlessApp<Browser extends WebViewBrowser = ChromiumBrowser> {
   services!: NodeServices;
   enginePage!: WebViewOf<Browser>;
   readonly dataDirectory: string;
+  private pageReplacement = Promise.resolve();
   private readonly temporaryDirectory = mkdtempSync(path.join(os.tmpdir(), 'mensula-'));
 
   constructor(readonly browser: Browser, private readonly options: HeadlessOptions) {
@@ -39,6 +40,9 @@ export class HeadlessApp<Browser extends WebViewBrowser = ChromiumBrowser> {
     this.options.prepareServices?.(this.services);
     const services: AppServices = {...this.services, WebView: () => null, BaseMap: null};
     this.context = createAppContext(services);
+    this.context.engineClient.setPageReplacer(() => {
+      this.pageReplacement = this.enginePage.close().then(() => this.loadEnginePage());
+    });
     await Promise.all([this.loadEnginePage(), this.context.getState(workspaceListStore).load()]);
   }
 
@@ -72,6 +76,7 @@ export class HeadlessApp<Browser extends WebViewBrowser = ChromiumBrowser> {
     await this.context.getState(workspaceListStore).close();
     this.context.engineClient.setWorkspace(null);
     await this.context.catalog.close();
+    await this.pageReplacement;
     await this.enginePage.close();
   }
 

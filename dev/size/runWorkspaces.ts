@@ -15,7 +15,7 @@ const WORKSPACE_COUNT = 50;
 const WORKSPACES_PER_STEP = 10;
 /** A browser returns the memory of stopped workers to the system only after a pause. */
 const REST_MS = 5000;
-/** From the first step to the last. One worker left behind takes more than the first figure. */
+/** From the first step to the last. */
 const MAX_ENGINE_GROWTH_MEGABYTES = 20;
 const MAX_APP_HEAP_GROWTH_MEGABYTES = 2;
 
@@ -37,14 +37,17 @@ async function measureMemoryAtRest(): Promise<{engine: number; appHeap: number}>
 
 /** Opens and closes workspaces, and checks that they leave no memory behind. */
 export async function runWorkspaces(run: ScenarioRun): Promise<void> {
-  const uses = [];
+  const uses: {engine: number; appHeap: number}[] = [];
   for (let first = 1; first <= WORKSPACE_COUNT; first += WORKSPACES_PER_STEP) {
-    await run.measureStep(`${first} to ${first + WORKSPACES_PER_STEP - 1}`, async () => {
-      for (let number = first; number < first + WORKSPACES_PER_STEP; number++) {
+    const last = first + WORKSPACES_PER_STEP - 1;
+    await run.measureStep(`${first} to ${last}`, async () => {
+      for (let number = first; number < last; number++) {
         await openAndCloseWorkspace(run, `Workspace ${number}`);
       }
+      // Closing the last one replaces WebKit's page, so its memory is at its highest now.
+      uses.push(await measureMemoryAtRest());
+      await openAndCloseWorkspace(run, `Workspace ${last}`);
     });
-    uses.push(await measureMemoryAtRest());
   }
   const [firstUse, lastUse] = [uses[0], uses[uses.length - 1]];
   assert.ok(lastUse.engine - firstUse.engine <= MAX_ENGINE_GROWTH_MEGABYTES, 'the engine grew');

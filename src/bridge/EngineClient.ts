@@ -25,6 +25,9 @@ export interface Engine {
   subscribeToRestart(listener: () => void): () => void;
 }
 
+/** WebKit's process keeps about 1.5 MB for each workspace whose workers have been stopped. */
+export const MAX_WORKSPACES_PER_WEBKIT_PAGE = 10;
+
 const EMPTY_STATE: EngineState = {layers: [], mapProjection: null, selection: {}, changeLog: []};
 
 /** The app's end of the bridge. Calls wait until the page is ready. */
@@ -33,6 +36,8 @@ export class EngineClient implements Engine {
   private isPageReady = false;
   private hasStopped = false;
   private lastRequestId = 0;
+  private closedWorkspaceCount = 0;
+  private replacePage: (() => void) | null = null;
   private installation: Promise<string> | null = null;
   private getState = () => EMPTY_STATE;
   private readonly lanes = new Map<Lane, LaneClient>();
@@ -108,6 +113,14 @@ export class EngineClient implements Engine {
   setWorkspace(getState: (() => EngineState) | null): void {
     this.lanes.forEach(lane => lane.reset(createCancellation()));
     this.getState = getState ?? (() => EMPTY_STATE);
+    if (!getState && this.isPageReady && this.files.isLoadedByWebKit) {
+      this.countClosedWorkspace();
+    }
+  }
+
+  /** `replacePage` unmounts the page and mounts a new one. Calls wait until that is ready. */
+  setPageReplacer(replacePage: (() => void) | null): void {
+    this.replacePage = replacePage;
   }
 
   /** Starts a worker ahead of its first request. */
@@ -156,6 +169,13 @@ export class EngineClient implements Engine {
     this.isPageReady = false;
     this.hasStopped = true;
     this.lanes.forEach(lane => lane.reset(error));
+  }
+
+  private countClosedWorkspace(): void {
+    if (++this.closedWorkspaceCount % MAX_WORKSPACES_PER_WEBKIT_PAGE === 0 && this.replacePage) {
+      this.isPageReady = false;
+      this.replacePage();
+    }
   }
 
   private notifyRestart(): void {

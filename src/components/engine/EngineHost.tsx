@@ -10,6 +10,7 @@ const INSTALL_RETRY_DELAY_MS = 5000;
 export function EngineHost() {
   const {engineClient, services} = useAppContext();
   const [attempt, setAttempt] = useState(0);
+  const [pageNumber, setPageNumber] = useState(0);
   const [url, setUrl] = useState<string | null>(null);
 
   useEffect(() => {
@@ -27,6 +28,11 @@ export function EngineHost() {
   // The client outlives this component, and holds new calls until the next page is ready.
   useEffect(() => () => engineClient.handlePageFailure(), [engineClient]);
 
+  useEffect(() => {
+    engineClient.setPageReplacer(() => setPageNumber(number => number + 1));
+    return () => engineClient.setPageReplacer(null);
+  }, [engineClient]);
+
   function restartPage() {
     engineClient.handlePageFailure();
     setUrl(null);
@@ -37,6 +43,7 @@ export function EngineHost() {
     <View style={styles.host} aria-hidden>
       {url && (
         <services.WebView
+          key={pageNumber}
           ref={page => engineClient.setPage(page)}
           url={url}
           style={styles.page}

@@ -1,26 +1,36 @@
 import {AppError, getErrorMessage} from '../../model/errors/AppError';
 import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import {compressArchive, decompressArchive} from '../../model/protocol/archive';
-import type {ByteSource} from '../io/ByteSource';
+import {reuseRangeBuffer, type ByteSource} from '../io/ByteSource';
+import {releaseBytes} from '../io/releaseBytes';
 import {handle, type EngineContext} from '../runtime/EngineContext';
 import {MAX_CHUNK_BYTES} from '../runtime/FileWriter';
 
 /** Deflate expands at most 1,032 times, which bounds what one step unpacks. */
 const READ_STEP_BYTES = BYTES_PER_MEGABYTE / 8;
 
-function streamFile(source: ByteSource, context: EngineContext): ReadableStream<BufferSource> {
-  let offset = 0;
-  return new ReadableStream({
-    pull(controller) {
-      if (offset >= source.size) {
-        controller.close();
-        return;
-      }
-      controller.enqueue(source.readRange(offset, READ_STEP_BYTES) as Uint8Array<ArrayBuffer>);
-      context.reportProgress(offset / source.size);
-      offset += READ_STEP_BYTES;
-    },
-  });
+async function feedStream(
+  source: ByteSource,
+  writer: WritableStreamDefaultWriter<BufferSource>,
+  context: EngineContext,
+): Promise<void> {
+  const file = reuseRangeBuffer(source);
+  for (let offset = 0; offset < file.size; offset += READ_STEP_BYTES) {
+    await writer.write(file.readRange(offset, READ_STEP_BYTES) as BufferSource);
+    context.reportProgress(offset / file.size);
+  }
+  await writer.close();
+}
+
+/** Returns what `transform` makes of the file. A failure to read the file fails the result. */
+function transformFile(
+  source: ByteSource,
+  transform: CompressionStream | DecompressionStream,
+  context: EngineContext,
+): ReadableStream<Uint8Array> {
+  const writer = transform.writable.getWriter();
+  Promise.allSettled([feedStream(source, writer, context).catch(error => writer.abort(error))]);
+  return transform.readable;
 }
 
 /**
@@ -42,27 +52,24 @@ async function* readLargeChunks(stream: ReadableStream<Uint8Array>): AsyncGenera
         length = 0;
       }
     }
+    if (step.value.length === step.value.buffer.byteLength) {
+      releaseBytes(step.value);
+    }
   }
   yield chunk.subarray(0, length);
 }
 
 export const archiveHandlers = [
   handle(compressArchive, async ({file, outputPath}, context) => {
-    const stream = streamFile(context.openFile(file), context);
-    await context.writeFile(
-      outputPath,
-      readLargeChunks(stream.pipeThrough(new CompressionStream('gzip'))),
-    );
+    const stream = transformFile(context.openFile(file), new CompressionStream('gzip'), context);
+    await context.writeFile(outputPath, readLargeChunks(stream));
     return null;
   }),
 
   handle(decompressArchive, async ({file, outputPath}, context) => {
-    const stream = streamFile(context.openFile(file), context);
+    const stream = transformFile(context.openFile(file), new DecompressionStream('gzip'), context);
     try {
-      await context.writeFile(
-        outputPath,
-        readLargeChunks(stream.pipeThrough(new DecompressionStream('gzip'))),
-      );
+      await context.writeFile(outputPath, readLargeChunks(stream));
     } catch (error) {
       throw error instanceof AppError
         ? error
