@@ -51,9 +51,9 @@ describe('the mensula module', () => {
   test('Run twice runs a script once', async () => {
     const code = 'for well in wells:\n    well["depth"] += 1\nmensula.commit()';
 
-    await Promise.all([run(code), run(code)]);
+    await Promise.all([runCode(code), runCode(code)]);
 
-    expect(await select('SELECT depth FROM wells')).toEqual([[11], [21], [31]]);
+    expect(await queryRows('SELECT depth FROM wells')).toEqual([[11], [21], [31]]);
   });
 
   test.each([

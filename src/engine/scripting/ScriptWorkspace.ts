@@ -181,14 +181,7 @@ export class ScriptWorkspace {
 
   /** Closes the layers' databases. */
   close(): void {
-    this.workspace.applyUpdate({
-      layerIds: [],
-      addedLayerIds: [],
-      changedLayers: [],
-      mapProjection: null,
-      changedSelection: {},
-      changes: [],
-    });
+    this.workspace.close();
   }
 
   assertFeaturesExist(layerId: string, featureIds: number[]): void {
