@@ -12,7 +12,7 @@ import {useStore} from '../../stores/context/useStore';
 import {layerImportStore} from '../../stores/workspace/layerImportStore';
 import {theme} from '../../theme';
 import {LayerSwatch} from '../cartography/LayerSwatch';
-import {IconButton, ProgressBar, Row, Tag, Text} from '../controls';
+import {IconButton, ProgressBar, Row, Tag, Text, useIsNarrow} from '../controls';
 import {OnlineLayerTag} from '../online/OnlineLayerStatus';
 import {describeLayer} from './describeLayer';
 import {useLayerActions} from './useLayerActions';
@@ -50,6 +50,7 @@ function LayerProgress({layerId}: {layerId: string}) {
 function LayerRowContent({layer, onShowMenu}: {layer: Layer; onShowMenu(layerId: string): void}) {
   const {t} = useTranslation(['shell', 'common']);
   const {updateLayer} = useLayerActions(layer);
+  const isNarrow = useIsNarrow();
   const {name, visible} = layer;
   const showMenu = () => onShowMenu(layer.id);
   return (
@@ -75,14 +76,17 @@ function LayerRowContent({layer, onShowMenu}: {layer: Layer; onShowMenu(layerId:
             >
               {name}
             </Text>
-            <LayerTag layer={layer} />
+            {!isNarrow && <LayerTag layer={layer} />}
           </Row>
           {layer.state === 'loading' ? (
             <LayerProgress layerId={layer.id} />
           ) : (
-            <Text variant="caption" color="textTertiary" numberOfLines={2}>
-              {describeLayer(layer)}
-            </Text>
+            <Row gap="xs">
+              {isNarrow && <LayerTag layer={layer} />}
+              <Text variant="caption" color="textTertiary" numberOfLines={2} style={styles.texts}>
+                {describeLayer(layer)}
+              </Text>
+            </Row>
           )}
         </View>
       </Pressable>

@@ -4,18 +4,22 @@ import {useTranslation} from 'react-i18next';
 import {useWorkspaceContext} from '../../stores/context/useStore';
 import {mapViewStore} from '../../stores/map/mapViewStore';
 import {identifyOnlineFeatures, type LayerInfo} from '../../stores/online/identifyOnlineFeatures';
-import {Card, ErrorCard, ListGroup, ListRow, ProgressCard, Section, Sheet, Text} from '../controls';
+import {Card, ErrorCard, ProgressCard, Section, Sheet, Text} from '../controls';
+import {ValueTable} from '../editing/feature/ValueTable';
 
 function LayerInfoSection({info: {layerName, records, text, problem}}: {info: LayerInfo}) {
   return (
     <Section title={layerName}>
       <ErrorCard error={problem} />
       {records.map((record, index) => (
-        <ListGroup key={index}>
-          {Object.entries(record).map(([name, value]) => (
-            <ListRow key={name} title={name} value={value || '—'} />
-          ))}
-        </ListGroup>
+        <ValueTable
+          key={index}
+          rows={Object.entries(record).map(([name, value]) => ({
+            name,
+            text: value || '—',
+            isEmpty: !value,
+          }))}
+        />
       ))}
       {text !== '' && (
         <Card>

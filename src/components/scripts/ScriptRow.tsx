@@ -3,7 +3,7 @@ import FileCode from 'lucide-react-native/icons/file-code';
 import {useTranslation} from 'react-i18next';
 import {formatRelativeDate} from '../../i18n';
 import type {Script} from '../../model/scripts/script';
-import {IconButton, IconTile, ListRow, Tag} from '../controls';
+import {IconButton, IconTile, ListRow, Tag, useIsNarrow} from '../controls';
 
 interface ScriptRowProps {
   script: Script;
@@ -14,11 +14,12 @@ interface ScriptRowProps {
 export function ScriptRow({script, onOpen, onShowMenu}: ScriptRowProps) {
   const {t} = useTranslation('scripts');
   const {t: tCommon} = useTranslation();
+  const isNarrow = useIsNarrow();
   const {name, code, updatedAt, lastRunStatus} = script;
   const lineCount = t('lineCount', {count: code.trimEnd().split('\n').length});
   return (
     <ListRow
-      leading={<IconTile icon={FileCode} />}
+      leading={!isNarrow && <IconTile icon={FileCode} />}
       title={name}
       subtitle={`${lineCount} · ${formatRelativeDate(updatedAt)}`}
       accessory={
