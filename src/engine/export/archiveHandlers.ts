@@ -2,7 +2,7 @@ import {AppError, getErrorMessage} from '../../model/errors/AppError';
 import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import {compressArchive, decompressArchive} from '../../model/protocol/archive';
 import {reuseRangeBuffer, type ByteSource} from '../io/ByteSource';
-import {releaseBytes} from '../io/releaseBytes';
+import {releaseReceivedBytes} from '../io/releaseBytes';
 import {handle, type EngineContext} from '../runtime/EngineContext';
 import {MAX_CHUNK_BYTES} from '../runtime/FileWriter';
 
@@ -53,7 +53,7 @@ async function* readLargeChunks(stream: ReadableStream<Uint8Array>): AsyncGenera
       }
     }
     if (step.value.length === step.value.buffer.byteLength) {
-      releaseBytes(step.value);
+      releaseReceivedBytes(step.value);
     }
   }
   yield chunk.subarray(0, length);

@@ -1,5 +1,5 @@
 import type {ByteSource} from './ByteSource';
-import {releaseBytes} from './releaseBytes';
+import {releaseReceivedBytes} from './releaseBytes';
 
 interface BlockSourceOptions {
   name: string;
@@ -32,7 +32,7 @@ export function createBlockSource(options: BlockSourceOptions): ByteSource {
       return block;
     }
     evictedBlock.set(block);
-    releaseBytes(block);
+    releaseReceivedBytes(block);
     return evictedBlock;
   }
 

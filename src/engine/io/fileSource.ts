@@ -4,6 +4,7 @@ import {getSegmentPath} from '../../model/paths';
 import type {StoredFile} from '../../model/source';
 import {createBlockSource} from './blockSource';
 import {createMemorySource, type ByteSource} from './ByteSource';
+import {isChromium} from './isChromium';
 
 declare const FileReaderSync: new () => {readAsArrayBuffer(blob: Blob): ArrayBuffer};
 
@@ -49,7 +50,7 @@ function assertSize(fileName: string, size: number, expectedSize: number): void 
  * does not, and takes ten times as long to pass a Blob through its network process.
  */
 function loadSegment(url: URL, fileName: string): ArrayBuffer {
-  return navigator.userAgent.includes('Chrome/')
+  return isChromium()
     ? new FileReaderSync().readAsArrayBuffer(loadUrl(url, 'blob', fileName) as Blob)
     : (loadUrl(url, 'arraybuffer', fileName) as ArrayBuffer);
 }

@@ -8,7 +8,7 @@ import {
 } from '../../model/protocol/messages';
 import type {Lane} from '../../model/protocol/method';
 import {encodeBase64} from '../io/encodeBase64';
-import {releaseBytes} from '../io/releaseBytes';
+import {releaseReceivedBytes} from '../io/releaseBytes';
 import type {ChunkTransfer, WorkerMessage, WorkerSetup} from './workerMessages';
 
 declare const ReactNativeWebView: {postMessage(message: string): void};
@@ -17,7 +17,7 @@ const workers = new Map<Lane, Worker>();
 
 function relayChunk(lane: Lane, {bytes, ...chunk}: ChunkTransfer): void {
   const payload = formatWorkerMessage({...chunk, base64: encodeBase64(bytes)});
-  releaseBytes(bytes);
+  releaseReceivedBytes(bytes);
   ReactNativeWebView.postMessage(createEnvelope(lane, payload));
 }
 
