@@ -54,14 +54,14 @@ export function runStatement(
       connection.execute(prepared, parameters, () => {});
       return recorder.getOutcome();
     }
-    const read = (select: PreparedStatement) =>
+    const readStatementRows = (select: PreparedStatement) =>
       readRows(connection, select, translation, parameters);
     return {
       kind: 'select',
       ...(fast.hashGrouping
-        ? connection.readWithGroupTable(fast.sql, fast.hashGrouping, read) ??
-          read(connection.prepare(translation))
-        : read(prepared)),
+        ? connection.readWithGroupTable(fast.sql, fast.hashGrouping, readStatementRows) ??
+          readStatementRows(connection.prepare(translation))
+        : readStatementRows(prepared)),
       sourceFields: resolver.tables.flatMap(table => table.layer.fields),
       measureMethods: [...connection.measureMethods],
     };

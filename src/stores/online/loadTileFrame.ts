@@ -90,27 +90,27 @@ class TileFrameLoader {
     }
   }
 
-  /** Stops at the first sign that the server is out of reach or wants fewer requests. */
+  /** Stops when the server is unreachable or limits the request rate. */
   private async downloadTiles(tiles: TileAddress[]): Promise<void> {
     const {signal} = this.request;
     const controller = new AbortController();
-    const stop = () => controller.abort();
-    signal.addEventListener('abort', stop);
+    const abortDownloads = () => controller.abort();
+    signal.addEventListener('abort', abortDownloads);
     const downloads = tiles.map(async tile => {
       try {
-        const download = (sharedSignal: AbortSignal) => this.downloadTile(tile, sharedSignal);
-        await this.store.downloads.join(this.getKey(tile), download, controller.signal);
+        const startDownload = (sharedSignal: AbortSignal) => this.downloadTile(tile, sharedSignal);
+        await this.store.downloads.join(this.getKey(tile), startDownload, controller.signal);
         this.downloadCount++;
       } catch (error) {
         const problem = toProblem(error);
         this.problem ??= problem;
         if (getProblemKind(problem) === 'offline' || problem.code === 'serverBusy') {
-          stop();
+          abortDownloads();
         }
       }
     });
     await Promise.allSettled(downloads);
-    signal.removeEventListener('abort', stop);
+    signal.removeEventListener('abort', abortDownloads);
   }
 
   /** Shows the cached tiles at once, then those that have arrived, until `downloads` ends. */

@@ -26,11 +26,11 @@ import type {FontName} from '../../../model/style';
  * The painters are handed Skia and import only its types, so that the render tests and the
  * benchmark run them without React Native. The compiler checks these values against its enums.
  */
-export const STROKE_STYLE: PaintStyle.Stroke = 1;
+const STROKE_STYLE: PaintStyle.Stroke = 1;
 export const BUTT_CAP: StrokeCap.Butt = 0;
-export const ROUND_CAP: StrokeCap.Round = 1;
+const ROUND_CAP: StrokeCap.Round = 1;
 export const MITER_JOIN: StrokeJoin.Miter = 0;
-export const ROUND_JOIN: StrokeJoin.Round = 1;
+const ROUND_JOIN: StrokeJoin.Round = 1;
 export const EVEN_ODD_FILL: FillType.EvenOdd = 1;
 export const NEAREST_FILTER: FilterMode.Nearest = 0;
 export const LINEAR_FILTER: FilterMode.Linear = 1;

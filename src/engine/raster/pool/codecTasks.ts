@@ -7,7 +7,7 @@ import {
 import {decodeTile, encodeTile} from '../pyramid/tileCodec';
 
 /** The work that codec workers take: bytes and plain options in, a new typed array out. */
-export const CODEC_TASKS = {
+const CODEC_TASKS = {
   decodeTiffBlock,
   subsampleTiffBlock,
   halveTiffBlock,

@@ -217,7 +217,7 @@ export function splitMesh(mesh: WarpMesh, maxPixelCount: number): WarpMesh[] {
 export function createWarpMesh(viewport: Viewport, source: WarpSource): WarpMesh | null {
   const {pixelRatio} = viewport;
   const transformer = createTransformer(viewport.projection.crs, source.crs);
-  const mapping: Mapping = (x, y) =>
+  const mapToSource: Mapping = (x, y) =>
     source.toSource(
       ...transformer.transformPoint(...screenToMap(viewport, [x / pixelRatio, y / pixelRatio])),
     );
@@ -226,7 +226,7 @@ export function createWarpMesh(viewport: Viewport, source: WarpSource): WarpMesh
   const cells: WarpCell[] = [];
   for (let top = 0; top < height; top += INITIAL_CELL_PIXELS) {
     for (let left = 0; left < width; left += INITIAL_CELL_PIXELS) {
-      collectCells(left, top, INITIAL_CELL_PIXELS, mapping, source.bounds, cells);
+      collectCells(left, top, INITIAL_CELL_PIXELS, mapToSource, source.bounds, cells);
     }
   }
   return createMesh(cells, [0, 0, width, height], source.bounds);

@@ -104,7 +104,7 @@ function installDispatchers(sqlite: Sqlite3Static) {
   const {capi, wasm} = sqlite;
   const api: CallbackExports = wasm.exports;
 
-  function dispatch(context: number, count: number, array: number, isFinal: boolean): void {
+  function dispatchCall(context: number, count: number, array: number, isFinal: boolean): void {
     try {
       const definition = definitions.get(api.sqlite3_user_data(context)) as FunctionDefinition;
       const values = readValues(sqlite, count, array);
@@ -129,9 +129,9 @@ function installDispatchers(sqlite: Sqlite3Static) {
 
   return {
     call: wasm.installFunction('v(pip)', (context: number, count: number, array: number) =>
-      dispatch(context, count, array, false),
+      dispatchCall(context, count, array, false),
     ),
-    final: wasm.installFunction('v(p)', (context: number) => dispatch(context, 0, 0, true)),
+    final: wasm.installFunction('v(p)', (context: number) => dispatchCall(context, 0, 0, true)),
     destroy: wasm.installFunction('v(p)', (id: number) => definitions.delete(id)),
   };
 }
