@@ -93,7 +93,7 @@ function openWholeFile(file: StoredFile, dataUrl: URL): ByteSource {
       const latestEnd = latestRead.start + latestRead.bytes.length;
       if (start < latestRead.start || start >= latestEnd) {
         // Each read is a round trip to another process, so a sequential scan reads ever more.
-        const scanLength = start === latestEnd ? 2 * latestRead.bytes.length : 0;
+        const scanLength = start === latestEnd ? 4 * latestRead.bytes.length : 0;
         const length = Math.min(MAX_READ_AHEAD_BYTES, Math.max(READ_AHEAD_BYTES, scanLength));
         latestRead = {start, bytes: readBytes(start, length)};
       }

@@ -68,10 +68,21 @@ function startRelay(scriptUrl: string): void {
   ReactNativeWebView.postMessage(PAGE_READY);
 }
 
+function loadAsset(name: string, onLoad: (bytes: ArrayBuffer) => void): void {
+  const request = new XMLHttpRequest();
+  request.open('GET', name);
+  request.responseType = 'arraybuffer';
+  request.onload = () => onLoad(request.response);
+  request.send();
+}
+
 // A worker cannot start from a file URL, so its script is loaded into a Blob.
-const request = new XMLHttpRequest();
-request.open('GET', 'worker.js');
-request.responseType = 'arraybuffer';
-request.onload = () =>
-  startRelay(URL.createObjectURL(new Blob([request.response], {type: 'text/javascript'})));
-request.send();
+loadAsset('worker.js', bytes =>
+  startRelay(URL.createObjectURL(new Blob([bytes], {type: 'text/javascript'}))),
+);
+
+// V8 shares the machine code of identical modules for as long as one of them is alive. Holding one
+// here lets a new worker start with the code that earlier workers have had optimized.
+loadAsset('sqlite3.wasm', bytes =>
+  Object.assign(window, {sqliteModule: WebAssembly.compile(bytes)}),
+);
