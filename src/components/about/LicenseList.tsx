@@ -5,6 +5,11 @@ import {useStore} from '../../stores/context/useStore';
 import {licenseStore} from '../../stores/shell/licenseStore';
 import {ErrorCard, ListGroup, ListRow, LoadingView, Sheet, Text} from '../controls';
 
+/** Licences are wrapped at 80 columns, which a phone would wrap again. */
+function joinWrappedLines(text: string): string {
+  return text.replace(/([\w,;])[ \r]*\n *(?=[A-Za-z])/g, '$1 ');
+}
+
 export function LicenseList() {
   const {t} = useTranslation('shell');
   const {licenses, error, load} = useStore(licenseStore, state => state);
@@ -37,7 +42,7 @@ export function LicenseList() {
           onClose={() => setShownLicense(null)}
         >
           <Text selectable variant="secondary" color="textSecondary">
-            {shownLicense.text}
+            {joinWrappedLines(shownLicense.text)}
           </Text>
         </Sheet>
       )}

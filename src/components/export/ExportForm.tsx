@@ -27,7 +27,7 @@ import {ExportWarnings} from './ExportWarnings';
 
 const FORMATS = Object.keys(EXPORT_FORMATS) as ExportFormat[];
 /** Fixed, so that the formats stay under the finger while the warnings change. */
-const SHEET_HEIGHT = 560;
+const SHEET_HEIGHT = 580;
 const FORMAT_LABELS: Partial<Record<ExportFormat, string>> = {MIF: 'MIF/MID', GPKG: 'GeoPackage'};
 
 interface ExportFormProps {

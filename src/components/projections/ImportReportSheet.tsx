@@ -8,7 +8,7 @@ import {Banner, Button, ListRow, Sheet} from '../controls';
 import {CardList} from './CardList';
 
 /** Of the sheet without its rows, and of a row of two lines. */
-const FRAME_HEIGHT = 240;
+const FRAME_HEIGHT = 262;
 const ROW_HEIGHT = 58;
 
 interface ImportReportSheetProps {
