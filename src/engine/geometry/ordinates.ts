@@ -15,13 +15,13 @@ export function restoreOrdinates(result: Geometry, sources: Geometry[]): Geometr
     .flatMap(parts => getPaths(parts).concat(parts.points.map(point => [point])));
   const paths = allPaths.filter(path => path[0].length === ordinateCount);
   const vertices = new Map(paths.flat().map(vertex => [`${vertex[0]} ${vertex[1]}`, vertex]));
-  const restore = ([x, y]: Position) =>
+  const restorePosition = ([x, y]: Position) =>
     vertices.get(`${x} ${y}`) ?? interpolateNearest(x, y, paths);
   const {points, lines, polygons} = getParts(result);
   const restored = buildGeometry({
-    points: points.map(restore),
-    lines: lines.map(line => line.map(restore)),
-    polygons: polygons.map(rings => rings.map(ring => ring.map(restore))),
+    points: points.map(restorePosition),
+    lines: lines.map(line => line.map(restorePosition)),
+    polygons: polygons.map(rings => rings.map(ring => ring.map(restorePosition))),
   });
   return {...(restored ?? result), ...(sources[0].hasM ? {hasM: true} : {})};
 }

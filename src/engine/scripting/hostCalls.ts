@@ -51,7 +51,7 @@ function createHostFunctions(script: ScriptWorkspace, send: (event: PythonEvent)
     layerId === null ? UNKNOWN_CRS : script.getLayerSchema(layerId).crs;
 
   function convertParameters(parameters: ScriptParameters): SqlParameters {
-    const convert = (value: ScriptParameter): SqlParameter => {
+    const convertParameter = (value: ScriptParameter): SqlParameter => {
       if (typeof value !== 'object' || value === null) {
         return value;
       }
@@ -59,9 +59,9 @@ function createHostFunctions(script: ScriptWorkspace, send: (event: PythonEvent)
       return geometry && encodeGeometryValue(geometry, getSourceCrs(value));
     };
     return Array.isArray(parameters)
-      ? parameters.map(convert)
+      ? parameters.map(convertParameter)
       : Object.fromEntries(
-          Object.entries(parameters).map(([name, value]) => [name, convert(value)]),
+          Object.entries(parameters).map(([name, value]) => [name, convertParameter(value)]),
         );
   }
 

@@ -126,8 +126,9 @@ function runScript(
 }
 
 self.onmessage = ({ports: [port]}) => {
-  const send = (event: PythonEvent) => port.postMessage(JSON.stringify(event));
-  const reportCrash = (error: unknown) => send({type: 'crashed', detail: getErrorMessage(error)});
+  const sendEvent = (event: PythonEvent) => port.postMessage(JSON.stringify(event));
+  const reportCrash = (error: unknown) =>
+    sendEvent({type: 'crashed', detail: getErrorMessage(error)});
   let runtime: Promise<Runtime>;
   port.onmessage = ({data}: MessageEvent<SandboxMessage>) => {
     if (data.type === 'start') {
@@ -139,7 +140,7 @@ self.onmessage = ({ports: [port]}) => {
             started,
             data.request,
             createBlobFileAccess(started.assets, data.snapshots),
-            send,
+            sendEvent,
           ),
         )
         .catch(reportCrash);
