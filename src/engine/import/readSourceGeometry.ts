@@ -5,7 +5,7 @@ import type {FeatureStyle} from '../../model/style';
 import type {VectorReader} from '../formats/driver';
 import type {FileAccess} from '../runtime/EngineContext';
 import {createGeometryStore} from '../store/createStore';
-import type {GeometryStore} from '../store/GeometryStore';
+import type {GeometryStore, StoreEntry} from '../store/GeometryStore';
 import {openVectorSource, readDataset} from './openSource';
 import {StyleRegistry} from './StyleRegistry';
 
@@ -35,14 +35,14 @@ export async function readSourceGeometry(
   await readDataset(source.entry, async () => {
     const features =
       reader.readPackedFeatures?.(store) ?? reader.readFeatures({withAttributes: false});
+    const entry: StoreEntry = {geometry: null};
     for (const {geometry, style, textObject} of features) {
       // A MIF without its MID has no estimate.
       assertFeatureCount(source.entry, store.count + 1);
-      store.setFeature(store.count + 1, {
-        geometry,
-        styleId: registry.getStyleId(style),
-        textObject,
-      });
+      entry.geometry = geometry;
+      entry.styleId = registry.getStyleId(style);
+      entry.textObject = textObject;
+      store.setFeature(store.count + 1, entry);
       if (onProgress && store.count % PROGRESS_INTERVAL_FEATURES === 0) {
         await onProgress(store.count / reader.estimatedCount);
       }

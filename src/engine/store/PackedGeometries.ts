@@ -43,6 +43,8 @@ export class PackedGeometries {
   partKinds = new Uint8Array(INITIAL_CAPACITY);
   vertexStarts = new Uint32Array(INITIAL_CAPACITY + 1);
   coordinates = new Float64Array(INITIAL_CAPACITY * 2);
+  /** A view of `coordinates`. A new one for each part would be garbage. */
+  private coordinateBytes = new Uint8Array(0);
 
   /** Returns null for a feature without parts. */
   getBounds(index: number): Bounds | null {
@@ -99,8 +101,11 @@ export class PackedGeometries {
 
   protected appendPackedPart({kind, bytes}: PackedPart): void {
     const offset = this.appendPart(kind, bytes.length / BYTES_PER_VERTEX);
+    if (this.coordinateBytes.buffer !== this.coordinates.buffer) {
+      this.coordinateBytes = new Uint8Array(this.coordinates.buffer);
+    }
     // Every platform that has a WebView is little-endian.
-    new Uint8Array(this.coordinates.buffer).set(bytes, offset * Float64Array.BYTES_PER_ELEMENT);
+    this.coordinateBytes.set(bytes, offset * Float64Array.BYTES_PER_ELEMENT);
   }
 
   protected appendPositions(positions: Position[], kind: PartKind): void {
