@@ -30,7 +30,7 @@ test.each(NODE_TARGETS)(
 );
 
 test('a damaged workspace archive is imported whole or gives an error that names it', async () => {
-  const regressionSeeds = [426, 859, 1171, 2754, 6196];
+  const regressionSeeds = [426, 859, 1171, 2754, 6196, 8835, 9463];
   const seeds = [...regressionSeeds, ...listSeeds(1, 6)];
   expect(await checkArchiveMutations(seeds)).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import {readFileSync, truncateSync, writeFileSync} from 'node:fs';
+import {readFileSync, truncateSync, watch, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import {importGeoJson, openHeadlessApp} from '../../dev/headless';
@@ -101,6 +101,17 @@ describe('a layer whose feature table and snapshot are damaged', () => {
 
     expect(getWorkspace().layers.map(layer => layer.name)).toEqual(['intact']);
   });
+});
+
+test('an import writes no super-journal, which a crash would leave behind', async () => {
+  context = await app.createWorkspace();
+  const fileNames = new Set();
+  const directory = path.join(app.dataDirectory, getWorkspaceDirectory(context.workspaceId));
+  const watcher = watch(directory, (_event, fileName) => fileNames.add(fileName));
+
+  await importGeoJson(context, 'wells', FEATURES).finally(() => watcher.close());
+
+  expect([...fileNames].filter(fileName => fileName.includes('-mj'))).toEqual([]);
 });
 
 test('160 local layers are drawn while an online layer hangs', async () => {

@@ -52,7 +52,11 @@ export class PartMerger {
       ...(isFirst ? getCreateBaseTablesSql(this.table, createTableShape(fields)) : []),
       ...getCopyFeaturesSql(`snapshot.${SNAPSHOT_TABLE}`, `main.${this.table}`),
     ];
-    await this.useFile(file, sql => runTransaction(sql, () => executeAll(sql, statements)));
+    await this.useFile(file, async sql => {
+      // With two journals on disk, the commit writes a super-journal that a crash leaves behind.
+      await sql.execute('PRAGMA snapshot.journal_mode = MEMORY');
+      await runTransaction(sql, () => executeAll(sql, statements));
+    });
     if (!isFirst) {
       await this.repository.files.remove(file.path);
       await this.extendSnapshot(getGeometryTable);

@@ -9,7 +9,9 @@ import type {WorkspaceState} from './WorkspaceTransaction';
 
 /** The smallest page that SQLite has. */
 const MIN_DATABASE_BYTES = 512;
-const MISSING_SCHEMA_PATTERN = /no such (table|column)/;
+/** SQLite's errors for a schema, or a header, that is not the one that the app wrote. */
+const DAMAGED_SCHEMA_PATTERN =
+  /no such (table|column)|table \w+ already exists|unsupported file format/;
 
 export function getWorkspaceDatabasePath(workspaceId: string): string {
   return `${getWorkspaceDirectory(workspaceId)}/${WORKSPACE_DATABASE_NAME}`;
@@ -22,7 +24,7 @@ function createDamagedError(workspaceId: string, detail: string): AppError {
 /** Converts a failure to read the workspace's shared tables. One that may pass stays as it is. */
 export function toWorkspaceError(error: unknown, workspaceId: string): AppError {
   const message = getErrorMessage(error);
-  const isDamage = isDatabaseCorruption(error) || MISSING_SCHEMA_PATTERN.test(message);
+  const isDamage = isDatabaseCorruption(error) || DAMAGED_SCHEMA_PATTERN.test(message);
   const isExplained = error instanceof AppError && error.code !== 'layerNotFound';
   return isExplained && !isDamage ? error : createDamagedError(workspaceId, message);
 }
