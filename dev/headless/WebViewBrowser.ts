@@ -1,6 +1,8 @@
 import type {WebViewHandle} from '../../src/services/views';
 
 export interface HeadlessWebView extends WebViewHandle {
+  /** Absent where the browser has no such command. */
+  collectGarbage?(): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -40,7 +40,12 @@ async function openWebView(
     Promise.allSettled([session.send('Runtime.evaluate', {expression})]);
   }
 
-  const webView = {page, postMessage, close: () => page.close()};
+  const webView = {
+    page,
+    postMessage,
+    collectGarbage: () => page.requestGC(),
+    close: () => page.close(),
+  };
   onOpen(webView);
   await page.goto(url);
   return webView;

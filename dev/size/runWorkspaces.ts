@@ -28,7 +28,8 @@ async function openAndCloseWorkspace({app}: ScenarioRun, name: string): Promise<
   await app.context.getState(workspaceListStore).close();
 }
 
-async function measureMemoryAtRest(): Promise<{engine: number; appHeap: number}> {
+async function measureMemoryAtRest({app}: ScenarioRun): Promise<{engine: number; appHeap: number}> {
+  await app.enginePage.collectGarbage?.();
   await setTimeout(REST_MS);
   const use = {engine: readMemoryUse().engineMegabytes, appHeap: measureAppHeapMegabytes()};
   console.log(`  at rest: engine ${use.engine} MB, app heap ${use.appHeap.toFixed(1)} MB`);
@@ -45,7 +46,7 @@ export async function runWorkspaces(run: ScenarioRun): Promise<void> {
         await openAndCloseWorkspace(run, `Workspace ${number}`);
       }
       // Closing the last one replaces WebKit's page, so its memory is at its highest now.
-      uses.push(await measureMemoryAtRest());
+      uses.push(await measureMemoryAtRest(run));
       await openAndCloseWorkspace(run, `Workspace ${last}`);
     });
   }

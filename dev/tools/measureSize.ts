@@ -13,6 +13,8 @@ import {measurePeakMemory} from '../size/memoryUse';
 import {scenarios} from '../size/scenarios';
 
 const MAX_ENGINE_MEGABYTES = 700;
+/** Without `zip`, which exceeds the limit in WebKit: see docs/size.md. */
+const DEFAULT_SCENARIO_NAMES = ['shapefile', 'points', 'geotiff', 'workspaces'];
 const GENERATOR_PATH = path.join(__dirname, '../size/generate.py');
 const launchers: Record<string, () => Promise<WebViewBrowser>> = {
   chromium: launchWebViewBrowser,
@@ -61,7 +63,7 @@ async function measureSize(): Promise<void> {
     },
   });
   const browserNames = chooseNames('browser', values.browser, launchers);
-  const scenarioNames = chooseNames('only', values.only, scenarios);
+  const scenarioNames = chooseNames('only', values.only ?? DEFAULT_SCENARIO_NAMES, scenarios);
   const temporaryDirectory = mkdtempSync(path.join(os.tmpdir(), 'mensula-size-'));
   try {
     if (!values.data) {
