@@ -104,6 +104,14 @@ export class WorkspaceRepository {
     }
   }
 
+  /**
+   * Commits the record of a pending directory again. The first commit after large files were
+   * written waits for the disk to store them, so a caller runs this one beside other work.
+   */
+  async syncPendingDirectory(directory: string): Promise<void> {
+    await this.database.execute('UPDATE pending_paths SET path = path WHERE path = ?', [directory]);
+  }
+
   async close(): Promise<void> {
     await Promise.all([...this.deletions]);
     await this.database.close();

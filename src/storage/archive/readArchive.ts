@@ -1,10 +1,6 @@
 import {AppError, getErrorMessage} from '../../model/errors/AppError';
 import {isVectorLayer, type Layer} from '../../model/layer';
-import {
-  getParentDirectory,
-  getWorkspaceDirectory,
-  WORKSPACE_DATABASE_NAME,
-} from '../../model/paths';
+import {getParentDirectory, getWorkspaceDirectory} from '../../model/paths';
 import type {SignCatalog} from '../../model/symbols';
 import {getUniqueName} from '../../model/uniqueName';
 import type {FileSystem} from '../../services/fileSystem';

@@ -107,11 +107,10 @@ export const importStore = defineWorkspaceStore<ImportState>((context, set, get)
       directory,
       startStep('copying', name),
     );
-    const {datasets, failures} = await engine.call(
-      inspectFiles,
-      {directory, files},
-      startStep('inspecting', name),
-    );
+    const [{datasets, failures}] = await Promise.all([
+      engine.call(inspectFiles, {directory, files}, startStep('inspecting', name)),
+      repository.syncPendingDirectory(directory),
+    ]);
     set({failures});
     for (const candidates of datasets) {
       const question: ImportQuestion | null =
