@@ -121,7 +121,8 @@ function chooseWorker(): CodecWorker {
   const [leastBusy] = [...workers].sort(
     (first, second) => first.pendingBatches.size - second.pendingBatches.size,
   );
-  const isFull = workers.size >= Math.min(MAX_WORKER_COUNT, navigator.hardwareConcurrency);
+  // One core is left to this worker, which reads the file for all the others.
+  const isFull = workers.size >= Math.min(MAX_WORKER_COUNT, navigator.hardwareConcurrency - 1);
   if (leastBusy && (isFull || leastBusy.pendingBatches.size === 0)) {
     return leastBusy;
   }
