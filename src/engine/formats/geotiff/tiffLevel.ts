@@ -1,6 +1,7 @@
 import type {GeoTIFFImage} from 'geotiff';
 
 import {reuseRangeBuffer, type ByteSource} from '../../io/ByteSource';
+import {reverseBits} from '../../raster/codecs/huffmanTable';
 import {runCodecTask} from '../../raster/pool/codecPool';
 import {halveBlock} from '../../raster/pyramid/halveRows';
 import type {AveragingRules, BlockSampling, RasterLevel, Samples} from '../../raster/RasterReader';
@@ -61,14 +62,6 @@ function splitSingleStrips(
   };
 }
 
-function reverseBits(byte: number): number {
-  let reversed = 0;
-  for (let bit = 0; bit < 8; bit++) {
-    reversed = (reversed << 1) | ((byte >> bit) & 1);
-  }
-  return reversed;
-}
-
 function convertCmykToRgba(samples: Samples): Samples {
   return samples.map((ink, index) =>
     index % 4 === 3 ? 255 : ((255 - ink) * (255 - samples[index | 3])) / 255,
@@ -116,7 +109,7 @@ export async function createTiffLevel(
 
   function readStoredBytes(index: number, from = source): Uint8Array {
     const stored = readExactly(from, offsets[index], byteCounts[index]);
-    return layout.hasReversedBits ? stored.map(reverseBits) : stored;
+    return layout.hasReversedBits ? stored.map(byte => reverseBits(byte, 8)) : stored;
   }
 
   /** Reads an uncompressed block without garbage. The next call overwrites the result. */
