@@ -1,7 +1,7 @@
 import {renderRasterLayer} from '../../../model/protocol/raster';
 import type {RasterLayer} from '../../../model/rasterLayer';
 import type {LayerRenderer} from './LayerRenderer';
-import {requestFeatureFrame} from './requestFeatureFrame';
+import {requestStreamedFrame} from './requestStreamedFrame';
 
 export const rasterRenderer: LayerRenderer<RasterLayer> = {
   queue: 'raster',
@@ -14,6 +14,6 @@ export const rasterRenderer: LayerRenderer<RasterLayer> = {
   ],
   render(layer, request) {
     const params = {viewport: request.viewport, layer, sendsParts: request.medium === 'screen'};
-    return requestFeatureFrame(request, renderRasterLayer, params);
+    return requestStreamedFrame(request, renderRasterLayer, params);
   },
 };

@@ -3,7 +3,7 @@ import {isVectorLayer, type Layer, type VectorLayer} from '../../../model/layer'
 import {renderTheme} from '../../../model/protocol/map';
 import type {ThematicLayer} from '../../../model/thematicLayer';
 import type {LayerRenderer} from './LayerRenderer';
-import {requestFeatureFrame} from './requestFeatureFrame';
+import {requestStreamedFrame} from './requestStreamedFrame';
 import {createLayerReference, listFeatureDependencies} from './vector';
 
 function findBaseLayer({baseLayerId}: ThematicLayer, layers: Layer[]): VectorLayer | undefined {
@@ -34,6 +34,6 @@ export const thematicRenderer: LayerRenderer<ThematicLayer> = {
       layer: createLayerReference(context, baseLayer),
       theme: layer.theme,
     };
-    return requestFeatureFrame(request, renderTheme, params);
+    return requestStreamedFrame(request, renderTheme, params);
   },
 };

@@ -2,7 +2,7 @@ import {getVectorLayer, type VectorLayer} from '../../../model/layer';
 import {APPEARANCE_KEYS, renderVectorLayer, type LayerReference} from '../../../model/protocol/map';
 import type {WorkspaceContext} from '../../context';
 import type {LayerRenderer} from './LayerRenderer';
-import {requestFeatureFrame} from './requestFeatureFrame';
+import {requestStreamedFrame} from './requestStreamedFrame';
 
 /** The engine has the stored layer, so only what a preview has changed crosses the bridge. */
 export function createLayerReference(
@@ -28,6 +28,6 @@ export const vectorRenderer: LayerRenderer<VectorLayer> = {
   render(layer, request) {
     const {context, viewport, medium} = request;
     const params = {viewport, medium, layer: createLayerReference(context, layer)};
-    return requestFeatureFrame(request, renderVectorLayer, params);
+    return requestStreamedFrame(request, renderVectorLayer, params);
   },
 };

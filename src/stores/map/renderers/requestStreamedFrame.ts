@@ -3,8 +3,8 @@ import type {Method} from '../../../model/protocol/method';
 import type {WorkspaceContext} from '../../context';
 import type {FrameRequest} from '../frameSource';
 
-/** Calls a method that sends the images of a dense frame as parts, and returns the whole frame. */
-export async function requestFeatureFrame<Params>(
+/** Calls a method that sends the images of a frame as parts, and returns the whole frame. */
+export async function requestStreamedFrame<Params>(
   {context, signal, paintAhead}: FrameRequest & {context: WorkspaceContext},
   method: Method<Params, DisplayList>,
   params: Params,
