@@ -1,6 +1,6 @@
 import {clearWorkspace, importGeoJson, openHeadlessApp, type HeadlessApp} from '../../dev/headless';
 import type {VectorLayer} from '../../src/model/layer';
-import type {TableQuery} from '../../src/model/protocol/table';
+import {getTableRows, type TableQuery} from '../../src/model/protocol/table';
 import type {WorkspaceContext} from '../../src/stores/context';
 import {layoutStore} from '../../src/stores/shell/layoutStore';
 import {tableEditStore} from '../../src/stores/table/tableEditStore';
@@ -145,6 +145,26 @@ describe('reading', () => {
 
     expect(statistics).toMatchObject({min: 'Абрамцево [50%]', max: 'Яхрома'});
   });
+});
+
+test('scattered rows from the workspace database equal those of the engine', async () => {
+  context = await clearWorkspace(app, context);
+  const features = [
+    {text: 'a "b"\\\u0000\n😀', real: 0.1 + 0.2, count: 3, flag: true, day: '2020-02-29'},
+    {text: '[1]', real: 1e300, count: Number.MIN_SAFE_INTEGER, flag: false, day: null},
+    {text: null, real: 4, count: null, flag: null, day: '1999-12-31'},
+  ].map(properties => ({geometry: {type: 'Point' as const, coordinates: [38, 55]}, properties}));
+  layer = await importGeoJson(context, 'values', features);
+  const rowsJson = '[[3, 9007199254740993]]';
+  await context
+    .getState(workspaceStore)
+    .applyChanges([{type: 'update', layerId: layer.id, columns: ['c3'], rowsJson}]);
+  const query = createQuery({sort: {column: 'c2', isDescending: true}});
+
+  const rows = await loadRows(query);
+
+  expect(rows.map(row => row.id)).toEqual([2, 3, 1]);
+  expect(rows).toEqual(await context.engine.call(getTableRows, {query, offset: 0, limit: 100}));
 });
 
 describe('after a change', () => {

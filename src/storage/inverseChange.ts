@@ -5,6 +5,7 @@ import {getAttributeColumns, SYSTEM_COLUMNS} from '../model/featureTable';
 import type {VectorLayer} from '../model/layer';
 import {BYTES_PER_MEGABYTE} from '../model/limits';
 import {selectValue, type SqlExecutor} from './Database';
+import {getRowsJsonSql} from './rowsJson';
 import {getFeatureTable} from './WorkspaceTransaction';
 
 export const BACKUP_TABLE_PREFIX = 'backup_';
@@ -18,17 +19,6 @@ function getOverwrittenColumns(layer: VectorLayer, change: FeatureChange): strin
     return [...SYSTEM_COLUMNS, ...getAttributeColumns(layer.columnCount)];
   }
   return change.type === 'assign' ? Object.keys(change.values) : change.columns;
-}
-
-/** Returns an aggregate expression that encodes the selected rows as `RowsChange.rowsJson`. */
-function getRowsJsonSql(columns: string[]): string {
-  const values = columns.map(column =>
-    column === 'geom'
-      ? "nullif(hex(geom), '')"
-      : // SQLite's JSON functions round a real to 15 digits; quote() keeps its exact value.
-        `json(iif(typeof(${column}) = 'real', quote(${column}), json_quote(${column})))`,
-  );
-  return `json_group_array(json_array(${['fid', ...values].join()}))`;
 }
 
 /** `rows` is the FROM and WHERE of the rows to be saved. */

@@ -1,4 +1,5 @@
 import type {Sqlite3Static} from '@sqlite.org/sqlite-wasm';
+import {decodeAttribute} from '../../model/attributes/decodeAttribute';
 import type {FeatureChange} from '../../model/changes/change';
 import {getChangeStatements} from '../../model/changes/changeSql';
 import type {AttributeValue, Feature, Field} from '../../model/feature';
@@ -109,8 +110,7 @@ export class LayerDatabase extends OverlayDatabase {
 
 /** Reads the value of `field` from a result column. */
 export function readAttribute(statement: Statement, column: number, field: Field): AttributeValue {
-  const value = statement.getValue(column) as AttributeValue;
-  return field.type === 'logical' && value !== null ? value !== 0 : value;
+  return decodeAttribute(statement.getValue(column) as AttributeValue, field);
 }
 
 export function readJsonColumn<Value>(statement: Statement, column: number): Value | null {

@@ -9,9 +9,6 @@ import {createSearchCondition} from './searchCondition';
 
 /** Up to here, skipping rows with OFFSET is faster than listing all the ids. */
 const MAX_SKIPPED_ROW_COUNT = 10_000;
-/** Rows are read ahead up to both of these counts. */
-const MAX_READ_AHEAD_ROW_COUNT = 2000;
-const MAX_READ_AHEAD_VALUE_COUNT = 60_000;
 
 export interface TableViewInput {
   database: LayerDatabase;
@@ -32,8 +29,6 @@ export class TableView {
   readonly conditions: SqlCondition[];
   private readonly sortField: Field | undefined;
   private ids: number[] | null = null;
-  /** The rows from index `start` up to `end`, or to the end of the table. */
-  private window = {start: 0, end: 0, rows: [] as TableRow[]};
 
   constructor(readonly input: TableViewInput) {
     const {layer, query, filteredIds, selectedIds} = input;
@@ -71,28 +66,8 @@ export class TableView {
     return this.ids;
   }
 
-  /**
-   * The rows of a sorted page are spread over the whole file, so a page costs as much to read as
-   * twenty. They are therefore read ahead, in the direction of scrolling.
-   */
   readRows(offset: number, limit: number): TableRow[] {
-    if (!this.sortField) {
-      return this.readRowsById(this.listPageIds(offset, limit));
-    }
-    if (offset < this.window.start || offset + limit > this.window.end) {
-      const aheadCount = Math.min(
-        MAX_READ_AHEAD_ROW_COUNT,
-        Math.floor(MAX_READ_AHEAD_VALUE_COUNT / this.input.layer.fields.length),
-      );
-      const start = offset < this.window.start ? Math.max(0, offset - aheadCount) : offset;
-      const end = start + aheadCount + limit;
-      this.window = {start, end, rows: this.readRowsById(this.listIds().slice(start, end))};
-    }
-    const index = offset - this.window.start;
-    return this.window.rows.slice(index, index + limit);
-  }
-
-  private readRowsById(ids: number[]): TableRow[] {
+    const ids = this.listPageIds(offset, limit);
     const {database, layer} = this.input;
     const columns = ['fid', ...layer.fields.map(({column}) => column)].join(', ');
     const rows = scanRows(
@@ -106,12 +81,8 @@ export class TableView {
     return ids.flatMap(id => rowsById.get(id) ?? []);
   }
 
-  private isWholeLayer(): boolean {
-    return this.conditions.length === 0 && !this.sortField;
-  }
-
   /** The two fast paths let a million rows open without a scan. */
-  private listPageIds(offset: number, limit: number): number[] {
+  listPageIds(offset: number, limit: number): number[] {
     const {featureCount, lastFeatureId} = this.input.layer;
     if (this.isWholeLayer() && featureCount === lastFeatureId) {
       return Array.from({length: limit}, (_, index) => offset + index + 1);
@@ -120,6 +91,10 @@ export class TableView {
       return this.scanIds(`ORDER BY fid LIMIT ${limit} OFFSET ${offset}`);
     }
     return this.listIds().slice(offset, offset + limit);
+  }
+
+  private isWholeLayer(): boolean {
+    return this.conditions.length === 0 && !this.sortField;
   }
 
   private scanIds(tail: string): number[] {

@@ -3,6 +3,7 @@ import {
   countTableRows,
   getFieldStatistics,
   getTableRows,
+  listTablePageIds,
   listTableRowIds,
   type TableQuery,
 } from '../../model/protocol/table';
@@ -51,6 +52,9 @@ export const tableHandlers: Handler[] = [
   handle(countTableRows, async (query, context) => (await getView(context, query)).countRows()),
   handle(getTableRows, async ({query, offset, limit}, context) =>
     (await getView(context, query)).readRows(offset, limit),
+  ),
+  handle(listTablePageIds, async ({query, offset, limit}, context) =>
+    (await getView(context, query)).listPageIds(offset, limit),
   ),
   handle(listTableRowIds, async (query, context) =>
     packIds((await getView(context, query)).listIds()),

@@ -42,10 +42,16 @@ export interface FieldStatistics {
 
 export const countTableRows = defineMethod<TableQuery, number>('countTableRows', 'table');
 
-export const getTableRows = defineMethod<
-  {query: TableQuery; offset: number; limit: number},
-  TableRow[]
->('getTableRows', 'table');
+export interface TablePage {
+  query: TableQuery;
+  offset: number;
+  limit: number;
+}
+
+export const getTableRows = defineMethod<TablePage, TableRow[]>('getTableRows', 'table');
+
+/** The ids of the rows that `getTableRows` reads. */
+export const listTablePageIds = defineMethod<TablePage, number[]>('listTablePageIds', 'table');
 
 export const listTableRowIds = defineMethod<TableQuery, FeatureIds>('listTableRowIds', 'table');
 

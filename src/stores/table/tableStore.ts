@@ -7,11 +7,13 @@ import {
   countTableRows,
   getFieldStatistics,
   getTableRows,
+  listTablePageIds,
   listTableRowIds,
   type FieldStatistics,
   type TableQuery,
   type TableRow,
 } from '../../model/protocol/table';
+import {readTableRows} from '../../storage/readTableRows';
 import {defineWorkspaceStore} from '../context';
 import {selectionStore} from '../workspace/selectionStore';
 
@@ -75,6 +77,14 @@ export function findTableLayer(
     tableLayers.find(isVectorLayer) ??
     tableLayers[0]
   );
+}
+
+/**
+ * Fast path, "scattered rows": the rows of such a page lie all over the snapshot, which the engine
+ * loads megabytes at a time. The workspace database reads only the rows themselves.
+ */
+function hasScatteredRows({sort, searchText, onlySelection, featurePages}: TableQuery): boolean {
+  return !featurePages && (sort !== null || searchText !== '' || onlySelection);
 }
 
 export const tableStore = defineWorkspaceStore<TableState>((context, set, get) => {
@@ -151,7 +161,14 @@ export const tableStore = defineWorkspaceStore<TableState>((context, set, get) =
       controller.abort();
     },
 
-    loadRows: (query, offset, limit) => engine.call(getTableRows, {query, offset, limit}),
+    async loadRows(query, offset, limit) {
+      const page = {query, offset, limit};
+      if (!hasScatteredRows(query)) {
+        return engine.call(getTableRows, page);
+      }
+      const featureIds = await engine.call(listTablePageIds, page);
+      return readTableRows(context.repository, query.layerId, featureIds);
+    },
 
     loadStatistics: (query, column, options) =>
       engine.call(getFieldStatistics, {query, column}, options),
