@@ -6,6 +6,7 @@ import type {VectorLayer} from '../model/layer';
 import {BYTES_PER_MEGABYTE} from '../model/limits';
 import {selectValue, type SqlExecutor} from './Database';
 import {getRowsJsonSql} from './rowsJson';
+import {selectChangedIds} from './selectChangedIds';
 import {getFeatureTable} from './WorkspaceTransaction';
 
 export const BACKUP_TABLE_PREFIX = 'backup_';
@@ -44,8 +45,7 @@ export async function createInverseChange(
   const layerId = layer.id;
   const ids = getChangedIdsStatement(change);
   if (getOperation(change) === 'insert') {
-    const query = `WITH changed(id) AS (${ids.sql}) SELECT json_group_array(id) AS value FROM changed`;
-    return {type: 'delete', layerId, idsJson: await selectValue(sql, query, ids.parameters)};
+    return {type: 'delete', layerId, ...(await selectChangedIds(sql, ids))};
   }
 
   const operation = change.type === 'delete' ? 'insert' : 'update';

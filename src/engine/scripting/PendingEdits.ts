@@ -5,6 +5,7 @@ import {
   type FeaturePatch,
 } from '../../model/changes/buildChanges';
 import type {FeatureChange} from '../../model/changes/change';
+import {packIds} from '../../model/featureIds';
 import type {VectorLayer} from '../../model/layer';
 
 /** Collects a script's single edits of one layer, so that they become a few large changes. */
@@ -30,7 +31,7 @@ export class PendingEdits {
         layer,
         [...this.updates].map(([id, patch]) => ({...patch, id})),
       ),
-      ...(this.deletedIds.length > 0 ? deleteFeatures(layer, this.deletedIds) : []),
+      ...(this.deletedIds.length > 0 ? deleteFeatures(layer, packIds(this.deletedIds)) : []),
     ];
   }
 }

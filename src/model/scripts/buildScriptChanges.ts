@@ -78,7 +78,8 @@ function checkFeatureChange(
 ): FeatureChange {
   const layerId = layer.id;
   if (change.type === 'delete') {
-    return {type: 'delete', layerId, idsJson: String(change.idsJson)};
+    const idCount = Number.isInteger(change.idCount) ? change.idCount : undefined;
+    return {type: 'delete', layerId, idsJson: String(change.idsJson), idCount};
   }
   if (change.type === 'assign') {
     checkColumns(layer, Object.keys(change.values));
