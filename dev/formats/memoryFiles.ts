@@ -15,6 +15,7 @@ export function createMemoryFileSet(files: MemoryFiles): FileSet {
   const names = Object.keys(files);
   return {
     names,
+    scanResults: {},
     find(requestedName) {
       const name = names.find(other => other.toLowerCase() === requestedName.toLowerCase());
       return name ? createMemorySource(name, toBytes(files[name])) : null;

@@ -37,6 +37,12 @@ export interface ReadOptions {
   geometryColumns?: {x: string; y: string} | {wkt: string};
 }
 
+/**
+ * What the engine's readers found by scanning the files of a pick, such as the fields of a GeoJSON,
+ * as JSON by key. It is opaque to the app and never stored.
+ */
+export type ScanResults = Record<string, string>;
+
 /** A layer that was made in the app. */
 export interface DerivedSource {
   type: 'derived';

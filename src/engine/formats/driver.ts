@@ -1,7 +1,7 @@
 import type {AttributeValue, FieldDefinition, TextObject} from '../../model/feature';
 import type {Geometry} from '../../model/geometry';
 import type {CrsDeclaration} from '../../model/projections/crs';
-import type {ReadOptions} from '../../model/source';
+import type {ReadOptions, ScanResults} from '../../model/source';
 import type {FeatureStyle} from '../../model/style';
 import type {ByteSource} from '../io/ByteSource';
 import type {RasterReader} from '../raster/RasterReader';
@@ -11,6 +11,8 @@ import type {PackedPart} from '../store/PackedGeometries';
 /** The files of one pick, with archives expanded to `<archive name>/<member path>`. */
 export interface FileSet {
   readonly names: string[];
+  /** Filled by `scanOnce`. */
+  readonly scanResults: ScanResults;
   /** Opens a file by its name in any letter case, or returns null when it is absent. */
   find(name: string): ByteSource | null;
 }
@@ -59,6 +61,6 @@ export interface FormatDriver {
   format: string;
   /** True when `name` is the main file of a dataset in this format. Reads a header at most. */
   identify(name: string, files: FileSet): boolean;
-  /** Opens the layers of the dataset, reading as little as the format allows. */
+  /** Opens the layers of the dataset, reading as little as the format allows: see `scanOnce`. */
   open(name: string, files: FileSet, options: ReadOptions): Promise<LayerReader[]>;
 }

@@ -7,7 +7,6 @@ import {countVertices} from '../geometry/parts';
 import {openFileSet, openVectorSource} from '../import/openSource';
 import type {EngineContext} from '../runtime/EngineContext';
 import {toFileError} from './common/errors';
-import {openEntry} from './common/siblings';
 import {csvDriver, inspectCsv} from './csv/csvDriver';
 import {isGeographicName, isWkt} from './csv/geometryColumns';
 
@@ -45,8 +44,8 @@ export async function createSourcePreview(
 }
 
 function describeColumns(context: EngineContext, source: FileSource): ColumnPreview {
-  const file = openEntry(source.entry, openFileSet(context, source.files));
-  const {layout, geometryColumns} = inspectCsv(file, source.options);
+  const files = openFileSet(context, source.files);
+  const {layout, geometryColumns} = inspectCsv(source.entry, files, source.options);
   const columns = layout.columnNames.map((name, index) => {
     const example = layout.sampleRows.find(cells => cells[index])?.[index] ?? '';
     return {name, example: example.slice(0, MAX_EXAMPLE_LENGTH), holdsWkt: isWkt(example)};

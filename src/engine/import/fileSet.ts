@@ -20,6 +20,7 @@ export function createFileSet(files: ByteSource[]): FileSet {
   const sourcesByName = new Map(sources.map(source => [foldName(source.name), source]));
   return {
     names: sources.map(source => source.name),
+    scanResults: {},
     find: name => sourcesByName.get(foldName(name)) ?? null,
   };
 }

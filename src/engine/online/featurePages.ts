@@ -9,7 +9,11 @@ import type {
   PageSummary,
   ReplyFile,
 } from '../../model/protocol/online';
-import {RecordLayerBuilder, type FeatureRecord} from '../formats/common/recordLayer';
+import {
+  createRecordReader,
+  RecordSchemaBuilder,
+  type FeatureRecord,
+} from '../formats/common/recordLayer';
 import type {VectorReader} from '../formats/driver';
 import {ByteLimitedCache} from '../raster/ByteLimitedCache';
 import type {FileAccess} from '../runtime/EngineContext';
@@ -109,10 +113,10 @@ export function decodePages(files: FileAccess, {pages, decoding}: FeaturePages):
 /** Returns the features of all pages, with the field types that their values imply. */
 export function createPagesReader(pages: FeaturePage[], name: string): VectorReader {
   const isUntyped = pages.some(page => page.isUntyped);
-  const builder = new RecordLayerBuilder(name, () => isUntyped);
+  const builder = new RecordSchemaBuilder(name, () => isUntyped);
   const records = pages.flatMap(page => page.records);
   records.forEach(record => builder.addRecord(record));
-  return builder.createReader({name, crs: null, encoding: null}, () => records);
+  return createRecordReader({name, crs: null, encoding: null}, builder.getSchema(), () => records);
 }
 
 export function getCachedPages(files: FileAccess, {pages, decoding}: FeaturePages): FeaturePage[] {

@@ -3,7 +3,7 @@ import type {FieldDefinition} from '../feature';
 import type {GeometryExtent} from '../geometryParts';
 import type {Crs} from '../projections/crs';
 import type {RasterDescription} from '../rasterLayer';
-import type {FileSource, StoredFile} from '../source';
+import type {FileSource, ScanResults, StoredFile} from '../source';
 import type {FeatureStyle} from '../style';
 import {defineMethod} from './method';
 
@@ -54,10 +54,11 @@ export const inspectFiles = defineMethod<{directory: string; files: StoredFile[]
 /** Reads the geometry of a source and hands it to the view worker for the layer `layerId`. */
 export const preloadGeometry = defineMethod<
   {layerId: string; source: FileSource},
-  LayerSummary & {encoding: string | null}
+  LayerSummary & {encoding: string | null; scanResults: ScanResults}
 >('preloadGeometry', 'open');
 
-export const buildSnapshot = defineMethod<{source: FileSource; directory: string}, LayerContent>(
-  'buildSnapshot',
-  'import',
-);
+/** With the `scanResults` of `preloadGeometry`, it reads the source once instead of twice. */
+export const buildSnapshot = defineMethod<
+  {source: FileSource; directory: string; scanResults?: ScanResults},
+  LayerContent
+>('buildSnapshot', 'import');

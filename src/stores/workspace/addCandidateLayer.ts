@@ -6,6 +6,7 @@ import {getMainGeometryKind, getTypicalStyle} from '../../model/legend/legend';
 import type {Crs} from '../../model/projections/crs';
 import {preloadGeometry, type ImportCandidate} from '../../model/protocol/import';
 import {createRasterLayer} from '../../model/rasterLayer';
+import type {ScanResults} from '../../model/source';
 import {getContentProperties} from '../../storage/layerContent';
 import type {WorkspaceContext} from '../context';
 import {projectionsStore} from '../projections/projectionsStore';
@@ -52,21 +53,27 @@ export async function addCandidateLayer(
   {name, source, raster}: ImportCandidate,
   declaredCrs: Crs,
   options: CallOptions,
-): Promise<Layer> {
+): Promise<{layer: Layer; scanResults?: ScanResults}> {
   const crs = await context.getState(projectionsStore).matchUserCrs(declaredCrs);
   if (raster) {
-    return insertLayer(context, layers =>
+    const layer = await insertLayer(context, layers =>
       createRasterLayer(createLayerBase({name, crs}, layers), source, raster),
     );
+    return {layer};
   }
   const id = createId();
-  const summary = await context.engine.call(preloadGeometry, {layerId: id, source}, options);
+  const {scanResults, ...summary} = await context.engine.call(
+    preloadGeometry,
+    {layerId: id, source},
+    options,
+  );
   const layerOptions = {...summary, id, name, crs, source: {...source, encoding: summary.encoding}};
-  return insertLayer(context, layers =>
+  const layer = await insertLayer(context, layers =>
     adoptFileStyle({
       ...createVectorLayer(layerOptions, layers),
       ...getContentProperties(summary),
       state: 'loading',
     }),
   );
+  return {layer, scanResults};
 }

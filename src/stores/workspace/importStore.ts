@@ -82,10 +82,18 @@ export const importStore = defineWorkspaceStore<ImportState>((context, set, get)
     }
     if (candidate?.crs) {
       const options = startStep('reading', candidate.name);
-      const layer = await addCandidateLayer(context, candidate, candidate.crs, options);
+      const {layer, scanResults} = await addCandidateLayer(
+        context,
+        candidate,
+        candidate.crs,
+        options,
+      );
       layerIds.push(layer.id);
       if (layer.state === 'loading') {
-        context.getState(layerImportStore).importLayer(layer.id).catch(reportLateFailure);
+        context
+          .getState(layerImportStore)
+          .importLayer(layer.id, scanResults)
+          .catch(reportLateFailure);
       }
     }
   }

@@ -5,7 +5,7 @@ import {getVectorLayer, isVectorLayer, type VectorLayer} from '../../model/layer
 import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import {buildSnapshot} from '../../model/protocol/import';
 import type {Lane} from '../../model/protocol/method';
-import type {FileSource} from '../../model/source';
+import type {FileSource, ScanResults} from '../../model/source';
 import {deleteLayerHistory} from '../../storage/history';
 import {storeLayerContent} from '../../storage/layerContent';
 import {defineWorkspaceStore} from '../context';
@@ -21,7 +21,7 @@ interface LayerImportState {
   /** From 0 to 1, for each layer whose rows are being stored. Removing the layer cancels it. */
   progressByLayerId: Record<string, number>;
   /** Stores the rows of a `loading` layer. If that fails, the layer is removed. */
-  importLayer(layerId: string): Promise<void>;
+  importLayer(layerId: string, scanResults?: ScanResults): Promise<void>;
   /** Starts again the imports that were interrupted. */
   resumeImports(): void;
   /** Reads the source of an unedited layer again. */
@@ -65,13 +65,18 @@ export const layerImportStore = defineWorkspaceStore<LayerImportState>((context,
     layerId: string,
     source: FileSource,
     options?: CallOptions,
+    scanResults?: ScanResults,
   ): Promise<void> {
     freeWorker('open', source);
     await storeLayerContent(
       repository,
       layerId,
       async (directory, {onPart}) => {
-        const content = await engine.call(buildSnapshot, {source, directory}, {...options, onPart});
+        const content = await engine.call(
+          buildSnapshot,
+          {source, directory, scanResults},
+          {...options, onPart},
+        );
         freeWorker('import', source);
         return content;
       },
@@ -88,7 +93,7 @@ export const layerImportStore = defineWorkspaceStore<LayerImportState>((context,
   return {
     progressByLayerId: {},
 
-    async importLayer(layerId) {
+    async importLayer(layerId, scanResults) {
       const controller = new AbortController();
       const unsubscribe = repository.subscribe(() => !hasLayer(layerId) && controller.abort());
       const onProgress = (fraction: number) => setProgress(layerId, fraction);
@@ -101,7 +106,12 @@ export const layerImportStore = defineWorkspaceStore<LayerImportState>((context,
             return;
           }
         }
-        await storeSource(layerId, getSource(layerId), {signal: controller.signal, onProgress});
+        await storeSource(
+          layerId,
+          getSource(layerId),
+          {signal: controller.signal, onProgress},
+          scanResults,
+        );
       } catch (error) {
         if (hasLayer(layerId) && !isCancellation(error) && !context.closeSignal.aborted) {
           await context.getState(workspaceStore).removeLayer(layerId);

@@ -92,13 +92,18 @@ export function convertValue(value: unknown, kind: ValueKind | null): AttributeV
   return kind === 'dateTime' && !text.includes('T') ? `${text}T00:00:00` : text;
 }
 
+/** The kind of each property, in order of first use. Null while it has had no value. */
+export type PropertyKinds = [name: string, kind: ValueKind | null][];
+
 /** Derives the fields of records without a schema: add all records first, then convert them. */
 export class FieldCollector {
-  private readonly kinds = new Map<string, ValueKind | null>();
+  private readonly kinds: Map<string, ValueKind | null>;
   private readonly fileName: string;
 
-  constructor(fileName: string) {
+  /** @param kinds The result of another collector's `listKinds`, in place of its records. */
+  constructor(fileName: string, kinds: PropertyKinds = []) {
     this.fileName = fileName;
+    this.kinds = new Map(kinds);
   }
 
   addRecord(record: Record<string, unknown>): void {
@@ -109,6 +114,10 @@ export class FieldCollector {
       }
     }
     assertFieldCount(this.kinds.size, this.fileName);
+  }
+
+  listKinds(): PropertyKinds {
+    return [...this.kinds];
   }
 
   isNumeric(name: string): boolean {

@@ -1,7 +1,7 @@
 import type {Geometry} from '../../../model/geometry';
 import type {FeatureStyle} from '../../../model/style';
 import type {VectorReader} from '../driver';
-import {FieldCollector, LargeInteger} from './FieldCollector';
+import {FieldCollector, LargeInteger, type PropertyKinds} from './FieldCollector';
 import {isLargeInteger} from './fields';
 
 export interface FeatureRecord {
@@ -28,9 +28,15 @@ function parseNumbers(properties: Properties, canBeNumber: (name: string) => boo
   );
 }
 
-/** Derives the fields of a layer from the properties of its records: add them all first. */
-export class RecordLayerBuilder {
-  recordCount = 0;
+/** What a scan of all records of a layer finds, as JSON. */
+export interface RecordSchema {
+  kinds: PropertyKinds;
+  recordCount: number;
+}
+
+/** Derives the fields of a layer from the properties of its records. */
+export class RecordSchemaBuilder {
+  private recordCount = 0;
   private readonly fields: FieldCollector;
 
   /** A property is numeric when `canBeNumber(name)` and each of its texts spells a number. */
@@ -38,29 +44,34 @@ export class RecordLayerBuilder {
     this.fields = new FieldCollector(fileName);
   }
 
-  addRecord({properties}: FeatureRecord): void {
+  addRecord({properties}: Pick<FeatureRecord, 'properties'>): void {
     this.fields.addRecord(parseNumbers(properties, this.canBeNumber));
     this.recordCount++;
   }
 
-  /** @param readRecords Returns the records that were added, in the same order. */
-  createReader(
-    layer: Pick<VectorReader, 'name' | 'crs' | 'encoding'>,
-    readRecords: () => Iterable<FeatureRecord>,
-  ): VectorReader {
-    const {fields} = this;
-    const getValues = (properties: Properties) =>
-      fields.getValues(parseNumbers(properties, name => fields.isNumeric(name)));
-    return {
-      kind: 'vector',
-      ...layer,
-      fields: fields.getFields(),
-      estimatedCount: this.recordCount,
-      *readFeatures({withAttributes}) {
-        for (const {geometry, properties, style} of readRecords()) {
-          yield {geometry, style, values: withAttributes ? getValues(properties) : []};
-        }
-      },
-    };
+  getSchema(): RecordSchema {
+    return {kinds: this.fields.listKinds(), recordCount: this.recordCount};
   }
+}
+
+/** @param readRecords Returns the records that the schema was derived from, in the same order. */
+export function createRecordReader(
+  layer: Pick<VectorReader, 'name' | 'crs' | 'encoding'>,
+  {kinds, recordCount}: RecordSchema,
+  readRecords: () => Iterable<FeatureRecord>,
+): VectorReader {
+  const fields = new FieldCollector(layer.name, kinds);
+  const getValues = (properties: Properties) =>
+    fields.getValues(parseNumbers(properties, name => fields.isNumeric(name)));
+  return {
+    kind: 'vector',
+    ...layer,
+    fields: fields.getFields(),
+    estimatedCount: recordCount,
+    *readFeatures({withAttributes}) {
+      for (const {geometry, properties, style} of readRecords()) {
+        yield {geometry, style, values: withAttributes ? getValues(properties) : []};
+      }
+    },
+  };
 }

@@ -2,9 +2,13 @@ import {BYTES_PER_MEGABYTE} from '../../../model/limits';
 import type {ByteSource} from '../../io/ByteSource';
 import {readTextChunks} from './encoding';
 import {assertDocumentSize, createNestingError, MAX_NESTING_DEPTH} from './errors';
-import {findUnparsedSection, MAX_XML_BYTES, parseXml, type XmlDocument} from './xml';
+import {findUnparsedSection, MAX_XML_BYTES} from './xml';
+import {parseLenientXml, parseWellFormedXml, type TreeElement} from './xmlTree';
 
-const MIN_PART_LENGTH = BYTES_PER_MEGABYTE;
+/** A small file is one part, in which definitions and their uses may come in any order. */
+const MIN_FIRST_PART_LENGTH = BYTES_PER_MEGABYTE;
+/** The tree of such a part is freed by a minor garbage collection, which halves the time. */
+const MIN_PART_LENGTH = 32 * 1024;
 /** A quoted attribute value may hold `>`. */
 const TAG_PATTERN = /<[^<>"']*(?:(?:"[^<"]*"|'[^<']*')[^<>"']*)*>/y;
 const TAG_NAME_PATTERN = /[^\s</>]+/;
@@ -40,6 +44,7 @@ function* splitText(
   const ancestors: OpenElement[] = [];
   /** The heads of the elements that were open at the previous split. */
   let prefix = '';
+  let minPartLength = MIN_FIRST_PART_LENGTH;
   let text = '';
   let scannedLength = 0;
   for (const chunk of readTextChunks(source, encoding)) {
@@ -60,10 +65,11 @@ function* splitText(
       } else if (marker !== '!' && marker !== '?') {
         const head = text.slice(start, end);
         const name = TAG_NAME_PATTERN.exec(head)?.[0] ?? '';
-        if (start >= MIN_PART_LENGTH && recordNames.includes(name)) {
+        if (start >= minPartLength && recordNames.includes(name)) {
           const endTags = ancestors.map(element => `</${element.name}>`).reverse();
           yield prefix + text.slice(0, start) + endTags.join('');
           prefix = ancestors.map(element => element.head).join('');
+          minPartLength = Math.max(MIN_PART_LENGTH, prefix.length);
           text = text.slice(start);
           scannedLength -= start;
         }
@@ -88,8 +94,9 @@ export function* readXmlParts(
   source: ByteSource,
   encoding: string,
   recordNames: string[],
-): Generator<XmlDocument> {
+): Generator<TreeElement> {
   for (const text of splitText(source, encoding, recordNames)) {
-    yield parseXml(text, source.name);
+    // saxes is several times faster than xmldom, but stops at errors such as `&nbsp;`.
+    yield parseWellFormedXml(text) ?? parseLenientXml(text, source.name);
   }
 }

@@ -21,9 +21,35 @@ export interface SeparatorUsage {
   group: Set<Separator>;
 }
 
-export interface ColumnReader {
-  kind: ValueKind | null;
-  readCell(cell: string): AttributeValue;
+/** The type of a column and the spelling of its cells, as JSON. */
+export type ColumnFormat =
+  | {kind: 'int' | 'float'; groupSeparators: Separator[]}
+  | {kind: 'date' | 'dateTime'; reading: 'dayFirst' | 'monthFirst'}
+  | {kind: 'logical' | 'time' | 'char'};
+
+/** @param cell Trimmed and not empty. */
+export function readCell(cell: string, format: ColumnFormat): AttributeValue {
+  switch (format.kind) {
+    case 'int':
+    case 'float': {
+      const number = parseSpelledNumber(cell) ?? parseAccountingNegative(cell);
+      const isGrouped =
+        number?.ambiguousSeparator && format.groupSeparators.includes(number.ambiguousSeparator);
+      return (
+        number &&
+        parseNumericText(isGrouped ? number.text.replace('.', '') : number.text, format.kind)
+      );
+    }
+    case 'date':
+    case 'dateTime':
+      return convertValue(parseSpelledDate(cell)?.[format.reading], format.kind);
+    case 'logical':
+      return LOGICAL_PATTERN.test(cell) ? TRUE_PATTERN.test(cell) : null;
+    case 'time':
+      return getTextKind(cell) === 'time' ? cell : null;
+    case 'char':
+      return cell.normalize('NFC');
+  }
 }
 
 interface AmbiguousCell {
@@ -82,24 +108,16 @@ export class ColumnProfile {
   }
 
   /** @param fileUsage What the file's numeric columns and its delimiter show. */
-  createReader(fileUsage: SeparatorUsage): ColumnReader {
-    const isDate = this.kind === 'date' || this.kind === 'dateTime';
+  getFormat(fileUsage: SeparatorUsage): ColumnFormat {
+    const {kind} = this;
     if (this.isNumeric) {
-      return this.createNumberReader(fileUsage);
+      return this.getNumberFormat(fileUsage);
     }
+    const isDate = kind === 'date' || kind === 'dateTime';
     if (isDate && (this.isDayFirstPossible || this.isMonthFirstPossible)) {
-      return this.createDateReader();
+      return this.getDateFormat(kind);
     }
-    if (this.kind === 'logical') {
-      return {
-        kind: 'logical',
-        readCell: cell => (LOGICAL_PATTERN.test(cell) ? TRUE_PATTERN.test(cell) : null),
-      };
-    }
-    if (this.kind === 'time') {
-      return {kind: 'time', readCell: cell => (getTextKind(cell) === 'time' ? cell : null)};
-    }
-    return {kind: 'char', readCell: cell => cell.normalize('NFC')};
+    return {kind: kind === 'logical' || kind === 'time' ? kind : 'char'};
   }
 
   private addNumber(number: SpelledNumber, cell: AmbiguousCell): ValueKind {
@@ -145,18 +163,14 @@ export class ColumnProfile {
     return date.kind;
   }
 
-  private createDateReader(): ColumnReader {
+  private getDateFormat(kind: 'date' | 'dateTime'): ColumnFormat {
     if (this.ambiguousDate && this.isDayFirstPossible && this.isMonthFirstPossible) {
       throw createCellError('ambiguousDate', {...this.location, ...this.ambiguousDate});
     }
-    const reading = this.isDayFirstPossible ? 'dayFirst' : 'monthFirst';
-    return {
-      kind: this.kind,
-      readCell: cell => convertValue(parseSpelledDate(cell)?.[reading], this.kind),
-    };
+    return {kind, reading: this.isDayFirstPossible ? 'dayFirst' : 'monthFirst'};
   }
 
-  private createNumberReader(fileUsage: SeparatorUsage): ColumnReader {
+  private getNumberFormat(fileUsage: SeparatorUsage): ColumnFormat {
     const groupSeparators = [...this.ambiguousNumbers].flatMap(([separator, cell]) => {
       const usage = [this.usage, fileUsage].find(
         ({decimal, group}) => decimal.has(separator) !== group.has(separator),
@@ -166,20 +180,7 @@ export class ColumnProfile {
       }
       return usage.group.has(separator) ? [separator] : [];
     });
-    const type =
-      this.kind === 'int' && groupSeparators.length === this.ambiguousNumbers.size
-        ? 'int'
-        : 'float';
-    return {
-      kind: type,
-      readCell(cell) {
-        const number = parseSpelledNumber(cell) ?? parseAccountingNegative(cell);
-        const isGrouped =
-          number?.ambiguousSeparator && groupSeparators.includes(number.ambiguousSeparator);
-        return (
-          number && parseNumericText(isGrouped ? number.text.replace('.', '') : number.text, type)
-        );
-      },
-    };
+    const isInteger = this.kind === 'int' && groupSeparators.length === this.ambiguousNumbers.size;
+    return {kind: isInteger ? 'int' : 'float', groupSeparators};
   }
 }

@@ -1,13 +1,13 @@
 import {AppError} from '../../../model/errors/AppError';
 import type {ReadOptions} from '../../../model/source';
-import type {ByteSource} from '../../io/ByteSource';
 import {detectFileEncoding} from '../common/encoding';
 import {createField} from '../common/FieldCollector';
 import {readPrjFile} from '../common/prjFile';
+import {scanEncodingOnce, scanOnce} from '../common/scanOnce';
 import {getBaseName, getExtension, openEntry} from '../common/siblings';
 import {swapAxes} from '../common/swapAxes';
-import type {FormatDriver} from '../driver';
-import {ColumnProfile, type ColumnReader, type SeparatorUsage} from './ColumnProfile';
+import type {FileSet, FormatDriver} from '../driver';
+import {ColumnProfile, readCell, type ColumnFormat, type SeparatorUsage} from './ColumnProfile';
 import {
   createGeometryReader,
   createMissingGeometryError,
@@ -22,8 +22,9 @@ const EXTENSIONS = ['.csv', '.tsv'];
 /** Excel saves "Unicode text" under this extension, but so does every note beside a dataset. */
 const TEXT_EXTENSION = '.txt';
 
-interface AttributeColumn extends ColumnReader {
+interface AttributeColumn {
   index: number;
+  format: ColumnFormat;
 }
 
 export const csvDriver: FormatDriver = {
@@ -33,22 +34,26 @@ export const csvDriver: FormatDriver = {
     const extension = getExtension(name);
     return (
       EXTENSIONS.includes(extension) ||
-      (extension === TEXT_EXTENSION && isCoordinateTable(openEntry(name, files)))
+      (extension === TEXT_EXTENSION && isCoordinateTable(name, files))
     );
   },
 
   async open(name, files, options) {
-    const {layout, geometryColumns} = inspectCsv(openEntry(name, files), options);
-    const {columns, rowCount} = profileColumns(
-      layout,
-      getGeometryColumnIndexes(layout, geometryColumns),
+    const {layout, geometryColumns} = inspectCsv(name, files, options);
+    const geometryIndexes = getGeometryColumnIndexes(layout, geometryColumns);
+    const {columns, rowCount} = scanOnce(
+      files,
+      [name, 'schema', layout.encoding, geometryIndexes],
+      () => profileColumns(layout, geometryIndexes),
     );
     return [
       {
         kind: 'vector',
         name: getBaseName(name),
         crs: readPrjFile(name, files).crs,
-        fields: columns.map(({index, kind}) => createField(layout.columnNames[index], kind)),
+        fields: columns.map(({index, format}) =>
+          createField(layout.columnNames[index], format.kind),
+        ),
         encoding: layout.encoding,
         estimatedCount: rowCount,
         *readFeatures({withAttributes}) {
@@ -58,8 +63,8 @@ export const csvDriver: FormatDriver = {
             yield {
               geometry: options.swapAxes ? swapAxes(geometry) : geometry,
               values: withAttributes
-                ? columns.map(({index, readCell}) =>
-                    row.cells[index] ? readCell(row.cells[index]) : null,
+                ? columns.map(({index, format}) =>
+                    row.cells[index] ? readCell(row.cells[index], format) : null,
                   )
                 : [],
             };
@@ -75,10 +80,14 @@ export const csvDriver: FormatDriver = {
  * @throws `geometryColumnsNotFound` when no two columns could be coordinates.
  */
 export function inspectCsv(
-  source: ByteSource,
+  name: string,
+  files: FileSet,
   options: ReadOptions,
 ): {layout: CsvLayout; geometryColumns: GeometryColumns | null} {
-  const layout = detectCsvLayout(source, options.encoding ?? detectFileEncoding(source));
+  const source = openEntry(name, files);
+  const encoding =
+    options.encoding ?? scanEncodingOnce(files, name, () => detectFileEncoding(source));
+  const layout = detectCsvLayout(source, encoding);
   const geometryColumns =
     options.geometryColumns ?? findGeometryColumns(layout.columnNames, layout.sampleRows);
   if (!geometryColumns && !hasCoordinateCells(layout)) {
@@ -93,9 +102,9 @@ function hasCoordinateCells({sampleRows}: CsvLayout): boolean {
   return sampleRows.some(cells => cells.filter(isCoordinate).length >= 2);
 }
 
-function isCoordinateTable(source: ByteSource): boolean {
+function isCoordinateTable(name: string, files: FileSet): boolean {
   try {
-    const {layout, geometryColumns} = inspectCsv(source, {});
+    const {layout, geometryColumns} = inspectCsv(name, files, {});
     return (
       geometryColumns !== null ||
       layout.sampleRows.every(cells => hasCoordinateCells({...layout, sampleRows: [cells]}))
@@ -129,7 +138,7 @@ function profileColumns(
   const columns = attributeIndexes
     // A delimiter at the end of each row makes a column with neither a name nor values.
     .filter(index => !(layout.isUnnamed[index] && profiles[index].isEmpty))
-    .map(index => ({index, ...profiles[index].createReader(usage)}));
+    .map(index => ({index, format: profiles[index].getFormat(usage)}));
   return {columns, rowCount};
 }
 

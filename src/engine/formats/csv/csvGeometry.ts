@@ -4,6 +4,7 @@ import {parseCoordinate, type Axis} from '../../../model/projections/coordinateT
 import {WGS84} from '../../../model/projections/crs';
 import {parseWkt} from '../../geometry/wkt';
 import type {DelimitedRow} from '../common/delimitedRows';
+import {parsePlainDecimal} from '../common/plainDecimal';
 import {createCellError} from './ColumnProfile';
 import type {CsvLayout} from './csvLayout';
 import type {GeometryColumns} from './geometryColumns';
@@ -17,6 +18,10 @@ export function createMissingGeometryError(fileName: string): AppError {
 
 /** Parses a number, in which a lone separator is decimal, or degrees, minutes and seconds. */
 export function parseCoordinateCell(cell: string, axis: Axis): number | null {
+  const plainNumber = parsePlainDecimal(cell, 0, cell.length);
+  if (plainNumber !== null) {
+    return plainNumber;
+  }
   const number = parseSpelledNumber(cell);
   return number ? Number(number.text) : parseCoordinate(cell.slice(0, 100), axis, WGS84);
 }

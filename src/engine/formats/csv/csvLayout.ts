@@ -62,7 +62,7 @@ function* readFilledRows(
   )) {
     const cells = row.cells.map(cell => cell.trim());
     if (cells.some(Boolean)) {
-      yield {...row, cells};
+      yield {cells, lineNumber: row.lineNumber, hasLineEnd: row.hasLineEnd};
     }
   }
 }

@@ -41,6 +41,9 @@ export function traceBulgePath(vertices: BulgeVertex[], isRing: boolean): Positi
     last &&
     (first.position[0] !== last.position[0] || first.position[1] !== last.position[1]);
   const path = needsClosing ? [...vertices, first] : vertices;
+  if (!path.some(vertex => vertex.bulge)) {
+    return path.map(vertex => vertex.position);
+  }
   return path.flatMap(({position: end}, index) => {
     const previous = path[index - 1];
     if (!previous?.bulge) {

@@ -1,7 +1,6 @@
 import type {Position} from '../../../model/geometry';
 import {BYTES_PER_MEGABYTE} from '../../../model/limits';
 import type {ByteSource} from '../../io/ByteSource';
-import {cacheSmallFile} from '../common/cacheSmallFile';
 import {
   decodeAscii,
   detectFileEncoding,
@@ -15,7 +14,7 @@ import {
   createTruncatedError,
   createUnsupportedError,
 } from '../common/errors';
-import {readLines} from '../common/textLines';
+import {LineCursor} from '../common/textLines';
 import {DxfEntity, GROUP} from './DxfEntity';
 
 // The dxf-parser package is not used: it never returns from a damaged table, omits hatches and
@@ -35,12 +34,6 @@ const PARENT_TYPES = new Map([
   ['VERTEX', 'POLYLINE'],
   ['ATTRIB', 'INSERT'],
 ]);
-/** The codes of coordinates, sizes, counts and flags. */
-const NUMERIC_CODE_RANGES = [
-  [10, 99],
-  [210, 239],
-  [420, 429],
-];
 
 export interface DxfBlock {
   basePoint: Position;
@@ -56,6 +49,8 @@ export interface DxfDrawing {
   blocks: Map<string, DxfBlock>;
   /** AutoCAD color indexes by layer name. */
   layerColors: Map<string, number>;
+  /** The number of records up to and including the last one of a block or layer. */
+  definitionRecordCount: number;
 }
 
 export function getDxfEncoding(source: ByteSource): string {
@@ -71,42 +66,57 @@ export function getDxfEncoding(source: ByteSource): string {
   return declared && declared !== DEFAULT_CODE_PAGE ? declared : detectFileEncoding(source);
 }
 
+/** True for the codes of coordinates, sizes, counts and flags. */
+function isNumericCode(code: number): boolean {
+  return (code >= 10 && code <= 99) || (code >= 210 && code <= 239) || (code >= 420 && code <= 429);
+}
+
+/** Returns null for a blank line. */
+function parseCode(lines: LineCursor, fileName: string): number | null {
+  const code =
+    lines.parsePlainDecimal() ?? (lines.getLine().trim() ? Number(lines.getLine()) : null);
+  if (code !== null && !Number.isInteger(code)) {
+    throw createLineError(fileName, lines.lineNumber, 'expected a group code');
+  }
+  return code;
+}
+
+function parseNumericValue(lines: LineCursor, code: number, fileName: string): number {
+  const value =
+    lines.parsePlainDecimal() ?? Number.parseFloat(lines.getLine().replace(',', '.') || '0');
+  if (!Number.isFinite(value)) {
+    throw createLineError(fileName, lines.lineNumber, `expected a number for group ${code}`);
+  }
+  return value;
+}
+
 /** Yields each run of groups that starts with code 0, up to the `EOF` record. */
 function* readRecords(source: ByteSource, encoding: string): Generator<DxfEntity> {
+  const lines = new LineCursor(source, encoding);
   let record = new DxfEntity('', []);
   let code: number | null = null;
-  let lineNumber = 0;
-  for (const line of readLines(source, encoding)) {
-    lineNumber++;
-    record.textLength += line.length + 1;
+  while (lines.advanceLine()) {
+    record.textLength += lines.end - lines.start + 1;
     assertDocumentSize({name: source.name, size: record.textLength}, MAX_HELD_DXF_BYTES);
     if (code === null) {
-      code = line.trim() === '' ? null : Number(line);
-      if (code !== null && !Number.isInteger(code)) {
-        throw createLineError(source.name, lineNumber, 'expected a group code');
-      }
+      code = parseCode(lines, source.name);
       continue;
     }
     if (code === 0) {
       yield record;
-      record = new DxfEntity(line.trim().toUpperCase(), []);
+      record = new DxfEntity(lines.getLine().trim().toUpperCase(), []);
       if (record.type === 'EOF') {
         return;
       }
     } else {
-      const value = isNumericCode(code) ? Number.parseFloat(line.replace(',', '.') || '0') : line;
-      if (typeof value === 'number' && !Number.isFinite(value)) {
-        throw createLineError(source.name, lineNumber, `expected a number for group ${code}`);
-      }
+      const value = isNumericCode(code)
+        ? parseNumericValue(lines, code, source.name)
+        : lines.getLine();
       record.groups.push({code, value});
     }
     code = null;
   }
   throw createTruncatedError(source.name);
-}
-
-function isNumericCode(code: number): boolean {
-  return NUMERIC_CODE_RANGES.some(([first, last]) => code >= first && code <= last);
 }
 
 /** Yields the records with each vertex or attribute in the `children` of the entity before it. */
@@ -157,34 +167,49 @@ function* filterDrawingEntities(records: Iterable<DxfEntity>): Generator<DxfEnti
   }
 }
 
-/** Reads the whole file, and calls `onEntity` for each entity outside the blocks. */
+/**
+ * Reads the blocks and layers. They normally precede the entities, so that a second call needs only
+ * the start of the file: pass it the `definitionRecordCount` of the first as `maxRecordCount`.
+ * @param onEntity Called for each entity outside the blocks.
+ */
 export function readDxfDrawing(
   source: ByteSource,
   encoding: string,
-  onEntity: (entity: DxfEntity) => void,
+  {
+    maxRecordCount = Infinity,
+    onEntity,
+  }: {maxRecordCount?: number; onEntity?: (entity: DxfEntity) => void},
 ): DxfDrawing {
   if (decodeAscii(source.readRange(0, HEAD_BYTES)).startsWith(BINARY_SIGNATURE)) {
     throw createUnsupportedError(source.name, 'binary DXF');
   }
-  const records = cacheSmallFile(source, () => readNestedRecords(source, encoding));
   const blocks = new Map<string, DxfBlock>();
   const layerColors = new Map<string, number>();
   let blockEntities: DxfEntity[] = [];
   let blockTextLength = 0;
-  for (const [record, container] of locateRecords(records)) {
+  let recordCount = 0;
+  let definitionRecordCount = 0;
+  for (const [record, container] of locateRecords(readNestedRecords(source, encoding))) {
+    if (++recordCount > maxRecordCount) {
+      break;
+    }
     if (container === 'drawing') {
-      onEntity(record);
+      onEntity?.(record);
     } else if (container === 'block') {
       blockEntities.push(record);
       blockTextLength += record.textLength;
       assertDocumentSize({name: source.name, size: blockTextLength}, MAX_HELD_DXF_BYTES);
+      definitionRecordCount = recordCount;
     } else if (record.type === 'BLOCK') {
       blockEntities = [];
       const block = {basePoint: record.getPoint(), entities: blockEntities};
       blocks.set(record.getText(GROUP.name).toUpperCase(), block);
+      definitionRecordCount = recordCount;
     } else if (record.type === 'LAYER') {
       layerColors.set(record.getText(GROUP.name), Math.abs(record.getNumber(GROUP.color)));
+      definitionRecordCount = recordCount;
     }
   }
-  return {blocks, layerColors, readEntities: () => filterDrawingEntities(records)};
+  const readEntities = () => filterDrawingEntities(readNestedRecords(source, encoding));
+  return {blocks, layerColors, definitionRecordCount, readEntities};
 }

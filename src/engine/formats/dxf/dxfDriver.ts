@@ -3,9 +3,11 @@ import type {Geometry, Position} from '../../../model/geometry';
 import {getLines, getPoints, getPolygons} from '../../../model/geometryParts';
 import {recordOmission} from '../../../model/omissions';
 import {mapPositions} from '../../../model/projections/transform';
+import type {ByteSource} from '../../io/ByteSource';
 import {createNoFeaturesError, toFileError} from '../common/errors';
 import {assertFieldCount, makeNamesUnique} from '../common/fields';
 import {readPrjFile} from '../common/prjFile';
+import {scanEncodingOnce, scanOnce} from '../common/scanOnce';
 import {getBaseName, getExtension, openEntry} from '../common/siblings';
 import type {FormatDriver, SourceFeature} from '../driver';
 import {getDxfEncoding, readDxfDrawing, type DxfDrawing} from './dxfDrawing';
@@ -25,6 +27,14 @@ interface DxfDataset {
   isSwapped: boolean;
 }
 
+interface DxfScan {
+  tags: string[];
+  entityCount: number;
+  /** See `SkippedEntities.formatCounts`. */
+  skippedCounts: string;
+  definitionRecordCount: number;
+}
+
 export const dxfDriver: FormatDriver = {
   format: 'DXF',
 
@@ -32,27 +42,15 @@ export const dxfDriver: FormatDriver = {
 
   async open(name, files, options) {
     const source = openEntry(name, files);
-    const encoding = options.encoding ?? getDxfEncoding(source);
-    const tagSet = new Set<string>();
-    const skippedEntities = new SkippedEntities();
-    let entityCount = 0;
-    const drawing = readDxfDrawing(source, encoding, entity => {
-      entityCount++;
-      skippedEntities.addEntity(entity);
-      readBlockAttributes(entity).forEach((_value, tag) => tagSet.add(tag));
-      assertFieldCount(FIELD_NAMES.length + tagSet.size, source.name);
-    });
-    if (entityCount === 0) {
-      throw createNoFeaturesError(source.name);
-    }
-    skippedEntities.addInsertedBlocks(drawing.blocks);
-    const tags = [...tagSet];
-    const dataset = {
-      drawing,
-      tags,
-      styles: new ColorStyles(),
-      isSwapped: options.swapAxes ?? false,
-    };
+    const encoding =
+      options.encoding ?? scanEncodingOnce(files, name, () => getDxfEncoding(source));
+    const {tags, entityCount, skippedCounts, definitionRecordCount} = scanOnce(
+      files,
+      [name, 'schema', encoding],
+      () => scanDxf(source, encoding),
+    );
+    const styles = new ColorStyles();
+    const isSwapped = options.swapAxes ?? false;
     return [
       {
         kind: 'vector',
@@ -66,11 +64,14 @@ export const dxfDriver: FormatDriver = {
           })),
         ),
         encoding,
-        metadata: recordOmission('skippedEntities', skippedEntities.formatCounts()),
+        metadata: recordOmission('skippedEntities', skippedCounts),
         estimatedCount: entityCount,
         *readFeatures({withAttributes}) {
           try {
-            yield* readFeatures(dataset, withAttributes);
+            const drawing = readDxfDrawing(source, encoding, {
+              maxRecordCount: definitionRecordCount,
+            });
+            yield* readFeatures({drawing, tags, styles, isSwapped}, withAttributes);
           } catch (error) {
             throw toFileError(error, source.name);
           }
@@ -79,6 +80,30 @@ export const dxfDriver: FormatDriver = {
     ];
   },
 };
+
+function scanDxf(source: ByteSource, encoding: string): DxfScan {
+  const tags = new Set<string>();
+  const skippedEntities = new SkippedEntities();
+  let entityCount = 0;
+  const {blocks, definitionRecordCount} = readDxfDrawing(source, encoding, {
+    onEntity(entity) {
+      entityCount++;
+      skippedEntities.addEntity(entity);
+      readBlockAttributes(entity).forEach((_value, tag) => tags.add(tag));
+      assertFieldCount(FIELD_NAMES.length + tags.size, source.name);
+    },
+  });
+  if (entityCount === 0) {
+    throw createNoFeaturesError(source.name);
+  }
+  skippedEntities.addInsertedBlocks(blocks);
+  return {
+    tags: [...tags],
+    entityCount,
+    skippedCounts: skippedEntities.formatCounts(),
+    definitionRecordCount,
+  };
+}
 
 function readBlockAttributes(entity: DxfEntity): Map<string, string> {
   const attributes = entity.type === 'INSERT' ? entity.children : [];

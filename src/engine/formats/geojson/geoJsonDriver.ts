@@ -1,7 +1,6 @@
 import {getErrorMessage} from '../../../model/errors/AppError';
 import type {Geometry} from '../../../model/geometry';
 import type {CrsDeclaration} from '../../../model/projections/crs';
-import type {ReadOptions} from '../../../model/source';
 import type {ByteSource} from '../../io/ByteSource';
 import {
   decodeText,
@@ -11,11 +10,12 @@ import {
   UTF_8,
 } from '../common/encoding';
 import {createDamagedError, createRecordError, createUnsupportedError} from '../common/errors';
-import {FieldCollector} from '../common/FieldCollector';
+import {FieldCollector, type PropertyKinds} from '../common/FieldCollector';
+import {scanEncodingOnce, scanOnce} from '../common/scanOnce';
 import {getBaseName, getExtension, openEntry} from '../common/siblings';
 import {swapAxes} from '../common/swapAxes';
 import {WGS84_DECLARATION} from '../common/wgs84';
-import type {FormatDriver, VectorReader} from '../driver';
+import type {FormatDriver} from '../driver';
 import {isRecord, readGeometry} from './geoJsonGeometry';
 import {JsonStream} from './jsonStream';
 
@@ -31,6 +31,14 @@ interface RawFeature {
   properties: Record<string, unknown>;
 }
 
+interface GeoJsonScan {
+  kinds: PropertyKinds;
+  crs: CrsDeclaration | null;
+  featureCount: number;
+  hasMeaningfulIds: boolean;
+}
+
+/** Opens a feature collection, a feature, a geometry or a sequence of them. */
 export const geoJsonDriver: FormatDriver = {
   format: 'GeoJSON',
 
@@ -44,17 +52,42 @@ export const geoJsonDriver: FormatDriver = {
   },
 
   async open(name, files, options) {
-    return [openGeoJson(openEntry(name, files), getBaseName(name), options)];
+    const source = openEntry(name, files);
+    const encoding =
+      options.encoding ?? scanEncodingOnce(files, name, () => detectFileEncoding(source));
+    const {kinds, crs, featureCount, hasMeaningfulIds} = scanOnce(
+      files,
+      [name, 'schema', encoding],
+      () => scanGeoJson(source, encoding),
+    );
+    const collector = new FieldCollector(source.name, kinds);
+    return [
+      {
+        kind: 'vector',
+        name: getBaseName(name),
+        crs,
+        fields: collector.getFields(),
+        encoding,
+        estimatedCount: featureCount,
+        *readFeatures({withAttributes}) {
+          let recordNumber = 0;
+          for (const feature of readRawFeatures(source, encoding)) {
+            const geometry = readFeatureGeometry(feature, source.name, ++recordNumber);
+            const record = hasMeaningfulIds
+              ? {[ID_FIELD]: feature.id, ...feature.properties}
+              : feature.properties;
+            yield {
+              geometry: options.swapAxes ? swapAxes(geometry) : geometry,
+              values: withAttributes ? collector.getValues(record) : [],
+            };
+          }
+        },
+      },
+    ];
   },
 };
 
-/** Opens a feature collection, feature, geometry or sequence of them. It reads the file once. */
-function openGeoJson(
-  source: ByteSource,
-  layerName: string,
-  options: ReadOptions = {},
-): VectorReader {
-  const encoding = options.encoding ?? detectFileEncoding(source);
+function scanGeoJson(source: ByteSource, encoding: string): GeoJsonScan {
   const collector = new FieldCollector(source.name);
   let crs: CrsDeclaration | null = WGS84_DECLARATION;
   const readRoot = (root: Record<string, unknown>) => {
@@ -74,27 +107,7 @@ function openGeoJson(
     collector.addRecord(properties);
     featureCount++;
   }
-  return {
-    kind: 'vector',
-    name: layerName,
-    crs,
-    fields: collector.getFields(),
-    encoding,
-    estimatedCount: featureCount,
-    *readFeatures({withAttributes}) {
-      let recordNumber = 0;
-      for (const feature of readRawFeatures(source, encoding)) {
-        const geometry = readFeatureGeometry(feature, source.name, ++recordNumber);
-        const record = hasMeaningfulIds
-          ? {[ID_FIELD]: feature.id, ...feature.properties}
-          : feature.properties;
-        yield {
-          geometry: options.swapAxes ? swapAxes(geometry) : geometry,
-          values: withAttributes ? collector.getValues(record) : [],
-        };
-      }
-    },
-  };
+  return {kinds: collector.listKinds(), crs, featureCount, hasMeaningfulIds};
 }
 
 function readFeatureGeometry(

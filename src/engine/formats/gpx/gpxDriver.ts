@@ -1,13 +1,19 @@
 import type {Position} from '../../../model/geometry';
 import type {ByteSource} from '../../io/ByteSource';
-import {cacheSmallFile} from '../common/cacheSmallFile';
 import {createDamagedError, createNoFeaturesError} from '../common/errors';
-import {RecordLayerBuilder, type FeatureRecord} from '../common/recordLayer';
+import {
+  createRecordReader,
+  RecordSchemaBuilder,
+  type FeatureRecord,
+  type RecordSchema,
+} from '../common/recordLayer';
 import {createLineGeometry} from '../common/rings';
+import {scanEncodingOnce, scanOnce} from '../common/scanOnce';
 import {getBaseName, getExtension, openEntry} from '../common/siblings';
 import {readXmlParts} from '../common/splitXml';
 import {WGS84_DECLARATION} from '../common/wgs84';
-import {getChildElements, getChildText, getXmlEncoding, type XmlElement} from '../common/xml';
+import {getXmlEncoding} from '../common/xml';
+import type {TreeElement} from '../common/xmlTree';
 import type {FormatDriver} from '../driver';
 
 // https://www.topografix.com/GPX/1/1/. togeojson is not used here: it drops routes and tracks of
@@ -15,13 +21,9 @@ import type {FormatDriver} from '../driver';
 
 const TEXT_PROPERTIES = ['name', 'cmt', 'desc', 'src', 'sym', 'type'];
 const GEOMETRY_ELEMENTS = ['rtept', 'trkseg'];
-const LAYER_KINDS = ['waypoints', 'routes', 'tracks'] as const;
+const RECORD_NAMES_BY_KIND = {waypoints: 'wpt', routes: 'rte', tracks: 'trk'};
 
-type LayerKind = (typeof LAYER_KINDS)[number];
-
-interface GpxRecord extends FeatureRecord {
-  kind: LayerKind;
-}
+type LayerKind = keyof typeof RECORD_NAMES_BY_KIND;
 
 export const gpxDriver: FormatDriver = {
   format: 'GPX',
@@ -30,75 +32,99 @@ export const gpxDriver: FormatDriver = {
 
   async open(name, files, options) {
     const source = openEntry(name, files);
-    const encoding = options.encoding ?? getXmlEncoding(source);
-    const records = cacheSmallFile(source, () => readRecords(source, encoding));
-    const builders = LAYER_KINDS.map(
-      () => new RecordLayerBuilder(source.name, property => !TEXT_PROPERTIES.includes(property)),
-    );
-    for (const record of records) {
-      builders[LAYER_KINDS.indexOf(record.kind)].addRecord(record);
-    }
-    const layers = LAYER_KINDS.map((kind, index) => ({kind, builder: builders[index]})).filter(
-      ({builder}) => builder.recordCount > 0,
-    );
+    const encoding =
+      options.encoding ?? scanEncodingOnce(files, name, () => getXmlEncoding(source));
+    const layers = scanOnce(files, [name, 'schema', encoding], () => scanLayers(source, encoding));
     if (layers.length === 0) {
       throw createNoFeaturesError(source.name);
     }
-    return layers.map(({kind, builder}) => {
+    return layers.map(({kind, schema}) => {
       const layerName = layers.length === 1 ? getBaseName(name) : `${getBaseName(name)}_${kind}`;
-      return builder.createReader({name: layerName, crs: WGS84_DECLARATION, encoding}, () =>
-        filterRecords(records, kind),
+      return createRecordReader({name: layerName, crs: WGS84_DECLARATION, encoding}, schema, () =>
+        readRecords(source, encoding, kind),
       );
     });
   },
 };
 
-function* filterRecords(records: Iterable<GpxRecord>, kind: LayerKind): Generator<GpxRecord> {
-  for (const record of records) {
-    if (record.kind === kind) {
-      yield record;
-    }
-  }
-}
-
-function* readRecords(source: ByteSource, encoding: string): Generator<GpxRecord> {
-  const readLine = (paths: XmlElement[][]) => createLineGeometry(readPaths(paths, source.name));
-  for (const document of readXmlParts(source, encoding, ['wpt', 'rte', 'trk'])) {
-    const [root] = getChildElements(document, 'gpx');
+/** Yields the `<gpx>` element of each part of the file. */
+function* readRoots(source: ByteSource, encoding: string): Generator<TreeElement> {
+  for (const document of readXmlParts(source, encoding, Object.values(RECORD_NAMES_BY_KIND))) {
+    const [root] = document.listChildren('gpx');
     if (!root) {
       throw createDamagedError(source.name, 'the root element is not <gpx>');
     }
-    for (const point of getChildElements(root, 'wpt')) {
-      const geometry = {type: 'Point', coordinates: readPosition(point, source.name)} as const;
-      yield {kind: 'waypoints', geometry, properties: readProperties(point)};
+    yield root;
+  }
+}
+
+/** Returns the layers that have features. */
+function scanLayers(
+  source: ByteSource,
+  encoding: string,
+): {kind: LayerKind; schema: RecordSchema}[] {
+  const layers = (Object.keys(RECORD_NAMES_BY_KIND) as LayerKind[]).map(kind => ({
+    kind,
+    builder: new RecordSchemaBuilder(source.name, property => !TEXT_PROPERTIES.includes(property)),
+  }));
+  for (const root of readRoots(source, encoding)) {
+    for (const {kind, builder} of layers) {
+      for (const element of root.listChildren(RECORD_NAMES_BY_KIND[kind])) {
+        // The geometry is read too, so that a damaged file offers none of its layers.
+        builder.addRecord(readRecord(element, kind, source.name));
+      }
     }
-    for (const route of getChildElements(root, 'rte')) {
-      const geometry = readLine([getChildElements(route, 'rtept')]);
-      yield {kind: 'routes', geometry, properties: readProperties(route)};
-    }
-    for (const track of getChildElements(root, 'trk')) {
-      const segments = getChildElements(track, 'trkseg');
-      const geometry = readLine(segments.map(segment => getChildElements(segment, 'trkpt')));
-      yield {kind: 'tracks', geometry, properties: readProperties(track)};
+  }
+  return layers
+    .map(({kind, builder}) => ({kind, schema: builder.getSchema()}))
+    .filter(({schema}) => schema.recordCount > 0);
+}
+
+function* readRecords(
+  source: ByteSource,
+  encoding: string,
+  kind: LayerKind,
+): Generator<FeatureRecord> {
+  for (const root of readRoots(source, encoding)) {
+    for (const element of root.listChildren(RECORD_NAMES_BY_KIND[kind])) {
+      yield readRecord(element, kind, source.name);
     }
   }
 }
 
-function readPosition(point: XmlElement, fileName: string): Position {
-  const texts = [point.getAttribute('lon'), point.getAttribute('lat')];
-  const position = texts.map(text => (text?.trim() ? Number(text.replace(',', '.')) : NaN));
-  if (!position.every(Number.isFinite)) {
+function readRecord(element: TreeElement, kind: LayerKind, fileName: string): FeatureRecord {
+  const properties = readProperties(element);
+  if (kind === 'waypoints') {
+    return {geometry: {type: 'Point', coordinates: readPosition(element, fileName)}, properties};
+  }
+  const paths =
+    kind === 'routes'
+      ? [element.listChildren('rtept')]
+      : element.listChildren('trkseg').map(segment => segment.listChildren('trkpt'));
+  return {geometry: createLineGeometry(readPaths(paths, fileName)), properties};
+}
+
+function parseDegrees(text: string | null): number {
+  return text?.trim() ? Number(text.replace(',', '.')) : NaN;
+}
+
+function readPosition(point: TreeElement, fileName: string): Position {
+  const longitude = point.getAttribute('lon');
+  const latitude = point.getAttribute('lat');
+  const x = parseDegrees(longitude);
+  const y = parseDegrees(latitude);
+  if (!Number.isFinite(x) || !Number.isFinite(y)) {
     throw createDamagedError(
       fileName,
-      `<${point.localName}> has lon="${texts[0]}" lat="${texts[1]}"`,
+      `<${point.localName}> has lon="${longitude}" lat="${latitude}"`,
     );
   }
-  const elevation = Number.parseFloat(getChildText(point, 'ele') ?? '');
-  return Number.isFinite(elevation) ? [...position, elevation] : position;
+  const elevation = Number.parseFloat(point.listChildren('ele')[0]?.textContent ?? '');
+  return Number.isFinite(elevation) ? [x, y, elevation] : [x, y];
 }
 
 /** A point without elevation takes that of the point before it, if any point has one. */
-function readPaths(paths: XmlElement[][], fileName: string): Position[][] {
+function readPaths(paths: TreeElement[][], fileName: string): Position[][] {
   const lines = paths
     .filter(points => points.length > 0)
     .map(points => points.map(point => readPosition(point, fileName)));
@@ -114,7 +140,7 @@ function readPaths(paths: XmlElement[][], fileName: string): Position[][] {
 }
 
 /** Returns the text of each leaf element, those of extensions too. Repeated ones are joined. */
-function readProperties(element: XmlElement): Record<string, unknown> {
+function readProperties(element: TreeElement): Record<string, unknown> {
   const properties = new Map<string, string>();
   for (const [name, text] of readEntries(element)) {
     properties.set(name, properties.has(name) ? `${properties.get(name)}; ${text}` : text);
@@ -122,17 +148,15 @@ function readProperties(element: XmlElement): Record<string, unknown> {
   return Object.fromEntries(properties);
 }
 
-function readEntries(element: XmlElement): [string, string][] {
-  return getChildElements(element).flatMap((child): [string, string][] => {
-    const name = child.localName ?? '';
+function readEntries(element: TreeElement): [string, string][] {
+  return element.children.flatMap((child): [string, string][] => {
+    const name = child.localName;
     if (GEOMETRY_ELEMENTS.includes(name)) {
       return [];
     }
     if (name === 'link') {
       return [[name, child.getAttribute('href') ?? '']];
     }
-    return getChildElements(child).length > 0
-      ? readEntries(child)
-      : [[name, child.textContent?.trim() ?? '']];
+    return child.children.length > 0 ? readEntries(child) : [[name, child.textContent.trim()]];
   });
 }

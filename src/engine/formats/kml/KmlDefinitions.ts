@@ -1,25 +1,34 @@
 import {kml} from '@tmcw/togeojson';
 
 import {getExtension} from '../common/siblings';
-import type {XmlDocument, XmlElement} from '../common/xml';
+import type {XmlDocument} from '../common/xml';
+import {TreeElement} from '../common/xmlTree';
 
 type Properties = Record<string, unknown>;
 
-function listElements(parent: XmlDocument | XmlElement, tagName: string): XmlElement[] {
-  return Array.from(parent.getElementsByTagName(tagName));
+/** What applies to the features of every part, as JSON. */
+export interface SharedDefinitions {
+  logicalFieldNames: string[];
+  /** The properties of each shared style and style map. */
+  stylesByUrl: [url: string, properties: Properties | null][];
+}
+
+/** togeojson's types name a whole DOM, of which it uses what `TreeElement` has. */
+export function toDocument(root: TreeElement): XmlDocument {
+  return root as unknown as XmlDocument;
 }
 
 /** Returns what togeojson reports for a placemark in `style`. */
-function readStyleProperties(document: XmlDocument, style: XmlElement): Properties {
-  const fragment = document.createElement('kml');
-  fragment.appendChild(document.createElement('Placemark')).appendChild(style.cloneNode(true));
-  return kml(fragment as unknown as XmlDocument).features[0].properties ?? {};
+function readStyleProperties(style: TreeElement): Properties {
+  const root = new TreeElement('kml');
+  // Not `appendChild`, which would take the style from its parent.
+  root.appendChild(new TreeElement('Placemark')).children.push(style);
+  return kml(toDocument(root)).features[0].properties ?? {};
 }
 
 /** Google Earth's `<gx:CascadingStyle>` has the id of the style that it wraps. */
-function getStyleId(style: XmlElement): string | null {
-  const parent = style.parentNode as XmlElement;
-  const wrapper = parent.localName === 'CascadingStyle' ? parent : style;
+function getStyleId(style: TreeElement): string | null {
+  const wrapper = style.parentNode?.localName === 'CascadingStyle' ? style.parentNode : style;
   return style.getAttribute('id') || wrapper.getAttribute('kml:id') || wrapper.getAttribute('id');
 }
 
@@ -39,8 +48,8 @@ export class KmlDefinitions {
   private readonly stylesByUrl = new Map<string, Properties>();
   private readonly urlsByMapUrl = new Map<string, string>();
 
-  addPart(document: XmlDocument): void {
-    for (const field of listElements(document, 'SimpleField')) {
+  addPart(root: TreeElement): void {
+    for (const field of root.getElementsByTagName('SimpleField')) {
       const name = structuredClone(field.getAttribute('name') ?? '');
       const type = field.getAttribute('type') ?? '';
       if (type.endsWith('string')) {
@@ -49,27 +58,34 @@ export class KmlDefinitions {
         this.logicalFieldNames.add(name);
       }
     }
-    for (const style of listElements(document, 'Style')) {
+    for (const style of root.getElementsByTagName('Style')) {
       const id = getStyleId(style);
       if (id) {
-        const entry = [toStyleUrl(id), readStyleProperties(document, style)] as const;
+        const entry = [toStyleUrl(id), readStyleProperties(style)] as const;
         this.stylesByUrl.set(...structuredClone(entry));
       }
     }
-    for (const map of listElements(document, 'StyleMap')) {
-      const ids = [map.getAttribute('id'), listElements(map, 'styleUrl')[0]?.textContent];
+    for (const map of root.getElementsByTagName('StyleMap')) {
+      const ids = [map.getAttribute('id'), map.getElementsByTagName('styleUrl')[0]?.textContent];
       const [mapUrl, styleUrl] = structuredClone(ids.map(id => toStyleUrl(id ?? '')));
       this.urlsByMapUrl.set(mapUrl, styleUrl);
     }
-    for (const link of listElements(document, 'href')) {
-      const target = (link.textContent ?? '').trim();
+    for (const link of root.getElementsByTagName('href')) {
+      const target = link.textContent.trim();
       if (getExtension(target) === '.kml') {
         this.linkTargets.add(structuredClone(target));
       }
     }
   }
 
-  findStyleProperties(styleUrl: string): Properties | undefined {
-    return this.stylesByUrl.get(this.urlsByMapUrl.get(styleUrl) ?? styleUrl);
+  getSharedDefinitions(): SharedDefinitions {
+    const urls = new Set([...this.stylesByUrl.keys(), ...this.urlsByMapUrl.keys()]);
+    return {
+      logicalFieldNames: [...this.logicalFieldNames],
+      stylesByUrl: Array.from(urls, url => [
+        url,
+        this.stylesByUrl.get(this.urlsByMapUrl.get(url) ?? url) ?? null,
+      ]),
+    };
   }
 }

@@ -1,6 +1,8 @@
 import type {AppError} from '../../../model/errors/AppError';
 import type {Position} from '../../../model/geometry';
 import {createLineError, createTruncatedError} from '../common/errors';
+import {parsePlainDecimal} from '../common/plainDecimal';
+import type {LineCursor} from '../common/textLines';
 import type {MifHeader} from './mifHeader';
 
 /** A quoted string, an argument list in parentheses, or a word or number. */
@@ -8,15 +10,14 @@ const TOKEN_PATTERN = /"(?:[^"\\]|\\.|"")*"|\((?:"[^"]*"|[^"()])*\)|[^\s,(]+|\(/
 
 /** The tokens of the data section of a `.mif`, in which line breaks carry no meaning. */
 export class MifTokens {
-  private readonly lines: Iterator<string>;
+  private readonly lines: LineCursor;
   private readonly header: MifHeader;
   private readonly fileName: string;
   private tokens: string[] = [];
   private index = 0;
-  private lineNumber = 0;
 
   /** @param lines All lines of the file, the header included. */
-  constructor(lines: Iterator<string>, header: MifHeader, fileName: string) {
+  constructor(lines: LineCursor, header: MifHeader, fileName: string) {
     this.lines = lines;
     this.header = header;
     this.fileName = fileName;
@@ -25,13 +26,10 @@ export class MifTokens {
   /** Returns the next token without consuming it, or an empty string at the end of the file. */
   peekToken(): string {
     while (this.index >= this.tokens.length) {
-      const line = this.lines.next();
-      if (line.done) {
+      if (!this.lines.advanceLine()) {
         return '';
       }
-      const isData = ++this.lineNumber > this.header.lineCount;
-      this.tokens = (isData && line.value.match(TOKEN_PATTERN)) || [];
-      this.index = 0;
+      this.splitLine();
     }
     return this.tokens[this.index];
   }
@@ -76,7 +74,10 @@ export class MifTokens {
 
   readPosition(): Position {
     const [scaleX, scaleY, offsetX, offsetY] = this.header.transform;
-    return [this.readNumber() * scaleX + offsetX, this.readNumber() * scaleY + offsetY];
+    const position = this.readPositionLine() ?? [this.readNumber(), this.readNumber()];
+    position[0] = position[0] * scaleX + offsetX;
+    position[1] = position[1] * scaleY + offsetY;
+    return position;
   }
 
   readPath(): Position[] {
@@ -101,8 +102,36 @@ export class MifTokens {
   createError(expected: string, token: string): AppError {
     return createLineError(
       this.fileName,
-      this.lineNumber,
+      this.lines.lineNumber,
       `expected ${expected}, found "${token.slice(0, 40)}"`,
     );
+  }
+
+  private splitLine(): void {
+    const isData = this.lines.lineNumber > this.header.lineCount;
+    this.tokens = (isData && this.lines.getLine().match(TOKEN_PATTERN)) || [];
+    this.index = 0;
+  }
+
+  /**
+   * A fast path for a line of just two numbers, which most lines are: it needs no tokens.
+   * Returns null, with no token consumed, unless such a line is next.
+   */
+  private readPositionLine(): Position | null {
+    if (this.index < this.tokens.length || !this.lines.advanceLine()) {
+      return null;
+    }
+    const {text, start, end} = this.lines;
+    let separator = end - 1;
+    while (separator > start && text[separator] !== ' ') {
+      separator--;
+    }
+    const x = parsePlainDecimal(text, start, separator);
+    const y = x === null ? null : parsePlainDecimal(text, separator, end);
+    if (x !== null && y !== null) {
+      return [x, y];
+    }
+    this.splitLine();
+    return null;
   }
 }

@@ -5,8 +5,9 @@ import {readDelimitedRows, type DelimitedRow} from '../common/delimitedRows';
 import {decodeAscii, detectEncoding, readByteChunks} from '../common/encoding';
 import {createLineError, createTruncatedError} from '../common/errors';
 import {parseLogicalText, parseNumericText} from '../common/fields';
+import {scanEncodingOnce} from '../common/scanOnce';
 import {findSibling, getBaseName, isFirstPresentSibling, openSiblings} from '../common/siblings';
-import {readLines, readNormalizedChunks} from '../common/textLines';
+import {LineCursor, readLines, readNormalizedChunks} from '../common/textLines';
 import type {FormatDriver, SourceFeature} from '../driver';
 import {findCharsetEncoding} from '../mapinfo/charsets';
 import type {MapInfoField} from '../mapinfo/fieldTypes';
@@ -41,7 +42,9 @@ export const mifDriver: FormatDriver = {
     const encoding =
       options.encoding ??
       findCharsetEncoding(charset) ??
-      detectEncoding(readAllChunks([findSibling(name, files, '.mid'), mif]));
+      scanEncodingOnce(files, name, () =>
+        detectEncoding(readAllChunks([findSibling(name, files, '.mid'), mif])),
+      );
     const header = parseMifHeader(readLines(mif, encoding), mif.name);
     const mid = header.fields.length > 0 ? openSiblings(name, files, FORMAT, EXTENSIONS)[1] : null;
     const dataset = {mif, mid, header, encoding, styles: new StyleCache()};
@@ -103,7 +106,7 @@ function* readMidRows(mid: ByteSource, {header, encoding}: MifDataset): Generato
 /** The rows are read even without attributes, since only their count shows a cut-off file. */
 function* readFeatures(dataset: MifDataset, withAttributes: boolean): Generator<SourceFeature> {
   const {mif, mid, header, encoding, styles} = dataset;
-  const tokens = new MifTokens(readLines(mif, encoding), header, mif.name);
+  const tokens = new MifTokens(new LineCursor(mif, encoding), header, mif.name);
   const rows = mid && readMidRows(mid, dataset);
   while (tokens.peekToken()) {
     const {geometry, clauses, textObject} = readMifObject(tokens);
