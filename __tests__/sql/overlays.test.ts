@@ -8,6 +8,8 @@ const SUBJECTS = [
   createBox(8, 8, 12, 12),
   createBox(3, 3, 7, 7),
   createBox(10, 0, 12, 5),
+  createBox(10, 10, 12, 12),
+  createBox(4, 4, 6, 6),
   createBox(4.5, 4.5, 5.5, 5.5),
   'POLYGON ((8 0, 12 4, 12 0, 8 4, 8 0))',
   'LINESTRING (-1 5, 11 5)',

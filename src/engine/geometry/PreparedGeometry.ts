@@ -14,6 +14,11 @@ import {type SpatialPredicate, testPredicate} from './predicates';
 import {RingIndex} from './RingIndex';
 import {listSegments, SegmentIndex} from './SegmentIndex';
 import {classifyContact, getSegmentBounds, type SegmentContact} from './segments';
+import {testLargePolygon} from './testLargePolygon';
+import {findValidityProblem} from './validity';
+
+/** From this size on, only the part near the other geometry is given to jsts or Turf. */
+export const MIN_LARGE_VERTEX_COUNT = 1000;
 
 /**
  * Where a geometry lies relative to a polygon. `inside` and `outside` exclude any contact with
@@ -36,6 +41,7 @@ export class PreparedGeometry {
   readonly locator: PointLocator | null;
   private lineIndex: SegmentIndex | null = null;
   private ringIndex: RingIndex | null = null;
+  private cachedValidity: boolean | undefined;
 
   constructor(readonly geometry: Geometry) {
     this.bounds = getGeometryBounds(geometry);
@@ -47,6 +53,32 @@ export class PreparedGeometry {
 
   getRingIndex(): RingIndex {
     return (this.ringIndex ??= new RingIndex(this.parts.polygons));
+  }
+
+  isValid(): boolean {
+    return (this.cachedValidity ??= findValidityProblem(this.geometry) === null);
+  }
+
+  /** Returns a geometry that equals this one within `bounds`. Only a large polygon loses rings. */
+  omitFarRings(bounds: Bounds | null): Geometry {
+    const isReduced = bounds && this.locator && this.vertexCount >= MIN_LARGE_VERTEX_COUNT;
+    const polygons = isReduced ? this.getRingIndex().findPolygons(bounds) : [];
+    return buildGeometry({polygons}) ?? this.geometry;
+  }
+
+  /** Returns the segments whose bounds meet `bounds`, as lines. */
+  findSegments(bounds: Bounds): Geometry | null {
+    const index =
+      this.locator?.segments ??
+      (this.lineIndex ??= new SegmentIndex(listSegments(getPaths(this.parts))));
+    const lines = index.search(bounds).map(segment => {
+      const [x0, y0, x1, y1] = index.coordinates.slice(segment * 4, segment * 4 + 4);
+      return [
+        [x0, y0],
+        [x1, y1],
+      ];
+    });
+    return buildGeometry({lines});
   }
 
   locatePoint(x: number, y: number): PointLocation {
@@ -86,6 +118,14 @@ export class PreparedGeometry {
     if (placement === 'partial' && predicate === 'contains') {
       return false;
     }
+    const isLarge = this.vertexCount >= MIN_LARGE_VERTEX_COUNT;
+    if (isLarge && this.locator) {
+      return testLargePolygon(predicate, this, other);
+    }
+    if (isLarge && predicate === 'intersects' && this.geometry.type.endsWith('LineString')) {
+      const nearby = this.findSegments(getGeometryBounds(other) as Bounds);
+      return nearby !== null && testPredicate(predicate, nearby, other);
+    }
     return testPredicate(predicate, this.geometry, other);
   }
 
@@ -98,17 +138,7 @@ export class PreparedGeometry {
     if (this.parts.polygons.length > 0 && this.intersects(other)) {
       return meters >= 0;
     }
-    const index =
-      this.locator?.segments ??
-      (this.lineIndex ??= new SegmentIndex(listSegments(getPaths(this.parts))));
-    const lines = index.search(expandBoundsByMeters(otherBounds, crs, meters)).map(segment => {
-      const [x0, y0, x1, y1] = index.coordinates.slice(segment * 4, segment * 4 + 4);
-      return [
-        [x0, y0],
-        [x1, y1],
-      ];
-    });
-    const nearby = buildGeometry({lines});
+    const nearby = this.findSegments(expandBoundsByMeters(otherBounds, crs, meters));
     return nearby !== null && isWithinDistance(nearby, other, crs, meters);
   }
 

@@ -39,13 +39,14 @@ function appendSpan(target: Ring, ring: Ring, span: Span, bounds: Bounds): void 
 
 /** Finds the rings of valid polygons near a box, in a time that does not grow with the polygons. */
 export class RingIndex {
-  private readonly entries: {ring: Ring; weight: number; span: Span}[];
+  private readonly entries: {ring: Ring; shell: Ring; weight: number; span: Span}[];
   private readonly tree: Flatbush | null = null;
 
   constructor(polygons: PolygonRings[]) {
     this.entries = polygons.flatMap(rings =>
       rings.map((ring, ringIndex) => ({
         ring,
+        shell: rings[0],
         weight: getRingWeight(ring, ringIndex === 0),
         span: buildSpan(ring, 0, ring.length - 1),
       })),
@@ -63,8 +64,21 @@ export class RingIndex {
     return this.search(bounds).map(({ring}) => ring);
   }
 
+  /** Returns the polygons of those rings, each with its shell and only its holes among them. */
+  findPolygons(bounds: Bounds): PolygonRings[] {
+    const polygonsByShell = new Map<Ring, PolygonRings>();
+    for (const {ring, shell} of this.search(bounds)) {
+      const rings = polygonsByShell.get(shell) ?? [shell];
+      polygonsByShell.set(shell, rings);
+      if (ring !== shell) {
+        rings.push(ring);
+      }
+    }
+    return [...polygonsByShell.values()];
+  }
+
   /**
-   * Returns the same rings as `reduceRingToBounds` reduces them. A reduced ring can have either
+   * Returns the rings of `findRings` as `reduceRingToBounds` reduces them. A reduced ring can have either
    * orientation, so each comes with the `getRingWeight` of the whole ring.
    */
   reduceRings(bounds: Bounds): {ring: Ring; weight: number}[] {

@@ -1,4 +1,5 @@
 import type {Geometry, Position} from '../../model/geometry';
+import {getGeometryBounds} from '../../model/geometryParts';
 import {computePathBounds} from './bounds';
 import {cutPath} from './cutPath';
 import {EdgeGraph} from './edgeGraph/EdgeGraph';
@@ -7,7 +8,7 @@ import {buildGeometry, extractDimension, getDimension, getParts, type PolygonRin
 import type {PointLocator} from './PointLocator';
 import type {Placement, PreparedGeometry} from './PreparedGeometry';
 
-type ClipOperation = 'intersection' | 'difference';
+export type ClipOperation = 'intersection' | 'difference';
 
 /** The weight of the subject in the edge graph, above any winding number of a reduced mask. */
 const SUBJECT_WEIGHT = 2 ** 20;
@@ -65,7 +66,8 @@ function clipByPolygon(
       return buildGeometry({polygons: result.polygons});
     }
   }
-  return extractDimension(overlayMembers(operation, subject, mask.geometry), getDimension(subject));
+  const nearMask = mask.omitFarRings(getGeometryBounds(subject));
+  return extractDimension(overlayMembers(operation, subject, nearMask), getDimension(subject));
 }
 
 /** Returns the middle of the longest segment, which rounding of the cuts cannot move across. */
@@ -84,7 +86,7 @@ function findInnerPosition(path: Position[]): [x: number, y: number] {
  * Fast path, "clean crossings": where edges plainly cross or are exactly shared, doubles give the
  * same result as Turf's decimal arithmetic, a hundred times sooner. Near-coincident edges go to Turf.
  */
-function clipWithEdgeGraph(
+export function clipWithEdgeGraph(
   operation: ClipOperation,
   subject: PolygonRings[],
   mask: PreparedGeometry,

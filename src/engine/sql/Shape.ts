@@ -12,6 +12,8 @@ import {
   type SpatialPredicate,
 } from '../geometry';
 import {doBoundsMeetAcrossAntimeridian, wrapLongitudes} from '../geometry/antimeridian';
+import {countVertices} from '../geometry/parts';
+import {MIN_LARGE_VERTEX_COUNT} from '../geometry/PreparedGeometry';
 import {decodeGeometryValue, getGeometryCrs, UNKNOWN_CRS} from './geometryValue';
 
 /** Smaller values are decoded faster than they are looked up. */
@@ -26,6 +28,7 @@ export class Shape {
   testCount = 0;
   overlayCount = 0;
   private cachedBounds: Bounds | null | undefined;
+  private cachedVertexCount: number | undefined;
   private validShape: Shape | null | undefined;
   private wrappedShape: Shape | undefined;
   private preparedGeometry: PreparedGeometry | undefined;
@@ -39,6 +42,10 @@ export class Shape {
 
   get bounds(): Bounds | null {
     return (this.cachedBounds ??= getGeometryBounds(this.geometry));
+  }
+
+  get vertexCount(): number {
+    return (this.cachedVertexCount ??= countVertices(this.geometry));
   }
 
   /** The repaired shape; null when nothing is left of it. */
@@ -190,7 +197,13 @@ export function getConversePredicate(predicate: SpatialPredicate): SpatialPredic
   return CONVERSE_PREDICATES[predicate] ?? predicate;
 }
 
-/** Indexes the shape that has been tested more often, once it comes a second time. */
+/** Returns the one of two shapes with more vertices, if it is large and has been tested before. */
+function findRecurringLargeShape(first: Shape, second: Shape): Shape | null {
+  const larger = first.vertexCount >= second.vertexCount ? first : second;
+  return larger.vertexCount >= MIN_LARGE_VERTEX_COUNT && larger.testCount > 1 ? larger : null;
+}
+
+/** Indexes a large shape, or else the one tested more often, once it comes a second time. */
 export function testShapes(predicate: SpatialPredicate, ...shapes: [Shape, Shape]): boolean {
   const [first, second] = alignShapes(...shapes);
   const [firstWeight, secondWeight] = [first, second].map(shape =>
@@ -199,14 +212,25 @@ export function testShapes(predicate: SpatialPredicate, ...shapes: [Shape, Shape
   if (firstWeight === 0 && secondWeight === 0) {
     return testPredicate(predicate, first.geometry, second.geometry);
   }
-  const preparesFirst =
-    predicate === 'contains' || (predicate !== 'within' && firstWeight >= secondWeight);
+  const largeShape = findRecurringLargeShape(first, second);
+  const preparesFirst = largeShape
+    ? largeShape === first
+    : predicate === 'contains' || (predicate !== 'within' && firstWeight >= secondWeight);
   return preparesFirst
     ? first.prepared.test(predicate, second.geometry)
     : second.prepared.test(getConversePredicate(predicate), first.geometry);
 }
 
-export function areShapesWithinDistance(first: Shape, second: Shape, meters: number): boolean {
-  const [{geometry, crs}, other] = alignShapes(first, second);
-  return meters >= 0 && isWithinDistance(geometry, other.geometry, crs, meters);
+export function areShapesWithinDistance(firstShape: Shape, secondShape: Shape, meters: number) {
+  const [first, second] = alignShapes(firstShape, secondShape);
+  if (meters < 0) {
+    return false;
+  }
+  first.testCount++;
+  second.testCount++;
+  const largeShape = findRecurringLargeShape(first, second);
+  const {geometry} = largeShape === first ? second : first;
+  return largeShape
+    ? largeShape.prepared.isWithinDistance(geometry, first.crs, meters)
+    : isWithinDistance(first.geometry, second.geometry, first.crs, meters);
 }

@@ -1,7 +1,6 @@
 import type {Geometry} from '../../model/geometry';
 import {computeDifference, computeIntersection, getDimension, overlayPrepared} from '../geometry';
 import {restoreOrdinates} from '../geometry/ordinates';
-import {countVertices} from '../geometry/parts';
 import type {Shape} from './Shape';
 
 const OPERATIONS = {intersection: computeIntersection, difference: computeDifference};
@@ -19,9 +18,7 @@ export function overlayShapes(
     operation === 'intersection' &&
     isPolygonal(first.geometry) &&
     firstCount > 0 &&
-    (!isPolygonal(second.geometry) ||
-      secondCount === 0 ||
-      countVertices(first.geometry) > countVertices(second.geometry));
+    (!isPolygonal(second.geometry) || secondCount === 0 || first.vertexCount > second.vertexCount);
   const isSecondMask = isPolygonal(second.geometry) && secondCount > 0;
   const result = isFirstMask
     ? overlayWithMask(operation, second, first)
@@ -29,7 +26,10 @@ export function overlayShapes(
     ? overlayWithMask(operation, first, second)
     : undefined;
   if (result === undefined) {
-    return OPERATIONS[operation](first.geometry, second.geometry);
+    return OPERATIONS[operation](
+      isFirstMask ? omitFarRings(first, second) : first.geometry,
+      !isFirstMask && isSecondMask ? omitFarRings(second, first) : second.geometry,
+    );
   }
   return result === null || result === first.geometry
     ? result
@@ -38,8 +38,8 @@ export function overlayShapes(
 
 /**
  * Fast path, "recurring mask": in a join one polygon meets many others, so it is repaired and
- * indexed once, as in Analysis. Returns undefined where the result may have a lower dimension
- * than the subject, which `overlayPrepared` leaves out.
+ * indexed once, as in Analysis. Returns undefined where a line may meet the mask in
+ * points, which `overlayPrepared` leaves out.
  */
 function overlayWithMask(
   operation: OverlayName,
@@ -57,7 +57,17 @@ function overlayWithMask(
   if (getDimension(subject) === 1 && mask.findPlacement(subject) === 'touching') {
     return undefined;
   }
-  return overlayPrepared(operation, subject, mask) ?? (mask.intersects(subject) ? undefined : null);
+  const result = overlayPrepared(operation, subject, mask);
+  if (result || !mask.intersects(subject)) {
+    return result;
+  }
+  // Polygons without a common area meet only on the boundary of the mask.
+  const segments = subjectShape.bounds && mask.findSegments(subjectShape.bounds);
+  return segments && isPolygonal(subject) ? computeIntersection(segments, subject) : undefined;
+}
+
+function omitFarRings(mask: Shape, subject: Shape): Geometry {
+  return mask.valid?.prepared.omitFarRings(subject.bounds) ?? mask.geometry;
 }
 
 function isPolygonal({type}: Geometry): boolean {

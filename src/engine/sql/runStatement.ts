@@ -49,7 +49,7 @@ export function runStatement(
     // The plain form comes first, so that an error is reported in the terms of the user's text.
     const plain = connection.prepare(translation);
     const fast = translateStatement(statement, resolver, {usesFastPaths: true});
-    const prepared = (fast.searches.length > 0 && connection.prepareWithSearches(fast)) || plain;
+    const prepared = (fast.hasSpatialFastPaths && connection.prepareWithSearches(fast)) || plain;
     if (recorder) {
       connection.execute(prepared, parameters, () => {});
       return recorder.getOutcome();

@@ -12,7 +12,7 @@ import type {Statement} from '../syntax/statement';
 import type {SqlTable, TableResolver} from '../tables';
 import {translateCorrelatedSorting} from './correlatedSorting';
 import {applyHashGrouping} from './hashGrouping';
-import {holdProbeArguments} from './heldArguments';
+import {findHeldArguments, holdArguments} from './heldArguments';
 import {formatIdentifier, normalizeIdentifiers, normalizeName} from './identifiers';
 import {translatePlusOperators} from './plusOperator';
 import {convertQuotedStrings} from './quotedStrings';
@@ -32,6 +32,8 @@ import {formatSearchSelect, formatTableSelect, ID_COLUMN, UPDATE_VIEW} from './t
 export interface Translation extends RewrittenSql {
   /** By the value of the search table's `SEARCH_COLUMN`. */
   searches: SpatialSearch[];
+  /** True when the statement has searches or held shapes. */
+  hasSpatialFastPaths: boolean;
   /** Set when the statement needs a `GroupTable`. */
   hashGrouping: GroupColumnCounts | null;
   updatedTable: SqlTable | null;
@@ -52,6 +54,7 @@ export function translateStatement(
   );
   const subqueries = resolveSubqueries(nodes, blocks);
   const searches = usesFastPaths ? blocks.flatMap(planSearches) : [];
+  const heldArguments = usesFastPaths ? findHeldArguments(nodes, blocks, searches) : [];
   const columnNames = resolver.tables.flatMap(table => table.columns.map(column => column.name));
   const aliases = blocks.flatMap(block =>
     block.resultColumns.flatMap(column => getAlias(column) ?? []),
@@ -64,16 +67,13 @@ export function translateStatement(
   convertQuotedStrings(nodes, new Set(columnNames.map(foldName)), rewriter);
   translatePlusOperators(nodes, numericNames, rewriter);
   applyTextCollation(nodes, numericNames, rewriter);
-  const mayHashGroups = usesFastPaths && blocks.length === 1 && searches.length === 0;
+  holdArguments(heldArguments, rewriter);
+  const hasSpatialFastPaths = searches.length > 0 || heldArguments.length > 0;
+  const mayHashGroups = usesFastPaths && blocks.length === 1 && !hasSpatialFastPaths;
   const hashGrouping = mayHashGroups ? applyHashGrouping(blocks[0], rewriter) : null;
-  let lastSlot = 0;
   for (const block of blocks) {
     translateResultColumns(block, sql, rewriter);
     const plans = searches.filter(plan => block.sources.includes(plan.source));
-    if (plans.length > 0) {
-      const searchedSources = plans.map(plan => plan.source);
-      lastSlot = holdProbeArguments(block, searchedSources, lastSlot, rewriter);
-    }
     for (const plan of plans) {
       rewriteSearchCondition(plan, searches.indexOf(plan), rewriter);
     }
@@ -101,6 +101,7 @@ export function translateStatement(
   return {
     ...rewriter.render(),
     searches,
+    hasSpatialFastPaths,
     hashGrouping,
     updatedTable: mainBlock?.target?.table ?? null,
     rowTable: rowSource?.table ?? null,

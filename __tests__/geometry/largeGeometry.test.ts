@@ -1,0 +1,88 @@
+/** The fast paths of a large `PreparedGeometry`, each against the general method. */
+import {
+  computeIntersection,
+  computeUnion,
+  PreparedGeometry,
+  testPredicate,
+} from '../../src/engine/geometry';
+import {collectGeometries, getParts, getPaths} from '../../src/engine/geometry/parts';
+import {MIN_LARGE_VERTEX_COUNT} from '../../src/engine/geometry/PreparedGeometry';
+import type {Geometry} from '../../src/model/geometry';
+import {getGeometryBounds} from '../../src/model/geometryParts';
+import {createBox, readWkt} from './fixtures';
+
+const FRAME =
+  'POLYGON ((0 0, 9 0, 9 9, 0 9, 0 0), (1 1, 2 1, 2 2, 1 2, 1 1), (6 6, 8 6, 8 8, 6 8, 6 6))';
+const FAR_RING = Array.from({length: MIN_LARGE_VERTEX_COUNT}, (_, x) => [100 + x, x * x]);
+const PARTS: Geometry[] = [
+  readWkt(FRAME),
+  createBox(6.5, 6.5, 7, 7),
+  createBox(12, 0, 13, 1),
+  {type: 'Polygon', coordinates: [[...FAR_RING, FAR_RING[0]]]},
+];
+const VALID = computeUnion(PARTS) as Geometry;
+const SELF_OVERLAPPING = collectGeometries([...PARTS, createBox(8, 0, 11, 1)]) as Geometry;
+
+const OTHERS = [
+  createBox(0, 0, 1, 1),
+  createBox(1, 1, 2, 2),
+  createBox(6, 6, 8, 8),
+  createBox(8, 0, 10, 1),
+  createBox(9, 0, 12, 1),
+  createBox(12, 0, 13, 1),
+  createBox(0, 1e-15, 1, 1 + 1e-15),
+  ...[
+    'POLYGON ((0 3, 2 5, 2 3, 0 5, 0 3))',
+    'LINESTRING (0 0, 1 1)',
+    'LINESTRING (0 0, 3 3)',
+    'LINESTRING (9 0, 12 0)',
+    'MULTIPOINT (0 0, 3 3)',
+    'POINT (6 7)',
+  ].map(readWkt),
+];
+
+describe.each([
+  ['valid', VALID],
+  ['invalid', SELF_OVERLAPPING],
+])('a large %s polygon', (_, polygon) => {
+  test.each(['contains', 'within', 'touches', 'crosses', 'overlaps', 'equals'] as const)(
+    'answers %s as the whole polygon does',
+    predicate => {
+      const prepared = new PreparedGeometry(polygon);
+
+      expect(OTHERS.map(other => prepared.test(predicate, other))).toEqual(
+        OTHERS.map(other => testPredicate(predicate, polygon, other)),
+      );
+    },
+  );
+});
+
+test('a large polygon equals itself', () => {
+  expect(new PreparedGeometry(VALID).test('equals', VALID)).toBe(true);
+});
+
+test('a large polygon keeps the shell and the near hole of a box', () => {
+  const nearPolygon = new PreparedGeometry(VALID).omitFarRings([1, 1, 3, 3]);
+
+  expect(getPaths(getParts(nearPolygon))).toHaveLength(2);
+});
+
+test('omitting far rings leaves an intersection as it is', () => {
+  const prepared = new PreparedGeometry(VALID);
+
+  expect(
+    OTHERS.map(other =>
+      computeIntersection(other, prepared.omitFarRings(getGeometryBounds(other))),
+    ),
+  ).toEqual(OTHERS.map(other => computeIntersection(other, VALID)));
+});
+
+test('a large line intersects what the whole line does', () => {
+  const lines: Geometry = {type: 'MultiLineString', coordinates: getPaths(getParts(VALID))};
+  const others = [...OTHERS, createBox(3, 3, 4, 4), createBox(-1, -1, 10, 10)];
+  const prepared = new PreparedGeometry(lines);
+
+  expect(others.map(other => prepared.intersects(other))).toEqual(
+    others.map(other => testPredicate('intersects', lines, other)),
+  );
+});
