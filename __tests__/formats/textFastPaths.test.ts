@@ -1,6 +1,8 @@
 /** Each fast path of the text readers gives what the general code does. */
 import {kml} from '@tmcw/togeojson';
+import {detect} from 'jschardet';
 
+import {detectEncoding, findEncoding} from '../../src/engine/formats/common/encoding';
 import {parsePlainDecimal} from '../../src/engine/formats/common/plainDecimal';
 import {readLines} from '../../src/engine/formats/common/textLines';
 import {parseXml} from '../../src/engine/formats/common/xml';
@@ -37,6 +39,18 @@ describe('parsePlainDecimal', () => {
     '9007199254740993',
     `0.${'0'.repeat(22)}1`,
   ])('leaves "%s" to the caller', text => expect(parseText(text)).toBeNull());
+});
+
+test.each([
+  ['UTF-8', Buffer.from('Берёзовая улица')],
+  ['UTF-8 of one accent', Buffer.from('café')],
+  ['UTF-8 that is cut within a letter', Buffer.from('Берёзовая').subarray(0, -1)],
+  ['CP1251', Buffer.from('c1e5f0b8e7eee2e0ff20f3ebe8f6e0', 'hex')],
+  ['CP1252 that ends like the start of a UTF-8 letter', Buffer.from('café', 'latin1')],
+])('detectEncoding equals jschardet for %s', (_name, bytes) => {
+  const detectEncodings = ['utf-8', 'windows-1251', 'IBM866', 'windows-1252'];
+  const {encoding} = detect(new Uint8Array(bytes), {detectEncodings});
+  expect(detectEncoding([bytes])).toBe(findEncoding(encoding!));
 });
 
 test('lines that span chunks equal those of String.split', () => {

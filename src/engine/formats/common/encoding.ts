@@ -10,6 +10,7 @@ const CHUNK_BYTES = 256 * 1024;
 const SAMPLE_BYTES = 4096;
 const FIRST_NON_ASCII_BYTE = 0x80;
 const SPACE = 0x20;
+const REPLACEMENT_CHARACTER = '\ufffd';
 /** ASCII bytes below this one are digits, spaces and punctuation. */
 const FIRST_LETTER_BYTE = 0x41;
 const MAX_CONTEXT_BYTES = 16;
@@ -96,11 +97,20 @@ export function detectFileEncoding(source: ByteSource): string {
 /** Detects the encoding of text that declares none. Plain ASCII is reported as UTF-8. */
 export function detectEncoding(chunks: Iterable<Uint8Array>): string {
   const sample = sampleNonAsciiWords(chunks);
-  if (sample.length === 0) {
+  if (sample.length === 0 || isMultibyteUtf8(sample)) {
     return UTF_8;
   }
   const {encoding} = detect(sample, {detectEncodings: DETECTED_ENCODINGS});
   return findEncoding(encoding ?? UTF_8) ?? UTF_8;
+}
+
+/**
+ * A fast path: jschardet gives the same answer, but only after it has unpacked its language models,
+ * which takes a quarter of a second. The last character of `sample` may be cut off.
+ */
+function isMultibyteUtf8(sample: Uint8Array): boolean {
+  const text = new TextDecoder().decode(sample, {stream: true});
+  return !text.includes(REPLACEMENT_CHARACTER) && /[^\0-\x7f]/.test(text);
 }
 
 /** Collects the words with non-ASCII bytes: numbers and keywords would dominate the statistics. */
