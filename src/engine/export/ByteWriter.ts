@@ -1,4 +1,7 @@
 const INITIAL_CAPACITY = 1024;
+export const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
+const utf8Encoder = new TextEncoder();
 
 /** The size at which a writer flushes its bytes. */
 export const CHUNK_BYTES = 512 * 1024;
@@ -51,6 +54,11 @@ export class ByteWriter {
     }
   }
 
+  writeUtf8(text: string): void {
+    const offset = this.extend(text.length * MAX_UTF8_BYTES_PER_CODE_UNIT);
+    this.length = offset + utf8Encoder.encodeInto(text, this.bytes.subarray(offset)).written;
+  }
+
   writeFill(count: number, value = 0): void {
     const offset = this.extend(count);
     this.bytes.fill(value, offset, offset + count);
@@ -61,6 +69,12 @@ export class ByteWriter {
     const bytes = this.bytes.slice(0, this.length);
     this.length = 0;
     return bytes;
+  }
+
+  /** Appends what was written to `target` and empties the writer. */
+  moveBytesTo(target: ByteWriter): void {
+    target.writeBytes(this.bytes.subarray(0, this.length));
+    this.length = 0;
   }
 
   /** Returns the offset of the new bytes. It may replace `bytes` and `view`. */

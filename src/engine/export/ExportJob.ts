@@ -17,6 +17,9 @@ export interface ExportFeature {
   textObject: TextObject | null;
 }
 
+/** What a pass needs of each feature. It may get a null geometry or no values otherwise. */
+export type FeatureContent = 'all' | 'geometry' | 'values';
+
 /** The features to export. They can be read any number of times. */
 export interface Dataset {
   /** Safe as a file name. */
@@ -26,7 +29,7 @@ export interface Dataset {
   defaultStyle: Style;
   /** The file that the features came from. */
   origin: FileSource | null;
-  readFeatures(): Iterable<ExportFeature>;
+  readFeatures(content?: FeatureContent): Iterable<ExportFeature>;
 }
 
 /** A dataset in the target CRS, with what a writer must know before its first byte. */

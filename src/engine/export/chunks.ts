@@ -1,6 +1,7 @@
 import {Zip, ZipDeflate} from 'fflate';
 import {AppError} from '../../model/errors/AppError';
-import {CHUNK_BYTES} from './ByteWriter';
+import {UTF_8} from '../formats/common/encoding';
+import {ByteWriter, CHUNK_BYTES} from './ByteWriter';
 import {createTextEncoder} from './encodings';
 
 /** Offsets in SHP and TAB files are signed 32-bit numbers. */
@@ -10,11 +11,23 @@ const DEFLATE_LEVEL = 1;
 
 export type ZipMember = [name: string, chunks: Iterable<Uint8Array>];
 
-/** Joins small pieces of text and encodes them in large chunks. */
-export function* encodeTextChunks(
-  pieces: Iterable<string>,
-  encoding = 'utf-8',
-): Generator<Uint8Array> {
+/**
+ * A piece of only ASCII is encoded several times faster than one with any other character, so the
+ * pieces are not joined, and writers yield coordinates apart from attributes.
+ */
+function* encodeUtf8Chunks(pieces: Iterable<string>): Generator<Uint8Array> {
+  const writer = new ByteWriter();
+  for (const piece of pieces) {
+    writer.writeUtf8(piece);
+    if (writer.length >= CHUNK_BYTES) {
+      yield writer.takeBytes();
+    }
+  }
+  yield writer.takeBytes();
+}
+
+/** Each call of iconv-lite creates an encoder, so the pieces are joined first. */
+function* encodeCodePageChunks(pieces: Iterable<string>, encoding: string): Generator<Uint8Array> {
   const encode = createTextEncoder(encoding);
   let text = '';
   for (const piece of pieces) {
@@ -25,6 +38,11 @@ export function* encodeTextChunks(
     }
   }
   yield encode(text);
+}
+
+/** Encodes small pieces of text into large chunks. */
+export function encodeTextChunks(pieces: Iterable<string>, encoding = UTF_8): Iterable<Uint8Array> {
+  return encoding === UTF_8 ? encodeUtf8Chunks(pieces) : encodeCodePageChunks(pieces, encoding);
 }
 
 /** Runs `generator` to its end, dropping its chunks, and returns its result. */

@@ -50,8 +50,8 @@ export function ensureField(job: ExportJob): ExportJob {
   const withIds: ExportJob = {
     ...job,
     fields: [idField],
-    *readFeatures() {
-      for (const feature of job.readFeatures()) {
+    *readFeatures(content) {
+      for (const feature of job.readFeatures(content)) {
         yield {...feature, values: [feature.id]};
       }
     },

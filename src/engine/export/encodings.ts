@@ -48,6 +48,9 @@ export function getMaxByteCount(
 
 /** Returns the longest start of `text` that takes at most `maxBytes`, cut between characters. */
 export function cutToBytes(text: string, maxBytes: number, encode: TextEncoderFunction): string {
+  if (encode(text).length <= maxBytes) {
+    return text;
+  }
   const characters = Array.from(text).slice(0, maxBytes);
   let excess = encode(characters.join('')).length - maxBytes;
   while (excess > 0) {

@@ -56,8 +56,8 @@ function* writeGeoJson({name, crs, fields, readFeatures}: ExportJob): Generator<
     const properties = fields.map(
       (field, index) => `${keys[index]}:${formatValue(values[index], field)}`,
     );
-    const geometryJson = JSON.stringify(geometry && followRightHandRule(removeMeasures(geometry)));
-    yield `${separator}{"type":"Feature","properties":{${properties.join()}},"geometry":${geometryJson}}`;
+    yield `${separator}{"type":"Feature","properties":{${properties.join()}},"geometry":`;
+    yield `${JSON.stringify(geometry && followRightHandRule(removeMeasures(geometry)))}}`;
     separator = ',\n';
   }
   yield '\n]}\n';

@@ -9,7 +9,7 @@ import {getSafeBaseName} from '../../model/safeFileName';
 import {handle, type EngineContext} from '../runtime/EngineContext';
 import {archiveHandlers} from './archiveHandlers';
 import {writeVertexCsv} from './csv';
-import type {Dataset} from './ExportJob';
+import type {Dataset, FeatureContent} from './ExportJob';
 import {openDataset} from './openDataset';
 import {planExport} from './planExport';
 import {summarizeDataset, type DatasetSummary} from './summarize';
@@ -51,8 +51,8 @@ export const exportHandlers = [
     const summary = getSummary(dataset, source, context);
     let readCount = 0;
     let totalCount = Infinity;
-    function* readFeatures() {
-      for (const feature of dataset.readFeatures()) {
+    function* readFeatures(content?: FeatureContent) {
+      for (const feature of dataset.readFeatures(content)) {
         yield feature;
         if (++readCount % PROGRESS_INTERVAL_FEATURES === 0) {
           context.reportProgress(Math.min(1, readCount / totalCount));

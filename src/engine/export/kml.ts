@@ -151,9 +151,9 @@ function* writeKml(job: ExportJob): Generator<string> {
         `#${geometry?.type.endsWith('Polygon') ? 'area' : 'line'}${styleIndexes.get(style) ?? 0}`,
       ),
       formatData(feature, escapedNames),
-      geometry ? formatGeometry(removeMeasures(geometry)) : '',
     ];
-    yield `${formatElement('Placemark', children.join(''))}\n`;
+    yield `<Placemark>${children.join('')}`;
+    yield `${geometry ? formatGeometry(removeMeasures(geometry)) : ''}</Placemark>\n`;
   }
   yield '</Document></kml>\n';
 }

@@ -1,5 +1,5 @@
 import {createDefaultStyle} from '../../model/defaultStyle';
-import type {Feature, Field} from '../../model/feature';
+import type {Field} from '../../model/feature';
 import {createTableShape} from '../../model/featureTable';
 import type {ExportSource} from '../../model/protocol/export';
 import {getSafeBaseName} from '../../model/safeFileName';
@@ -7,13 +7,16 @@ import type {FeatureStyle} from '../../model/style';
 import {LayerDatabase} from '../database/LayerDatabase';
 import {loadSqlite} from '../database/sqlite';
 import type {EngineContext} from '../runtime/EngineContext';
-import type {Dataset, ExportFeature} from './ExportJob';
+import type {Dataset, ExportFeature, FeatureContent} from './ExportJob';
 
-function* convertFeatures(
-  features: Iterable<Feature>,
-  fields: Field[],
+function* readDatabase(
+  database: LayerDatabase,
+  query: {fields: Field[]; featureIds?: ArrayLike<number>},
   styles: Record<string, FeatureStyle>,
+  content: FeatureContent = 'all',
 ): Generator<ExportFeature> {
+  const fields = content === 'geometry' ? [] : query.fields;
+  const features = database.readFeatures({...query, fields, withGeometry: content !== 'values'});
   for (const {id, geometry, attributes, styleId, textObject} of features) {
     const values = fields.map(field => attributes[field.name]);
     yield {id, geometry, values, style: styleId === null ? undefined : styles[styleId], textObject};
@@ -33,8 +36,7 @@ export async function openDataset(source: ExportSource, context: EngineContext):
       fields,
       defaultStyle: layer.defaultStyle,
       origin: layer.source.type === 'file' ? layer.source : null,
-      readFeatures: () =>
-        convertFeatures(database.readFeatures({fields, featureIds}), fields, layer.styles),
+      readFeatures: content => readDatabase(database, {fields, featureIds}, layer.styles, content),
     };
   }
 
@@ -47,11 +49,11 @@ export async function openDataset(source: ExportSource, context: EngineContext):
     fields: shape.fields,
     defaultStyle: createDefaultStyle(0),
     origin: null,
-    *readFeatures() {
+    *readFeatures(featureContent) {
       for (const part of content.parts) {
         const database = new LayerDatabase(sqlite, context.openFile(part), shape);
         try {
-          yield* convertFeatures(database.readFeatures(shape), shape.fields, content.styles);
+          yield* readDatabase(database, shape, content.styles, featureContent);
         } finally {
           database.close();
         }

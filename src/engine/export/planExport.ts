@@ -56,8 +56,8 @@ export function planExport(
     summary: {...summary, bounds: summary.bounds && transformer.transformBounds(summary.bounds)},
     csvDialect,
     assets,
-    *readFeatures() {
-      for (const feature of dataset.readFeatures()) {
+    *readFeatures(content) {
+      for (const feature of dataset.readFeatures(content)) {
         yield transformer.isIdentity ? feature : transformFeature(feature, transformer, crs);
       }
     },
@@ -150,8 +150,8 @@ function addTextField(job: ExportJob): ExportJob {
     ...job,
     fields: [...job.fields, {name, type: 'char', width: null}],
     summary: {...job.summary, fields: [...job.summary.fields, textObjects]},
-    *readFeatures() {
-      for (const feature of job.readFeatures()) {
+    *readFeatures(content) {
+      for (const feature of job.readFeatures(content)) {
         yield {...feature, values: [...feature.values, feature.textObject?.text ?? null]};
       }
     },

@@ -1,5 +1,6 @@
 import type {AttributeValue} from '../../../model/feature';
 import {formatCoordSys} from '../../projections/mapInfo/coordSys';
+import {MAX_UTF8_BYTES_PER_CODE_UNIT} from '../ByteWriter';
 import {encodeTextChunks, zipChunks} from '../chunks';
 import {createTextEncoder, cutToBytes, type TextEncoderFunction} from '../encodings';
 import type {ExportJob, ExportPlan} from '../ExportJob';
@@ -9,7 +10,6 @@ import {createClauseLookup} from '../mapinfo/styleClauses';
 import {formatMifObject} from './mifObjects';
 
 const MULTIPOINT_VERSION = 650;
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 const DATE_DIGIT_COUNTS = {Date: 8, Time: 9, DateTime: 17};
 
 export function planMif(job: ExportJob): ExportPlan {
@@ -41,14 +41,14 @@ function* writeMif(
     'Data\r\n\r\n',
   ].join('\r\n');
   const getClauses = createClauseLookup(job.defaultStyle);
-  for (const feature of job.readFeatures()) {
+  for (const feature of job.readFeatures('geometry')) {
     yield formatMifObject(feature, getClauses(feature.style)).replaceAll('\n', '\r\n');
   }
 }
 
 function* writeMid(job: ExportJob, {columns, encoding}: MapInfoTable): Generator<string> {
   const encode = createTextEncoder(encoding);
-  for (const {values} of job.readFeatures()) {
+  for (const {values} of job.readFeatures('values')) {
     yield `${columns
       .map((column, index) => formatValue(values[index], column, encode))
       .join(',')}\r\n`;

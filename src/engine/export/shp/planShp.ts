@@ -18,7 +18,7 @@ import {
   getOriginalEncoding,
   selectEncoding,
 } from '../encodings';
-import type {ExportFeature, ExportJob, ExportPlan} from '../ExportJob';
+import type {ExportFeature, ExportJob, ExportPlan, FeatureContent} from '../ExportJob';
 import {fitNames, warnAboutRenames} from '../fieldNames';
 import {warnAbout, warnIf} from '../warnings';
 import {createDbfColumn, isStoredAsDbfText} from './dbfColumns';
@@ -92,9 +92,13 @@ export function planShp(sourceJob: ExportJob): ExportPlan {
 }
 
 /** A feature without geometry goes into the first shapefile. */
-function* readFeaturesOfKind(job: ExportJob, kind: GeometryKind): Generator<ExportFeature> {
+function* readFeaturesOfKind(
+  job: ExportJob,
+  kind: GeometryKind,
+  content: FeatureContent,
+): Generator<ExportFeature> {
   const kinds = job.summary.geometryKinds;
-  for (const feature of job.readFeatures()) {
+  for (const feature of job.readFeatures(kinds.length > 1 ? 'all' : content)) {
     const extent = createEmptyExtent();
     if (feature.geometry && kinds.length > 1) {
       extendExtent(extent, feature.geometry);
@@ -116,12 +120,12 @@ function* listShapefileMembers(
   const isMultipoint = geometryTypes.has('MultiPoint') || geometryTypes.has('GeometryCollection');
   const layout: ShapeLayout = {kind, isMultipoint, hasZ, hasM};
   const {entries, recordCount, shpSize, ranges} = drainChunks(
-    writeShpRecords(readFeaturesOfKind(job, kind), layout),
+    writeShpRecords(readFeaturesOfKind(job, kind, 'geometry'), layout),
   );
 
   function* writeShp(): Generator<Uint8Array> {
     yield createShpHeader(shpSize, layout, ranges);
-    yield* writeShpRecords(readFeaturesOfKind(job, kind), layout);
+    yield* writeShpRecords(readFeaturesOfKind(job, kind, 'geometry'), layout);
   }
 
   const languageDriver = LANGUAGE_DRIVER_IDS[encoding]?.[0] ?? 0;
@@ -132,7 +136,7 @@ function* listShapefileMembers(
   ];
   yield [
     `${name}.dbf`,
-    writeDbf(columns, readFeaturesOfKind(job, kind), {recordCount, languageDriver}),
+    writeDbf(columns, readFeaturesOfKind(job, kind, 'values'), {recordCount, languageDriver}),
   ];
   yield [`${name}.prj`, encodeTextChunks([formatWkt(job.crs, 'esri', job.assets)])];
   yield [`${name}.cpg`, encodeTextChunks([encoding.replace(/^(windows-|cp)/, '').toUpperCase()])];

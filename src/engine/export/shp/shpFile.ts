@@ -46,18 +46,29 @@ function getShapeType({kind, isMultipoint, hasZ, hasM}: ShapeLayout): number {
 }
 
 function createRanges(): Ranges {
-  return Array.from({length: 4}, () => [Infinity, -Infinity]);
+  return [
+    [Infinity, -Infinity],
+    [Infinity, -Infinity],
+    [Infinity, -Infinity],
+    [Infinity, -Infinity],
+  ];
 }
 
-function extendRanges(ranges: Ranges, vertices: Position[]): void {
-  ranges.forEach((range, axis) => {
-    for (const vertex of vertices) {
+function extendRange(range: Ranges[number], min: number, max: number): void {
+  range[0] = Math.min(range[0], min);
+  range[1] = Math.max(range[1], max);
+}
+
+function measureRanges(vertices: Position[]): Ranges {
+  const ranges = createRanges();
+  for (const vertex of vertices) {
+    for (let axis = 0; axis < vertex.length; axis++) {
       if (vertex[axis] !== NO_MEASURE) {
-        range[0] = Math.min(range[0], vertex[axis]);
-        range[1] = Math.max(range[1], vertex[axis]);
+        extendRange(ranges[axis], vertex[axis], vertex[axis]);
       }
     }
-  });
+  }
+  return ranges;
 }
 
 function writeLimits(writer: ByteWriter, limits: number[]): void {
@@ -68,8 +79,9 @@ function writeBox(writer: ByteWriter, [x, y]: Ranges): void {
   writeLimits(writer, [x[0], y[0], x[1], y[1]]);
 }
 
-/** Returns the parts of `kind`, each vertex as X, Y, Z, M. */
-function getPaths({geometry}: ExportFeature, kind: GeometryKind): Position[][] {
+/** Returns the parts of `kind`, each vertex as X, Y, Z, M if the layout has Z or M. */
+function getPaths({geometry}: ExportFeature, layout: ShapeLayout): Position[][] {
+  const {kind} = layout;
   const {points, lines, polygons} = getParts(geometry);
   const rings =
     kind === 'polygon'
@@ -81,6 +93,9 @@ function getPaths({geometry}: ExportFeature, kind: GeometryKind): Position[][] {
         )
       : [];
   const paths = {point: points.length > 0 ? [points] : [], line: lines, polygon: rings}[kind];
+  if (!layout.hasZ && !layout.hasM) {
+    return paths;
+  }
   const hasM = geometry?.hasM === true;
   const expandPosition = (position: Position) => {
     const measure = hasM ? position[position.length - 1] : NaN;
@@ -94,6 +109,7 @@ function writeShape(
   writer: ByteWriter,
   paths: Position[][],
   vertices: Position[],
+  ranges: Ranges,
   layout: ShapeLayout,
 ): void {
   if (vertices.length === 0) {
@@ -101,8 +117,6 @@ function writeShape(
     return;
   }
   const isSinglePoint = layout.kind === 'point' && !layout.isMultipoint;
-  const ranges = createRanges();
-  extendRanges(ranges, vertices);
   writer.writeInt32(getShapeType(layout));
   if (!isSinglePoint) {
     writeBox(writer, ranges);
@@ -118,9 +132,9 @@ function writeShape(
   } else if (layout.isMultipoint) {
     writer.writeInt32(vertices.length);
   }
-  for (const [x, y] of vertices) {
-    writer.writeFloat64(x);
-    writer.writeFloat64(y);
+  for (const vertex of vertices) {
+    writer.writeFloat64(vertex[0]);
+    writer.writeFloat64(vertex[1]);
   }
   for (const axis of [...(layout.hasZ ? [2] : []), ...(layout.hasM ? [3] : [])]) {
     writeLimits(writer, isSinglePoint ? [] : ranges[axis]);
@@ -138,16 +152,17 @@ export function* writeShpRecords(
   let recordCount = 0;
   let shpSize = SHP_HEADER.size;
   for (const feature of features) {
-    const paths = getPaths(feature, layout.kind);
+    const paths = getPaths(feature, layout);
     const vertices = paths.length === 1 ? paths[0] : paths.flat();
-    writeShape(content, paths, vertices, layout);
-    extendRanges(ranges, vertices);
+    const shapeRanges = measureRanges(vertices);
+    writeShape(content, paths, vertices, shapeRanges, layout);
+    shapeRanges.forEach(([min, max], axis) => extendRange(ranges[axis], min, max));
     entries.writeInt32BigEndian(shpSize / BYTES_PER_WORD);
     entries.writeInt32BigEndian(content.length / BYTES_PER_WORD);
     output.writeInt32BigEndian(++recordCount);
     output.writeInt32BigEndian(content.length / BYTES_PER_WORD);
     shpSize += SHP_RECORD_HEADER.size + content.length;
-    output.writeBytes(content.takeBytes());
+    content.moveBytesTo(output);
     if (output.length >= CHUNK_BYTES) {
       yield output.takeBytes();
     }

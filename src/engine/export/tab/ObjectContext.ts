@@ -20,12 +20,16 @@ export class Grid {
     );
   }
 
+  convert = (position: Position): Position => [
+    this.convertOrdinate(position[0], 0),
+    this.convertOrdinate(position[1], 1),
+  ];
+
   /** Clamps to the grid, which the frame of a text at its edge may leave. */
-  convert = (position: Position): Position =>
-    this.scales.map((scale, axis) => {
-      const value = Math.round(position[axis] * scale + this.displacements[axis]);
-      return Math.max(-MAX_INTEGER_COORDINATE, Math.min(MAX_INTEGER_COORDINATE, value));
-    });
+  private convertOrdinate(ordinate: number, axis: number): number {
+    const value = Math.round(ordinate * this.scales[axis] + this.displacements[axis]);
+    return Math.max(-MAX_INTEGER_COORDINATE, Math.min(MAX_INTEGER_COORDINATE, value));
+  }
 }
 
 /** What an object writer works with. `object` takes what follows the object's type and id. */

@@ -134,7 +134,7 @@ export function* writeMapBlocks(
     allocator.takeBlocks().forEach(bytes => output.writeBytes(bytes));
   }
 
-  for (const feature of job.readFeatures()) {
+  for (const feature of job.readFeatures('geometry')) {
     rowNumber++;
     const {kind, parts} = classifyFeature(feature);
     if (kind === 'none') {

@@ -33,7 +33,7 @@ export function planTab(sourceJob: ExportJob): ExportPlan {
     yield [`${job.name}.id`, [contents.idBytes]];
     yield [
       `${job.name}.dat`,
-      writeDbf(columns, job.readFeatures(), {
+      writeDbf(columns, job.readFeatures('values'), {
         recordCount: job.summary.featureCount,
         languageDriver: 0,
       }),
