@@ -1,6 +1,8 @@
+import {subsampleRgbDifferences, undoDifferencing} from '../../src/engine/raster/codecs/predictor';
 import {halveRows} from '../../src/engine/raster/pyramid/halveRows';
 import {readWindow} from '../../src/engine/raster/readWindow';
 import {createSamples} from '../../src/engine/raster/samples';
+import {subsampleBlock} from '../../src/engine/raster/subsampleBlock';
 import {openFiles, readPixels} from './rasterFixtures';
 
 test.each([
@@ -47,4 +49,17 @@ test.each([
   };
 
   expect(await readPixels(reader, halvedLevel)).toEqual([...expected]);
+});
+
+test('RGB differences subsampled in one pass equal the summed block, subsampled', () => {
+  const [width, height] = [11, 6];
+  const rowBytes = 3 * width;
+  const differences = Uint8Array.from({length: rowBytes * height}, (_, index) => index * index);
+  const sampling = {columns: [0, 3, 4, 10], rows: [1, 5]};
+  const block = differences.slice();
+  undoDifferencing(block, rowBytes, 3);
+
+  expect(subsampleRgbDifferences(differences, rowBytes, sampling)).toEqual(
+    subsampleBlock(block, width, {bandCount: 3, dataType: 'Byte'}, sampling),
+  );
 });

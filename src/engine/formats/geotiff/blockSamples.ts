@@ -1,4 +1,5 @@
 import {
+  subsampleRgbDifferences,
   undoDifferencing,
   undoFloatPredictor,
   undoWideDifferencing,
@@ -23,6 +24,10 @@ const PREDICTED_COMPRESSIONS = [
   COMPRESSION.zstd,
 ];
 
+function getPredictor({compression, predictor}: TiffLayout): number {
+  return PREDICTED_COMPRESSIONS.includes(compression) ? predictor : PREDICTOR.none;
+}
+
 function unpackRows(bytes: Uint8Array, layout: TiffLayout, rowCount: number): Samples {
   const rowLength = layout.blockWidth * layout.bandsPerBlock;
   const samples = createSamples(layout.dataType, rowLength * rowCount);
@@ -37,9 +42,7 @@ function convertToSamples(bytes: Uint8Array, layout: TiffLayout, rowCount: numbe
   const {bitCount, dataType, bandsPerBlock, isLittleEndian} = layout;
   const sampleSize = getSampleSize(dataType);
   const rowLength = layout.blockWidth * bandsPerBlock;
-  const predictor = PREDICTED_COMPRESSIONS.includes(layout.compression)
-    ? layout.predictor
-    : PREDICTOR.none;
+  const predictor = getPredictor(layout);
   if (bitCount !== sampleSize * 8) {
     return unpackRows(bytes, layout, rowCount);
   }
@@ -89,6 +92,10 @@ export function subsampleStoredBlock(
 ): Samples {
   const rowBytes = getRowBytes(layout);
   assertBlockLength(bytes, (rows[rows.length - 1] + 1) * rowBytes);
+  const isRgb = layout.dataType === 'Byte' && layout.bitCount === 8 && layout.bandsPerBlock === 3;
+  if (isRgb && getPredictor(layout) === PREDICTOR.differencing) {
+    return subsampleRgbDifferences(bytes, rowBytes, {columns, rows});
+  }
   rows.forEach((row, index) =>
     bytes.copyWithin(index * rowBytes, row * rowBytes, (row + 1) * rowBytes),
   );

@@ -1,4 +1,4 @@
-import type {Samples} from '../RasterReader';
+import type {BlockSampling, Samples} from '../RasterReader';
 
 /** The fast path for RGB: one pass with three independent sums takes half the time of three. */
 function undoTripleDifferencing(samples: Samples, rowStart: number, rowEnd: number): void {
@@ -28,6 +28,37 @@ export function undoDifferencing(samples: Samples, rowLength: number, pixelLengt
       }
     }
   }
+}
+
+/**
+ * The fast path for 8-bit RGB imagery. It equals `subsampleBlock` after `undoDifferencing`, in
+ * less time, because it stores only the sampled sums.
+ */
+export function subsampleRgbDifferences(
+  bytes: Uint8Array,
+  rowBytes: number,
+  {columns, rows}: BlockSampling,
+): Uint8Array {
+  const samples = new Uint8Array(3 * columns.length * rows.length);
+  let to = 0;
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex++) {
+    const rowStart = rows[rowIndex] * rowBytes;
+    let from = rowStart;
+    let red = 0;
+    let green = 0;
+    let blue = 0;
+    for (let cell = 0; cell < columns.length; cell++, to += 3) {
+      for (const last = rowStart + 3 * columns[cell]; from <= last; from += 3) {
+        red = (red + bytes[from]) | 0;
+        green = (green + bytes[from + 1]) | 0;
+        blue = (blue + bytes[from + 2]) | 0;
+      }
+      samples[to] = red;
+      samples[to + 1] = green;
+      samples[to + 2] = blue;
+    }
+  }
+  return samples;
 }
 
 /** `undoDifferencing` for the aligned bytes of 64-bit samples. */
