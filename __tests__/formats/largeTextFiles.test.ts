@@ -51,6 +51,12 @@ describe('a KML that is read in parts', () => {
   });
 });
 
+test('a KML folder keeps a name that spans two chunks of the file', async () => {
+  const name = 'n'.repeat(BYTES_PER_MEGABYTE / 2);
+  const text = `<kml><Folder><name>${name}</name>${PADDING}<Placemark/></Folder></kml>`;
+  expect((await readLayer({'a.kml': text})).rows[0].folder).toHaveLength(name.length);
+});
+
 test('a GPX of 45 MB has all its waypoints', async () => {
   const text = `<gpx>${`<wpt lat="55" lon="37"/>${PADDING}`.repeat(45)}</gpx>`;
   const [layer] = await readLayers({'a.gpx': text});

@@ -17,7 +17,7 @@ interface OpenElement {
   name: string;
   /** The start tag, followed by the `<name>` child once that has been read. */
   head: string;
-  /** Where the element starts in the part that it was opened in. */
+  /** Where the element starts in `text`. It stays valid only for a `<name>`. */
   offset: number;
 }
 
@@ -45,6 +45,9 @@ function* splitText(
   /** The heads of the elements that were open at the previous split. */
   let prefix = '';
   let minPartLength = MIN_FIRST_PART_LENGTH;
+  /** The start of the current part. Searching it again with each chunk would copy it each time. */
+  let scannedText = '';
+  /** The rest of the part. */
   let text = '';
   let scannedLength = 0;
   for (const chunk of readTextChunks(source, encoding)) {
@@ -65,11 +68,12 @@ function* splitText(
       } else if (marker !== '!' && marker !== '?') {
         const head = text.slice(start, end);
         const name = TAG_NAME_PATTERN.exec(head)?.[0] ?? '';
-        if (start >= minPartLength && recordNames.includes(name)) {
+        if (scannedText.length + start >= minPartLength && recordNames.includes(name)) {
           const endTags = ancestors.map(element => `</${element.name}>`).reverse();
-          yield prefix + text.slice(0, start) + endTags.join('');
+          yield prefix + scannedText + text.slice(0, start) + endTags.join('');
           prefix = ancestors.map(element => element.head).join('');
           minPartLength = Math.max(MIN_PART_LENGTH, prefix.length);
+          scannedText = '';
           text = text.slice(start);
           scannedLength -= start;
         }
@@ -81,9 +85,15 @@ function* splitText(
         }
       }
     }
-    assertDocumentSize({name: source.name, size: text.length}, MAX_XML_BYTES);
+    assertDocumentSize({name: source.name, size: scannedText.length + text.length}, MAX_XML_BYTES);
+    if (!ancestors.some(element => element.name === 'name')) {
+      const length = start < 0 ? text.length : start;
+      scannedText += text.slice(0, length);
+      text = text.slice(length);
+      scannedLength = 0;
+    }
   }
-  yield prefix + text;
+  yield prefix + scannedText + text;
 }
 
 /**
@@ -96,7 +106,7 @@ export function* readXmlParts(
   recordNames: string[],
 ): Generator<TreeElement> {
   for (const text of splitText(source, encoding, recordNames)) {
-    // saxes is several times faster than xmldom, but stops at errors such as `&nbsp;`.
+    // saxes is several times faster than xmldom, but stops at errors such as a bare `&`.
     yield parseWellFormedXml(text) ?? parseLenientXml(text, source.name);
   }
 }

@@ -8,13 +8,15 @@ const ROOT_NAME = '#document';
 
 type TreeNode = TreeElement | TreeText;
 
-class TreeNodeList extends Array<TreeNode> {
-  item(index: number): TreeNode {
-    return this[index];
-  }
+type TreeNodeList = TreeNode[] & {item(index: number): TreeNode};
+
+function getItem(this: TreeNode[], index: number): TreeNode {
+  return this[index];
 }
 
 class TreeText {
+  nextSibling: TreeNode | null = null;
+
   constructor(
     readonly nodeType: typeof NODE_TYPE.text | typeof NODE_TYPE.cdata,
     readonly textContent: string,
@@ -29,9 +31,12 @@ class TreeText {
  */
 export class TreeElement {
   readonly nodeType = NODE_TYPE.element;
-  readonly childNodes = new TreeNodeList();
-  readonly children: TreeElement[] = [];
   parentNode: TreeElement | null = null;
+  nextSibling: TreeNode | null = null;
+  private firstChild: TreeNode | null = null;
+  private lastChild: TreeNode | null = null;
+  /** Made on first use, since an array for each element would double the size of the tree. */
+  private nodeList: TreeNodeList | null = null;
 
   constructor(readonly tagName: string, readonly attributes: Record<string, string> = {}) {}
 
@@ -39,17 +44,28 @@ export class TreeElement {
     return this.tagName.slice(this.tagName.indexOf(':') + 1);
   }
 
+  get childNodes(): TreeNodeList {
+    if (!this.nodeList) {
+      const nodes = [] as TreeNode[] as TreeNodeList;
+      nodes.item = getItem;
+      for (let child = this.firstChild; child; child = child.nextSibling) {
+        nodes.push(child);
+      }
+      this.nodeList = nodes;
+    }
+    return this.nodeList;
+  }
+
   get textContent(): string {
     let text = '';
-    for (const child of this.childNodes) {
+    for (let child = this.firstChild; child; child = child.nextSibling) {
       text += child.textContent;
     }
     return text;
   }
 
   set textContent(text: string) {
-    this.childNodes.length = 0;
-    this.children.length = 0;
+    this.firstChild = this.lastChild = this.nodeList = null;
     this.appendText(NODE_TYPE.text, text);
   }
 
@@ -57,23 +73,31 @@ export class TreeElement {
     return this.attributes[name] ?? null;
   }
 
-  /** Returns the child elements named `localName` in any namespace. */
-  listChildren(localName: string): TreeElement[] {
-    return this.children.filter(child => child.localName === localName);
+  /** Returns the child elements, or only those named `localName` in any namespace. */
+  listChildren(localName?: string): TreeElement[] {
+    const elements: TreeElement[] = [];
+    for (let child = this.firstChild; child; child = child.nextSibling) {
+      if (child.nodeType === NODE_TYPE.element && (!localName || child.localName === localName)) {
+        elements.push(child);
+      }
+    }
+    return elements;
   }
 
   getElementsByTagName(tagName: string, matches: TreeElement[] = []): TreeElement[] {
-    for (const child of this.children) {
-      if (child.tagName === tagName) {
-        matches.push(child);
+    for (let child = this.firstChild; child; child = child.nextSibling) {
+      if (child.nodeType === NODE_TYPE.element) {
+        if (child.tagName === tagName) {
+          matches.push(child);
+        }
+        child.getElementsByTagName(tagName, matches);
       }
-      child.getElementsByTagName(tagName, matches);
     }
     return matches;
   }
 
   getElementsByTagNameNS(namespace: '*', localName: string): TreeElement[] {
-    return this.children.flatMap(child => [
+    return this.listChildren().flatMap(child => [
       ...(child.localName === localName ? [child] : []),
       ...child.getElementsByTagNameNS(namespace, localName),
     ]);
@@ -81,19 +105,36 @@ export class TreeElement {
 
   appendChild(child: TreeElement): TreeElement {
     child.parentNode = this;
-    this.childNodes.push(child);
-    this.children.push(child);
+    this.appendNode(child);
     return child;
   }
 
   appendText(nodeType: TreeText['nodeType'], text: string): void {
     if (text) {
-      this.childNodes.push(new TreeText(nodeType, text));
+      this.appendNode(new TreeText(nodeType, text));
     }
   }
 
   /** `textContent` already joins adjacent text nodes. */
   normalize(): void {}
+
+  /** Returns a copy without a parent or siblings, which shares the children of this element. */
+  copyDetached(): TreeElement {
+    const copy = new TreeElement(this.tagName, this.attributes);
+    copy.firstChild = this.firstChild;
+    copy.lastChild = this.lastChild;
+    return copy;
+  }
+
+  private appendNode(node: TreeNode): void {
+    if (this.lastChild) {
+      this.lastChild.nextSibling = node;
+    } else {
+      this.firstChild = node;
+    }
+    this.lastChild = node;
+    this.nodeList = null;
+  }
 }
 
 /** Returns the document as an element, or null when `text` is not well-formed. */
@@ -109,6 +150,12 @@ export function parseWellFormedXml(text: string): TreeElement | null {
   });
   parser.on('text', content => current.appendText(NODE_TYPE.text, content));
   parser.on('cdata', content => current.appendText(NODE_TYPE.cdata, content));
+  parser.on('error', error => {
+    // Both parsers keep the text of an HTML entity, such as `&nbsp;` in a description.
+    if (!error.message.includes('undefined entity')) {
+      throw error;
+    }
+  });
   try {
     parser.write(normalizeLineEndings(text.trimStart())).close();
   } catch {

@@ -149,7 +149,7 @@ function readProperties(element: TreeElement): Record<string, unknown> {
 }
 
 function readEntries(element: TreeElement): [string, string][] {
-  return element.children.flatMap((child): [string, string][] => {
+  return element.listChildren().flatMap((child): [string, string][] => {
     const name = child.localName;
     if (GEOMETRY_ELEMENTS.includes(name)) {
       return [];
@@ -157,6 +157,8 @@ function readEntries(element: TreeElement): [string, string][] {
     if (name === 'link') {
       return [[name, child.getAttribute('href') ?? '']];
     }
-    return child.children.length > 0 ? readEntries(child) : [[name, child.textContent.trim()]];
+    return child.listChildren().length > 0
+      ? readEntries(child)
+      : [[name, child.textContent.trim()]];
   });
 }

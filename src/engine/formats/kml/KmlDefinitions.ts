@@ -21,8 +21,7 @@ export function toDocument(root: TreeElement): XmlDocument {
 /** Returns what togeojson reports for a placemark in `style`. */
 function readStyleProperties(style: TreeElement): Properties {
   const root = new TreeElement('kml');
-  // Not `appendChild`, which would take the style from its parent.
-  root.appendChild(new TreeElement('Placemark')).children.push(style);
+  root.appendChild(new TreeElement('Placemark')).appendChild(style.copyDetached());
   return kml(toDocument(root)).features[0].properties ?? {};
 }
 

@@ -49,9 +49,9 @@ function readRing(element: TreeElement): Position[] {
 }
 
 function listGeometryElements(parent: TreeElement): TreeElement[] {
-  return parent.children.flatMap(child =>
-    child.tagName === 'MultiGeometry' ? listGeometryElements(child) : [child],
-  );
+  return parent
+    .listChildren()
+    .flatMap(child => (child.tagName === 'MultiGeometry' ? listGeometryElements(child) : [child]));
 }
 
 function readPart(element: TreeElement): Geometry[] {
