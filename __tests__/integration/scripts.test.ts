@@ -56,6 +56,32 @@ describe('the mensula module', () => {
     expect(await queryRows('SELECT depth FROM wells')).toEqual([[11], [21], [31]]);
   });
 
+  test('assigning a value gives the same value or error as `update`', async () => {
+    const {text} = await runCode(`
+fields = {"c": str, "i": int, "f": float, "l": bool, "d": "date"}
+values = [None, True, 7, 2**60, 0.5, 4.0, float("nan"), "", "я", str(2**60), "2020-02-29", []]
+layer = mensula.create_layer("values", fields)
+
+def describe_outcome(assign, name, value):
+    feature = layer.get_feature(layer.add(None))
+    try:
+        assign(feature, name, value)
+    except Exception as error:
+        return repr(error)
+    return repr([dict(item.properties) for item in (feature, layer.get_feature(feature.id))])
+
+def update(feature, name, value):
+    layer.update(feature, {name: value})
+
+print([
+    (name, value) for name in [*fields, "C", "missing"] for value in values
+    if describe_outcome(mensula.Feature.__setitem__, name, value)
+    != describe_outcome(update, name, value)
+])`);
+
+    expect(text).toBe('[]');
+  });
+
   test.each([
     [
       'describes a layer',

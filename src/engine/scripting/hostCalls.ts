@@ -207,7 +207,7 @@ function createHostFunctions(script: ScriptWorkspace, send: (event: PythonEvent)
   };
 }
 
-/** Returns the one function that Python gets. It answers `{result}` or `{error}`. */
+/** Returns the function through which Python calls them. It answers `{result}` or `{error}`. */
 export function createHostCall(script: ScriptWorkspace, send: (event: PythonEvent) => void) {
   const functions: Record<string, (...values: never[]) => unknown> = createHostFunctions(
     script,

@@ -37,6 +37,10 @@ function findField(layer: VectorLayer, fieldName: string): Field {
   return field;
 }
 
+export function convertScriptValue(value: AttributeValue, field: Field): AttributeValue {
+  return convertToFieldValue(typeof value === 'boolean' ? BigInt(value) : value, field);
+}
+
 /** @param source The geometry and its CRS; undefined leaves the geometry as it is. */
 export function createPatch(
   layer: VectorLayer,
@@ -45,10 +49,7 @@ export function createPatch(
 ): FeaturePatch {
   const attributes = Object.entries(properties).map(([name, value]) => {
     const field = findField(layer, name);
-    return [
-      field.name,
-      convertToFieldValue(typeof value === 'boolean' ? BigInt(value) : value, field),
-    ];
+    return [field.name, convertScriptValue(value, field)];
   });
   const patch: FeaturePatch = {attributes: Object.fromEntries(attributes)};
   if (source) {

@@ -16,6 +16,7 @@ import {OutputBuffer} from './OutputBuffer';
 import type {SandboxMessage} from './sandboxMessages';
 import {ScriptWorkspace} from './ScriptWorkspace';
 import {startPython} from './startPython';
+import {createValueSetter} from './valueSetter';
 
 const SIGINT = 2;
 
@@ -105,7 +106,7 @@ function runScript(
     );
   try {
     const failure: PythonFailure | null = JSON.parse(
-      runner.run_script(request.code, hostCall, setInterruptible),
+      runner.run_script(request.code, hostCall, createValueSetter(workspace), setInterruptible),
     );
     const error =
       failure && explainFailure(failure, getActiveTimeMs() > deadline, request.timeoutMs);

@@ -7,6 +7,7 @@ MAX_SAFE_INTEGER = 2**53 - 1
 
 # Set by the runner for each script.
 call_engine = None
+set_engine_value = None
 
 _encoder = json.JSONEncoder(allow_nan=False, check_circular=False)
 
@@ -25,6 +26,22 @@ def call_host(function_name, *arguments):
     if "error" in reply:
         raise MensulaError(reply["error"])
     return reply["result"]
+
+
+def try_set_value(layer_id, feature_id, field_name, value):
+    """The fast path of valueSetter.ts, for a value that JSON would give back as it is."""
+    value_type = type(value)
+    is_plain = (
+        value is None
+        or value_type in (str, bool)
+        or (value_type is int and abs(value) <= MAX_SAFE_INTEGER)
+        or (value_type is float and not value.is_integer())
+    )
+    return (
+        is_plain
+        and type(field_name) is str
+        and set_engine_value(layer_id, feature_id, field_name, value)
+    )
 
 
 def encode_value(value):

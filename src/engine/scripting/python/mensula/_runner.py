@@ -29,9 +29,10 @@ def _describe_error(error):
     }
 
 
-def run_script(code, call_engine, set_interruptible):
+def run_script(code, call_engine, set_engine_value, set_interruptible):
     """Returns JSON: null after success, else the error with its line in `code`."""
     _host.call_engine = call_engine
+    _host.set_engine_value = set_engine_value
     linecache.cache[SCRIPT_FILE_NAME] = (len(code), None, code.splitlines(True), SCRIPT_FILE_NAME)
     sys.stdout, sys.stderr = sys.__stdout__, sys.__stderr__
     variables = {"__name__": "__main__"}

@@ -1,6 +1,6 @@
 from types import MappingProxyType
 
-from ._host import call_host, encode_value
+from ._host import call_host, encode_value, try_set_value
 
 PAGE_SIZE = 2000
 
@@ -68,7 +68,11 @@ class Feature:
         raise KeyError(field_name)
 
     def __setitem__(self, field_name, value):
-        self._page.layer.update(self, {field_name: value})
+        layer = self._page.layer
+        if try_set_value(layer._id, self._id, field_name, value):
+            self._properties[field_name] = value
+        else:
+            layer.update(self, {field_name: value})
 
     def __iter__(self):
         return iter(self._properties)
