@@ -83,6 +83,12 @@ export class WorkspaceRepository {
     });
   }
 
+  /** Makes a new directory that the next opening deletes, unless a transaction keeps its path. */
+  async createPendingDirectory(directory: string): Promise<void> {
+    await this.database.execute('INSERT OR IGNORE INTO pending_paths VALUES (?)', [directory]);
+    await this.files.makeDirectory(directory);
+  }
+
   /**
    * Makes a new directory for `fill`. Unless a transaction keeps its path, the directory is
    * deleted when `fill` ends, or at the next opening after a crash.
@@ -91,10 +97,9 @@ export class WorkspaceRepository {
     directory: string,
     fill: () => Promise<Result>,
   ): Promise<Result> {
-    await this.database.execute('INSERT OR IGNORE INTO pending_paths VALUES (?)', [directory]);
     this.directoriesInUse.add(directory);
     try {
-      await this.files.makeDirectory(directory);
+      await this.createPendingDirectory(directory);
       return await fill();
     } catch (error) {
       throw toStorageError(error);
@@ -117,7 +122,8 @@ export class WorkspaceRepository {
     await this.database.close();
   }
 
-  private scheduleDeletion(paths: string[]): void {
+  /** Deletes pending paths once the engine has finished its current calls. */
+  scheduleDeletion(paths: string[]): void {
     if (paths.length > 0) {
       const deletion: Promise<void> = this.waitForReaders()
         .then(() => this.deletePaths(paths))

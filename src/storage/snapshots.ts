@@ -19,6 +19,12 @@ import {getFeatureTable, type WorkspaceState} from './WorkspaceTransaction';
 const SNAPSHOT_NAME = 'snapshot.sqlite';
 const SNAPSHOT_PAGE_SIZE = 16384;
 
+/** The file counts only once it is complete and the app refers to it, so it needs no journal. */
+export const NEW_SNAPSHOT_PRAGMAS = [
+  `PRAGMA snapshot.page_size = ${SNAPSHOT_PAGE_SIZE}`,
+  'PRAGMA snapshot.journal_mode = OFF',
+];
+
 /** Past either limit, a new snapshot costs less than replaying the log in every worker. */
 const MAX_LOGGED_CHANGE_COUNT = 300;
 const MAX_LOGGED_CHARACTER_COUNT = 2 * BYTES_PER_MEGABYTE;
@@ -49,9 +55,7 @@ async function writeSnapshotFile(
   const path = `${directory}/${SNAPSHOT_NAME}`;
   await withAttachedSnapshot(sql, files, path, () =>
     executeAll(sql, [
-      `PRAGMA snapshot.page_size = ${SNAPSHOT_PAGE_SIZE}`,
-      // The file counts only once the workspace refers to it, so it needs no journal.
-      'PRAGMA snapshot.journal_mode = OFF',
+      ...NEW_SNAPSHOT_PRAGMAS,
       ...getCreateFeatureTableSql(SNAPSHOT_TABLE, shape, 'snapshot'),
       ...getCopyFeaturesSql(`main.${table}`, `snapshot.${SNAPSHOT_TABLE}`),
     ]),

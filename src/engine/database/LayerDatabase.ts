@@ -1,6 +1,10 @@
 import type {Sqlite3Static} from '@sqlite.org/sqlite-wasm';
 import {decodeAttribute} from '../../model/attributes/decodeAttribute';
-import type {FeatureChange} from '../../model/changes/change';
+import {
+  COLUMN_FILE_TABLE,
+  type FeatureChange,
+  type RestoreChange,
+} from '../../model/changes/change';
 import {getChangeStatements} from '../../model/changes/changeSql';
 import type {AttributeValue, Feature, Field} from '../../model/feature';
 import {
@@ -59,6 +63,20 @@ export class LayerDatabase extends OverlayDatabase {
       } finally {
         statement.finalize();
       }
+    }
+  }
+
+  /** Applies `change` with the rows of its column file. After a failure, close the database. */
+  applyColumnFile(change: RestoreChange, columnFile: ByteSource): void {
+    const source = new OverlayDatabase(this.sqlite, columnFile);
+    try {
+      this.connection.exec('ATTACH ? AS column_file', {bind: [source.uri]});
+      // A journal would hold a second copy of all attributes in memory.
+      this.connection.exec('PRAGMA main.journal_mode = OFF');
+      this.applyChange({...change, backupTable: `column_file.${COLUMN_FILE_TABLE}`});
+      this.connection.exec('PRAGMA main.journal_mode = DELETE; DETACH column_file');
+    } finally {
+      source.close();
     }
   }
 

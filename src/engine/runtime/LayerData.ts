@@ -83,11 +83,14 @@ export class LayerData {
     );
     this.database.addColumns(layer);
     for (; this.databaseLogIndex < this.log.length; this.databaseLogIndex++) {
-      const {change, revision} = this.log[this.databaseLogIndex];
-      if (change.type === 'restore') {
+      const {change, revision, columnFile} = this.log[this.databaseLogIndex];
+      if (change.type !== 'restore') {
+        this.database.applyChange(change);
+      } else if (columnFile) {
+        this.database.applyColumnFile(change, this.files.openFile(columnFile));
+      } else {
         throw new Error(`a change cannot be replayed: revision=${revision}`);
       }
-      this.database.applyChange(change);
     }
     return this.database;
   }

@@ -1,6 +1,7 @@
 import type {AttributeValue} from '../feature';
 import type {GeometryExtent} from '../geometryParts';
 import type {Layer, VectorLayer} from '../layer';
+import type {StoredFile} from '../source';
 
 /**
  * Rows of a feature table. `rowsJson` is an array of `[fid, ...values]` in the order of `columns`,
@@ -36,7 +37,7 @@ export interface DeleteChange extends ChangedIds {
 
 /**
  * A change too large for JSON, mostly an inverse: inserts or updates rows from a table of the app's
- * database. The engine cannot replay it and asks for a new snapshot instead.
+ * database. The engine cannot read that table, and needs a new snapshot or a column file instead.
  */
 export interface RestoreChange {
   type: 'restore';
@@ -61,8 +62,13 @@ export type Change =
   /** The inverse of `addLayer`; the layer is empty again by then. */
   | {type: 'removeLayer'; layerId: string};
 
+/** The one table of a column file: `fid` and the columns of its change. */
+export const COLUMN_FILE_TABLE = 'changed_columns';
+
 /** An entry of the log that the engine replays on a snapshot. */
 export interface LoggedChange {
   revision: number;
   change: FeatureChange;
+  /** For a `RestoreChange`, a SQLite file from which the engine replays it. It is never stored. */
+  columnFile?: StoredFile;
 }

@@ -23,8 +23,8 @@ function createWorkspaceEngine(getContext: () => WorkspaceContext): Engine {
     options?: CallOptions,
   ): Promise<Result> {
     const {closeSignal, engineClient, getState} = getContext();
-    if (getState(snapshotStore).hasOversizedChange()) {
-      await getState(snapshotStore).absorbOversizedChanges();
+    if (getState(snapshotStore).hasUnsendableChange()) {
+      await getState(snapshotStore).prepareUnsendableChanges();
     }
     if (closeSignal.aborted) {
       throw createCancellation();
@@ -65,6 +65,7 @@ function connectEngine(context: WorkspaceContext): void {
   });
   engineClient.setWorkspace(() => ({
     ...repository.state,
+    changeLog: context.getState(snapshotStore).getSendableChangeLog(),
     selection: context.getState(selectionStore).selection,
   }));
   engineClient.startLane('view');
