@@ -22,13 +22,7 @@ export function FrameWebView({
         if (typeof message !== 'string') {
           throw new TypeError(`WebView message must be a string, not ${typeof message}`);
         }
-        const page = frameRef.current?.contentDocument;
-        const channel = new MessageChannel();
-        channel.port1.onmessage = () => {
-          channel.port1.close();
-          page?.dispatchEvent(new MessageEvent('message', {data: message}));
-        };
-        channel.port2.postMessage(null);
+        frameRef.current?.contentWindow?.postMessage(message, location.origin);
       },
     }),
     [],

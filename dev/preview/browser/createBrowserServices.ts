@@ -5,7 +5,7 @@ import {createGazetteer} from '../../../src/storage/gazetteer/createGazetteer';
 import {createFakeGeocoder} from '../../geocoder.fake';
 import {createSimulatedClipboard} from '../../simulatedDevice';
 import type {PreviewSession} from '../protocol';
-import {createProxy} from './createProxy';
+import {appendBase64OnServer, createProxy} from './createProxy';
 import {FrameWebView} from './FrameWebView';
 import {createInteractivePicker, createInteractiveShareSheet} from './interactiveDialogs';
 import {StandInBaseMap} from './StandInBaseMap';
@@ -35,6 +35,7 @@ function createFileSystem(dataDirectory: string): FileSystem {
     getAbsolutePath: path => `${dataDirectory}/${path}`,
     getUrl: path =>
       `${window.location.origin}/data/${path.split('/').map(encodeURIComponent).join('/')}`,
+    appendBase64: appendBase64OnServer,
     ...createProxy('files', [
       'exists',
       'getSize',
@@ -44,7 +45,6 @@ function createFileSystem(dataDirectory: string): FileSystem {
       'writeText',
       'readBase64',
       'writeBase64',
-      'appendBase64',
       'move',
       'copy',
       'remove',

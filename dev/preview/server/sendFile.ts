@@ -19,7 +19,14 @@ const WEB_VIEW_SCRIPT = `<script>
   window.ReactNativeWebView = {
     postMessage: message => parent.postMessage({webViewMessage: String(message)}, location.origin),
   };
+  window.addEventListener('message', event => {
+    event.stopImmediatePropagation();
+    if (event.source === parent && event.origin === location.origin) {
+      document.dispatchEvent(new MessageEvent('message', {data: event.data}));
+    }
+  });
 </script>`.replace(/\n\s*/g, ' ');
+const ENGINE_PAGE_NAME = 'index.html';
 const DOCTYPE_PATTERN = /^(\s*<!doctype[^>]*>)?/i;
 const POLICY_TAG_PATTERN = /<meta[^>]+Content-Security-Policy[^>]*>/i;
 
@@ -48,5 +55,9 @@ export function sendWebViewPage(response: ServerResponse, filePath: string, data
   const html = readFileSync(filePath, 'utf8')
     .replace(POLICY_TAG_PATTERN, tag => tag.replaceAll('file:', dataUrl))
     .replace(DOCTYPE_PATTERN, doctype => doctype + WEB_VIEW_SCRIPT);
+  if (path.basename(filePath) === ENGINE_PAGE_NAME) {
+    // As on a phone, the engine gets its own process, and shares no thread or heap with the app.
+    response.setHeader('Document-Isolation-Policy', 'isolate-and-credentialless');
+  }
   sendText(response, '.html', html);
 }

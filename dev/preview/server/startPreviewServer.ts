@@ -104,6 +104,9 @@ export async function startPreviewServer(options: PreviewServerOptions): Promise
     if (request.method === 'POST' && route === 'call') {
       const call = decodeMessage<RemoteCall>(await text(request));
       sendText(response, '.json', encodeMessage(await callMethod(remoteMethods, call)));
+    } else if (request.method === 'POST' && route === 'append') {
+      const call = {method: 'files.appendBase64', parameters: [relativePath, await text(request)]};
+      sendText(response, '.json', encodeMessage(await callMethod(remoteMethods, call)));
     } else if (request.method === 'POST' && route === 'upload') {
       sendText(response, '.json', JSON.stringify(await receiveUpload(request, relativePath)));
     } else if (route === '') {
