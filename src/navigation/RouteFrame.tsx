@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useContext, useLayoutEffect, type ReactNode} from 'react';
-import {BackButtonContext, ErrorBoundary, OverlayHost} from '../components/controls';
+import {BackButtonContext, DeferredMount, ErrorBoundary, OverlayHost} from '../components/controls';
 
 /** Gives each route its own sheets, its own Back handlers and an error boundary. */
 export function RouteFrame({children}: {children: ReactNode}) {
@@ -27,7 +27,9 @@ export function RouteFrame({children}: {children: ReactNode}) {
   return (
     <BackButtonContext value={subscribeWhileFocused}>
       <ErrorBoundary onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
-        <OverlayHost>{children}</OverlayHost>
+        <OverlayHost>
+          <DeferredMount>{children}</DeferredMount>
+        </OverlayHost>
       </ErrorBoundary>
     </BackButtonContext>
   );

@@ -40,6 +40,7 @@ export {TextField} from './TextField';
 export {ToastProvider, useToast} from './ToastProvider';
 export {useAsyncAction, type ActionControl, type AsyncAction} from './useAsyncAction';
 export {BackButtonContext, useBackHandler} from './useBackHandler';
+export {useDeferredFlag} from './useDeferredFlag';
 export {useDiscardGuard} from './useDiscardGuard';
 export {useFontScale, useIsNarrow, useIsTablet, useIsWide} from './useIsTablet';
 export {useBottomInset, useIsCramped, useKeyboardVisible} from './useKeyboardVisible';

@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {theme} from '../../theme';
-import {DeferredMount, ErrorBoundary, useKeyboardVisible} from '../controls';
+import {ErrorBoundary, useKeyboardVisible} from '../controls';
 import {TablePanel} from '../table/TablePanel';
 import {useTableLayer} from '../table/useTableLayer';
 import {ResizeHandle} from './ResizeHandle';
@@ -53,9 +53,7 @@ export function MapAboveTable({isTableVisible, isLandscape, children}: MapAboveT
       >
         {hasTable && !isLandscape && <ResizeHandle label={t('resize')} onDrag={resizeMap} />}
         <View style={styles.tablePanel}>
-          <DeferredMount>
-            <TablePanel active={isTableVisible} />
-          </DeferredMount>
+          <TablePanel active={isTableVisible} />
         </View>
       </RetainedView>
     </View>

@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {ErrorBoundary} from '../controls';
+import {DeferredMount, ErrorBoundary} from '../controls';
 
 interface RetainedViewProps {
   visible: boolean;
@@ -21,7 +21,9 @@ export function RetainedView({visible, style, onBack, children}: RetainedViewPro
   }
   return (
     <View style={[style, !visible && styles.hidden]}>
-      <ErrorBoundary onBack={onBack}>{children}</ErrorBoundary>
+      <ErrorBoundary onBack={onBack}>
+        <DeferredMount>{children}</DeferredMount>
+      </ErrorBoundary>
     </View>
   );
 }

@@ -128,7 +128,7 @@ export function MapCanvas(props: MapCanvasProps) {
         style={styles.fill}
       >
         {size && (
-          <>
+          <DeferredMount>
             <MapPicture
               camera={camera}
               shown={scene.shown}
@@ -145,7 +145,7 @@ export function MapCanvas(props: MapCanvasProps) {
                 options={gestureOptions}
               />
             </DeferredMount>
-          </>
+          </DeferredMount>
         )}
       </View>
       <RenderStatus layers={layers} scene={scene} />

@@ -9,7 +9,7 @@ import {layoutStore} from '../../stores/shell/layoutStore';
 import {workspaceStore} from '../../stores/workspace/workspaceStore';
 import {theme} from '../../theme';
 import {MapLegend} from '../cartography/MapLegend';
-import {DeferredMount, EmptyState} from '../controls';
+import {DeferredMount, EmptyState, useDeferredFlag} from '../controls';
 import {useMapTools} from '../editing/useMapTools';
 import {useMapToolMode} from '../layout/useMapToolMode';
 import {useBaseMapLogoCorner} from '../online/baseMapLogo';
@@ -61,7 +61,7 @@ function WorkspaceMap({compact}: MapSectionProps) {
   const camera = useMapCamera();
   const logoCorner = useBaseMapLogoCorner();
   const tools = useMapTools(camera);
-  const mode = compact ? null : tools.mode;
+  const mode = useDeferredFlag(!compact && tools.mode !== null) ? tools.mode : null;
   useMapToolMode(mode !== null);
 
   return (
