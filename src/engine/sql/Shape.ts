@@ -18,6 +18,8 @@ import {decodeGeometryValue, getGeometryCrs, UNKNOWN_CRS} from './geometryValue'
 
 /** Smaller values are decoded faster than they are looked up. */
 const MIN_CACHED_VALUE_BYTES = 256;
+/** From this size on, a value is cached at once: a second shape would be indexed and checked anew. */
+const MIN_EAGERLY_CACHED_BYTES = BYTES_PER_MEGABYTE;
 const MAX_CACHED_BYTES = 8 * BYTES_PER_MEGABYTE;
 const MAX_SEEN_HASH_COUNT = 100_000;
 const HASH_SAMPLE_COUNT = 64;
@@ -51,7 +53,8 @@ export class Shape {
   /** The repaired shape; null when nothing is left of it. */
   get valid(): Shape | null {
     if (this.validShape === undefined) {
-      const geometry = makeValid(this.geometry);
+      // A prepared geometry may have checked its validity already.
+      const geometry = this.preparedGeometry?.isValid() ? this.geometry : makeValid(this.geometry);
       this.validShape = geometry && this.derive(geometry);
     }
     return this.validShape;
@@ -114,7 +117,7 @@ export function readShape(value: Uint8Array): Shape {
   const hash = value
     .subarray(-HASH_SAMPLE_COUNT)
     .reduce((sum, byte) => (sum * 31 + byte) | 0, value.length);
-  if (!seenHashes.has(hash)) {
+  if (value.length < MIN_EAGERLY_CACHED_BYTES && !seenHashes.has(hash)) {
     if (seenHashes.size >= MAX_SEEN_HASH_COUNT) {
       clearShapeCache();
     }
