@@ -197,3 +197,17 @@ test('a layer with an added field is not reopened with another encoding', async 
 
   await expect(reopening).rejects.toMatchObject({code: 'layerAlreadyEdited'});
 });
+
+test('the import worker is given the scan of the open worker', async () => {
+  const postMessage = jest.spyOn(app.enginePage, 'postMessage');
+  const text =
+    '{"geometry": {"type": "Point", "coordinates": [37, 55]}, "properties": {"lanes": 2}}';
+
+  await importFiles(context, [writeInput('road.geojson', text)]);
+
+  const messages = postMessage.mock.calls.map(([message]) => String(message));
+  postMessage.mockRestore();
+  expect(messages.find(message => message.includes('buildSnapshot'))).toMatch(
+    /scanResults.*kinds.*lanes/,
+  );
+});
