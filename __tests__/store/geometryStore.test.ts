@@ -44,3 +44,12 @@ test('the index agrees with a full scan after random edits', () => {
     }
   }
 });
+
+test('a search is exact where 32-bit coordinates are equal', () => {
+  const store = new GeometryStore();
+  [6_200_000.01, 6_200_000.03, 6_200_050].forEach((y, index) =>
+    store.setFeature(index + 1, {geometry: createPoint(5, y)}),
+  );
+
+  expect(store.search([0, 6_200_000.02, 10, 6_200_100]).sort()).toEqual([1, 2]);
+});

@@ -105,14 +105,13 @@ export class GeometryStore extends PackedGeometries {
       featureBounds[index * 4 + 2] >= minX &&
       featureBounds[index * 4 + 3] >= minY &&
       this.partStarts[index] < this.partEnds[index];
-    // Rounding keeps the order of numbers, so bounds that meet still do in the index's 32 bits.
-    const indexes = spatialIndex.search(
-      Math.fround(minX),
-      Math.fround(minY),
-      Math.fround(maxX),
-      Math.fround(maxY),
-      index => (unindexed.size > 0 && unindexed.has(index) ? false : isMatch(index)),
-    );
+    // Rounding keeps the order of numbers, so bounds that meet still do in the index's 32 bits,
+    // and those strictly inside there need no exact test, whose reads miss the processor's cache.
+    const [left, bottom, right, top] = [minX, minY, maxX, maxY].map(Math.fround);
+    const indexes = spatialIndex.search(left, bottom, right, top, (index, x0, y0, x1, y1) => {
+      const isInside = left < x0 && x0 <= x1 && x1 < right && bottom < y0 && y1 < top;
+      return !(unindexed.size > 0 && unindexed.has(index)) && (isInside || isMatch(index));
+    });
     unindexed.forEach(index => isMatch(index) && indexes.push(index));
     return indexes;
   }
