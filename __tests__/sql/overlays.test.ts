@@ -1,3 +1,4 @@
+import {MIN_EAGERLY_INDEXED_VERTEX_COUNT} from '../../src/engine/sql/Shape';
 import {createBox, openSqlFixture} from './sqlFixture';
 
 const FRAME = 'POLYGON ((0 0, 10 0, 10 10, 0 10, 0 0), (4 4, 6 4, 6 6, 4 6, 4 4))';
@@ -24,6 +25,10 @@ beforeAll(async () => {
   const mask = FRAME.replace('10 0,', '10 0,'.repeat(10));
   sql = await openSqlFixture({
     masks: {fields: {}, rows: [[mask]]},
+    large_masks: {
+      fields: {},
+      rows: [[FRAME.replace('10 0,', '10 0,'.repeat(MIN_EAGERLY_INDEXED_VERTEX_COUNT))]],
+    },
     subjects: {fields: {}, rows: [...WARM_UP_POINTS, ...SUBJECTS].map(wkt => [wkt])},
     seas: {epsg: 4326, fields: {}, rows: [[createBox(170, 60, 190, 70)]]},
     coasts: {epsg: 4326, fields: {}, rows: [[createBox(-175, 65, -160, 75)]]},
@@ -50,6 +55,17 @@ test.each([
     );
   });
   expect(areEqual).toEqual(SUBJECTS.map(() => true));
+});
+
+test('a mask that is indexed at its first use gives the results of a small one', () => {
+  const selectResults = (table: string) =>
+    [3, 4, 6].flatMap(featureId =>
+      sql.getRows(`SELECT ST_Within(s.geom, m.geom), ST_Touches(m.geom, s.geom),
+        ST_Area(ST_Difference(s.geom, m.geom)), ST_Area(ST_Intersection(m.geom, s.geom))
+        FROM ${table} m, subjects s WHERE s.fid = ${featureId}`),
+    );
+
+  expect(selectResults('large_masks')).toEqual(selectResults('masks'));
 });
 
 test('a negative buffer shrinks a polygon', () => {

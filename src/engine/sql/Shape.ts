@@ -1,5 +1,5 @@
 import {AppError} from '../../model/errors/AppError';
-import type {Bounds, Geometry} from '../../model/geometry';
+import {doBoundsIntersect, type Bounds, type Geometry} from '../../model/geometry';
 import {forEachPart, getGeometryBounds} from '../../model/geometryParts';
 import {BYTES_PER_MEGABYTE} from '../../model/limits';
 import type {Crs} from '../../model/projections/crs';
@@ -22,6 +22,8 @@ const MIN_CACHED_VALUE_BYTES = 256;
 const MIN_EAGERLY_CACHED_BYTES = BYTES_PER_MEGABYTE;
 const MAX_CACHED_BYTES = 8 * BYTES_PER_MEGABYTE;
 const MAX_SEEN_HASH_COUNT = 100_000;
+/** From this size on, even one pass through jsts or Turf takes longer than building the index. */
+export const MIN_EAGERLY_INDEXED_VERTEX_COUNT = 20_000;
 const HASH_SAMPLE_COUNT = 64;
 const WORD_BYTES = 4;
 
@@ -200,10 +202,23 @@ export function getConversePredicate(predicate: SpatialPredicate): SpatialPredic
   return CONVERSE_PREDICATES[predicate] ?? predicate;
 }
 
-/** Returns the one of two shapes with more vertices, if it is large and has been tested before. */
-function findRecurringLargeShape(first: Shape, second: Shape): Shape | null {
-  const larger = first.vertexCount >= second.vertexCount ? first : second;
-  return larger.vertexCount >= MIN_LARGE_VERTEX_COUNT && larger.testCount > 1 ? larger : null;
+/** True when `shape` is worth indexing for this one use. A point needs neither jsts nor Turf. */
+export function isIndexedAtFirstUse(shape: Shape, other: Shape): boolean {
+  return (
+    shape.vertexCount >= Math.max(MIN_EAGERLY_INDEXED_VERTEX_COUNT, other.vertexCount) &&
+    other.geometry.type !== 'Point' &&
+    shape.bounds !== null &&
+    other.bounds !== null &&
+    doBoundsIntersect(shape.bounds, other.bounds)
+  );
+}
+
+/** Returns the one of two shapes with more vertices, if it is large and worth indexing. */
+function findLargeShape(first: Shape, second: Shape): Shape | null {
+  const [larger, smaller] =
+    first.vertexCount >= second.vertexCount ? [first, second] : [second, first];
+  const isRecurring = larger.vertexCount >= MIN_LARGE_VERTEX_COUNT && larger.testCount > 1;
+  return isRecurring || isIndexedAtFirstUse(larger, smaller) ? larger : null;
 }
 
 /** Indexes a large shape, or else the one tested more often, once it comes a second time. */
@@ -212,10 +227,10 @@ export function testShapes(predicate: SpatialPredicate, ...shapes: [Shape, Shape
   const [firstWeight, secondWeight] = [first, second].map(shape =>
     shape.geometry.type === 'Point' ? 0 : shape.testCount++,
   );
-  if (firstWeight === 0 && secondWeight === 0) {
+  const largeShape = findLargeShape(first, second);
+  if (!largeShape && firstWeight === 0 && secondWeight === 0) {
     return testPredicate(predicate, first.geometry, second.geometry);
   }
-  const largeShape = findRecurringLargeShape(first, second);
   const preparesFirst = largeShape
     ? largeShape === first
     : predicate === 'contains' || (predicate !== 'within' && firstWeight >= secondWeight);
@@ -231,7 +246,7 @@ export function areShapesWithinDistance(firstShape: Shape, secondShape: Shape, m
   }
   first.testCount++;
   second.testCount++;
-  const largeShape = findRecurringLargeShape(first, second);
+  const largeShape = findLargeShape(first, second);
   const {geometry} = largeShape === first ? second : first;
   return largeShape
     ? largeShape.prepared.isWithinDistance(geometry, first.crs, meters)

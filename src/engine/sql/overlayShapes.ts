@@ -1,7 +1,7 @@
 import type {Geometry} from '../../model/geometry';
 import {computeDifference, computeIntersection, getDimension, overlayPrepared} from '../geometry';
 import {restoreOrdinates} from '../geometry/ordinates';
-import type {Shape} from './Shape';
+import {isIndexedAtFirstUse, type Shape} from './Shape';
 
 const OPERATIONS = {intersection: computeIntersection, difference: computeDifference};
 
@@ -13,13 +13,14 @@ export function overlayShapes(
   first: Shape,
   second: Shape,
 ): Geometry | null {
-  const [firstCount, secondCount] = [first.overlayCount++, second.overlayCount++];
+  const indexesFirst = first.overlayCount++ > 0 || isIndexedAtFirstUse(first, second);
+  const indexesSecond = second.overlayCount++ > 0 || isIndexedAtFirstUse(second, first);
   const isFirstMask =
     operation === 'intersection' &&
     isPolygonal(first.geometry) &&
-    firstCount > 0 &&
-    (!isPolygonal(second.geometry) || secondCount === 0 || first.vertexCount > second.vertexCount);
-  const isSecondMask = isPolygonal(second.geometry) && secondCount > 0;
+    indexesFirst &&
+    (!isPolygonal(second.geometry) || !indexesSecond || first.vertexCount > second.vertexCount);
+  const isSecondMask = isPolygonal(second.geometry) && indexesSecond;
   const result = isFirstMask
     ? overlayWithMask(operation, second, first)
     : isSecondMask
