@@ -121,3 +121,11 @@ describe('readPlacemarkPaths', () => {
     expect(readPaths(`<Placemark><MultiGeometry>${parts}</MultiGeometry></Placemark>`)).toBeNull();
   });
 });
+
+test('a placemark within the placemark of a line keeps its geometry', async () => {
+  const layer = await readLayer({
+    'a.kml': `<kml><Placemark><LineString><coordinates>1,1 2,2</coordinates></LineString>
+      <Placemark><Point><coordinates>3,4</coordinates></Point></Placemark></Placemark></kml>`,
+  });
+  expect(layer.features[1].geometry).toEqual({type: 'Point', coordinates: [3, 4]});
+});

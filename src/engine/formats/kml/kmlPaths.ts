@@ -6,6 +6,7 @@ import type {TreeElement} from '../common/xmlTree';
 // for each position, which is most of its time for them.
 
 const TRACK_NAMES = ['Track', 'gx:Track', 'MultiTrack', 'gx:MultiTrack'];
+const PATH_NAMES = ['LineString', 'LinearRing', 'Polygon'];
 const MIN_RING_LENGTH = 4;
 const MAX_DIMENSION = 3;
 
@@ -75,4 +76,12 @@ export function readPlacemarkPaths(placemark: TreeElement): Geometry | null {
   }
   const geometries = elements.flatMap(readPart);
   return geometries.length > 1 ? {type: 'GeometryCollection', geometries} : geometries[0] ?? null;
+}
+
+/** Removes the coordinates that `readPlacemarkPaths` reads. A nested placemark keeps its own. */
+export function clearPlacemarkPaths(placemark: TreeElement): void {
+  const paths = listGeometryElements(placemark).filter(({tagName}) => PATH_NAMES.includes(tagName));
+  for (const element of paths.flatMap(path => path.getElementsByTagName('coordinates'))) {
+    element.textContent = '';
+  }
 }

@@ -4,7 +4,7 @@ import type {Geometry} from '../../../model/geometry';
 import {TreeElement} from '../common/xmlTree';
 import {isRecord} from '../geojson/geoJsonGeometry';
 import {toDocument} from './KmlDefinitions';
-import {normalizeCoordinates, readPlacemarkPaths} from './kmlPaths';
+import {clearPlacemarkPaths, normalizeCoordinates, readPlacemarkPaths} from './kmlPaths';
 import {PRESENTATION_PATTERN} from './kmlStyle';
 
 type Properties = Record<string, unknown>;
@@ -58,12 +58,10 @@ function takePaths(root: TreeElement): Map<unknown, Geometry> {
   for (const placemark of root.getElementsByTagName('Placemark')) {
     const geometry = readPlacemarkPaths(placemark);
     if (geometry) {
-      // togeojson reports the id. The file's own may be absent or repeated, and cannot contain `<`.
+      // togeojson reports the id. The file's own may be absent or repeated; a valid one has no `<`.
       placemark.attributes.id = `<${pathsById.size}>`;
       pathsById.set(placemark.attributes.id, geometry);
-      for (const element of placemark.getElementsByTagName('coordinates')) {
-        element.textContent = '';
-      }
+      clearPlacemarkPaths(placemark);
     }
   }
   return pathsById;
