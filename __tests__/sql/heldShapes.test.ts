@@ -71,6 +71,7 @@ test.each([
   'SELECT (SELECT z.kind FROM zones z ORDER BY ST_Distance({c.geom}, z.geom) DESC LIMIT 1) FROM cells c',
   'SELECT ST_Within(+c.geom, {u.g}) FROM cells c LEFT JOIN (SELECT ST_Union(geom) g FROM zones) u ON c.fid % 2',
   'SELECT ST_Within(+c.geom, {u.g}) FROM (SELECT ST_Union(geom) g FROM zones GROUP BY kind) u, cells c',
+  'SELECT ST_Within(+c.geom, {u.geom}) FROM (SELECT count(*) FILTER (WHERE 1) OVER () n, geom FROM zones) u, cells c',
   'SELECT (SELECT sum(ST_Within(+c.geom, {u.g})) FROM (SELECT ST_Union(geom) g FROM zones WHERE kind = z.kind) u, cells c) FROM zones z',
 ])('a value that changes between rows is not reused in %s', statement => {
   expect(sql.getRows(formatHeld(statement))).toEqual(sql.getRows(formatPlain(statement)));

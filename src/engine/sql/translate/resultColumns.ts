@@ -114,10 +114,12 @@ export function listAggregateCalls(nodes: SyntaxNode[]): AggregateCall[] {
     const isUnary = !node.children.some(child => child.kind === 'operator' && child.text === ',');
     const isAggregate =
       AGGREGATE_FUNCTIONS.includes(name) || (isUnary && UNARY_AGGREGATE_FUNCTIONS.includes(name));
-    if (!isAggregate || isKeyword(nodes[index + 1], 'OVER')) {
+    const hasFilter = isKeyword(nodes[index + 1], 'FILTER');
+    // `FILTER (WHERE ...)` comes between a window function and its OVER.
+    const isWindow = isKeyword(nodes[index + (hasFilter ? 3 : 1)], 'OVER');
+    if (!isAggregate || isWindow) {
       return listAggregateCalls(node.children);
     }
-    const hasFilter = isKeyword(nodes[index + 1], 'FILTER');
     return [{name, nodes: [nodes[index - 1], node], argument: node.children, hasFilter}];
   });
 }
