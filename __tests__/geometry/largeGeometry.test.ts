@@ -2,6 +2,7 @@
 import {
   computeIntersection,
   computeUnion,
+  isWithinDistance,
   PreparedGeometry,
   testPredicate,
 } from '../../src/engine/geometry';
@@ -9,7 +10,8 @@ import {collectGeometries, getParts, getPaths} from '../../src/engine/geometry/p
 import {MIN_LARGE_VERTEX_COUNT} from '../../src/engine/geometry/PreparedGeometry';
 import type {Geometry} from '../../src/model/geometry';
 import {getGeometryBounds} from '../../src/model/geometryParts';
-import {createBox, readWkt} from './fixtures';
+import {WGS84} from '../../src/model/projections/crs';
+import {createBox, createPoint, readWkt, UTM_37N} from './fixtures';
 
 const FRAME =
   'POLYGON ((0 0, 9 0, 9 9, 0 9, 0 0), (1 1, 2 1, 2 2, 1 2, 1 1), (6 6, 8 6, 8 8, 6 8, 6 6))';
@@ -84,5 +86,26 @@ test('a large line intersects what the whole line does', () => {
 
   expect(others.map(other => prepared.intersects(other))).toEqual(
     others.map(other => testPredicate('intersects', lines, other)),
+  );
+});
+
+test('a line beyond 180° is within the distance of a point that is stored a full turn away', () => {
+  const line = readWkt('LINESTRING (175 50, 185 50, 185 55)');
+
+  // A tenth of a degree of longitude is under 7 km there.
+  expect(new PreparedGeometry(line).isWithinDistance(createPoint(-174.9, 52), WGS84, 7000)).toBe(
+    true,
+  );
+});
+
+test('the near part of a line that leaves its zone is measured as the whole line is', () => {
+  const line = readWkt(
+    'LINESTRING (499000 6000000, 501000 6000000, 501000 5000000, 1800000 5000000)',
+  );
+  // 999.9 m in the plane, and 1000.3 m on the ellipsoid.
+  const point = createPoint(499500, 6000999.9);
+
+  expect(new PreparedGeometry(line).isWithinDistance(point, UTM_37N, 1000)).toBe(
+    isWithinDistance(line, point, UTM_37N, 1000),
   );
 });

@@ -7,7 +7,8 @@ import {
 } from '../../model/geometry';
 import {getGeometryBounds} from '../../model/geometryParts';
 import type {Crs} from '../../model/projections/crs';
-import {expandBoundsByMeters, isWithinDistance} from './distance';
+import {isBeyondAntimeridian} from './antimeridian';
+import {expandBoundsByMeters, isWithinDistance, measureGeometryDistance} from './distance';
 import {buildGeometry, countVertices, type GeometryParts, getParts, getPaths} from './parts';
 import {type PointLocation, PointLocator} from './PointLocator';
 import {type SpatialPredicate, testPredicate} from './predicates';
@@ -138,8 +139,14 @@ export class PreparedGeometry {
     if (this.parts.polygons.length > 0 && this.intersects(other)) {
       return meters >= 0;
     }
-    const nearby = this.findSegments(expandBoundsByMeters(otherBounds, crs, meters));
-    return nearby !== null && isWithinDistance(nearby, other, crs, meters);
+    const [minX, minY, maxX, maxY] = expandBoundsByMeters(otherBounds, crs, meters);
+    // A segment beyond ±180° may be near `other`, although it is stored a full turn away.
+    const wrapsAround = crs.kind === 'geographic' && isBeyondAntimeridian(this.bounds);
+    const nearby = this.findSegments(
+      wrapsAround ? [-Infinity, minY, Infinity, maxY] : [minX, minY, maxX, maxY],
+    );
+    const distance = nearby && measureGeometryDistance(nearby, other, crs, this.bounds);
+    return distance !== null && distance <= meters;
   }
 
   findPlacement(other: Geometry): Placement {

@@ -19,11 +19,15 @@ const DENSIFIED_STEPS_PER_EXTENT = 64;
 /** Covers the scale error of a plane, and the shear of a projection measured on the ellipsoid. */
 const PADDING_FACTORS = {plane: 1.01, ellipsoid: 1.5};
 
-/** Returns the shortest distance in meters by the measure rule of `crs`; null if either is empty. */
+/**
+ * Returns the shortest distance in meters by the measure rule of `crs`; null if either is empty.
+ * @param wholeBounds The bounds of the geometry that `first` is a part of, which select the method.
+ */
 export function measureGeometryDistance(
   first: Geometry,
   second: Geometry,
   crs: Crs,
+  wholeBounds: Bounds | null = null,
 ): number | null {
   const measurer = getMeasurer(crs);
   if (first.type === 'Point' && second.type === 'Point') {
@@ -34,7 +38,8 @@ export function measureGeometryDistance(
   if (!firstBounds || !secondBounds) {
     return null;
   }
-  if (measurer.getMethod(mergeBounds(firstBounds, secondBounds) ?? firstBounds) === 'plane') {
+  const bounds = mergeBounds(wholeBounds ?? firstBounds, secondBounds) ?? firstBounds;
+  if (measurer.getMethod(bounds) === 'plane') {
     const distance = callJsts(() =>
       DistanceOp.distance(convertToJsts(first), convertToJsts(second)),
     );
