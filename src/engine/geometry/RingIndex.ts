@@ -78,8 +78,8 @@ export class RingIndex {
   }
 
   /**
-   * Returns the rings of `findRings` as `reduceRingToBounds` reduces them. A reduced ring can have either
-   * orientation, so each comes with the `getRingWeight` of the whole ring.
+   * Returns the rings of `findRings` as `reduceRingToBounds` reduces them. A reduced ring can
+   * have either orientation, so each comes with the `getRingWeight` of the whole ring.
    */
   reduceRings(bounds: Bounds): {ring: Ring; weight: number}[] {
     return this.search(bounds).map(({ring, weight, span}) => {

@@ -239,7 +239,11 @@ export function testShapes(predicate: SpatialPredicate, ...shapes: [Shape, Shape
     : second.prepared.test(getConversePredicate(predicate), first.geometry);
 }
 
-export function areShapesWithinDistance(firstShape: Shape, secondShape: Shape, meters: number) {
+export function areShapesWithinDistance(
+  firstShape: Shape,
+  secondShape: Shape,
+  meters: number,
+): boolean {
   const [first, second] = alignShapes(firstShape, secondShape);
   if (meters < 0) {
     return false;

@@ -41,6 +41,7 @@ export function traceBulgePath(vertices: BulgeVertex[], isRing: boolean): Positi
     last &&
     (first.position[0] !== last.position[0] || first.position[1] !== last.position[1]);
   const path = needsClosing ? [...vertices, first] : vertices;
+  // Most polylines have no arcs, and `flatMap` would allocate an array for each vertex.
   if (!path.some(vertex => vertex.bulge)) {
     return path.map(vertex => vertex.position);
   }
