@@ -109,3 +109,7 @@ test('the near part of a line that leaves its zone is measured as the whole line
     isWithinDistance(line, point, UTM_37N, 1000),
   );
 });
+
+test('a point where two parts of a multipolygon overlap is inside it', () => {
+  expect(new PreparedGeometry(SELF_OVERLAPPING).locatePoint(8.5, 0.5)).toBe('interior');
+});

@@ -16,7 +16,7 @@ const CELL_EXTERIOR = 2;
 const CELL_BOUNDARY = 3;
 
 /**
- * Exact point-in-polygon tests against one set of rings, by the even-odd rule.
+ * Exact point-in-polygon tests against one set of rings, by default by the even-odd rule.
  *
  * Fast path, "cell cache": a grid cell that no segment's box reaches lies wholly on one side of
  * the boundary, so one ray cast answers for all its points.
@@ -30,7 +30,7 @@ export class PointLocator {
   private cells: Uint8Array | null = null;
   private queryCount = 0;
 
-  constructor(rings: Ring[]) {
+  constructor(rings: Ring[], private readonly fillRule: 'evenOdd' | 'nonzero' = 'evenOdd') {
     this.bounds = computePathBounds(rings);
     this.segments = new SegmentIndex(listSegments(rings));
     this.gridSize = Math.min(MAX_GRID_SIZE, Math.ceil(3 * Math.sqrt(this.segments.segmentCount)));
@@ -80,7 +80,7 @@ export class PointLocator {
 
   private castRay(x: number, y: number): PointLocation {
     const {coordinates} = this.segments;
-    let isInside = false;
+    let winding = 0;
     for (const segment of this.segments.search([x, y, Infinity, y])) {
       const side = getSide(coordinates, segment, x, y);
       if (side === 0 && x >= Math.min(coordinates[segment * 4], coordinates[segment * 4 + 2])) {
@@ -89,9 +89,10 @@ export class PointLocator {
       const isStartAbove = coordinates[segment * 4 + 1] > y;
       const isEndAbove = coordinates[segment * 4 + 3] > y;
       if (isStartAbove !== isEndAbove && side === (isEndAbove ? 1 : -1)) {
-        isInside = !isInside;
+        winding += side;
       }
     }
+    const isInside = (this.fillRule === 'nonzero' ? winding : winding % 2) !== 0;
     return isInside ? 'interior' : 'exterior';
   }
 

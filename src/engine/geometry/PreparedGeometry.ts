@@ -9,7 +9,16 @@ import {getGeometryBounds} from '../../model/geometryParts';
 import type {Crs} from '../../model/projections/crs';
 import {isBeyondAntimeridian} from './antimeridian';
 import {expandBoundsByMeters, isWithinDistance, measureGeometryDistance} from './distance';
-import {buildGeometry, countVertices, type GeometryParts, getParts, getPaths} from './parts';
+import {
+  buildGeometry,
+  computeSignedArea,
+  countVertices,
+  type GeometryParts,
+  getParts,
+  getPaths,
+  type PolygonRings,
+  type Ring,
+} from './parts';
 import {type PointLocation, PointLocator} from './PointLocator';
 import {type SpatialPredicate, testPredicate} from './predicates';
 import {RingIndex} from './RingIndex';
@@ -49,7 +58,7 @@ export class PreparedGeometry {
     this.parts = getParts(geometry);
     this.vertexCount = countVertices(geometry);
     const isPolygonal = geometry.type === 'Polygon' || geometry.type === 'MultiPolygon';
-    this.locator = isPolygonal ? new PointLocator(getPaths(this.parts)) : null;
+    this.locator = isPolygonal ? createLocator(this.parts.polygons) : null;
   }
 
   getRingIndex(): RingIndex {
@@ -197,6 +206,19 @@ export class PreparedGeometry {
       })
     );
   }
+}
+
+/** The parts of an invalid multipolygon may overlap, where the even-odd rule would find a hole. */
+function createLocator(polygons: PolygonRings[]): PointLocator {
+  if (polygons.length === 1) {
+    return new PointLocator(polygons[0]);
+  }
+  const orientRing = (ring: Ring, index: number) =>
+    computeSignedArea(ring) > 0 === (index === 0) ? ring : [...ring].reverse();
+  return new PointLocator(
+    polygons.flatMap(rings => rings.map(orientRing)),
+    'nonzero',
+  );
 }
 
 const PLACEMENTS_BY_LOCATION: Record<PointLocation, Placement> = {
