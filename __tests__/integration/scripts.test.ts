@@ -130,6 +130,14 @@ print([
       '2026-05-01T09:30:05.250999',
     ],
     [
+      'reads a geometry that is too large for a page',
+      `roads = mensula.create_layer("roads")
+line = {"type": "LineString", "coordinates": [[0, 0], [1, 1]] * 250_001}
+roads.add(line)
+print(len(next(iter(roads)).geometry["coordinates"]))`,
+      '500002',
+    ],
+    [
       'keeps the geometry of a deleted feature',
       'well = wells.get_feature(1)\nwells.delete(well)\nprint(well.geometry["type"])',
       'Point',

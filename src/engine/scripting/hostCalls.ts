@@ -21,6 +21,7 @@ import {convertResultToLayer} from '../sql/resultLayer';
 import {describeColumns, formatResultRow} from '../sql/resultValues';
 import {runSelect, runStatement} from '../sql/runStatement';
 import type {SqlParameter, SqlParameters} from '../sql/StatementConnection';
+import {assertFitsInPython, listPageGeometries} from './listGeometries';
 import {createPatch, parseGeometry, type ScriptGeometry} from './scriptValues';
 import type {ScriptWorkspace} from './ScriptWorkspace';
 
@@ -118,10 +119,15 @@ function createHostFunctions(script: ScriptWorkspace, send: (event: PythonEvent)
     },
 
     readGeometries: (layerId: string, featureIds: number[]) =>
-      Array.from(
-        script.getDatabase(layerId).readFeatures({fields: [], featureIds}),
-        ({id, geometry}) => [id, geometry],
-      ),
+      listPageGeometries(script.getDatabase(layerId).readFeatures({fields: [], featureIds})),
+
+    readGeometry(layerId: string, featureId: number) {
+      script.assertFeaturesExist(layerId, [featureId]);
+      const featureIds = [featureId];
+      const [{geometry}] = script.getDatabase(layerId).readFeatures({fields: [], featureIds});
+      assertFitsInPython(geometry);
+      return geometry;
+    },
 
     assertFeaturesExist: (layerId: string, featureIds: number[]) =>
       script.assertFeaturesExist(layerId, featureIds),

@@ -17,7 +17,7 @@ class _Page:
         if self.geometries is None:
             self.geometries = dict(call_host("readGeometries", self.layer._id, self.feature_ids))
         if feature_id not in self.geometries:
-            call_host("assertFeaturesExist", self.layer._id, [feature_id])
+            self.geometries[feature_id] = call_host("readGeometry", self.layer._id, feature_id)
         return self.geometries[feature_id]
 
 
