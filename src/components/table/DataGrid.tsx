@@ -32,8 +32,6 @@ export type {GridColumn, GridRow, GridSort, LoadRows};
 const MIN_FAST_SCROLL_ROW_COUNT = 100;
 /** Columns are rendered for whole bands of this width around the visible ones. */
 const COLUMN_BAND_WIDTH = 400;
-/** FlashList adds this many rows and measures them until the screen is full, all in one task. */
-const LIST_OVERRIDES = {initialDrawBatchSize: 16};
 
 export interface DataGridHandle {
   scrollToRow(rowIndex: number): void;
@@ -157,7 +155,6 @@ export function DataGrid({
               data={rowWindow.rowIndexes}
               keyExtractor={String}
               initialScrollIndex={rowWindow.initialScrollIndex}
-              overrideProps={LIST_OVERRIDES}
               keyboardShouldPersistTaps="handled"
               showsVerticalScrollIndicator={false}
               onStartReached={rowWindow.extendStart}
