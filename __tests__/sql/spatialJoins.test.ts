@@ -130,6 +130,16 @@ test.each([
   expect(sql.getRows(statement)).toEqual([[expectedCount]]);
 });
 
+test.each([
+  'SELECT p.fid, c.fid, ST_Area(ST_Intersection(p.geom, c.geom)) FROM parcels p JOIN cells c ON # ORDER BY 1, 2',
+  'SELECT sum(ST_Area(ST_Difference(c.geom, p.geom))) FROM parcels p LEFT JOIN cells c ON # GROUP BY c.fid % 3',
+  'SELECT max(ST_Distance(p.geom, c.geom)) OVER (ORDER BY c.fid) FROM parcels p JOIN cells c ON #',
+])('held shapes and plain values agree for %s', statement => {
+  const getRows = (suffix: string) =>
+    sql.getRows(statement.replace('#', `ST_DWithin(p.geom, c.geom, 20) ${suffix}`));
+  expect(getRows('')).toEqual(getRows('> 0'));
+});
+
 describe.each([
   'cells a JOIN parcels b ON #',
   'parcels b JOIN cells a ON #',
